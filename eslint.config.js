@@ -1,0 +1,71 @@
+import expo from 'eslint-config-expo/flat.js';
+import globals from 'globals';
+
+const APP = 'apps/mobile';
+
+/** Imports run one way: each layer lists what it must not reach. */
+const forbid = (files, group) => ({
+  files,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      { patterns: [{ group, message: 'Imports run one way: see docs/architecture.md.' }] },
+    ],
+  },
+});
+
+const server = ['@selfcare/api', '**/services/api/**'];
+const app = ['@selfcare/mobile', '**/apps/**'];
+const aboveScreens = [...server, '**/navigation/**', '!@react-navigation/*'];
+const aboveComponents = [...aboveScreens, '**/screens/**'];
+const aboveHooks = [...aboveComponents, '**/components/**'];
+const aboveStore = [...aboveHooks, '**/hooks/**'];
+
+export default [
+  { ignores: ['**/dist/', '**/.expo/', 'test-results/', 'coverage/'] },
+  ...expo,
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      // These cannot read a package's "exports" map; the bundler and Node check the same.
+      'import/no-unresolved': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['services/**', 'scripts/**', 'bench/**', 'bin/**', '**/tests/**', '**/*.config.*'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['**/tests/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: [`${APP}/src/**`, 'packages/*/src/**'],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'MemberExpression[property.name="toSorted"]',
+          'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+          ':function[async=true][generator=true]',
+        ].map((selector) => ({ selector, message: 'Hermes does not have this.' })),
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
+          message: 'Colours stand in styles/ only.',
+        },
+      ],
+    },
+  },
+  forbid(['packages/*/src/**'], [...server, ...app, 'react*', '@reduxjs/*', 'expo*', 'node:*']),
+  forbid(['services/api/src/**'], app),
+  forbid([`${APP}/src/**`], server),
+  forbid([`${APP}/src/screens/**`], aboveScreens),
+  forbid([`${APP}/src/components/**`], aboveComponents),
+  forbid([`${APP}/src/hooks/**`], aboveHooks),
+  forbid([`${APP}/src/store/**`], [...aboveStore, '**/services/**', 'react-native*', 'expo*']),
+  forbid([`${APP}/src/services/**`, `${APP}/src/text/**`], [...aboveStore, '**/store/**']),
+];

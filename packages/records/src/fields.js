@@ -1,0 +1,69 @@
+// Schema building blocks. `title` names a field in a message and `description` says what it takes.
+
+export const optional = (schema) => ({
+  ...schema,
+  nullable: true,
+  ...(schema.enum && { enum: [...schema.enum, null] }),
+});
+
+export const uuid = (title) => ({
+  title,
+  description: 'a lower-case UUID',
+  type: 'string',
+  pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$',
+});
+
+export const date = (title) => ({
+  title,
+  description: 'a real date between the years 1900 and 2999',
+  type: 'string',
+  format: 'calendar-date',
+});
+
+export const instant = (title) => ({
+  title,
+  description: 'an ISO 8601 time with its zone',
+  type: 'string',
+  format: 'instant',
+});
+
+export const flag = (title) => ({ title, description: 'true or false', type: 'boolean' });
+
+export const requiredText = (title, maxLength) => ({
+  title,
+  description: `1 to ${maxLength} characters long`,
+  type: 'string',
+  maxLength,
+  pattern: '\\S',
+});
+
+export const text = (title, maxLength) => ({
+  title,
+  description: `at most ${maxLength} characters long`,
+  type: 'string',
+  maxLength,
+});
+
+export const wholeNumber = (title, { minimum, maximum }) => ({
+  title,
+  description: `a whole number from ${minimum} to ${maximum}`,
+  type: 'integer',
+  minimum,
+  maximum,
+});
+
+export const choice = (title, values) => ({
+  title,
+  description: `one of ${values.join(', ')}`,
+  type: 'string',
+  enum: values,
+});
+
+export const object = (title, properties, required = []) => ({
+  title,
+  description: 'an object',
+  type: 'object',
+  properties,
+  required,
+  additionalProperties: false,
+});

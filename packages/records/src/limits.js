@@ -1,0 +1,31 @@
+export const LIMITS = {
+  requestBytes: 1_000_000,
+  changesPerSync: 500,
+  routines: 1000,
+  stepsPerRoutine: 200,
+  products: 5000,
+  routineName: 60,
+  stepTitle: 80,
+  stepNote: 500,
+  productName: 80,
+  productBrand: 80,
+  productNotes: 2000,
+  displayName: 60,
+  email: 254,
+};
+
+export const RANGES = {
+  timesPerWeek: { minimum: 1, maximum: 6 },
+  intervalDays: { minimum: 2, maximum: 90 },
+  cycleLength: { minimum: 21, maximum: 40 },
+  periodLength: { minimum: 2, maximum: 10 },
+  rating: { minimum: 1, maximum: 5 },
+  passwordLength: { minimum: 8, maximum: 200 },
+};
+
+export const DAY_MS = 86_400_000;
+
+/** The server turns back a stamp that is further ahead of its own clock than this. */
+export const MAX_STAMP_LEAD_MS = 5 * 60_000;
+
+export const PURGE_AFTER_DAYS = 30;
