@@ -1,0 +1,79 @@
+import { PHASES, RANGES } from '@selfcare/records';
+import { addDays, daysBetween, mod, toDayNumber } from './dates.js';
+
+export const DEFAULT_LENGTHS = { cycleLength: 28, periodLength: 5 };
+
+export const SHORTEST_CYCLE = RANGES.cycleLength.minimum;
+const DAYS_AFTER_OVULATION = 14;
+
+export const lengthsOf = ({ cycleLength, periodLength }) => ({
+  cycleLength: cycleLength ?? DEFAULT_LENGTHS.cycleLength,
+  periodLength: periodLength ?? DEFAULT_LENGTHS.periodLength,
+});
+
+/** The phase formula. Where phases overlap, menstrual wins. */
+export function phaseOfDay(day, { cycleLength, periodLength }) {
+  const ovulationDay = cycleLength - DAYS_AFTER_OVULATION;
+  if (day <= periodLength) return 'menstrual';
+  if (day < ovulationDay - 1) return 'follicular';
+  return day <= ovulationDay + 1 ? 'ovulatory' : 'luteal';
+}
+
+/** Every logged cycle, oldest first, as `{ start, cycleLength, periodLength }`. */
+export function loggedCycles(settings) {
+  if (!settings?.lastPeriodStart) return [];
+  return [...(settings.earlierCycles ?? []), { ...settings, start: settings.lastPeriodStart }]
+    .map((cycle) => ({ start: cycle.start, ...lengthsOf(cycle) }))
+    .sort((a, b) => a.start.localeCompare(b.start));
+}
+
+/** Maps a day number to `{ day, phase }`, whatever the switch says; to null without a start. */
+export function positionFinder(settings) {
+  const cycles = loggedCycles(settings);
+  const starts = cycles.map(({ start }) => toDayNumber(start));
+  return (dayNumber) => {
+    if (cycles.length === 0) return null;
+    let index = cycles.length - 1;
+    while (index > 0 && starts[index] > dayNumber) index -= 1;
+    const cycle = cycles[index];
+    const daysIn = mod(dayNumber - starts[index], cycle.cycleLength);
+    const cycleStart = dayNumber - daysIn;
+    const predictionFailed =
+      cycleStart > starts[index] && starts[index + 1] - cycleStart < SHORTEST_CYCLE;
+    return predictionFailed
+      ? { day: cycle.cycleLength + daysIn + 1, phase: 'luteal' }
+      : { day: daysIn + 1, phase: phaseOfDay(daysIn + 1, cycle) };
+  };
+}
+
+export const cyclePosition = (settings, date) =>
+  settings?.enabled ? positionFinder(settings)(toDayNumber(date)) : null;
+
+/** The phase filter. `phase` is null where tracking is off, and then nothing is filtered. */
+export const fitsPhase = ({ cyclePhases }, phase) =>
+  !phase || !cyclePhases?.length || cyclePhases.includes(phase);
+
+/** Each phase's cycle days as `{ first, last }`, or null where these lengths leave it none. */
+export function phaseDays(settings) {
+  const lengths = lengthsOf(settings);
+  const phases = Array.from({ length: lengths.cycleLength }, (_, i) => phaseOfDay(i + 1, lengths));
+  const daysOf = (phase) =>
+    phases.includes(phase)
+      ? { first: phases.indexOf(phase) + 1, last: phases.lastIndexOf(phase) + 1 }
+      : null;
+  return Object.fromEntries(PHASES.map((phase) => [phase, daysOf(phase)]));
+}
+
+/** Each phase's dates as `{ from, to }`, or null, in the cycle that `today` lies in. */
+export function phaseDates(settings, today) {
+  const { day } = positionFinder(settings)(toDayNumber(today));
+  const datesOf = (days) =>
+    days && { from: addDays(today, days.first - day), to: addDays(today, days.last - day) };
+  return Object.fromEntries(
+    Object.entries(phaseDays(settings)).map(([phase, days]) => [phase, datesOf(days)]),
+  );
+}
+
+/** Whether the expected start has come with nothing logged, so the phase is only a prediction. */
+export const awaitsPeriod = (settings, today) =>
+  daysBetween(settings.lastPeriodStart, today) >= lengthsOf(settings).cycleLength;

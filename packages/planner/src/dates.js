@@ -1,0 +1,35 @@
+import { DAY_MS } from '@selfcare/records';
+import moment from 'moment';
+
+// Always UTC: local moments miscount from a day that has no midnight.
+const FORMAT = 'YYYY-MM-DD';
+const THURSDAY = 4;
+
+export const mod = (value, divisor) => ((value % divisor) + divisor) % divisor;
+
+/** Days since 1 January 1970. */
+export const toDayNumber = (date) => moment.utc(Date.parse(date)).valueOf() / DAY_MS;
+
+export const toDate = (dayNumber) => moment.utc(dayNumber * DAY_MS).format(FORMAT);
+
+export const weekdayOfDayNumber = (dayNumber) => mod(dayNumber + THURSDAY, 7);
+
+/** 0 is Sunday. */
+export const weekdayOf = (date) => weekdayOfDayNumber(toDayNumber(date));
+
+export const addDays = (date, days) => toDate(toDayNumber(date) + days);
+
+export const daysBetween = (from, to) => toDayNumber(to) - toDayNumber(from);
+
+export function datesFrom(from, count) {
+  const first = toDayNumber(from);
+  return Array.from({ length: count }, (_, index) => toDate(first + index));
+}
+
+/** The same day of another month, or that month's last day. */
+export const addMonths = (date, months) => moment.utc(date).add(months, 'months').format(FORMAT);
+
+export function monthOf(date) {
+  const day = moment.utc(date);
+  return { from: day.startOf('month').format(FORMAT), to: day.endOf('month').format(FORMAT) };
+}

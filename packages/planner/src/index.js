@@ -1,0 +1,26 @@
+export {
+  awaitsPeriod,
+  cyclePosition,
+  DEFAULT_LENGTHS,
+  lengthsOf,
+  loggedCycles,
+  phaseDates,
+  phaseDays,
+  phaseOfDay,
+} from './cycle.js';
+export { addDays, addMonths, datesFrom, daysBetween, monthOf, weekdayOf } from './dates.js';
+export { groupBy } from './groups.js';
+export { changedAfter, FIRST_VERSION_DATE } from './history.js';
+export {
+  averageCycle,
+  cycleSettingsFrom,
+  startCorrectedByLastStart,
+  startCorrectedByLog,
+} from './periods.js';
+export { entriesOf, hasEntries, oldestFirst, planDays, reminderTimeOf } from './plan.js';
+export { MAX_PENDING_REMINDERS, planReminders } from './reminders.js';
+export { effectiveSchedule, effectiveSlot, isDue, weekdaysOf } from './schedule.js';
+export { startingOn } from './shift.js';
+export { applyTurn, isInTurn, readTurn, turnLength, turnProblem } from './turns.js';
+export { nextDates, nextPlannedDate, whyNeverDue, whyNotToday } from './upcoming.js';
+export { instantOf, wallClockAt } from './wallClock.js';

@@ -1,0 +1,49 @@
+import { isLive, recordKey } from '@selfcare/records';
+import { addDays } from './dates.js';
+import { groupBy } from './groups.js';
+import { entriesOf, planDays, reminderTimeOf } from './plan.js';
+import { nextPlannedDate } from './upcoming.js';
+import { instantOf, wallClockAt } from './wallClock.js';
+
+export const MAX_PENDING_REMINDERS = 60;
+const DAYS_PER_PASS = 14;
+
+function remindersOn(day, checked, timeZone) {
+  const open = entriesOf(day).filter(
+    ({ stepId }) => !checked.has(recordKey('completion', { stepId, date: day.date })),
+  );
+  const routines = [...new Set(open.map(({ routine }) => routine))];
+  // By instant, since a change of clocks can bring two times of day together.
+  const byInstant = groupBy(routines, (routine) =>
+    instantOf({ date: day.date, time: reminderTimeOf(routine) }, timeZone),
+  );
+  return [...byInstant].map(([at, due]) => ({ at, routines: due })).sort((a, b) => a.at - b.at);
+}
+
+/**
+ * The nearest reminders after `now` and before `until` (ms), as `{ at, routines, isLast }`: one
+ * for each minute at which a routine has an open step. `isLast` marks where the limit cut them.
+ */
+export function planReminders(input, { now, until, timeZone }) {
+  const { steps, cycleSettings, completions = [] } = input;
+  const plan = { routines: input.routines.filter(reminderTimeOf), steps, cycleSettings };
+  const checked = new Set(completions.filter(isLive).map((each) => recordKey('completion', each)));
+  const lastDate = wallClockAt(until, timeZone).date;
+  const reminders = [];
+
+  let from = nextPlannedDate(plan, wallClockAt(now, timeZone).date);
+  while (from && from <= lastDate) {
+    for (const day of planDays(plan, from, addDays(from, DAYS_PER_PASS - 1))) {
+      for (const reminder of remindersOn(day, checked, timeZone)) {
+        if (reminder.at <= now || reminder.at >= until) continue;
+        if (reminders.length === MAX_PENDING_REMINDERS) {
+          reminders.at(-1).isLast = true;
+          return reminders;
+        }
+        reminders.push({ ...reminder, isLast: false });
+      }
+    }
+    from = nextPlannedDate(plan, addDays(from, DAYS_PER_PASS));
+  }
+  return reminders;
+}

@@ -1,0 +1,73 @@
+import { isLive, RANGES } from '@selfcare/records';
+import { fitsPhase, positionFinder } from './cycle.js';
+import { toDate, toDayNumber } from './dates.js';
+import { groupBy } from './groups.js';
+import { boundsOf, effectiveSchedule, stepTest } from './schedule.js';
+
+// Any schedule and any cycle repeat together within this many days.
+const LONGEST_PATTERN = RANGES.intervalDays.maximum * RANGES.cycleLength.maximum;
+
+function phaseFinder(cycleSettings) {
+  const positionOn = positionFinder(cycleSettings?.enabled ? cycleSettings : null);
+  return (day) => positionOn(day)?.phase;
+}
+
+function upcomingDays(routine, step, phaseOn, fromDay, count) {
+  const { first, last } = boundsOf(routine, step);
+  const { kind, anchorDate } = effectiveSchedule(routine, step);
+  const start = Math.max(fromDay, first, kind === 'everyNDays' ? toDayNumber(anchorDate) : first);
+  const isDueOn = stepTest(routine, step);
+  const found = [];
+  for (let day = start; day <= last && found.length < count; day += 1) {
+    if (day > (found.at(-1) ?? start) + LONGEST_PATTERN) break;
+    if (isDueOn(day) && fitsPhase(routine, phaseOn(day))) found.push(day);
+  }
+  return found;
+}
+
+/**
+ * Up to `count` dates, from `from` on, on which a step is due while its routine is switched on.
+ * None means never again. Without `step`, those of a step that inherits everything.
+ */
+export const nextDates = ({ routine, step = {}, cycleSettings }, from, count) =>
+  upcomingDays(routine, step, phaseFinder(cycleSettings), toDayNumber(from), count).map(toDate);
+
+/** Why a step has no next date: `ended`, `phases`, `dates`; null if it has one. */
+export function whyNeverDue({ routine, step = {}, cycleSettings }, from) {
+  if (nextDates({ routine, step, cycleSettings }, from, 1).length > 0) return null;
+  if (nextDates({ routine, step }, from, 1).length > 0) return 'phases';
+  const { first, last } = boundsOf(routine, step);
+  return first <= last && last < toDayNumber(from) ? 'ended' : 'dates';
+}
+
+/** The first date from `from` on with any step of a routine that is switched on, or null. */
+export function nextPlannedDate({ routines, steps, cycleSettings }, from) {
+  const stepsByRoutine = groupBy(steps.filter(isLive), (step) => step.routineId);
+  const phaseOn = phaseFinder(cycleSettings);
+  const fromDay = toDayNumber(from);
+  let earliest = Infinity;
+  for (const routine of routines.filter((each) => isLive(each) && each.isActive)) {
+    for (const step of stepsByRoutine.get(routine.id) ?? []) {
+      earliest = Math.min(earliest, ...upcomingDays(routine, step, phaseOn, fromDay, 1));
+    }
+  }
+  return earliest === Infinity ? null : toDate(earliest);
+}
+
+/**
+ * Why a routine has nothing on `today`, as `{ reason, date, phase }`, or null if it has. The
+ * reason is `ended`, `notStarted`, `empty`, `never`, `phase` or `schedule`.
+ */
+export function whyNotToday({ routine, steps, cycleSettings }, today) {
+  if (routine.endDate && routine.endDate < today) return { reason: 'ended', date: routine.endDate };
+  if (!steps.some(isLive)) return { reason: 'empty' };
+  const routines = [{ ...routine, isActive: true }];
+  const date = nextPlannedDate({ routines, steps, cycleSettings }, today);
+  if (date === today) return null;
+  if (!date) return { reason: 'never' };
+  if (routine.startDate > today) return { reason: 'notStarted', date: routine.startDate };
+  const phaseOn = phaseFinder(cycleSettings);
+  return fitsPhase(routine, phaseOn(toDayNumber(today)))
+    ? { reason: 'schedule', date }
+    : { reason: 'phase', date, phase: phaseOn(toDayNumber(date)) };
+}
