@@ -67,5 +67,8 @@ export default [
   forbid([`${APP}/src/components/**`], aboveComponents),
   forbid([`${APP}/src/hooks/**`], aboveHooks),
   forbid([`${APP}/src/store/**`], [...aboveStore, '**/services/**', 'react-native*', 'expo*']),
-  forbid([`${APP}/src/services/**`, `${APP}/src/text/**`], [...aboveStore, '**/store/**']),
+  forbid(
+    [`${APP}/src/services/**`, `${APP}/src/text/**`, `${APP}/src/forms/**`],
+    [...aboveStore, '**/store/**'],
+  ),
 ];

@@ -5,7 +5,7 @@ export default {
   testMatch: [
     '<rootDir>/packages/*/tests/**/*.test.js',
     '<rootDir>/services/*/tests/**/*.test.js',
-    '<rootDir>/apps/mobile/tests/{store,text}/**/*.test.js',
+    '<rootDir>/apps/mobile/tests/{store,text,forms}/**/*.test.js',
     '<rootDir>/tests/**/*.test.js',
   ],
   modulePathIgnorePatterns: ['/dist/'],

@@ -14,8 +14,17 @@ export class ApiError extends Error {
 
 const offline = () => new ApiError({ status: 0, code: 'offline', message: "You're offline" });
 
-/** `getToken` returns the session token, or null; `adapter` replaces axios's transport. */
-export function createClient({ baseUrl, getToken, timeoutMs = TIMEOUT_MS, adapter }) {
+/**
+ * `getToken` returns the session token, or null. `onUnauthorized` hears that the session has
+ * ended. `adapter` replaces axios's transport.
+ */
+export function createClient({
+  baseUrl,
+  getToken,
+  onUnauthorized,
+  timeoutMs = TIMEOUT_MS,
+  adapter,
+}) {
   const http = axios.create({
     baseURL: baseUrl,
     timeout: timeoutMs,
@@ -32,6 +41,7 @@ export function createClient({ baseUrl, getToken, timeoutMs = TIMEOUT_MS, adapte
     if (reply?.success === true) return reply.data;
     // A proxy or a captive portal answers without our envelope; its 401 or 404 means nothing.
     if (reply?.success !== false) throw offline();
+    if (status === 401 && token) await onUnauthorized?.();
     throw new ApiError({ status, code: reply.code, message: reply.message });
   }
 

@@ -1,0 +1,29 @@
+import { createClient } from '@selfcare/client';
+import { v4 as newId } from 'uuid';
+import { appEvents } from './appEvents';
+import { createLocalBilling } from './billing';
+import { clock } from './clock';
+import { API_URL } from './config';
+import { createLocalPushChannel } from './pushChannel';
+import { reminders } from './reminders';
+import { sessionToken } from './sessionToken';
+import { storage } from './storage';
+
+/** All of the device and the network that the store uses. Tests pass their own. */
+export const services = {
+  /** `getMany(keys)`, `setMany(pairs)`, `removeMany(keys)`, `keys()`; text values, atomic calls. */
+  storage,
+  /** `load()`, `save({ userId, token })`, `clear()`. */
+  sessionToken,
+  /** `now()`, `timeZone()`. */
+  clock,
+  /** `onForeground`, `onBackground`, `onReconnect`: each takes a listener and returns its stop. */
+  appEvents,
+  /** `replace([{ at, timeZone, title, body }])`, and what the screens need of permission. */
+  reminders,
+  billing: createLocalBilling({ clock }),
+  pushChannel: createLocalPushChannel({ reminders }),
+  newId,
+  createApi: ({ token, onUnauthorized }) =>
+    createClient({ baseUrl: API_URL, getToken: () => token, onUnauthorized }),
+};

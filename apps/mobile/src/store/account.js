@@ -1,0 +1,69 @@
+import { saveAccountEntry } from './device/directory.js';
+import { selectAccount, selectOutbox } from './selectors/account.js';
+import { syncNow } from './sync/syncNow.js';
+
+/** Calls the API as the signed-in person. */
+export const callApi =
+  (method, ...args) =>
+  (_, __, { account: { api, disk } }) =>
+    disk.whileOpen(() => api[method](...args));
+
+const keep =
+  (fields) =>
+  (dispatch, getState, { account }) =>
+    dispatch(saveAccountEntry(account.userId, { ...selectAccount(getState()), ...fields }));
+
+export const updateAccount = (fields) => async (dispatch) => {
+  const { user } = await dispatch(callApi('updateAccount', fields));
+  await dispatch(keep({ user }));
+};
+
+export const refreshAccount = () => async (dispatch, getState) => {
+  const { user, entitlement } = await dispatch(callApi('getAccount'));
+  await dispatch(keep({ user, entitlement }));
+  const timezone = getState().clock.timeZone;
+  if (user.timezone !== timezone) await dispatch(updateAccount({ timezone }));
+};
+
+export const registerForPush =
+  () =>
+  async (dispatch, _, { services: { pushChannel } }) => {
+    const token = await pushChannel.register();
+    if (token) await dispatch(callApi('savePushToken', { token, platform: pushChannel.platform }));
+  };
+
+const redeem = (receipt) => async (dispatch) => {
+  await dispatch(keep({ entitlement: await dispatch(callApi('submitReceipt', receipt)) }));
+};
+
+/** Resolves to false if the person cancelled. */
+export const purchase =
+  (planId) =>
+  async (dispatch, _, { services: { billing } }) => {
+    // First, so that nobody pays while the server cannot hear of it.
+    await dispatch(refreshAccount());
+    const receipt = await billing.purchase(planId);
+    if (receipt) await dispatch(redeem(receipt));
+    return Boolean(receipt);
+  };
+
+/** Resolves to whether there is a subscription afterwards. */
+export const restorePurchase =
+  () =>
+  async (dispatch, getState, { services: { billing } }) => {
+    await dispatch(refreshAccount());
+    const receipt = await billing.restore();
+    if (receipt) await dispatch(redeem(receipt));
+    return selectAccount(getState()).entitlement.status === 'active';
+  };
+
+/** The server takes its snapshot from what it has, so the waiting edits go first. */
+export const shareRoutine = (routineId) => async (dispatch, getState) => {
+  if (!(await dispatch(syncNow())) && selectOutbox(getState()).waiting.length > 0) {
+    const isOffline = getState().sync.failure === 'offline';
+    throw new Error(
+      isOffline ? "You're offline" : "Your edits couldn't be synced. Try again soon.",
+    );
+  }
+  return dispatch(callApi('createShare', routineId));
+};

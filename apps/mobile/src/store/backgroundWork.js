@@ -1,0 +1,102 @@
+import debounce from 'lodash.debounce';
+import { refreshAccount, registerForPush } from './account.js';
+import { completionBucket } from './buckets.js';
+import { refreshReminders } from './reminders.js';
+import { selectAccount, selectOutbox } from './selectors/account.js';
+import { selectPlanInput } from './selectors/plan.js';
+import { selectBucket } from './selectors/records.js';
+import { readClock } from './slices/clock.js';
+import { syncNow } from './sync/syncNow.js';
+
+// A laptop that wakes, or a changed time zone, sends no event: only a look at the clock tells.
+const CLOCK_CHECK_MS = 1000;
+const AFTER_EDIT_MS = 500;
+const RETRY_MS = { first: 2000, longest: 60_000 };
+
+/** Calls `react` whenever one of the values that `select` lists has changed. */
+function watch(store, select, react) {
+  let last = select(store.getState());
+  return store.subscribe(() => {
+    const next = select(store.getState());
+    const hasChanged = next.some((value, i) => value !== last[i]);
+    last = next;
+    if (hasChanged) react(store.getState());
+  });
+}
+
+/** Syncs now; then again with back-off until it works, and after that once a minute. */
+function syncLoop(store) {
+  let timer;
+  let wait = RETRY_MS.first;
+  let isStopped = false;
+  async function run() {
+    const succeeded = await store.dispatch(syncNow());
+    clearTimeout(timer);
+    if (isStopped || !store.getState().session.userId) return;
+    timer = setTimeout(run, succeeded ? RETRY_MS.longest : wait);
+    wait = succeeded ? RETRY_MS.first : Math.min(wait * 2, RETRY_MS.longest);
+  }
+  function stop() {
+    isStopped = true;
+    clearTimeout(timer);
+  }
+  return { run, stop };
+}
+
+const reminderInputs = (state) => [
+  state.session.status,
+  state.clock.timeZone,
+  selectAccount(state),
+  selectPlanInput(state),
+  selectBucket(state, completionBucket(state.clock.date)),
+];
+
+/** Keeps the clock, the sync and the reminders going. Returns the function that stops them. */
+export function startBackgroundWork(store, { appEvents, pushChannel }) {
+  // Each of these runs again on the next occasion, so a failure needs no more than that.
+  const attempt = (thunk) => store.dispatch(thunk).catch(() => {});
+  const sync = syncLoop(store);
+  const syncSoon = debounce(sync.run, AFTER_EDIT_MS, { maxWait: 10 * AFTER_EDIT_MS });
+  const remindSoon = debounce(() => attempt(refreshReminders()), AFTER_EDIT_MS);
+
+  function catchUp() {
+    store.dispatch(readClock());
+    remindSoon();
+    if (!store.getState().session.userId) return;
+    sync.run();
+    attempt(refreshAccount());
+  }
+
+  // The phone may suspend the app before a timer fires.
+  function finishUp() {
+    syncSoon.flush();
+    remindSoon.flush();
+  }
+
+  const ticker = setInterval(() => store.dispatch(readClock()), CLOCK_CHECK_MS);
+  const stops = [
+    watch(
+      store,
+      ({ session }) => [session.userId],
+      ({ session }) => {
+        catchUp();
+        if (session.userId) attempt(registerForPush());
+      },
+    ),
+    watch(
+      store,
+      ({ outbox }) => [outbox],
+      (state) => selectOutbox(state).waiting.length > 0 && syncSoon(),
+    ),
+    watch(store, reminderInputs, remindSoon),
+    appEvents.onForeground(catchUp),
+    appEvents.onReconnect(catchUp),
+    appEvents.onBackground(finishUp),
+    pushChannel.onMessage(catchUp),
+    () => clearInterval(ticker),
+    sync.stop,
+    syncSoon.cancel,
+    remindSoon.cancel,
+  ];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,38 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { keepOutbox } from './device/keepOutbox.js';
+import { clock, readClock } from './slices/clock.js';
+import { confirmed } from './slices/confirmed.js';
+import { draft } from './slices/draft.js';
+import { notice } from './slices/notice.js';
+import { outbox } from './slices/outbox.js';
+import { accountClosed, session } from './slices/session.js';
+import { sync } from './slices/sync.js';
+
+const slices = combineSlices(clock, confirmed, draft, notice, outbox, session, sync);
+
+// Nothing of one person may stay in memory for the next.
+const reducer = (state, action) =>
+  slices(
+    accountClosed.match(action) ? { clock: state.clock, session: state.session } : state,
+    action,
+  );
+
+/**
+ * `services` is all that touches the device or the network (see services/index.js). Thunks get
+ * `{ services, account }`, where `account` is the signed-in person's storage and API client.
+ */
+export function createAppStore(services) {
+  const context = { services, account: null };
+  const store = configureStore({
+    reducer,
+    devTools: false,
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: context },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(keepOutbox(context)),
+  });
+  store.dispatch(readClock());
+  return store;
+}

@@ -1,0 +1,18 @@
+import { writeEnded } from '../slices/sync.js';
+
+export const saveOutbox =
+  () =>
+  async (dispatch, getState, { account }) => {
+    const saved = await account.disk.saveOutbox(getState().outbox);
+    if (account.disk.isOpen() && saved === getState().sync.writeFailed) {
+      dispatch(writeEnded({ failed: !saved }));
+    }
+  };
+
+/** Middleware that writes each change of the outbox at once. No account is set until it loads. */
+export const keepOutbox = (context) => (store) => (next) => (action) => {
+  const before = store.getState().outbox;
+  const result = next(action);
+  if (context.account && store.getState().outbox !== before) store.dispatch(saveOutbox());
+  return result;
+};

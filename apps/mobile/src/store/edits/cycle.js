@@ -1,0 +1,89 @@
+import {
+  DEFAULT_LENGTHS,
+  lengthsOf,
+  loggedCycles,
+  startCorrectedByLastStart,
+  startCorrectedByLog,
+} from '@selfcare/planner';
+import { isCycleData, isLive } from '@selfcare/records';
+import { changesIn } from '../buckets.js';
+import { selectCycleRecord, selectCycleSettings, selectPeriods } from '../selectors/plan.js';
+import { readClock } from '../slices/clock.js';
+import { changesDropped } from '../slices/outbox.js';
+import { changedFields, hasFields } from './changedFields.js';
+import { commit, deleted, RefusedEdit } from './commit.js';
+
+/** Sets any of `enabled`, `cycleLength` and `periodLength`. */
+export const changeCycleSettings = (fields) => (dispatch, getState) => {
+  const stored = selectCycleRecord(getState());
+  const previous = isLive(stored) ? stored : undefined;
+  const lastPeriodStart = selectCycleSettings(getState())?.lastPeriodStart ?? null;
+  const base = previous ?? { enabled: false, ...DEFAULT_LENGTHS, lastPeriodStart };
+  const record = { ...base, ...fields };
+  dispatch(commit([{ type: 'cycleSettings', record, previous, keepsPast: true }]));
+};
+
+function periodEdits(state, cycles, removedStart) {
+  const stored = new Map(
+    selectPeriods(state)
+      .filter(isLive)
+      .map((period) => [period.start, period]),
+  );
+  // This also fixes the lengths of a cycle that has just ended, which were the settings' till now.
+  const isStale = (cycle) => hasFields(changedFields(stored.get(cycle.start) ?? {}, cycle));
+  const isGone = removedStart && !cycles.some(({ start }) => start === removedStart);
+  return [...cycles.filter(isStale), ...(isGone ? [deleted({ start: removedStart })] : [])].map(
+    (record) => ({ type: 'period', record }),
+  );
+}
+
+/**
+ * Removes the period that starts on `remove`, adds the period `put`, or both. `put` needs only a
+ * `start`. Returns the thunk that undoes it.
+ */
+export const changePeriods =
+  ({ remove, put }) =>
+  (dispatch, getState) => {
+    const today = dispatch(readClock());
+    const state = getState();
+    const settings = selectCycleSettings(state);
+    if (!settings) throw new RefusedEdit('Switch cycle tracking on first.');
+    const before = loggedCycles(settings);
+    const removed = before.find(({ start }) => start === remove);
+    const cycles = before.filter((cycle) => cycle !== removed);
+    if (put) {
+      if (put.start > today) throw new RefusedEdit('Period start must be today or an earlier day.');
+      if (cycles.some(({ start }) => start === put.start)) {
+        throw new RefusedEdit('A period that starts on that day is already logged.');
+      }
+      cycles.push({ ...lengthsOf(removed ?? settings), ...put });
+    }
+
+    const record = selectCycleRecord(state);
+    const lastPeriodStart =
+      cycles
+        .map(({ start }) => start)
+        .sort()
+        .at(-1) ?? null;
+    const edits = periodEdits(state, cycles, remove);
+    if (lastPeriodStart !== record.lastPeriodStart) {
+      edits.push({ type: 'cycleSettings', record: { ...record, lastPeriodStart }, yields: true });
+    }
+    dispatch(commit(edits));
+    return changePeriods({ remove: put?.start, put: removed });
+  };
+
+const enterStart = (startCorrectedBy) => (start) => (dispatch, getState) => {
+  const remove = startCorrectedBy(selectCycleSettings(getState()), start);
+  return dispatch(changePeriods({ remove, put: { start } }));
+};
+
+export const logPeriod = enterStart(startCorrectedByLog);
+
+export const setLastPeriodStart = enterStart(startCorrectedByLastStart);
+
+export const eraseCycleData = () => (dispatch, getState) => {
+  dispatch(commit([{ type: 'cycleErasure', record: {} }]));
+  const unsent = changesIn(getState().outbox.pending);
+  dispatch(changesDropped(unsent.filter(({ type, record }) => isCycleData(type, record))));
+};

@@ -1,0 +1,92 @@
+import { startingOn } from '@selfcare/planner';
+import { blueprintOf, LIMITS } from '@selfcare/records';
+import { copyName } from '../../text/copyName.js';
+import {
+  selectLive,
+  selectRecord,
+  selectRoutines,
+  selectWholeRoutine,
+} from '../selectors/records.js';
+import { readClock } from '../slices/clock.js';
+import { commit, deleted, RefusedEdit } from './commit.js';
+import { routineEdits } from './routineEdits.js';
+import { correctedNow, toInstant } from './stamps.js';
+
+const NOTHING_YET = { routine: {}, steps: [] };
+
+// A routine that has not begun has no past to keep, so a typo mended on day one leaves no trace.
+const hasPast = (routine, today) =>
+  Boolean(routine) && (Boolean(routine.changedOn) || !(routine.startDate >= today));
+
+/** Saves a draft, new or not, and returns the routine's id. */
+export const saveRoutine =
+  ({ original = NOTHING_YET, routine, steps }) =>
+  (dispatch, getState, { services }) => {
+    const today = dispatch(readClock());
+    const state = getState();
+    const stored = selectRecord(state, 'routine', routine);
+    if (stored?.purged) throw new RefusedEdit('This routine was deleted on another device.');
+    if (!stored && selectRoutines(state).length >= LIMITS.routines) {
+      throw new RefusedEdit(`You can have ${LIMITS.routines} routines at most. Delete one first.`);
+    }
+    const createdAt = toInstant(correctedNow(state, services.clock));
+    const edited = { routine: stored ? routine : { ...routine, createdAt }, steps };
+    const edits = routineEdits(state, original, edited).map((edit) => ({
+      ...edit,
+      keepsPast: hasPast(stored, today) || Boolean(edit.previous?.changedOn),
+    }));
+    dispatch(commit(edits));
+    return routine.id;
+  };
+
+export const setRoutineActive = (id, isActive) => (dispatch, getState) => {
+  const routine = selectLive(getState(), 'routine', { id });
+  const original = { routine, steps: [] };
+  dispatch(saveRoutine({ original, routine: { ...routine, isActive }, steps: [] }));
+};
+
+/** Its steps and history stay until the purge, in case a later edit elsewhere brings it back. */
+export const deleteRoutine = (id) => (dispatch, getState) => {
+  const record = deleted(selectRecord(getState(), 'routine', { id }));
+  dispatch(commit([{ type: 'routine', record }]));
+};
+
+const saveCopy =
+  ({ routine, steps }) =>
+  (dispatch, _, { services: { newId } }) =>
+    dispatch(
+      saveRoutine({
+        routine: {
+          cyclePhases: [],
+          reminderEnabled: false,
+          ...routine,
+          id: newId(),
+          isActive: false,
+        },
+        steps: steps.map((step) => ({ ...step, id: newId() })),
+      }),
+    );
+
+export const duplicateRoutine = (id) => (dispatch, getState) => {
+  const { routine, steps } = selectWholeRoutine(getState(), id);
+  const { reminderEnabled = false, reminderTime = null } = routine;
+  const blueprint = blueprintOf(routine, steps);
+  return dispatch(
+    saveCopy({
+      routine: {
+        ...blueprint.routine,
+        name: copyName(routine.name),
+        reminderEnabled,
+        reminderTime,
+      },
+      steps: blueprint.steps.map((step, i) => ({ ...step, productIds: steps[i].productIds })),
+    }),
+  );
+};
+
+export const addSharedRoutine =
+  ({ id, snapshot }) =>
+  (dispatch) => {
+    const { routine, steps } = startingOn(snapshot, dispatch(readClock()));
+    return dispatch(saveCopy({ routine: { ...routine, sourceShareId: id }, steps }));
+  };

@@ -1,0 +1,32 @@
+import { planReminders } from '@selfcare/planner';
+import { reminderText } from '../text/reminderText.js';
+import { completionBucket } from './buckets.js';
+import { loadBuckets } from './device/loadBuckets.js';
+import { selectAccess } from './selectors/account.js';
+import { selectPlanInput } from './selectors/plan.js';
+import { selectBucket } from './selectors/records.js';
+import { readClock } from './slices/clock.js';
+
+function plannedReminders(state, now) {
+  const { date, timeZone } = state.clock;
+  const completions = Object.values(selectBucket(state, completionBucket(date)));
+  const until = selectAccess(state).endsAt - state.sync.checkpoint.clockOffset;
+  return planReminders({ ...selectPlanInput(state), completions }, { now, until, timeZone }).map(
+    (reminder) => ({ at: reminder.at, timeZone, ...reminderText(reminder) }),
+  );
+}
+
+/** Makes the device's pending reminders those that the planner gives now; none if signed out. */
+export const refreshReminders =
+  () =>
+  async (dispatch, getState, { services }) => {
+    const today = dispatch(readClock());
+    if (getState().session.status === 'ready')
+      await dispatch(loadBuckets([completionBucket(today)]));
+    const state = getState();
+    // While the data can't be read, the reminders that are pending are the best that there are.
+    if (state.session.status === 'signedOut') await services.reminders.replace([]);
+    if (state.session.status === 'ready') {
+      await services.reminders.replace(plannedReminders(state, services.clock.now()));
+    }
+  };

@@ -1,0 +1,35 @@
+import { addDays, changedAfter, datesFrom, daysBetween } from '@selfcare/planner';
+import { isErased } from '@selfcare/records';
+import { completionBucket, typeOfBucket, versionBucket } from '../buckets.js';
+
+/** The buckets of versions that the days from `date` on are planned from. */
+function versionBucketsFor({ routines, steps, stepProducts, cycleSettings, today }, date) {
+  if (date >= today) return [];
+  const hasChanged = (record) => changedAfter(record, date);
+  const changedParts = new Set(
+    [...steps, ...stepProducts].filter(hasChanged).map(({ routineId }) => routineId),
+  );
+  const owners = routines
+    .filter((routine) => hasChanged(routine) || changedParts.has(routine.id))
+    .map(({ id }) => id);
+  return [...owners, ...(cycleSettings && hasChanged(cycleSettings) ? [null] : [])].map(
+    versionBucket,
+  );
+}
+
+/** The buckets to load before planning `from` to `to`: none unless `from` is in the past. */
+export function pastBucketsFor(planInput, from, to) {
+  const lastPastDate = to < planInput.today ? to : addDays(planInput.today, -1);
+  const pastDates = datesFrom(from, Math.max(0, daysBetween(from, lastPastDate) + 1));
+  return [...versionBucketsFor(planInput, from), ...pastDates.map(completionBucket)];
+}
+
+/** The planner's `versions` and `completions`, from loaded buckets and their names. */
+export function pastInput(names, buckets, erasure) {
+  const recordsOf = (type) =>
+    names.flatMap((name, i) => (typeOfBucket(name) === type ? Object.values(buckets[i]) : []));
+  return {
+    versions: recordsOf('version').filter((version) => !isErased('version', version, erasure)),
+    completions: recordsOf('completion'),
+  };
+}

@@ -1,0 +1,17 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+/**
+ * The routine being edited, shared by the editor's screens: `{ original, routine, steps }`, where
+ * each step carries its `productIds` and `original` is `{ routine, steps }` as the editor opened.
+ */
+export const draft = createSlice({
+  name: 'draft',
+  initialState: null,
+  reducers: {
+    draftOpened: (_, { payload }) => ({ original: payload, ...payload }),
+    draftChanged: (state, { payload }) => state && { ...state, ...payload },
+    draftClosed: () => null,
+  },
+});
+
+export const { draftOpened, draftChanged, draftClosed } = draft.actions;

@@ -1,0 +1,13 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+/** The passing message at the foot of the screen: `{ text, undo }`, `undo` being a thunk. */
+export const notice = createSlice({
+  name: 'notice',
+  initialState: null,
+  reducers: {
+    noticeShown: (_, { payload }) => payload,
+    noticeDismissed: () => null,
+  },
+});
+
+export const { noticeShown, noticeDismissed } = notice.actions;
