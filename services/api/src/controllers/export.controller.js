@@ -1,0 +1,45 @@
+import { Readable } from 'node:stream';
+import { RECORD_TYPES } from '@selfcare/records/validate';
+import { pushTokensOf } from '../db/pushTokens.js';
+import { toOwnedRecord } from '../db/recordRows.js';
+import { readType } from '../db/records.js';
+import { sharesOf } from '../db/shares.js';
+import { accountView, iso } from './views.js';
+
+const FORMAT = 1;
+
+const shareView = (share) => ({
+  id: share.id,
+  routineId: share.routine_id,
+  snapshot: JSON.parse(share.snapshot),
+  createdAt: iso(share.created_at),
+  revokedAt: iso(share.revoked_at),
+});
+
+/** The reply's JSON, envelope included, in pieces: years of history never sit in memory whole. */
+async function* exportText(db, userId, summary) {
+  yield `{"success":true,"data":${JSON.stringify(summary).slice(0, -1)},"records":{`;
+  for (const [index, type] of RECORD_TYPES.entries()) {
+    yield `${index > 0 ? ',' : ''}"${type}":[`;
+    let separator = '';
+    for await (const rows of readType(db, userId, type)) {
+      yield separator + JSON.stringify(rows.map((row) => toOwnedRecord(row, userId))).slice(1, -1);
+      separator = ',';
+    }
+    yield ']';
+  }
+  yield '}}}';
+}
+
+export async function exportAccount({ server, user }, reply) {
+  const { db } = server;
+  const summary = {
+    format: FORMAT,
+    exportedAt: iso(server.now()),
+    ...accountView(server, user),
+    shares: (await sharesOf(db, user.id).orderBy('created_at')).map(shareView),
+    pushTokens: await pushTokensOf(db, user.id).select('token', 'platform'),
+  };
+  reply.type('application/json; charset=utf-8');
+  return Readable.from(exportText(db, user.id, summary), { objectMode: false });
+}

@@ -1,0 +1,3 @@
+export { buildServer } from './server.js';
+export { serve } from './serve.js';
+export { readSettings, StartError } from './settings.js';

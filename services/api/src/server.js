@@ -1,0 +1,60 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import { LIMITS } from '@selfcare/records';
+import Fastify from 'fastify';
+import { IN_MEMORY, openDatabase } from './db/connection.js';
+import { notFound } from './errors.js';
+import { handleError } from './middleware/errorHandler.js';
+import { loggingOptions, logReply } from './middleware/logging.js';
+import { securityHeaders } from './middleware/securityHeaders.js';
+import { apiRoutes } from './routes/index.js';
+import { asksForScreen, serveWebApp } from './routes/webApp.js';
+import { LOCAL_STORES } from './services/billing.js';
+import { terminalMailer } from './services/mailers.js';
+import { runUpkeep, scheduleUpkeep } from './services/upkeep.js';
+
+/**
+ * Resolves to a Fastify instance that is not yet listening; `close()` closes its database too.
+ * It also has `db` (knex) and `runUpkeep()`, which does the hourly purge at once.
+ */
+export async function buildServer({
+  database = IN_MEMORY, // Or the path of a SQLite file, or a PostgreSQL URL.
+  now = () => Date.now(), // Milliseconds.
+  mailer = terminalMailer,
+  stores = LOCAL_STORES, // {} makes purchases unavailable.
+  webFolder, // The web app's export, if it is to be served.
+  publicUrl, // Share links start with it, or else with the address that was called.
+  trustProxy = false,
+  corsOrigins = [],
+  log, // { level, stream? }
+} = {}) {
+  const server = Fastify({
+    ...loggingOptions(log),
+    bodyLimit: LIMITS.requestBytes,
+    requestTimeout: 120_000,
+    trustProxy,
+    frameworkErrors: handleError,
+  });
+  const db = await openDatabase(database);
+  server.addHook('onClose', () => db.destroy());
+  const shared = { db, now, mailer, stores, publicUrl, runUpkeep: () => runUpkeep(db, now()) };
+  for (const [name, value] of Object.entries(shared)) server.decorate(name, value);
+
+  server.setErrorHandler(handleError);
+  server.addHook('onResponse', logReply);
+  await server.register(helmet, securityHeaders(publicUrl));
+  if (corsOrigins.length > 0) {
+    await server.register(cors, {
+      origin: corsOrigins,
+      methods: ['GET', 'POST', 'PATCH', 'DELETE'],
+    });
+  }
+  await server.register(apiRoutes);
+  if (webFolder) await serveWebApp(server, webFolder);
+  server.setNotFoundHandler((request, reply) => {
+    if (webFolder && asksForScreen(request)) return reply.code(200).sendFile('index.html');
+    throw notFound();
+  });
+  scheduleUpkeep(server);
+  return server;
+}

@@ -1,0 +1,75 @@
+import { join, resolve } from 'node:path';
+import envPaths from 'env-paths';
+import { isPostgresUrl } from './db/connection.js';
+import { LOCAL_STORES } from './services/billing.js';
+import { smtpMailer, terminalMailer } from './services/mailers.js';
+
+/** A reason not to start, in words for whoever runs the server. */
+export class StartError extends Error {}
+
+const LOOPBACK = /^(localhost|::1|127(\.\d{1,3}){3})$/;
+const LOG_LEVELS = ['silent', 'error', 'warn', 'info'];
+
+function isOrigin(text) {
+  const url = URL.parse(text);
+  return /^https?:$/.test(url?.protocol) && url.href === `${url.origin}/`;
+}
+
+const listIn = (text) => text.split(',').map((item) => item.trim());
+
+const RULES = {
+  PORT: [(text) => /^\d+$/.test(text) && Number(text) <= 65_535, 'a number from 0 to 65535'],
+  PUBLIC_URL: [isOrigin, 'an address without a path, such as https://planner.example.com'],
+  DATABASE_URL: [isPostgresUrl, 'a URL that starts with postgres://'],
+  SMTP_URL: [
+    (text) => /^smtps?:$/.test(URL.parse(text)?.protocol),
+    'a URL that starts with smtp:// or smtps://',
+  ],
+  BILLING: [(text) => text === 'local', '"local", or not set'],
+  TRUST_PROXY: [
+    (text) =>
+      listIn(text).every((item) =>
+        /^(loopback|linklocal|uniquelocal|[\da-f]*[.:][\da-f.:]+(\/\d+)?)$/i.test(item),
+      ),
+    'the addresses or ranges of your proxies, such as 127.0.0.1 or 10.0.0.0/8',
+  ],
+  CORS_ORIGINS: [
+    (text) => listIn(text).every(isOrigin),
+    'addresses without a path, separated by commas',
+  ],
+  LOG_LEVEL: [(text) => LOG_LEVELS.includes(text), `one of ${LOG_LEVELS.join(', ')}`],
+};
+
+const originOf = (text) => new URL(text).origin;
+
+/**
+ * Turns environment variables into `host`, `port` and the options of buildServer. `forPhone` makes
+ * it a local run on any host.
+ */
+export function readSettings(env, { forPhone = false } = {}) {
+  for (const [name, [isValid, expected]] of Object.entries(RULES)) {
+    if (env[name] && !isValid(env[name])) throw new StartError(`${name} must be ${expected}.`);
+  }
+  const host = env.HOST || '127.0.0.1';
+  const publicUrl = env.PUBLIC_URL ? originOf(env.PUBLIC_URL) : undefined;
+  const isLocalRun = forPhone || (LOOPBACK.test(host) && !publicUrl);
+  if (!isLocalRun && !env.SMTP_URL) {
+    throw new StartError(
+      'A server that others can reach needs SMTP_URL, to email sign-in codes. Set it, or unset HOST and PUBLIC_URL to run on this computer only.',
+    );
+  }
+  const dataFolder = env.DATA_DIR || envPaths('self-care-routine-planner', { suffix: '' }).data;
+  const sender =
+    env.MAIL_FROM || `no-reply@${publicUrl ? new URL(publicUrl).hostname : 'localhost'}`;
+  return {
+    host,
+    port: Number(env.PORT || 3000),
+    publicUrl,
+    database: env.DATABASE_URL || join(resolve(dataFolder), 'planner.sqlite'),
+    mailer: env.SMTP_URL ? smtpMailer(env.SMTP_URL, sender) : terminalMailer,
+    stores: isLocalRun || env.BILLING === 'local' ? LOCAL_STORES : {},
+    trustProxy: env.TRUST_PROXY ? listIn(env.TRUST_PROXY) : false,
+    corsOrigins: env.CORS_ORIGINS ? listIn(env.CORS_ORIGINS).map(originOf) : [],
+    log: { level: env.LOG_LEVEL || (isLocalRun ? 'warn' : 'info') },
+  };
+}
