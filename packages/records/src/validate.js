@@ -90,7 +90,7 @@ const boundsProblems = ({ startDate, endDate }) =>
   );
 
 function versionProblems({ of, key, state, updatedAt }) {
-  const inner = recordProblems(of, { ...state, updatedAt });
+  const inner = recordProblems(of, { updatedAt, ...state });
   if (inner.length > 0)
     return inner.map(({ field, message }) => ({ field: `state.${field}`, message }));
   return unless(recordKey(of, state) === key, 'key', 'key must identify the record in state.');
