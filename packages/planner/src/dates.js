@@ -8,7 +8,7 @@ const THURSDAY = 4;
 export const mod = (value, divisor) => ((value % divisor) + divisor) % divisor;
 
 /** Days since 1 January 1970. */
-export const toDayNumber = (date) => moment.utc(Date.parse(date)).valueOf() / DAY_MS;
+export const toDayNumber = (date) => Date.parse(date) / DAY_MS;
 
 export const toDate = (dayNumber) => moment.utc(dayNumber * DAY_MS).format(FORMAT);
 

@@ -8,7 +8,8 @@ const NO_PRODUCTS = [];
 
 /** A routine ready to be planned: one row a step, removed steps included, in order. */
 function compile(current, stateOf) {
-  const routine = { ...stateOf('routine', current.routine), createdAt: current.routine.createdAt };
+  const stood = stateOf('routine', current.routine) ?? { ...current.routine, isActive: false };
+  const routine = { ...stood, createdAt: current.routine.createdAt };
   const tags = current.tags.filter((tag) => isLive(stateOf('stepProduct', tag)));
   const tagsByStep = groupBy(tags, (tag) => tag.stepId);
   const rows = current.steps.map((currentStep) => {

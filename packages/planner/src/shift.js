@@ -12,17 +12,21 @@ function shifted(record, scheduleField, days) {
   return moved;
 }
 
-function earliestDate({ routine, steps }) {
+function earliestDate({ routine, steps }, today) {
+  // An end alone says nothing of a beginning: what has not ended yet is running today.
+  const beginning = ({ startDate, endDate }) =>
+    startDate ?? (endDate && [endDate, today].sort()[0]);
   const schedules = [routine.defaultSchedule, ...steps.map((step) => step.scheduleOverride)];
   return [
     ...schedules.filter((each) => each?.kind === 'everyNDays').map((each) => each.anchorDate),
-    ...[routine, ...steps].flatMap(({ startDate, endDate }) => startDate ?? endDate ?? []),
+    ...[routine, ...steps].map(beginning).filter(Boolean),
   ].sort()[0];
 }
 
 /** The routine and its steps with all their dates moved together, so that it starts on `date`. */
 export function startingOn({ routine, steps }, date) {
-  const days = daysBetween(routine.startDate ?? earliestDate({ routine, steps }) ?? date, date);
+  const start = routine.startDate ?? earliestDate({ routine, steps }, date) ?? date;
+  const days = daysBetween(start, date);
   return {
     routine: { ...shifted(routine, 'defaultSchedule', days), startDate: date },
     steps: steps.map((step) => shifted(step, 'scheduleOverride', days)),

@@ -1,0 +1,47 @@
+import fc from 'fast-check';
+import { addDays, daysBetween, effectiveSchedule, startingOn } from '../src/index.js';
+import { anyDate, anyRoutine, SEEDED } from './support/arbitraries.js';
+import { datesOfStep, every, march, onWeekdays, routineOf, stepsOf } from './support/build.js';
+
+const datesIn = ({ routine, steps }, stepId, from) =>
+  datesOfStep({ routines: [routine], steps }, stepId, from, addDays(from, 60));
+
+test('a shared routine plays out from its new start as it did from its own', () => {
+  const started = anyRoutine.filter(({ routine }) => routine.startDate);
+  const property = fc.property(started, anyDate, (whole, today) => {
+    const copy = startingOn(whole, today);
+    const offsets = (of, stepId) =>
+      datesIn(of, stepId, of.routine.startDate).map((date) =>
+        daysBetween(of.routine.startDate, date),
+      );
+    expect(copy.routine.startDate).toBe(today);
+    for (const step of whole.steps) {
+      if (!['daily', 'everyNDays'].includes(effectiveSchedule(whole.routine, step).kind)) continue;
+      expect(offsets(copy, step.id)).toEqual(offsets(whole, step.id));
+    }
+  });
+  fc.assert(property, SEEDED);
+});
+
+test('a copy never ends before it starts', () => {
+  const property = fc.property(anyRoutine, anyDate, (whole, today) => {
+    const { routine } = startingOn(whole, today);
+    expect((routine.endDate ?? today) >= routine.startDate).toBe(true);
+  });
+  fc.assert(property, SEEDED);
+});
+
+test('without a start date, the earliest anchor moves to today; weekdays stay', () => {
+  const steps = stepsOf({
+    second: { scheduleOverride: every(40, '2026-01-02') },
+    first: { scheduleOverride: every(40, '2026-01-01') },
+    mondays: { scheduleOverride: onWeekdays(1) },
+  });
+  const copy = startingOn({ routine: routineOf(), steps }, '2027-03-03');
+  expect(steps.map(({ id }) => datesIn(copy, id, '2027-03-01')[0])).toEqual(march(4, 3, 8));
+});
+
+test('a routine with only an end keeps the days that it has left', () => {
+  const whole = { routine: routineOf({ endDate: '2027-03-05' }), steps: stepsOf({ A: {} }) };
+  expect(datesIn(startingOn(whole, '2027-03-03'), 'A', '2027-03-01')).toEqual(march(3, 4, 5));
+});
