@@ -1,6 +1,7 @@
 import debounce from 'lodash.debounce';
 import { refreshAccount, registerForPush } from './account.js';
 import { completionBucket } from './buckets.js';
+import { retryFailedWrite } from './device/keepOutbox.js';
 import { refreshReminders } from './reminders.js';
 import { selectAccount, selectOutbox } from './selectors/account.js';
 import { selectPlanInput } from './selectors/plan.js';
@@ -30,6 +31,7 @@ function syncLoop(store) {
   let wait = RETRY_MS.first;
   let isStopped = false;
   async function run() {
+    store.dispatch(retryFailedWrite());
     const succeeded = await store.dispatch(syncNow());
     clearTimeout(timer);
     if (isStopped || !store.getState().session.userId) return;
@@ -67,22 +69,21 @@ export function startBackgroundWork(store, { appEvents, pushChannel }) {
     attempt(refreshAccount());
   }
 
+  function followSession({ session }) {
+    catchUp();
+    if (session.userId) attempt(registerForPush());
+  }
+
   // The phone may suspend the app before a timer fires.
   function finishUp() {
+    store.dispatch(retryFailedWrite());
     syncSoon.flush();
     remindSoon.flush();
   }
 
   const ticker = setInterval(() => store.dispatch(readClock()), CLOCK_CHECK_MS);
   const stops = [
-    watch(
-      store,
-      ({ session }) => [session.userId],
-      ({ session }) => {
-        catchUp();
-        if (session.userId) attempt(registerForPush());
-      },
-    ),
+    watch(store, ({ session }) => [session.userId], followSession),
     watch(
       store,
       ({ outbox }) => [outbox],
@@ -98,5 +99,6 @@ export function startBackgroundWork(store, { appEvents, pushChannel }) {
     syncSoon.cancel,
     remindSoon.cancel,
   ];
+  followSession(store.getState());
   return () => stops.forEach((stop) => stop());
 }

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { createPersistoid, getStoredState } from 'redux-persist';
+import { storedObject } from './storedShape.js';
 
 export const CHECKPOINT = 'checkpoint';
 const OUTBOX = 'outbox';
@@ -57,7 +58,9 @@ export function openAccountDisk(storage, userId) {
     read: (names) =>
       whileOpen(async () => {
         const texts = await storage.getMany(names.map((name) => keyPrefix + name));
-        return Object.fromEntries(names.map((name, i) => [name, JSON.parse(texts[i] ?? '{}')]));
+        return Object.fromEntries(
+          names.map((name, i) => [name, storedObject(JSON.parse(texts[i] ?? '{}'))]),
+        );
       }),
 
     /** Writes `{ [name]: value }` in one transaction. */
@@ -68,7 +71,12 @@ export function openAccountDisk(storage, userId) {
         ),
       ),
 
-    loadOutbox: () => whileOpen(() => getStoredState(outboxConfig)),
+    async loadOutbox() {
+      const stored = await whileOpen(() => getStoredState(outboxConfig));
+      return (
+        stored && { pending: storedObject(stored.pending), refused: storedObject(stored.refused) }
+      );
+    },
 
     /** Resolves to whether the write succeeded. */
     async saveOutbox({ pending, refused }) {

@@ -1,4 +1,5 @@
 import { accountsChanged } from '../slices/session.js';
+import { storedObject } from './storedShape.js';
 
 const KEY = 'device';
 
@@ -8,7 +9,10 @@ export const DEVICE_FORMAT = 1;
 /** `{ format, accounts }`: who has data here, and in what format. */
 export async function readDirectory(storage) {
   const [text] = await storage.getMany([KEY]);
-  return text == null ? { format: DEVICE_FORMAT, accounts: {} } : JSON.parse(text);
+  if (text == null) return { format: DEVICE_FORMAT, accounts: {} };
+  const { format, accounts } = JSON.parse(text);
+  // A newer format may have another shape.
+  return format > DEVICE_FORMAT ? { format } : { format, accounts: storedObject(accounts) };
 }
 
 /** Sets one person's `{ user, entitlement }`, or removes them if it is null. */

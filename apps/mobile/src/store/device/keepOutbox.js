@@ -1,5 +1,6 @@
 import { writeEnded } from '../slices/sync.js';
 
+/** Resolves to whether the write succeeded. */
 export const saveOutbox =
   () =>
   async (dispatch, getState, { account }) => {
@@ -7,7 +8,12 @@ export const saveOutbox =
     if (account.disk.isOpen() && saved === getState().sync.writeFailed) {
       dispatch(writeEnded({ failed: !saved }));
     }
+    return saved;
   };
+
+export const retryFailedWrite = () => (dispatch, getState) => {
+  if (getState().sync.writeFailed) dispatch(saveOutbox());
+};
 
 /** Middleware that writes each change of the outbox at once. No account is set until it loads. */
 export const keepOutbox = (context) => (store) => (next) => (action) => {

@@ -23,7 +23,7 @@ export const changeCycleSettings = (fields) => (dispatch, getState) => {
   dispatch(commit([{ type: 'cycleSettings', record, previous, keepsPast: true }]));
 };
 
-function periodEdits(state, cycles, removedStart) {
+function periodEdits(state, cycles, { remove, put }) {
   const stored = new Map(
     selectPeriods(state)
       .filter(isLive)
@@ -31,18 +31,19 @@ function periodEdits(state, cycles, removedStart) {
   );
   // This also fixes the lengths of a cycle that has just ended, which were the settings' till now.
   const isStale = (cycle) => hasFields(changedFields(stored.get(cycle.start) ?? {}, cycle));
-  const isGone = removedStart && !cycles.some(({ start }) => start === removedStart);
-  return [...cycles.filter(isStale), ...(isGone ? [deleted({ start: removedStart })] : [])].map(
-    (record) => ({ type: 'period', record }),
-  );
+  const isGone = remove && !cycles.some(({ start }) => start === remove);
+  return [
+    ...cycles.filter(isStale).map((record) => ({ record, yields: record.start !== put?.start })),
+    ...(isGone ? [{ record: deleted({ start: remove }) }] : []),
+  ].map((edit) => ({ type: 'period', ...edit }));
 }
 
 /**
  * Removes the period that starts on `remove`, adds the period `put`, or both. `put` needs only a
- * `start`. Returns the thunk that undoes it.
+ * `start`. Returns the thunk that undoes it, whose `backTo` has the lengths that each cycle had.
  */
 export const changePeriods =
-  ({ remove, put }) =>
+  ({ remove, put, backTo = [] }) =>
   (dispatch, getState) => {
     const today = dispatch(readClock());
     const state = getState();
@@ -50,7 +51,9 @@ export const changePeriods =
     if (!settings) throw new RefusedEdit('Switch cycle tracking on first.');
     const before = loggedCycles(settings);
     const removed = before.find(({ start }) => start === remove);
-    const cycles = before.filter((cycle) => cycle !== removed);
+    const cycles = before
+      .filter((cycle) => cycle !== removed)
+      .map((cycle) => backTo.find(({ start }) => start === cycle.start) ?? cycle);
     if (put) {
       if (put.start > today) throw new RefusedEdit('Period start must be today or an earlier day.');
       if (cycles.some(({ start }) => start === put.start)) {
@@ -65,12 +68,12 @@ export const changePeriods =
         .map(({ start }) => start)
         .sort()
         .at(-1) ?? null;
-    const edits = periodEdits(state, cycles, remove);
+    const edits = periodEdits(state, cycles, { remove, put });
     if (lastPeriodStart !== record.lastPeriodStart) {
       edits.push({ type: 'cycleSettings', record: { ...record, lastPeriodStart }, yields: true });
     }
     dispatch(commit(edits));
-    return changePeriods({ remove: put?.start, put: removed });
+    return changePeriods({ remove: put?.start, put: removed, backTo: before });
   };
 
 const enterStart = (startCorrectedBy) => (start) => (dispatch, getState) => {

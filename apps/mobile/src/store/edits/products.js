@@ -6,7 +6,7 @@ import { correctedNow, toInstant } from './stamps.js';
 
 /** Saves a product. Of a stored one, only the fields that differ from `original` are written. */
 export const saveProduct =
-  (product, original = {}) =>
+  (product, original) =>
   (dispatch, getState, { services }) => {
     const state = getState();
     const stored = selectLive(state, 'product', product);
@@ -15,7 +15,7 @@ export const saveProduct =
         `The shelf holds ${LIMITS.products} products at most. Delete one first.`,
       );
     }
-    const fields = changedFields(original, product);
+    const fields = changedFields(original ?? stored ?? {}, product);
     if (stored && !hasFields(fields)) return;
     const createdAt = toInstant(correctedNow(state, services.clock));
     const record = stored ? { ...stored, ...fields } : { createdAt, ...product };
@@ -30,7 +30,9 @@ export const deleteProduct = (id) => (dispatch, getState) => {
     const previous = { ...tag, routineId };
     return { type: 'stepProduct', previous, record: deleted(previous), keepsPast: true };
   };
-  const { name } = selectRecord(state, 'product', { id });
+  const product = selectLive(state, 'product', { id });
+  if (!product) return;
   const tags = selectTags(state).filter((tag) => tag.productId === id);
-  dispatch(commit([{ type: 'product', record: deleted({ id, name }) }, ...tags.map(untag)]));
+  const record = deleted({ id, name: product.name });
+  dispatch(commit([{ type: 'product', record }, ...tags.map(untag)]));
 };

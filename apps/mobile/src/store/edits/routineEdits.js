@@ -21,10 +21,12 @@ function recordEdits(state, type, original, edited) {
   const previous = selectRecord(state, type, edited);
   if (!previous) return [{ type, record: edited }];
   const fields = changedFields(original, edited);
-  if (!hasFields(fields)) return [];
+  // A routine that was deleted elsewhere meanwhile comes back, or the person's work would vanish.
+  const comesBack = type === 'routine' && !isLive(previous);
+  if (!hasFields(fields) && !comesBack) return [];
   const base = isLive(previous) ? previous : { ...edited, ...previous, deletedAt: null };
   // A routine that comes back was never absent from a day; a step was.
-  return [{ type, previous: type === 'routine' ? base : previous, record: { ...base, ...fields } }];
+  return [{ type, previous: comesBack ? base : previous, record: { ...base, ...fields } }];
 }
 
 function removalEdits(state, type, identity) {
@@ -51,10 +53,8 @@ function tagEdits(state, { id: stepId, routineId }, before, after) {
 export function routineEdits(state, original, edited) {
   const originals = new Map(original.steps.map((step) => [step.id, step]));
   const kept = new Set(edited.steps.map(({ id }) => id));
-  // A routine that was deleted elsewhere meanwhile comes back, or the person's work would vanish.
-  const before = isLive(selectRecord(state, 'routine', edited.routine)) ? original.routine : {};
   return [
-    ...recordEdits(state, 'routine', before, edited.routine),
+    ...recordEdits(state, 'routine', original.routine, edited.routine),
     ...positioned(edited.steps, originals).flatMap(({ productIds = [], ...fields }) => {
       const step = { ...fields, routineId: edited.routine.id };
       const stepBefore = originals.get(step.id) ?? {};

@@ -1,5 +1,5 @@
 import { startingOn } from '@selfcare/planner';
-import { blueprintOf, LIMITS } from '@selfcare/records';
+import { blueprintOf, isLive, LIMITS } from '@selfcare/records';
 import { copyName } from '../../text/copyName.js';
 import {
   selectLive,
@@ -13,6 +13,7 @@ import { routineEdits } from './routineEdits.js';
 import { correctedNow, toInstant } from './stamps.js';
 
 const NOTHING_YET = { routine: {}, steps: [] };
+const DELETED_ELSEWHERE = 'This routine was deleted on another device.';
 
 // A routine that has not begun has no past to keep, so a typo mended on day one leaves no trace.
 const hasPast = (routine, today) =>
@@ -25,9 +26,12 @@ export const saveRoutine =
     const today = dispatch(readClock());
     const state = getState();
     const stored = selectRecord(state, 'routine', routine);
-    if (stored?.purged) throw new RefusedEdit('This routine was deleted on another device.');
-    if (!stored && selectRoutines(state).length >= LIMITS.routines) {
+    if (stored?.purged) throw new RefusedEdit(DELETED_ELSEWHERE);
+    if (!isLive(stored) && selectRoutines(state).length >= LIMITS.routines) {
       throw new RefusedEdit(`You can have ${LIMITS.routines} routines at most. Delete one first.`);
+    }
+    if (steps.length > LIMITS.stepsPerRoutine) {
+      throw new RefusedEdit(`A routine can have ${LIMITS.stepsPerRoutine} steps at most.`);
     }
     const createdAt = toInstant(correctedNow(state, services.clock));
     const edited = { routine: stored ? routine : { ...routine, createdAt }, steps };
@@ -39,16 +43,22 @@ export const saveRoutine =
     return routine.id;
   };
 
+function wholeRoutine(state, id) {
+  const whole = selectWholeRoutine(state, id);
+  if (!whole) throw new RefusedEdit(DELETED_ELSEWHERE);
+  return whole;
+}
+
 export const setRoutineActive = (id, isActive) => (dispatch, getState) => {
-  const routine = selectLive(getState(), 'routine', { id });
+  const { routine } = wholeRoutine(getState(), id);
   const original = { routine, steps: [] };
   dispatch(saveRoutine({ original, routine: { ...routine, isActive }, steps: [] }));
 };
 
 /** Its steps and history stay until the purge, in case a later edit elsewhere brings it back. */
 export const deleteRoutine = (id) => (dispatch, getState) => {
-  const record = deleted(selectRecord(getState(), 'routine', { id }));
-  dispatch(commit([{ type: 'routine', record }]));
+  const routine = selectLive(getState(), 'routine', { id });
+  if (routine) dispatch(commit([{ type: 'routine', record: deleted(routine) }]));
 };
 
 const saveCopy =
@@ -68,7 +78,7 @@ const saveCopy =
     );
 
 export const duplicateRoutine = (id) => (dispatch, getState) => {
-  const { routine, steps } = selectWholeRoutine(getState(), id);
+  const { routine, steps } = wholeRoutine(getState(), id);
   const { reminderEnabled = false, reminderTime = null } = routine;
   const blueprint = blueprintOf(routine, steps);
   return dispatch(

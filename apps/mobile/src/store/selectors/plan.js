@@ -1,10 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { cycleSettingsFrom } from '@selfcare/planner';
-import { isErased } from '@selfcare/records';
+import { isErased, isLive } from '@selfcare/records';
 import {
   selectAllPeriods,
   selectAllSteps,
   selectAllTags,
+  selectBucket,
   selectRecord,
   selectRoutines,
 } from './records.js';
@@ -27,9 +28,15 @@ export const selectCycleSettings = createSelector(
   cycleSettingsFrom,
 );
 
+// A tag outlives its product if another device added it before hearing of the deletion.
+const selectPlannedTags = createSelector(
+  [selectAllTags, (state) => selectBucket(state, 'product')],
+  (tags, products) => tags.filter((tag) => !isLive(tag) || isLive(products[tag.productId])),
+);
+
 /** What the planner needs for today and later days. */
 export const selectPlanInput = createSelector(
-  [selectRoutines, selectAllSteps, selectAllTags, selectCycleSettings, selectToday],
+  [selectRoutines, selectAllSteps, selectPlannedTags, selectCycleSettings, selectToday],
   (routines, steps, stepProducts, cycleSettings, today) => ({
     routines,
     steps,

@@ -1,4 +1,5 @@
 import { CHECKPOINT } from '../device/accountDisk.js';
+import { saveOutbox } from '../device/keepOutbox.js';
 import { storedBucketNames } from '../device/loadBuckets.js';
 import { addressOf } from '../buckets.js';
 import { selectOutbox } from '../selectors/account.js';
@@ -31,7 +32,7 @@ const queueUnlessEdited =
       return !getState().outbox.pending[bucket]?.[key];
     });
     dispatch(changesQueued(unedited));
-    if (!(await disk.whileOpen(() => disk.saveOutbox(getState().outbox)))) {
+    if (!(await disk.whileOpen(() => dispatch(saveOutbox())))) {
       throw new Error("The outbox couldn't be saved.");
     }
   };

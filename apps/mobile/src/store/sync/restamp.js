@@ -1,6 +1,7 @@
 import { groupBy } from '@selfcare/planner';
 import { MAX_STAMP_LEAD_MS, stampOf } from '@selfcare/records';
 import { bucketOf } from '../buckets.js';
+import { saveOutbox } from '../device/keepOutbox.js';
 import { loadBuckets } from '../device/loadBuckets.js';
 import { correctedNow, lowestWinningStamp, stamped } from '../edits/stamps.js';
 import { selectOutbox } from '../selectors/account.js';
@@ -34,8 +35,14 @@ export const restamp =
           stamp + 1,
           ...group.map((change) => lowestWinningStamp(confirmedOnly, change)),
         );
-        return group.map(({ type, record }) => ({ type, record: stamped(record, stamp) }));
+        return group
+          .filter(({ record }) => stampOf(record) !== stamp)
+          .map(({ type, record }) => ({ type, record: stamped(record, stamp) }));
       });
-    if (changes.length > 0) dispatch(changesQueued(changes));
+    if (changes.length > 0) {
+      dispatch(changesQueued(changes));
+      // Before they are sent: stamped once more after a crash, they would beat later edits.
+      await dispatch(saveOutbox());
+    }
     return tooFarAhead(getState(), serverTime).length === 0;
   };

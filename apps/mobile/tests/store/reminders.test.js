@@ -1,0 +1,67 @@
+import { refreshReminders } from '../../src/store/reminders.js';
+import { selectAccess, selectIsLocked } from '../../src/store/selectors/account.js';
+import { signOut, startApp } from '../../src/store/session.js';
+import { aloneDevice } from './support/aloneDevice.js';
+import { addRoutine, toggle } from './support/person.js';
+
+const AT_NINE = { reminderEnabled: true, reminderTime: '21:00' };
+
+let device;
+const refresh = () => device.dispatch(refreshReminders()).then(() => device.reminders);
+const times = async () =>
+  (await refresh()).map(({ at }) => new Date(at).toISOString().slice(5, 16));
+
+beforeEach(async () => (device = await aloneDevice()));
+
+test('R4: checking every step cancels the reminder, and unchecking one brings it back', async () => {
+  const { stepIds } = addRoutine(device, ['A', 'B'], AT_NINE);
+  device.goTo('2027-03-01T20:00Z');
+  for (const stepId of stepIds) await toggle(device, stepId);
+  expect((await times())[0]).toBe('03-02T21:00');
+  await toggle(device, stepIds[1]);
+  expect((await times())[0]).toBe('03-01T21:00');
+});
+
+test('R6: the last of 60 says to open the app', async () => {
+  for (let hour = 13; hour < 19; hour += 1)
+    addRoutine(device, ['A'], { ...AT_NINE, reminderTime: `${hour}:00` });
+  const asksToOpen = (await refresh()).map(({ body }) => body.includes('Open the app'));
+  expect(asksToOpen).toEqual([...Array(59).fill(false), true]);
+});
+
+test.each([{ category: 'medications' }, { category: 'supplements' }, { cyclePhases: ['luteal'] }])(
+  'R7: the lock screen names nothing of a routine with %j',
+  async (fields) => {
+    addRoutine(device, ['Sertraline 50 mg'], { ...AT_NINE, name: 'Sertraline', ...fields });
+    addRoutine(device, ['Cleanse'], AT_NINE);
+    const [{ title, body }] = await refresh();
+    expect([title, body]).toEqual(['Time for your routines', 'Skincare and 1 more.']);
+  },
+);
+
+test('reminders follow the time zone', async () => {
+  addRoutine(device, ['A'], AT_NINE);
+  device.timeZone = 'America/Chicago';
+  expect((await times())[0]).toBe('03-02T03:00');
+});
+
+test('reminders end with access, which ends offline too', async () => {
+  addRoutine(device, ['A'], AT_NINE);
+  expect((await times()).at(-1)).toBe('03-14T21:00');
+  expect(device.select(selectAccess).status).toBe('trial');
+  device.goTo(15);
+  expect(await times()).toEqual([]);
+  expect(device.select(selectIsLocked)).toBe(true);
+});
+
+test('reminders stay while the data cannot be read, and go with a sign-out', async () => {
+  addRoutine(device, ['A'], AT_NINE);
+  expect(await times()).toHaveLength(14);
+  device.storage.before = () => Promise.reject(new Error('Busy'));
+  await device.dispatch(startApp());
+  expect(await times()).toHaveLength(14);
+
+  await device.restart();
+  await device.dispatch(signOut());
+  expect(await times()).toEqual([]);
+});

@@ -1,0 +1,138 @@
+import { jest } from '@jest/globals';
+import { saveOutbox } from '../../src/store/device/keepOutbox.js';
+import { selectHasUnsynced } from '../../src/store/selectors/account.js';
+import { startApp } from '../../src/store/session.js';
+import { syncNow } from '../../src/store/sync/syncNow.js';
+import { aloneDevice } from './support/aloneDevice.js';
+import { isWrite } from './support/memoryStorage.js';
+import { addRoutine, isDone, march, openDay, sync, titlesOn, toggle } from './support/person.js';
+
+let device, stepId;
+const status = () => device.state().session.status;
+const fail = (when) => {
+  device.storage.before = (...call) => when(...call) && Promise.reject(new Error('Disk error'));
+};
+
+async function expectDataWhole() {
+  expect(status()).toBe('ready');
+  expect(await titlesOn(device, march(1))).toEqual(['Cleanse']);
+  expect(await isDone(device, stepId, march(1))).toBe(true);
+}
+
+// A synced routine, and a check that waits in the outbox.
+beforeEach(async () => {
+  // redux-persist logs each failed write.
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  device = await aloneDevice();
+  [stepId] = addRoutine(device, ['Cleanse']).stepIds;
+  await sync(device);
+  await toggle(device, stepId);
+  await device.storage.settled();
+});
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
+
+describe('Y7: a load', () => {
+  beforeEach(() => device.boot());
+
+  async function expectStartToEndIn(expected) {
+    await device.dispatch(startApp());
+    expect(await device.dispatch(syncNow())).toBe(false);
+    await device.storage.settled();
+    expect(status()).toBe(expected);
+    expect(device.storage.writes).toEqual([]);
+  }
+
+  test.each(['device', 'user/ada/outbox', 'user/ada/step'])(
+    'that fails at %s writes nothing, and can be tried again',
+    async (key) => {
+      fail((method, keys) => method === 'getMany' && keys.includes(key));
+      await expectStartToEndIn('loadFailed');
+      fail(() => false);
+      await device.dispatch(startApp());
+      await expectDataWhole();
+    },
+  );
+
+  test.each(
+    ['device', 'user/ada/outbox', 'user/ada/checkpoint', 'user/ada/routine'].flatMap((key) =>
+      ['{"pen', 'null', '[]', '7'].map((text) => [key, text]),
+    ),
+  )('that finds %s to be %s writes nothing', async (key, text) => {
+    device.values.set(key, text);
+    await expectStartToEndIn('loadFailed');
+  });
+
+  test('that finds a newer format leaves it untouched', async () => {
+    device.values.set('device', '{"format":2,"people":[]}');
+    await expectStartToEndIn('tooNew');
+  });
+
+  test('that finds the keychain locked is no sign-out', async () => {
+    device.services.sessionToken.load = () => Promise.reject(new Error('Locked'));
+    await expectStartToEndIn('loadFailed');
+  });
+
+  test('that is slow is waited for', async () => {
+    jest.useFakeTimers();
+    device.storage.before = () => new Promise((resolve) => setTimeout(resolve, 60_000));
+    const started = device.dispatch(startApp());
+    await jest.advanceTimersByTimeAsync(150_000);
+    expect(status()).toBe('loading');
+    device.storage.before = null;
+    await jest.advanceTimersByTimeAsync(60_000);
+    await started;
+    expect(device.storage.writes).toEqual([]);
+    await expectDataWhole();
+  });
+
+  test('after a reinstall ignores the token that outlived it', async () => {
+    device.values.clear();
+    await expectStartToEndIn('signedOut');
+  });
+});
+
+test('a damaged day is never written over, and its edits stay in the outbox', async () => {
+  const key = `user/ada/completion/${march(1)}`;
+  device.values.set(key, '{"cut');
+  device.goTo(9);
+  await device.restart();
+  await expect(openDay(device, march(1))).rejects.toThrow();
+  expect(await device.dispatch(syncNow())).toBe(false);
+  expect(device.values.get(key)).toBe('{"cut');
+  expect(device.select(selectHasUnsynced)).toBe(true);
+});
+
+test('a failed write is shown until a retry succeeds, and nothing is lost', async () => {
+  fail(isWrite);
+  addRoutine(device, ['Floss'], { timeSlot: 'evening' });
+  expect(await device.dispatch(saveOutbox())).toBe(false);
+  expect(device.state().sync.writeFailed).toBe(true);
+
+  fail(() => false);
+  expect(await device.dispatch(saveOutbox())).toBe(true);
+  expect(device.state().sync.writeFailed).toBe(false);
+  await device.restart();
+  expect(await titlesOn(device, march(1))).toEqual(['Cleanse', 'Floss']);
+});
+
+test('a sync writes the records, then the cursor, then the outbox', async () => {
+  device.values.delete('user/ada/checkpoint');
+  await device.restart();
+  await sync(device);
+  await device.storage.settled();
+  expect(device.storage.writes.map(([[key]]) => key)).toEqual(
+    [`completion/${march(1)}`, 'checkpoint', 'outbox'].map((name) => `user/ada/${name}`),
+  );
+});
+
+test('a sync that cannot write its records keeps the outbox', async () => {
+  fail(isWrite);
+  expect(await device.dispatch(syncNow())).toBe(false);
+  expect(device.state().sync.failure).toBe('error');
+  await device.restart();
+  await expectDataWhole();
+});

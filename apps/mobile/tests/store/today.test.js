@@ -1,0 +1,78 @@
+import { readLastDone } from '../../src/store/device/doneDays.js';
+import { RefusedEdit } from '../../src/store/edits/commit.js';
+import { toggleDone } from '../../src/store/edits/completions.js';
+import { selectToday } from '../../src/store/selectors/plan.js';
+import { readClock } from '../../src/store/slices/clock.js';
+import { aloneDevice } from './support/aloneDevice.js';
+import { addRoutine, isDone, march, sync, toggle } from './support/person.js';
+
+let device, routineId, first, second;
+
+beforeEach(async () => {
+  device = await aloneDevice();
+  const routine = addRoutine(device, ['First', { title: 'Second', timeSlotOverride: 'evening' }]);
+  routineId = routine.id;
+  [first, second] = routine.stepIds;
+});
+
+test('D1: after a night, the day and a check are those of the new date', async () => {
+  device.goTo('2027-03-01T23:58Z');
+  expect(device.dispatch(readClock())).toBe(march(1));
+  device.goTo('2027-03-02T07:00Z');
+  await toggle(device, first);
+  expect(device.select(selectToday)).toBe(march(2));
+  expect(await isDone(device, first, march(2))).toBe(true);
+  expect(await isDone(device, first, march(1))).toBe(false);
+});
+
+test('D2: a Chicago evening is still the day of its morning', async () => {
+  device.timeZone = 'America/Chicago';
+  device.goTo('2027-03-01T09:00-06:00');
+  await toggle(device, first);
+  device.goTo('2027-03-01T19:00-06:00');
+  await device.restart();
+  expect(device.select(selectToday)).toBe(march(1));
+  expect(await isDone(device, first, march(1))).toBe(true);
+});
+
+test('S4: checking one step leaves the other open, and a second tap unchecks', async () => {
+  await toggle(device, first);
+  expect(await isDone(device, second, march(1))).toBe(false);
+  await toggle(device, first);
+  expect(await isDone(device, first, march(1))).toBe(false);
+});
+
+test.each([
+  [march(2), "Future steps can't be checked."],
+  ['2027-02-01', 'This day is still loading.'],
+])('a check on %s is refused: %s', (date, message) => {
+  const check = () => device.dispatch(toggleDone({ stepId: first, routineId, date }));
+  expect(check).toThrow(RefusedEdit);
+  expect(check).toThrow(message);
+});
+
+test('a check-off is one small write, of the outbox alone', async () => {
+  await sync(device);
+  await device.storage.settled();
+  device.storage.writes.length = 0;
+  await toggle(device, first);
+  await device.storage.settled();
+  expect(device.storage.writes).toEqual([[['user/ada/outbox', expect.any(String)]]]);
+  expect(device.storage.writes[0][0][1].length).toBeLessThan(1000);
+});
+
+test('"last done" follows checks and unchecks, synced or not', async () => {
+  const lastDone = () => device.dispatch(readLastDone([first, second]));
+  device.goTo('2027-04-02T12:00Z');
+  for (const date of [march(5), march(31), '2027-04-01']) await toggle(device, first, date);
+  expect(await lastDone()).toEqual({ [first]: '2027-04-01', [second]: null });
+
+  await sync(device);
+  await device.restart();
+  await toggle(device, first, '2027-04-01');
+  expect((await lastDone())[first]).toBe(march(31));
+
+  await toggle(device, first, march(31));
+  await sync(device);
+  expect((await lastDone())[first]).toBe(march(5));
+});
