@@ -1,0 +1,184 @@
+import { loggedCycles } from '@selfcare/planner';
+import { DAY_MS } from '@selfcare/records';
+import { readLastDone } from '../../apps/mobile/src/store/device/doneDays.js';
+import {
+  changeCycleSettings,
+  changePeriods,
+  eraseCycleData,
+  logPeriod,
+} from '../../apps/mobile/src/store/edits/cycle.js';
+import { deleteProduct } from '../../apps/mobile/src/store/edits/products.js';
+import { deleteRoutine, setRoutineActive } from '../../apps/mobile/src/store/edits/routines.js';
+import { refreshReminders } from '../../apps/mobile/src/store/reminders.js';
+import { selectCycleSettings } from '../../apps/mobile/src/store/selectors/plan.js';
+import {
+  addProduct,
+  editRoutine,
+  editStep,
+  entriesOn,
+  isDone,
+  march,
+  sync,
+  titlesOn,
+  toggle,
+} from '../../apps/mobile/tests/store/support/person.js';
+import { expectInStep, twoDevices } from '../support/twoDevices.js';
+
+let world, a, b, routine, cleanse, tone;
+
+beforeEach(async () => {
+  ({ world, a, b, routine } = await twoDevices());
+  [cleanse, tone] = routine.stepIds;
+});
+
+afterEach(() => world.api.close());
+
+async function expectOnBoth(look, expected) {
+  await sync(a, b, a);
+  await expectInStep(world, a, b);
+  expect([await look(a), await look(b)]).toEqual([expected, expected]);
+}
+
+const titles = (day) => (device) => titlesOn(device, march(day));
+
+test('Y1: a step checked on two phones is one completion, and one uncheck ends it', async () => {
+  const done = (device) => isDone(device, cleanse, march(1));
+  await toggle(a, cleanse);
+  await toggle(b, cleanse);
+  await expectOnBoth(done, true);
+  const names = Object.keys(await world.serverRecords(a));
+  expect(names.filter((name) => name.startsWith('completion/'))).toHaveLength(1);
+  await toggle(b, cleanse);
+  await expectOnBoth(done, false);
+});
+
+test('Y3: edits to two steps of one routine both survive', async () => {
+  editStep(a, cleanse, { title: 'From A' });
+  editStep(b, tone, { title: 'From B' });
+  await expectOnBoth(titles(1), ['From A', 'From B']);
+});
+
+test('the later edit wins, whichever is synced first', async () => {
+  editStep(b, cleanse, { title: 'Earlier' });
+  world.wait(1);
+  editStep(a, cleanse, { title: 'Later' });
+  await expectOnBoth(titles(1), ['Later', 'Tone']);
+});
+
+test.each([365, -365])(
+  'Y4: with a clock %i days off, an edit arrives and can be overruled',
+  async (days) => {
+    a.skewMs = days * DAY_MS;
+    editStep(a, cleanse, { title: 'From A' });
+    await sync(a, b);
+    expect(await titlesOn(b, march(1))).toEqual(['From A', 'Tone']);
+    editStep(b, cleanse, { title: 'From B' });
+    await sync(b, a);
+    a.skewMs = 0;
+    await expectOnBoth(titles(1), ['From B', 'Tone']);
+  },
+);
+
+test('Y5: a purged routine stays deleted, and its content leaves every device', async () => {
+  const c = await world.signedIn('login');
+  await toggle(a, cleanse);
+  editRoutine(b, routine.id, { name: 'Older edit' });
+  world.goTo(march(2));
+  editStep(a, tone, { title: 'Toner' });
+  await sync(a, c);
+  a.dispatch(deleteRoutine(routine.id));
+  await sync(a);
+
+  world.goTo('2027-04-02');
+  await world.api.server.runUpkeep();
+  editRoutine(c, routine.id, { name: 'Newer edit' });
+  await toggle(c, tone);
+  await sync(c);
+  await expectOnBoth(titles(1), []);
+  await expectInStep(world, c);
+  expect(Object.values(await world.serverRecords(a))).toMatchObject([{ purged: true }]);
+  for (const device of [a, b, c]) {
+    await device.storage.settled();
+    expect(device.storedText()).not.toMatch(/Skincare|Cleanse|Tone|edit/);
+    expect(await device.dispatch(readLastDone([cleanse]))).toEqual({ [cleanse]: null });
+  }
+});
+
+test('Y8: edits from two devices merge in the past as they do today', async () => {
+  world.goTo(march(15));
+  editStep(a, cleanse, { title: 'From A' });
+  await sync(a);
+  world.goTo(march(20));
+  editStep(b, tone, { title: 'From B' });
+  world.goTo(march(25));
+  await expectOnBoth(titles(14), ['Cleanse', 'Tone']);
+  await expectOnBoth(titles(17), ['From A', 'Tone']);
+  await expectOnBoth(titles(21), ['From A', 'From B']);
+});
+
+test('a product deleted on one device does not show where the other tagged it', async () => {
+  const id = addProduct(a, 'Serum');
+  await sync(a, b);
+  a.dispatch(deleteProduct(id));
+  editStep(b, cleanse, { productIds: [id] });
+  await expectOnBoth(async (device) => (await entriesOn(device, march(1)))[0].productIds, []);
+});
+
+test('R5: a routine switched off on another phone has nothing pending after a sync', async () => {
+  editRoutine(a, routine.id, { reminderEnabled: true, reminderTime: '21:00' });
+  await sync(a, b);
+  await a.dispatch(refreshReminders());
+  expect(a.reminders).toHaveLength(14);
+  b.dispatch(setRoutineActive(routine.id, false));
+  await sync(b, a);
+  await a.dispatch(refreshReminders());
+  expect(a.reminders).toEqual([]);
+});
+
+describe('cycle data', () => {
+  const cycles = (device) =>
+    loggedCycles(device.select(selectCycleSettings)).map(({ start, cycleLength }) => [
+      start,
+      cycleLength,
+    ]);
+
+  beforeEach(async () => {
+    a.dispatch(changeCycleSettings({ enabled: true }));
+    a.dispatch(logPeriod('2027-02-01'));
+    await sync(a, b);
+    world.wait(10);
+  });
+
+  test('Y9: a period logged on one device survives a change of length on the other', async () => {
+    a.dispatch(logPeriod(march(1)));
+    await sync(a);
+    world.wait(10);
+    b.dispatch(changeCycleSettings({ cycleLength: 30 }));
+    await expectOnBoth(cycles, [
+      ['2027-02-01', 28],
+      [march(1), 30],
+    ]);
+  });
+
+  test('logging a period does not bring back one that the other device removed', async () => {
+    b.dispatch(changeCycleSettings({ cycleLength: 30 }));
+    a.dispatch(changePeriods({ remove: '2027-02-01' }));
+    world.wait(10);
+    b.dispatch(logPeriod(march(1)));
+    await expectOnBoth(cycles, [[march(1), 30]]);
+  });
+
+  test('an erasure reaches the server and the other device, with its unsent edits', async () => {
+    b.dispatch(logPeriod('2027-02-27'));
+    b.dispatch(changeCycleSettings({ cycleLength: 30 }));
+    world.wait(10);
+    a.dispatch(eraseCycleData());
+    await expectOnBoth((device) => device.select(selectCycleSettings), null);
+    const everywhere = [
+      JSON.stringify(await world.serverRecords(a)),
+      a.storedText(),
+      b.storedText(),
+    ];
+    expect(everywhere.join()).not.toMatch(/2027-02-|cycleLength/);
+  });
+});
