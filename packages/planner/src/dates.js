@@ -3,19 +3,19 @@ import moment from 'moment';
 
 // Always UTC: local moments miscount from a day that has no midnight.
 const FORMAT = 'YYYY-MM-DD';
-const THURSDAY = 4;
+
+/** The day number of a Sunday. */
+export const A_SUNDAY = 3;
 
 export const mod = (value, divisor) => ((value % divisor) + divisor) % divisor;
 
-/** Days since 1 January 1970. */
+/** Days since 1 January 1970. This and its inverse run in loops, where moment is too slow. */
 export const toDayNumber = (date) => Date.parse(date) / DAY_MS;
 
-export const toDate = (dayNumber) => moment.utc(dayNumber * DAY_MS).format(FORMAT);
-
-export const weekdayOfDayNumber = (dayNumber) => mod(dayNumber + THURSDAY, 7);
+export const toDate = (dayNumber) => new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
 
 /** 0 is Sunday. */
-export const weekdayOf = (date) => weekdayOfDayNumber(toDayNumber(date));
+export const weekdayOf = (date) => mod(toDayNumber(date) - A_SUNDAY, 7);
 
 export const addDays = (date, days) => toDate(toDayNumber(date) + days);
 

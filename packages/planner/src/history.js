@@ -18,13 +18,14 @@ const outranks = (version, other) =>
  * null if it was not there yet. The start date is always the current one: moving it reaches back.
  */
 export function historyReader(versions) {
-  const byRecord = groupBy(versions.filter(isLive), ({ of, key }) => `${of}/${key}`);
+  let byKey;
   return (type, record, date) => {
     if (record.addedOn > date && !record.startDate) return null;
     if (!changedAfter(record, date)) return record;
+    byKey ??= groupBy(versions.filter(isLive), ({ key }) => key);
     let found = null;
-    for (const version of byRecord.get(`${type}/${recordKey(type, record)}`) ?? []) {
-      if (version.date <= date && outranks(version, found)) found = version;
+    for (const version of byKey.get(recordKey(type, record)) ?? []) {
+      if (version.of === type && version.date <= date && outranks(version, found)) found = version;
     }
     return found ? { ...found.state, startDate: record.startDate } : record;
   };

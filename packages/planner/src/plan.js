@@ -1,42 +1,74 @@
 import { isLive, TIME_SLOTS } from '@selfcare/records';
 import { fitsPhase, positionFinder } from './cycle.js';
-import { toDate, toDayNumber } from './dates.js';
+import { datesFrom, daysBetween, mod, toDayNumber } from './dates.js';
 import { groupBy } from './groups.js';
 import { historyReader } from './history.js';
-import { routineTimeline } from './routineTimeline.js';
+import { stretchesOf } from './stretches.js';
+
+const NONE = [];
 
 export const reminderTimeOf = ({ reminderEnabled, reminderTime }) =>
   (reminderEnabled && reminderTime) || null;
 
 const compare = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
-const timeRank = (routine) => reminderTimeOf(routine) ?? '24:00';
 
 export const oldestFirst = (a, b) =>
   Date.parse(a.createdAt) - Date.parse(b.createdAt) || compare(a.id, b.id);
 
-const inDayOrder = ({ routine: a }, { routine: b }) =>
-  compare(timeRank(a), timeRank(b)) || oldestFirst(a, b);
-
-function timelinesOf({ routines, steps, stepProducts = [] }, versionsByRoutine) {
+/** Every routine's stretches, in the order in which a day lists routines. */
+function orderedStretches({ routines, steps, stepProducts = NONE }, versionsByRoutine, range) {
   const stepsByRoutine = groupBy(steps, (step) => step.routineId);
   const tagsByStep = groupBy(stepProducts, (tag) => tag.stepId);
-  return routines.filter(isLive).map((routine) => {
-    const own = stepsByRoutine.get(routine.id) ?? [];
-    const tags = own.flatMap((step) => tagsByStep.get(step.id) ?? []);
-    return routineTimeline({ routine, steps: own, tags }, versionsByRoutine.get(routine.id) ?? []);
+  const stretches = routines
+    .filter(isLive)
+    .sort(oldestFirst)
+    .flatMap((routine) => {
+      const own = stepsByRoutine.get(routine.id) ?? NONE;
+      const tags = own.flatMap((step) => tagsByStep.get(step.id) ?? NONE);
+      const versions = versionsByRoutine.get(routine.id) ?? NONE;
+      return stretchesOf({ routine, steps: own, tags }, versions, range);
+    });
+  const byTime = groupBy(stretches, ({ routine }) => reminderTimeOf(routine) ?? '24:00');
+  return [...byTime.keys()].sort().flatMap((time) => byTime.get(time));
+}
+
+/** The days with nothing listed yet, and for each the phase that filters it. */
+function emptyGrid(cycleSettings, versions, { from, to, today }) {
+  const settingsAt = historyReader(versions);
+  const positionOn = positionFinder(cycleSettings);
+  const origin = toDayNumber(from);
+  const phases = [];
+  const days = datesFrom(from, daysBetween(from, to) + 1).map((date, i) => {
+    const settings =
+      date < today && cycleSettings
+        ? settingsAt('cycleSettings', cycleSettings, date)
+        : cycleSettings;
+    const position = settings?.enabled || cycleSettings?.enabled ? positionOn(origin + i) : null;
+    phases.push(settings?.enabled ? position?.phase : null);
+    return { date, position, morning: [], afternoon: [], evening: [] };
+  });
+  return { origin, days, phases };
+}
+
+/** Strides from one due day to the next: testing each step on each day is far slower on a phone. */
+function listWhereDue({ origin, days }, stretch, { slot, pattern, entry }, isInPhase) {
+  const { every, bases } = pattern;
+  const first = Math.max(stretch.first, pattern.first);
+  const end = Math.min(stretch.last, pattern.last) - origin;
+  bases.forEach((base) => {
+    for (let i = first + mod(base - first, every) - origin; i <= end; i += every) {
+      if (!isInPhase || isInPhase[i]) days[i][slot].push(entry);
+    }
   });
 }
 
-/** Sorts again only when one of the routines differs from those of the day before. */
-function daySorter() {
-  let given = [];
-  let sorted = [];
-  return (routines) => {
-    if (routines.some((routine, i) => routine !== given[i]))
-      sorted = [...routines].sort(inDayOrder);
-    given = routines;
-    return sorted;
-  };
+function listWhereDone({ origin, days }, stretch, { slot, entry }, completions) {
+  completions.forEach(({ date }) => {
+    const day = toDayNumber(date);
+    if (day < stretch.first || day > stretch.last) return;
+    const entries = days[day - origin][slot];
+    if (entries[entries.length - 1] !== entry) entries.push(entry);
+  });
 }
 
 /**
@@ -48,36 +80,24 @@ function daySorter() {
  * if tracking is on or was on then. An entry is `{ stepId, routineId, routine, step, productIds }`.
  */
 export function planDays(input, from, to) {
-  const { cycleSettings, today = '', versions = [], completions = [] } = input;
+  const { cycleSettings, today = '', versions = NONE, completions = NONE } = input;
+  const range = { from, to, today };
   const versionsByRoutine = groupBy(versions, ({ routineId }) => routineId ?? null);
-  const timelines = timelinesOf(input, versionsByRoutine);
-  const completionsByDate = groupBy(completions.filter(isLive), ({ date }) => date);
-  const settingsAt = historyReader(versionsByRoutine.get(null) ?? []);
-  const positionOn = positionFinder(cycleSettings);
-  const sort = daySorter();
+  const past = completions.filter((completion) => completion.date < today && isLive(completion));
+  const doneByStep = groupBy(past, ({ stepId }) => stepId);
+  const grid = emptyGrid(cycleSettings, versionsByRoutine.get(null) ?? NONE, range);
 
-  const days = [];
-  const lastDay = toDayNumber(to);
-  for (let dayNumber = toDayNumber(from); dayNumber <= lastDay; dayNumber += 1) {
-    const date = toDate(dayNumber);
-    const isPast = date < today;
-    const settings =
-      isPast && cycleSettings ? settingsAt('cycleSettings', cycleSettings, date) : cycleSettings;
-    const position = settings?.enabled || cycleSettings?.enabled ? positionOn(dayNumber) : null;
-    const phase = settings?.enabled ? position?.phase : null;
-    const done = isPast && new Set(completionsByDate.get(date)?.map(({ stepId }) => stepId));
-
-    const day = { date, position, morning: [], afternoon: [], evening: [] };
-    for (const { routine, rows } of sort(timelines.map((t) => (isPast ? t.at(date) : t.now())))) {
-      const inPhase = fitsPhase(routine, phase);
-      for (const { slot, isDueOn, entry } of rows) {
-        if ((inPhase && isDueOn(dayNumber)) || (done && done.has(entry.stepId)))
-          day[slot].push(entry);
-      }
-    }
-    days.push(day);
+  for (const stretch of orderedStretches(input, versionsByRoutine, range)) {
+    const { routine, rows } = stretch;
+    const isInPhase =
+      routine.cyclePhases?.length && grid.phases.map((phase) => fitsPhase(routine, phase));
+    rows.forEach((row) => {
+      if (row.pattern) listWhereDue(grid, stretch, row, isInPhase);
+      const done = doneByStep.get(row.entry.stepId);
+      if (done) listWhereDone(grid, stretch, row, done);
+    });
   }
-  return days;
+  return grid.days;
 }
 
 export const entriesOf = (day) => TIME_SLOTS.flatMap((slot) => day[slot]);

@@ -1,4 +1,4 @@
-import { mod, toDayNumber, weekdayOfDayNumber } from './dates.js';
+import { A_SUNDAY, toDayNumber } from './dates.js';
 
 const MONDAY = 1;
 
@@ -11,45 +11,49 @@ export function weekdaysOf({ kind, weekdays, timesPerWeek }) {
   );
 }
 
-const always = () => true;
-
-/** The due-date rules, as a test of day numbers. */
-export function dueTest(schedule) {
+/**
+ * The due-date rules. Every kind comes down to one pattern of day numbers: due on each of `bases`,
+ * and whole multiples of `every` days before and after it, from `first` to `last`.
+ */
+function patternOf(schedule, first, last) {
   switch (schedule.kind) {
     case 'daily':
-      return always;
+      return { every: 1, bases: [0], first, last };
     case 'weekdays':
-    case 'timesPerWeek': {
-      const mask = weekdaysOf(schedule).reduce((bits, weekday) => bits | (1 << weekday), 0);
-      return (day) => (mask & (1 << weekdayOfDayNumber(day))) !== 0;
-    }
+    case 'timesPerWeek':
+      return { every: 7, bases: weekdaysOf(schedule).map((day) => A_SUNDAY + day), first, last };
     case 'everyNDays': {
       const anchor = toDayNumber(schedule.anchorDate);
-      const daysOn = schedule.daysOn ?? 1;
-      return (day) => day >= anchor && mod(day - anchor, schedule.intervalDays) < daysOn;
+      const bases = Array.from({ length: schedule.daysOn ?? 1 }, (_, i) => anchor + i);
+      return { every: schedule.intervalDays, bases, first: Math.max(first, anchor), last };
     }
     default:
       throw new RangeError(`Unknown kind of schedule: ${schedule.kind}`);
   }
 }
 
-export const isDue = (schedule, date) => dueTest(schedule)(toDayNumber(date));
+export const fitsPattern = ({ every, bases, first, last }, day) =>
+  day >= first && day <= last && bases.some((base) => (day - base) % every === 0);
+
+export const isDue = (schedule, date) =>
+  fitsPattern(patternOf(schedule, -Infinity, Infinity), toDayNumber(date));
 
 export const effectiveSchedule = (routine, step) =>
   step.scheduleOverride ?? routine.defaultSchedule;
 
 export const effectiveSlot = (routine, step) => step.timeSlotOverride ?? routine.timeSlot;
 
-/** The first and last day number within both the routine's dates and the step's. */
-export function boundsOf(routine, step) {
-  const start = ({ startDate }) => (startDate ? toDayNumber(startDate) : -Infinity);
-  const end = ({ endDate }) => (endDate ? toDayNumber(endDate) : Infinity);
-  return { first: Math.max(start(routine), start(step)), last: Math.min(end(routine), end(step)) };
-}
+const startOf = ({ startDate }) => (startDate ? toDayNumber(startDate) : -Infinity);
+const endOf = ({ endDate }) => (endDate ? toDayNumber(endDate) : Infinity);
 
-/** Whether a step's schedule and dates put it on a day number. */
-export function stepTest(routine, step) {
+/** The first and last day number within both the routine's dates and the step's. */
+export const boundsOf = (routine, step) => ({
+  first: Math.max(startOf(routine), startOf(step)),
+  last: Math.min(endOf(routine), endOf(step)),
+});
+
+/** The pattern of a step's schedule within its dates. */
+export function stepPattern(routine, step) {
   const { first, last } = boundsOf(routine, step);
-  const isDueOn = dueTest(effectiveSchedule(routine, step));
-  return (day) => day >= first && day <= last && isDueOn(day);
+  return patternOf(effectiveSchedule(routine, step), first, last);
 }

@@ -2,7 +2,7 @@ import { isLive, RANGES } from '@selfcare/records';
 import { fitsPhase, positionFinder } from './cycle.js';
 import { toDate, toDayNumber } from './dates.js';
 import { groupBy } from './groups.js';
-import { boundsOf, effectiveSchedule, stepTest } from './schedule.js';
+import { boundsOf, fitsPattern, stepPattern } from './schedule.js';
 
 // Any schedule and any cycle repeat together within this many days.
 const LONGEST_PATTERN = RANGES.intervalDays.maximum * RANGES.cycleLength.maximum;
@@ -13,14 +13,12 @@ function phaseFinder(cycleSettings) {
 }
 
 function upcomingDays(routine, step, phaseOn, fromDay, count) {
-  const { first, last } = boundsOf(routine, step);
-  const { kind, anchorDate } = effectiveSchedule(routine, step);
-  const start = Math.max(fromDay, first, kind === 'everyNDays' ? toDayNumber(anchorDate) : first);
-  const isDueOn = stepTest(routine, step);
+  const pattern = stepPattern(routine, step);
+  const start = Math.max(fromDay, pattern.first);
   const found = [];
-  for (let day = start; day <= last && found.length < count; day += 1) {
+  for (let day = start; day <= pattern.last && found.length < count; day += 1) {
     if (day > (found.at(-1) ?? start) + LONGEST_PATTERN) break;
-    if (isDueOn(day) && fitsPhase(routine, phaseOn(day))) found.push(day);
+    if (fitsPattern(pattern, day) && fitsPhase(routine, phaseOn(day))) found.push(day);
   }
   return found;
 }
