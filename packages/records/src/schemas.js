@@ -26,7 +26,7 @@ const schedule = object(
       items: wholeNumber('Weekday', { minimum: 0, maximum: 6 }),
     }),
     timesPerWeek: optional(wholeNumber('Times a week', RANGES.timesPerWeek)),
-    intervalDays: optional(wholeNumber('Days between repeats', RANGES.intervalDays)),
+    intervalDays: optional(wholeNumber('Repeat interval', RANGES.intervalDays)),
     daysOn: optional(
       wholeNumber('Days on', { minimum: 1, maximum: RANGES.intervalDays.maximum - 1 }),
     ),

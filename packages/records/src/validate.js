@@ -69,7 +69,7 @@ function scheduleProblems(schedule, at) {
       return unless(timesPerWeek, `${at}.timesPerWeek`, 'Times a week is required.');
     case 'everyNDays':
       return [
-        ...unless(intervalDays, `${at}.intervalDays`, 'Days between repeats is required.'),
+        ...unless(intervalDays, `${at}.intervalDays`, 'Repeat interval is required.'),
         ...unless(anchorDate, `${at}.anchorDate`, 'First day is required.'),
         ...unless(
           !intervalDays || (daysOn ?? 1) < intervalDays,

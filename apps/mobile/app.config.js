@@ -1,0 +1,50 @@
+const BACKGROUND = { light: '#FFE3C3', dark: '#2D1B0E' };
+const APP_ID = 'app.selfcareroutineplanner';
+
+// With the API on https, its share links open the app as well: see docs/phones.md.
+const apiUrl = new URL(process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost');
+const linkHosts = apiUrl.protocol === 'https:' ? [apiUrl.host] : [];
+
+export default {
+  name: 'Self Care',
+  slug: 'self-care-routine-planner',
+  version: '1.0.0',
+  scheme: 'selfcare',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+  },
+  android: {
+    package: APP_ID,
+    // Health data stays out of the phone's cloud backup; the account is the backup.
+    allowBackup: false,
+    permissions: ['SCHEDULE_EXACT_ALARM'],
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BACKGROUND.light },
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [{ scheme: 'https', host, pathPrefix: '/s/' }],
+    })),
+  },
+  web: { name: 'Self Care Routine Planner', output: 'single', favicon: './assets/icon.png' },
+  plugins: [
+    'expo-font',
+    'expo-localization',
+    'expo-secure-store',
+    'expo-sqlite',
+    ['expo-notifications', { icon: './assets/notification.png', color: '#8A5200' }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/mark.png',
+        imageWidth: 200,
+        backgroundColor: BACKGROUND.light,
+        dark: { backgroundColor: BACKGROUND.dark },
+      },
+    ],
+  ],
+};

@@ -1,0 +1,72 @@
+import { useDispatch, useStore } from 'react-redux';
+import { useConfirm } from '../../hooks/useDialog';
+import { useNotice } from '../../hooks/useEdit';
+import { useTask } from '../../hooks/useTask';
+import { forgetExport } from '../../services/saveFile';
+import { selectHasUnsynced } from '../../store/selectors/account';
+import { deleteAccount, signOut } from '../../store/session';
+import { syncNow } from '../../store/sync/syncNow';
+import { Card, Divider } from '../common/Card';
+import { ListRow } from '../common/ListRow';
+
+const LAST_SYNC_MS = 3000;
+
+const UNSYNCED = {
+  title: 'Some changes are not synced',
+  message:
+    'Signing out removes your data from this device, and those changes would be lost. Reconnect first, or export your data.',
+  action: 'Sign out and lose them',
+};
+
+const DELETION = {
+  title: 'Delete your account?',
+  message:
+    "Your routines, check-offs, shelf, cycle data and share links are removed for good. This can't be undone.",
+  action: 'Delete everything',
+};
+
+export function LeaveCard() {
+  const dispatch = useDispatch();
+  const store = useStore();
+  const confirm = useConfirm();
+  const notify = useNotice();
+  const task = useTask();
+  const hasUnsynced = () => selectHasUnsynced(store.getState());
+
+  async function leave(thunk) {
+    await dispatch(thunk).then(forgetExport, (error) => notify(error.message));
+  }
+
+  async function signOutIfSafe() {
+    if (hasUnsynced()) {
+      await Promise.race([
+        dispatch(syncNow()),
+        new Promise((resolve) => setTimeout(resolve, LAST_SYNC_MS)),
+      ]);
+    }
+    if (!hasUnsynced() || (await confirm(UNSYNCED))) await leave(signOut());
+  }
+
+  const deleteIfSure = async () => (await confirm(DELETION)) && leave(deleteAccount());
+
+  return (
+    <Card flush>
+      <ListRow
+        icon="log-out-outline"
+        title="Sign out"
+        description="Removes your data from this device"
+        endIcon={null}
+        onPress={() => task.run(signOutIfSafe)}
+      />
+      <Divider />
+      <ListRow
+        icon="trash-outline"
+        tone="error"
+        title="Delete account"
+        description="Removes everything, everywhere"
+        endIcon={null}
+        onPress={() => task.run(deleteIfSure)}
+      />
+    </Card>
+  );
+}

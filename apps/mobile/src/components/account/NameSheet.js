@@ -1,0 +1,27 @@
+import { useDispatch } from 'react-redux';
+import { useAccountForm } from '../../hooks/useAccountForm';
+import { updateAccount } from '../../store/account';
+import { Button } from '../common/Button';
+import { ErrorText } from '../common/Field';
+import { Sheet } from '../common/Sheet';
+import { TextField } from '../common/TextField';
+
+export function NameSheet({ displayName, onClose }) {
+  const dispatch = useDispatch();
+  const form = useAccountForm({ displayName });
+  const save = () =>
+    form.submit(['displayName'], (fields) => dispatch(updateAccount(fields)).then(onClose));
+  return (
+    <Sheet isOpen title="Your name" onClose={onClose}>
+      <TextField
+        label="Display name"
+        hint="People who open your share links see it."
+        autoComplete="given-name"
+        onSubmitEditing={save}
+        {...form.field('displayName')}
+      />
+      {form.failure && <ErrorText>{form.failure}</ErrorText>}
+      <Button label="Save" busy={form.isBusy} onPress={save} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,98 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { radius, size, space, stroke, themed, useColors } from '../../../styles';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+const TEXT_TONE = {
+  primary: 'onAccent',
+  outline: 'accentText',
+  plain: 'accentText',
+  danger: 'error',
+};
+
+export function Wash({ colors, style }) {
+  return (
+    <LinearGradient
+      colors={colors}
+      start={{ x: 0, y: 0.5 }}
+      end={{ x: 1, y: 0.5 }}
+      style={[StyleSheet.absoluteFill, style]}
+    />
+  );
+}
+
+/** `tone` is primary, outline, plain or danger. `name` replaces the label for screen readers. */
+export function Button({ label, name, icon, tone = 'primary', busy, grow, onPress, ...props }) {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <Tappable
+      label={name ?? label}
+      aria-busy={busy}
+      onPress={() => busy || onPress()}
+      style={[styles.button, styles[tone], grow && styles.grow]}
+      {...props}
+    >
+      {tone === 'primary' && <Wash colors={colors.accentGradient} style={styles.wash} />}
+      {busy && <ActivityIndicator aria-hidden color={colors[TEXT_TONE[tone]]} />}
+      {icon && !busy && <Icon name={icon} tone={TEXT_TONE[tone]} />}
+      <Text variant="button" tone={TEXT_TONE[tone]} centered style={styles.label}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function IconButton({ icon, tone = 'muted', scale, ...props }) {
+  const styles = useStyles();
+  return (
+    <Tappable style={styles.icon} {...props}>
+      <Icon name={icon} tone={tone} scale={scale} />
+    </Tappable>
+  );
+}
+
+/** The round button that floats over a tab. */
+export function AddButton(props) {
+  const styles = useStyles();
+  return (
+    <Tappable style={styles.add} {...props}>
+      <Wash colors={useColors().accentGradient} style={styles.round} />
+      <Icon name="add" tone="onAccent" scale="lg" />
+    </Tappable>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  button: {
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+  },
+  primary: { backgroundColor: colors.accent },
+  outline: { borderWidth: stroke.thick, borderColor: colors.accentText },
+  danger: { borderWidth: stroke.thick, borderColor: colors.error },
+  plain: { minHeight: size.touch, paddingHorizontal: space.sm },
+  grow: { flexGrow: 1, flexBasis: size.chip, minWidth: 'auto' },
+  wash: { borderRadius: radius.md },
+  label: { flexShrink: 1 },
+  icon: { width: size.touch, alignItems: 'center' },
+  round: { borderRadius: radius.round },
+  add: {
+    position: 'absolute',
+    right: space.lg,
+    bottom: space.lg,
+    width: size.addButton,
+    height: size.addButton,
+    alignItems: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+    boxShadow: colors.highShadow,
+  },
+}));

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../../../styles';
+import { Card } from './Card';
+import { Icon, IconDisc } from './Icon';
+import { Row, Stack } from './Stack';
+import { Tappable } from './Tappable';
+import { Hint, Text } from './Text';
+
+/** A row of a flush Card: an icon disc, a title, a description and, if it can be tapped, a chevron. */
+export function ListRow({
+  icon,
+  title,
+  description,
+  tone,
+  endIcon = 'chevron-forward',
+  children,
+  ...props
+}) {
+  const Frame = props.onPress ? Tappable : Stack;
+  return (
+    <Frame style={styles.row} {...props}>
+      <Row>
+        {icon && <IconDisc name={icon} tone={tone} />}
+        <Stack gap="hair" grow>
+          <Text variant="strong" tone={tone}>
+            {title}
+          </Text>
+          {description ? <Hint>{description}</Hint> : null}
+          {children}
+        </Stack>
+        {props.onPress && endIcon && <Icon name={endIcon} tone="muted" />}
+      </Row>
+    </Frame>
+  );
+}
+
+/** A card whose fields stay out of the way until it is opened, or one of them has an error. */
+export function FoldedCard({ title, summary, hasError, children }) {
+  const [isOpen, setIsOpen] = useState(false);
+  if (hasError && !isOpen) setIsOpen(true);
+  return (
+    <Card flush>
+      <ListRow
+        title={title}
+        description={summary}
+        aria-expanded={isOpen}
+        endIcon={isOpen ? 'chevron-up' : 'chevron-down'}
+        onPress={() => setIsOpen(!isOpen)}
+      />
+      {isOpen && <Stack style={styles.fields}>{children}</Stack>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  fields: { padding: space.lg, paddingTop: space.xs },
+});

@@ -1,0 +1,91 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { FlatList, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space, useColors } from '../../../styles';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+
+/** The gradient under every screen, clear of the status bar, notches and the keyboard. */
+export function Page({ children }) {
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <LinearGradient colors={useColors().page} style={pageStyles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[pageStyles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      >
+        {children}
+      </KeyboardAvoidingView>
+    </LinearGradient>
+  );
+}
+
+export function TabTitle({ title, children }) {
+  return (
+    <Row gap="sm" wrap style={styles.title}>
+      <Text variant="display" level={1}>
+        {title}
+      </Text>
+      {children}
+    </Row>
+  );
+}
+
+const Gap = () => <View style={styles.gap} />;
+const NO_ITEMS = [];
+const keyOf = (item) => item.key;
+
+/** A tab that is one long list. Items carry a `key`; `floating` is its add button. */
+export function ListPage({
+  header,
+  items = NO_ITEMS,
+  renderItem,
+  footer,
+  floating,
+  firstItems = 8,
+}) {
+  return (
+    <Page>
+      <FlatList
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        ItemSeparatorComponent={Gap}
+        ListHeaderComponent={<Stack style={styles.header}>{header}</Stack>}
+        ListFooterComponent={
+          footer ? <Stack style={items.length > 0 && styles.footer}>{footer}</Stack> : null
+        }
+        initialNumToRender={firstItems}
+        maxToRenderPerBatch={4}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[pageStyles.column, styles.list]}
+      />
+      <View style={[pageStyles.column, styles.floating]}>{floating}</View>
+    </Page>
+  );
+}
+
+export const pageStyles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: {
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+  },
+});
+
+const styles = StyleSheet.create({
+  list: { paddingTop: space.xl, paddingBottom: size.addButton + space.xxl },
+  title: { minHeight: size.touch, justifyContent: 'space-between' },
+  footer: { marginTop: space.md },
+  header: { marginBottom: space.md },
+  gap: { height: space.md },
+  floating: {
+    position: 'absolute',
+    bottom: 0,
+    height: size.addButton + space.lg,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,53 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { size, space } from '../../../styles';
+import { IconButton } from './Button';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+/** Turns a page on a sideways swipe: `onTurn` gets -1 or 1. */
+export function Swipe({ onTurn, children }) {
+  const swipe = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .activeOffsetX([-space.xl, space.xl])
+        .failOffsetY([-space.lg, space.lg])
+        .onEnd(
+          ({ translationX }) =>
+            Math.abs(translationX) > size.touch && onTurn(-Math.sign(translationX)),
+        ),
+    [onTurn],
+  );
+  return (
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View collapsable={false}>{children}</View>
+    </GestureDetector>
+  );
+}
+
+/** The same by buttons. `unit` is what one page is, such as "month". */
+export function PagerTitle({ title, unit, onTurn }) {
+  return (
+    <Row gap="none">
+      <IconButton
+        icon="chevron-back"
+        tone="accentText"
+        label={`Previous ${unit}`}
+        onPress={() => onTurn(-1)}
+      />
+      <Text variant="heading" centered aria-live="polite" style={styles.title}>
+        {title}
+      </Text>
+      <IconButton
+        icon="chevron-forward"
+        tone="accentText"
+        label={`Next ${unit}`}
+        onPress={() => onTurn(1)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ title: { flex: 1 } });

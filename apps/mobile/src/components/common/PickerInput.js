@@ -1,0 +1,66 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useColors } from '../../../styles';
+import { selectToday } from '../../store/selectors/plan';
+import { dateWithYear, timeOfDay } from '../../text/dates';
+import { useInputStyles } from './Field';
+import { Stack } from './Stack';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+// The picker works in UTC, so that no zone can move the day or the time that was chosen.
+const MODES = {
+  date: {
+    toPicker: (date) => new Date(`${date}T12:00:00Z`),
+    fromPicker: (picked) => picked.toISOString().slice(0, 10),
+    describe: dateWithYear,
+    iosDisplay: 'inline',
+  },
+  time: {
+    toPicker: (time) => new Date(`2023-01-01T${time}:00Z`),
+    fromPicker: (picked) => picked.toISOString().slice(11, 16),
+    describe: timeOfDay,
+    iosDisplay: 'spinner',
+  },
+};
+
+/** The system's picker for a `date` (YYYY-MM-DD) or a `time` (HH:mm). */
+export function PickerInput({ mode, label, value, max, error, onChange }) {
+  const input = useInputStyles();
+  const colors = useColors();
+  const today = useSelector(selectToday);
+  const [isOpen, setIsOpen] = useState(false);
+  const { toPicker, fromPicker, describe, iosDisplay } = MODES[mode];
+  const shown = value ? describe(value) : 'Choose a date';
+  const picker = {
+    mode,
+    value: toPicker(value ?? today),
+    maximumDate: max && toPicker(max),
+    timeZoneName: 'UTC',
+    onValueChange: (_, picked) => onChange(fromPicker(picked)),
+  };
+
+  function open() {
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker);
+    // iOS reports no choice of the day that is already marked.
+    if (!value) onChange(today);
+    setIsOpen(!isOpen);
+  }
+
+  return (
+    <Stack gap="sm">
+      <Tappable
+        label={`${label}: ${shown}`}
+        onPress={open}
+        style={[input.box, error && input.invalid]}
+      >
+        <Text tone={value ? 'text' : 'muted'}>{shown}</Text>
+      </Tappable>
+      {isOpen && value && (
+        <DateTimePicker {...picker} display={iosDisplay} accentColor={colors.accentText} />
+      )}
+    </Stack>
+  );
+}

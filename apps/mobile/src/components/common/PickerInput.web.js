@@ -1,0 +1,45 @@
+import { useEffect, useRef } from 'react';
+import { unstable_createElement as createElement } from 'react-native-web';
+import { useInputStyles } from './Field';
+
+// What the browser has for 30 February or half a date. The form's rules then name the field.
+const UNREADABLE = 'unreadable';
+
+/** The browser's input for a `date` (YYYY-MM-DD) or a `time` (HH:mm). */
+export function PickerInput({ mode, label, value, max = '2999-12-31', error, onChange }) {
+  const input = useInputStyles();
+  const element = useRef(null);
+
+  // Not a controlled input: that would wipe what has been typed so far.
+  useEffect(() => {
+    const shown = value ?? '';
+    const { current } = element;
+    if (value !== UNREADABLE && (current.value !== shown || current.validity.badInput))
+      current.value = shown;
+  }, [value]);
+
+  function report({ target }) {
+    const entered = target.validity.badInput ? UNREADABLE : target.value || null;
+    if (entered !== (value ?? null)) onChange(entered);
+  }
+
+  return (
+    <BrowserInput
+      ref={element}
+      type={mode}
+      max={mode === 'date' ? max : undefined}
+      aria-label={label}
+      aria-invalid={Boolean(error)}
+      onChange={report}
+      onKeyUp={report}
+      style={[
+        input.box,
+        input.text,
+        { width: '100%', boxSizing: 'border-box', borderStyle: 'solid' },
+        error && input.invalid,
+      ]}
+    />
+  );
+}
+
+const BrowserInput = (props) => createElement('input', props);

@@ -1,0 +1,60 @@
+import { Pressable, ScrollView } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { motion, opacity, radius, size, space, themed } from '../../../styles';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { Button } from './Button';
+import { RevealContext } from './Field';
+import { Text } from './Text';
+
+/** A panel that rises from the foot of the screen, with a way out at its end. */
+export function Sheet({ isOpen, title, cancelLabel = 'Cancel', onClose, children }) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  // The library takes 0 for "use the default".
+  const timing = useReducedMotion() ? 1 : motion.transition;
+  return (
+    <Modal
+      isVisible={isOpen}
+      aria-label={title}
+      avoidKeyboard
+      onBackButtonPress={onClose}
+      animationInTiming={timing}
+      animationOutTiming={1}
+      backdropTransitionInTiming={timing}
+      backdropTransitionOutTiming={1}
+      backdropOpacity={opacity.backdrop}
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+      }
+      style={[styles.modal, { marginTop: top + space.xl }]}
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.sheet}
+        contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
+      >
+        <Text variant="title" level={2} centered>
+          {title}
+        </Text>
+        <RevealContext value={null}>{children}</RevealContext>
+        <Button label={cancelLabel} tone="plain" onPress={onClose} />
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  modal: { margin: 0, justifyContent: 'flex-end' },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  sheet: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.hero,
+    borderTopRightRadius: radius.hero,
+  },
+  content: { padding: space.xl, gap: space.md },
+}));

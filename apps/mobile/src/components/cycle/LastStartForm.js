@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { usePeriodEntry } from '../../hooks/usePeriodEntry';
+import { setLastPeriodStart } from '../../store/edits/cycle';
+import { Button } from '../common/Button';
+import { DateField } from '../common/DateField';
+
+/** It has its own Save: a date that is half typed must not be logged as a period. */
+export function LastStartForm({ latest, onSaved }) {
+  const { errors, save, today } = usePeriodEntry(onSaved);
+  const [start, setStart] = useState(latest);
+  return (
+    <>
+      <DateField
+        label="Last period start"
+        hint={
+          latest
+            ? 'A date ten or more days later is a new period. Any other corrects this one.'
+            : 'The first day of your latest period.'
+        }
+        value={start}
+        max={today}
+        error={errors.start}
+        onChange={setStart}
+      />
+      <Button label="Save" onPress={() => save({ start }, setLastPeriodStart(start))} />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { DEFAULT_REMINDER_TIME } from '../../forms/routineForm';
+import { useReminderPermission } from '../../hooks/useReminderPermission';
+import { useServices } from '../../hooks/useServices';
+import { PermissionNote } from '../account/PermissionNote';
+import { Card } from '../common/Card';
+import { DateField } from '../common/DateField';
+import { SwitchRow } from '../common/Switch';
+
+export function ReminderCard({ routine, error, onChange }) {
+  const { reminders } = useServices();
+  const { permission, request } = useReminderPermission();
+
+  function toggle(reminderEnabled) {
+    const kept = error ? null : routine.reminderTime;
+    onChange({ reminderEnabled, reminderTime: kept ?? DEFAULT_REMINDER_TIME[routine.timeSlot] });
+    if (reminderEnabled) request();
+  }
+
+  return (
+    <Card>
+      <SwitchRow
+        label="Reminder"
+        description="On days when a step is due"
+        value={Boolean(routine.reminderEnabled)}
+        onChange={toggle}
+      />
+      {routine.reminderEnabled && (
+        <>
+          <DateField
+            mode="time"
+            label="Reminder time"
+            hint={
+              reminders.ringOnlyWhileOpen &&
+              'In a browser, reminders ring only while this app is open.'
+            }
+            value={routine.reminderTime}
+            error={error}
+            onChange={(reminderTime) => onChange({ reminderTime })}
+          />
+          <PermissionNote permission={permission} onRequest={request} />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,155 @@
+import { useNavigation } from '@react-navigation/native';
+import { whyNeverDue } from '@selfcare/planner';
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { errorsWithin } from '../../forms/errors';
+import { fromExample } from '../../forms/examples';
+import {
+  firstDayFor,
+  isDraftValid,
+  routineErrors,
+  tidyRoutine,
+  withStart,
+  withTypedSteps,
+} from '../../forms/routineForm';
+import { useEdit } from '../../hooks/useEdit';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useServices } from '../../hooks/useServices';
+import { changedFields, hasFields } from '../../store/edits/changedFields';
+import { saveRoutine } from '../../store/edits/routines';
+import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
+import { draftChanged } from '../../store/slices/draft';
+import { SLOT_OPTIONS } from '../../text/labels';
+import { Button } from '../common/Button';
+import { Card, SectionTitle } from '../common/Card';
+import { CategoryField } from '../common/CategoryField';
+import { Choice } from '../common/Chips';
+import { Field } from '../common/Field';
+import { Screen } from '../common/Screen';
+import { SwitchRow } from '../common/Switch';
+import { TextField } from '../common/TextField';
+import { BoundsCard } from '../schedule/BoundsCard';
+import { SchedulePicker } from '../schedule/SchedulePicker';
+import { SchedulePreview } from '../schedule/SchedulePreview';
+import { ExamplePicker } from './ExamplePicker';
+import { PhasesCard } from './PhasesCard';
+import { ReminderCard } from './ReminderCard';
+import { StepsCard } from './StepsCard';
+
+const isEdited = ({ original, routine, steps }) =>
+  hasFields(changedFields(original.routine, routine)) ||
+  hasFields(changedFields(original, { steps }));
+
+export function RoutineForm({ draft }) {
+  const { routine, steps, isNew } = draft;
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const edit = useEdit();
+  const { newId } = useServices();
+  const today = useSelector(selectToday);
+  const cycleSettings = useSelector(selectCycleSettings);
+  const [entry, setEntry] = useState({ text: '' });
+  const [refusals, setRefusals] = useState(0);
+  const allowLeaving = useLeaveGuard(isEdited(draft) || entry.text.trim() !== '');
+
+  const errors = routineErrors(routine);
+  const { name: nameError, reminderTime: reminderError, ...timingErrors } = errors;
+  const isTimingValid = !hasFields(timingErrors);
+  const firstDay = firstDayFor(draft, today);
+  const change = (fields) => dispatch(draftChanged({ routine: { ...routine, ...fields } }));
+
+  function addSteps(text) {
+    const typed = withTypedSteps(steps, text, newId);
+    setEntry(typed.error ? { text, error: typed.error } : { text: '' });
+    if (typed.steps) dispatch(draftChanged({ steps: typed.steps }));
+    return typed.steps;
+  }
+
+  function save() {
+    const edited = { ...draft, routine: tidyRoutine(routine), steps: addSteps(entry.text) };
+    if (!edited.steps || !isDraftValid(edited)) return setRefusals(refusals + 1);
+    if (!edit(saveRoutine(edited))) return;
+    allowLeaving();
+    navigation.popTo('RoutineDetail', { routineId: routine.id });
+  }
+
+  return (
+    <Screen
+      title={isNew ? 'New routine' : 'Edit routine'}
+      refusals={refusals}
+      footer={<Button label="Save routine" onPress={save} />}
+    >
+      <Card>
+        <TextField
+          label="Name"
+          placeholder="Evening skincare"
+          value={routine.name}
+          error={(refusals > 0 || routine.name.trim() !== '') && nameError}
+          onChange={(name) => change({ name })}
+        />
+        {isNew && steps.length === 0 && (
+          <ExamplePicker
+            onPick={(example) =>
+              dispatch(draftChanged(fromExample(example, routine, { firstDay, newId })))
+            }
+          />
+        )}
+      </Card>
+
+      <SectionTitle icon="list-outline" title="Steps" />
+      <StepsCard
+        routine={routine}
+        steps={steps}
+        isTimingValid={isTimingValid}
+        entry={{ ...entry, change: (text) => setEntry({ text }), add: addSteps }}
+      />
+
+      <SectionTitle icon="repeat-outline" title="Schedule" />
+      <Card>
+        <Field label="Time of day">
+          <Choice
+            label="Time of day"
+            options={SLOT_OPTIONS}
+            value={routine.timeSlot}
+            onChange={(timeSlot) => change({ timeSlot })}
+          />
+        </Field>
+        <Field label="How often" gap="md">
+          <SchedulePicker
+            schedule={routine.defaultSchedule}
+            errors={errorsWithin(errors, 'defaultSchedule')}
+            firstDay={firstDay}
+            onChange={(defaultSchedule) => change({ defaultSchedule })}
+          />
+        </Field>
+        {isTimingValid && <SchedulePreview routine={routine} />}
+      </Card>
+      <BoundsCard
+        record={routine}
+        errors={errors}
+        unbounded="No start or end"
+        onStart={(startDate) => dispatch(draftChanged(withStart(draft, startDate)))}
+        onEnd={(endDate) => change({ endDate })}
+      />
+      <PhasesCard
+        value={routine.cyclePhases}
+        neverMeets={isTimingValid && whyNeverDue({ routine, cycleSettings }, today) === 'phases'}
+        onChange={(cyclePhases) => change({ cyclePhases })}
+      />
+
+      <SectionTitle icon="options-outline" title="Details" />
+      <Card>
+        <CategoryField value={routine.category} onChange={(category) => change({ category })} />
+      </Card>
+      <ReminderCard routine={routine} error={reminderError} onChange={change} />
+      <Card>
+        <SwitchRow
+          label="Active"
+          description="Switched off, it keeps its steps and its past"
+          value={routine.isActive}
+          onChange={(isActive) => change({ isActive })}
+        />
+      </Card>
+    </Screen>
+  );
+}

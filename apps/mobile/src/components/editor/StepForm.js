@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { errorsWithin, hasErrors } from '../../forms/errors';
+import { firstDayFor, routineErrors, stepErrors, tidyStep } from '../../forms/routineForm';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { changedFields, hasFields } from '../../store/edits/changedFields';
+import { selectToday } from '../../store/selectors/plan';
+import { draftChanged } from '../../store/slices/draft';
+import { SLOT, SLOT_OPTIONS } from '../../text/labels';
+import { Button } from '../common/Button';
+import { Card, SectionTitle } from '../common/Card';
+import { Choice } from '../common/Chips';
+import { FoldedCard } from '../common/ListRow';
+import { Screen } from '../common/Screen';
+import { TextField } from '../common/TextField';
+import { BoundsCard } from '../schedule/BoundsCard';
+import { ProductsCard } from './ProductsCard';
+import { StepScheduleCard } from './StepScheduleCard';
+
+const SLOTS = [{ value: null, label: 'Same as routine' }, ...SLOT_OPTIONS];
+
+/** Edits one step of the draft. It reaches the store when the routine is saved. */
+export function StepForm({ draft, opened }) {
+  const { routine, steps } = draft;
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const today = useSelector(selectToday);
+  const [step, setStep] = useState(opened);
+  const [refusals, setRefusals] = useState(0);
+  const allowLeaving = useLeaveGuard(hasFields(changedFields(opened, step)));
+
+  const errors = stepErrors(routine.id, step);
+  const { title, note, ...ownTimingErrors } = errors;
+  const { name, reminderTime, ...routineTimingErrors } = routineErrors(routine);
+  const change = (fields) => setStep({ ...step, ...fields });
+
+  function finish(edited) {
+    dispatch(draftChanged({ steps: edited }));
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  function save() {
+    if (hasErrors(errors)) return setRefusals(refusals + 1);
+    finish(steps.map((each) => (each.id === step.id ? tidyStep(step) : each)));
+  }
+
+  return (
+    <Screen
+      title="Edit step"
+      refusals={refusals}
+      footer={<Button label="Save step" onPress={save} />}
+    >
+      <Card>
+        <TextField
+          label="Title"
+          value={step.title}
+          error={title}
+          onChange={(text) => change({ title: text })}
+        />
+      </Card>
+      <SectionTitle icon="repeat-outline" title="Schedule" />
+      <StepScheduleCard
+        routine={routine}
+        step={step}
+        errors={errorsWithin(errors, 'scheduleOverride')}
+        hasPreview={!hasErrors({ ...ownTimingErrors, ...routineTimingErrors })}
+        firstDay={firstDayFor({ ...draft, step }, today)}
+        onChange={(scheduleOverride) => change({ scheduleOverride })}
+      />
+      <BoundsCard
+        record={step}
+        errors={errors}
+        unbounded="Runs as long as the routine does"
+        onStart={(startDate) => change({ startDate })}
+        onEnd={(endDate) => change({ endDate })}
+      />
+      <FoldedCard
+        title="Time of day"
+        summary={SLOT[step.timeSlotOverride]?.label ?? `Same as routine: ${routine.timeSlot}`}
+      >
+        <Choice
+          label="Time of day"
+          layout="pairs"
+          options={SLOTS}
+          value={step.timeSlotOverride ?? null}
+          onChange={(timeSlotOverride) => change({ timeSlotOverride })}
+        />
+      </FoldedCard>
+      <ProductsCard
+        productIds={step.productIds}
+        category={routine.category}
+        onChange={(productIds) => change({ productIds })}
+      />
+      <Card>
+        <TextField
+          label="Note"
+          paragraphs
+          value={step.note}
+          error={note}
+          onChange={(text) => change({ note: text })}
+        />
+      </Card>
+      <Button
+        label="Remove step"
+        tone="danger"
+        onPress={() => finish(steps.filter(({ id }) => id !== step.id))}
+      />
+    </Screen>
+  );
+}

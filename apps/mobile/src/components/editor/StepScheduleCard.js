@@ -1,0 +1,49 @@
+import { isInTurn } from '@selfcare/planner';
+import { Card, Divider } from '../common/Card';
+import { Choice } from '../common/Chips';
+import { Hint } from '../common/Text';
+import { SchedulePicker } from '../schedule/SchedulePicker';
+import { SchedulePreview } from '../schedule/SchedulePreview';
+
+const SOURCES = [
+  { value: false, label: 'Same as routine' },
+  { value: true, label: 'Custom' },
+];
+
+export function StepScheduleCard({ routine, step, errors, hasPreview, firstDay, onChange }) {
+  const { scheduleOverride } = step;
+  const choose = (isCustom) =>
+    onChange(isCustom ? (scheduleOverride ?? routine.defaultSchedule) : null);
+  return (
+    <Card>
+      {isInTurn(step) ? (
+        <Hint>
+          This step takes turns with others. To change its days, or take it out, choose Change the
+          turn in the routine.
+        </Hint>
+      ) : (
+        <>
+          <Choice
+            label="Schedule"
+            layout="pairs"
+            options={SOURCES}
+            value={Boolean(scheduleOverride)}
+            onChange={choose}
+          />
+          {scheduleOverride && (
+            <>
+              <Divider />
+              <SchedulePicker
+                schedule={scheduleOverride}
+                errors={errors}
+                firstDay={firstDay}
+                onChange={onChange}
+              />
+            </>
+          )}
+        </>
+      )}
+      {hasPreview && <SchedulePreview routine={routine} step={step} />}
+    </Card>
+  );
+}

@@ -1,0 +1,22 @@
+import { useSelector } from 'react-redux';
+import { selectToday } from '../../store/selectors/plan';
+import { CATEGORY, SLOT } from '../../text/labels';
+import { describeBounds, describePhases, describeRoutine } from '../../text/schedules';
+import { dotted } from '../../text/words';
+import { Stack } from '../common/Stack';
+import { Hint, Text } from '../common/Text';
+
+export function RoutineFacts({ routine, children }) {
+  const today = useSelector(selectToday);
+  const limits = dotted(describeBounds(routine, today), describePhases(routine.cyclePhases));
+  return (
+    <Stack gap="hair" grow>
+      <Text variant="strong">
+        {dotted(CATEGORY[routine.category].label, SLOT[routine.timeSlot].label)}
+      </Text>
+      <Hint>{describeRoutine(routine)}</Hint>
+      {limits ? <Hint>{limits}</Hint> : null}
+      {children}
+    </Stack>
+  );
+}

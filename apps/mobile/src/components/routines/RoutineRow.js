@@ -1,0 +1,59 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../../../styles';
+import { useDialog } from '../../hooks/useDialog';
+import { SLOT } from '../../text/labels';
+import { describeSchedule } from '../../text/schedules';
+import { dotted } from '../../text/words';
+import { IconButton } from '../common/Button';
+import { Card } from '../common/Card';
+import { Switch } from '../common/Switch';
+import { Tappable } from '../common/Tappable';
+import { Hint, Text } from '../common/Text';
+import { RoutineStatus } from './RoutineStatus';
+
+export const RoutineRow = memo(function RoutineRow({ routine, actions }) {
+  const ask = useDialog();
+  const { id, name } = routine;
+
+  async function offerActions() {
+    const chosen = await ask({
+      title: name,
+      options: [
+        { label: 'Edit', icon: 'create-outline', run: () => actions.edit(id) },
+        { label: 'Duplicate', icon: 'copy-outline', run: () => actions.duplicate(id) },
+        { label: 'Share', icon: 'link-outline', run: () => actions.share(id) },
+        {
+          label: 'Delete',
+          icon: 'trash-outline',
+          tone: 'danger',
+          run: () => actions.remove(routine),
+        },
+      ],
+    });
+    chosen?.run();
+  }
+
+  return (
+    <Card flush style={styles.card}>
+      <Tappable onPress={() => actions.open(id)} style={styles.text}>
+        <Text variant="strong">{name}</Text>
+        <Hint>
+          {dotted(SLOT[routine.timeSlot].label, describeSchedule(routine.defaultSchedule))}
+        </Hint>
+        <RoutineStatus routine={routine} />
+      </Tappable>
+      <Switch
+        label={name}
+        value={routine.isActive}
+        onChange={(isOn) => actions.setActive(id, isOn)}
+      />
+      <IconButton icon="ellipsis-vertical" label={`Actions for ${name}`} onPress={offerActions} />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1, paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.md },
+});

@@ -1,0 +1,126 @@
+import { addDays, datesFrom, entriesOf } from '@selfcare/planner';
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { fitting, radius, size, space, stroke, themed } from '../../../styles';
+import { usePlannedDays } from '../../hooks/usePlannedDays';
+import { selectToday } from '../../store/selectors/plan';
+import { dateRange, shortWeekday, weekdayAndDate } from '../../text/dates';
+import { listed } from '../../text/words';
+import { Card } from '../common/Card';
+import { Failure } from '../common/Message';
+import { PagerTitle, Swipe } from '../common/Pager';
+import { Row } from '../common/Stack';
+import { Text } from '../common/Text';
+
+const WEEK = 7;
+const FITTED = fitting('caption', 3);
+
+/** A row for each step of today, and for each removed one that these days had. */
+function rowsOf(steps, days) {
+  const rows = new Map(steps.map(({ id, title }) => [id, { id, title, dates: [] }]));
+  for (const day of days ?? []) {
+    for (const { stepId: id, step } of entriesOf(day)) {
+      if (!rows.has(id)) rows.set(id, { id, title: step.title, dates: [] });
+      rows.get(id).dates.push(day.date);
+    }
+  }
+  return [...rows.values()];
+}
+
+/** Which step is planned on which day. It shows no misses. */
+export function WeekGrid({ routine, steps }) {
+  const styles = useStyles();
+  const today = useSelector(selectToday);
+  const [week, setWeek] = useState(0);
+  const turn = useCallback((by) => setWeek((shown) => shown + by), []);
+  const dates = datesFrom(addDays(today, week * WEEK), WEEK);
+  const [from, to] = [dates[0], dates.at(-1)];
+  const { days, error, reload } = usePlannedDays(from, to, routine);
+  if (error) return <Failure error={error} onRetry={reload} />;
+  const spoken = (row) =>
+    `${row.title}: ${listed(row.dates.map((date) => weekdayAndDate(date, today))) || 'no day this week'}`;
+
+  return (
+    <Card flush style={styles.card}>
+      <PagerTitle
+        title={week === 0 ? 'Next 7 days' : dateRange({ from, to }, today)}
+        unit="week"
+        onTurn={turn}
+      />
+      <Swipe onTurn={turn}>
+        <Row aria-hidden gap="none" style={styles.row}>
+          <View style={styles.name} />
+          <Row gap="none" style={[styles.panel, styles.panelTop]}>
+            {dates.map((date) => (
+              <View key={date} style={[styles.cell, date === today && styles.today]}>
+                <Text variant="caption" {...FITTED}>
+                  {shortWeekday(date)}
+                </Text>
+                <Text variant="caption" {...FITTED}>
+                  {Number(date.slice(-2))}
+                </Text>
+              </View>
+            ))}
+          </Row>
+        </Row>
+        {rowsOf(steps, days).map((row) => (
+          <Row
+            key={row.id}
+            accessible
+            role="img"
+            aria-label={spoken(row)}
+            gap="none"
+            style={styles.row}
+          >
+            <View style={styles.name}>
+              <Text variant="label">{row.title}</Text>
+            </View>
+            <Row gap="none" style={styles.panel}>
+              {dates.map((date) => (
+                <View key={date} style={styles.cell}>
+                  <View style={[styles.circle, row.dates.includes(date) && styles.planned]}>
+                    {row.dates.includes(date) && <View style={styles.dot} />}
+                  </View>
+                </View>
+              ))}
+            </Row>
+          </Row>
+        ))}
+      </Swipe>
+    </Card>
+  );
+}
+
+const centered = { alignItems: 'center', justifyContent: 'center' };
+
+const useStyles = themed((colors) => ({
+  card: { overflow: 'hidden' },
+  row: { alignItems: 'stretch' },
+  name: {
+    width: '32%',
+    justifyContent: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingVertical: space.xs,
+  },
+  panel: { flex: 1, backgroundColor: colors.panel, padding: space.xs },
+  panelTop: { borderTopLeftRadius: radius.card },
+  cell: { flex: 1, paddingVertical: space.xs, ...centered },
+  today: { backgroundColor: colors.card, borderRadius: radius.md },
+  circle: {
+    width: size.gridCircle,
+    height: size.gridCircle,
+    borderRadius: radius.round,
+    borderWidth: stroke.thick,
+    borderColor: colors.card,
+    ...centered,
+  },
+  planned: { backgroundColor: colors.card },
+  dot: {
+    width: size.swatch,
+    height: size.swatch,
+    borderRadius: radius.round,
+    backgroundColor: colors.accentText,
+  },
+}));

@@ -1,0 +1,34 @@
+import { useSelector } from 'react-redux';
+import { selectToday } from '../../store/selectors/plan';
+import { describeBounds } from '../../text/schedules';
+import { DateField } from '../common/DateField';
+import { FoldedCard } from '../common/ListRow';
+
+/** The start and end date of a routine or a step. `unbounded` describes having neither. */
+export function BoundsCard({ record, errors, unbounded, onStart, onEnd }) {
+  const today = useSelector(selectToday);
+  const hasError = Boolean(errors.startDate || errors.endDate);
+  return (
+    <FoldedCard
+      title="Start and end dates"
+      summary={hasError ? 'Check the dates' : (describeBounds(record, today) ?? unbounded)}
+      hasError={hasError}
+    >
+      <DateField
+        label="Start date"
+        hint="An earlier start lets you fill in earlier days."
+        optional
+        value={record.startDate}
+        error={errors.startDate}
+        onChange={onStart}
+      />
+      <DateField
+        label="End date"
+        optional
+        value={record.endDate}
+        error={errors.endDate}
+        onChange={onEnd}
+      />
+    </FoldedCard>
+  );
+}

@@ -1,0 +1,93 @@
+import { RANGES } from '@selfcare/records';
+import { useState } from 'react';
+import { DateField } from '../common/DateField';
+import { NumberField } from '../common/NumberField';
+import { SwitchRow } from '../common/Switch';
+
+const LONGEST = RANGES.intervalDays.maximum;
+const RUN_RANGE = { minimum: 1, maximum: LONGEST - 1 };
+const isRun = (days) =>
+  Number.isInteger(days) && days >= RUN_RANGE.minimum && days <= RUN_RANGE.maximum;
+
+const runsOf = ({ daysOn, intervalDays }) => ({
+  on: daysOn ?? 1,
+  off: Number.isInteger(intervalDays) ? Math.max(1, intervalDays - (daysOn ?? 1)) : 1,
+});
+
+/** The schedule holds days on and the whole interval; people think in days on and days off. */
+function RunFields({ schedule, onChange }) {
+  const [runs, setRuns] = useState(runsOf(schedule));
+  const { on, off } = runs;
+  const mostOff = isRun(on) ? LONGEST - on : RUN_RANGE.maximum;
+  const rule = (name, most) => `${name} must be a whole number from 1 to ${most}.`;
+
+  function change(next) {
+    setRuns(next);
+    onChange({
+      daysOn: next.on,
+      intervalDays: isRun(next.on) && isRun(next.off) ? next.on + next.off : null,
+    });
+  }
+
+  return (
+    <>
+      <NumberField
+        label="Days on"
+        range={RUN_RANGE}
+        value={on}
+        error={!isRun(on) && rule('Days on', RUN_RANGE.maximum)}
+        onChange={(days) => change({ on: days, off })}
+      />
+      <NumberField
+        label="Days off"
+        range={RUN_RANGE}
+        value={off}
+        error={!(isRun(off) && off <= mostOff) && rule('Days off', mostOff)}
+        onChange={(days) => change({ on, off: days })}
+      />
+    </>
+  );
+}
+
+export function IntervalFields({ schedule, errors, onChange }) {
+  const [hasRuns, setHasRuns] = useState(schedule.daysOn > 1);
+
+  function switchRuns(isOn) {
+    setHasRuns(isOn);
+    const { minimum, maximum } = RANGES.intervalDays;
+    const intervalDays = Math.min(
+      maximum,
+      Math.max(minimum, Number(schedule.intervalDays) || minimum),
+    );
+    onChange({ daysOn: null, intervalDays });
+  }
+
+  return (
+    <>
+      {hasRuns ? (
+        <RunFields schedule={schedule} onChange={onChange} />
+      ) : (
+        <NumberField
+          label="Repeat interval"
+          unit="days"
+          range={RANGES.intervalDays}
+          value={schedule.intervalDays}
+          error={errors.intervalDays}
+          onChange={(intervalDays) => onChange({ intervalDays })}
+        />
+      )}
+      <SwitchRow
+        label="Days on, days off"
+        description="Such as 21 days on, then 7 off"
+        value={hasRuns}
+        onChange={switchRuns}
+      />
+      <DateField
+        label="First day"
+        value={schedule.anchorDate}
+        error={errors.anchorDate}
+        onChange={(anchorDate) => onChange({ anchorDate })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { weekdaysOf } from '@selfcare/planner';
+import { RANGES } from '@selfcare/records';
+import { newSchedule } from '../../forms/routineForm';
+import { optionsOf, SCHEDULE_KIND } from '../../text/labels';
+import { Button } from '../common/Button';
+import { Choice } from '../common/Chips';
+import { IntervalFields } from './IntervalFields';
+import { WeekdayPicker } from './WeekdayPicker';
+
+const TIMES = Array.from({ length: RANGES.timesPerWeek.maximum }, (_, i) => ({
+  value: i + 1,
+  label: `${i + 1}×`,
+}));
+
+/** For routines and steps alike. `firstDay` is where a new pattern begins. */
+export function SchedulePicker({ schedule, errors, firstDay, onChange }) {
+  const change = (fields) => onChange({ ...schedule, ...fields });
+  const chooseKind = (kind) => kind !== schedule.kind && onChange(newSchedule(kind, firstDay));
+  return (
+    <>
+      <Choice
+        label="How often"
+        layout="pairs"
+        options={optionsOf(SCHEDULE_KIND)}
+        value={schedule.kind}
+        onChange={chooseKind}
+      />
+      {schedule.kind === 'weekdays' && (
+        <WeekdayPicker
+          value={schedule.weekdays}
+          error={errors.weekdays}
+          onChange={(weekdays) => change({ weekdays })}
+        />
+      )}
+      {schedule.kind === 'timesPerWeek' && (
+        <>
+          <Choice
+            label="How many times a week"
+            options={TIMES}
+            value={schedule.timesPerWeek}
+            onChange={(timesPerWeek) => change({ timesPerWeek })}
+          />
+          <Button
+            label="Choose the days myself"
+            tone="plain"
+            onPress={() =>
+              onChange({ ...newSchedule('weekdays', firstDay), weekdays: weekdaysOf(schedule) })
+            }
+          />
+        </>
+      )}
+      {schedule.kind === 'everyNDays' && (
+        <IntervalFields schedule={schedule} errors={errors} onChange={change} />
+      )}
+    </>
+  );
+}

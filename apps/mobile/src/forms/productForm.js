@@ -1,0 +1,19 @@
+import { tidyLine, tidyParagraphs } from '@selfcare/records';
+import { recordErrors } from './errors.js';
+
+export const newProduct = (id, fields) => ({
+  id,
+  name: '',
+  category: 'skincare',
+  status: 'using',
+  ...fields,
+});
+
+export const tidyProduct = (product) => ({
+  ...product,
+  name: tidyLine(product.name),
+  brand: tidyLine(product.brand ?? '') || null,
+  notes: tidyParagraphs(product.notes ?? '') || null,
+});
+
+export const productErrors = (product) => recordErrors('product', tidyProduct(product));

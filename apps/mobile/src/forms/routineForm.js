@@ -1,0 +1,89 @@
+import { isInTurn, readTurn, applyTurn } from '@selfcare/planner';
+import { LIMITS, tidyLine, tidyParagraphs } from '@selfcare/records';
+import { isCalendarDate } from '@selfcare/records/validate';
+import { hasErrors, recordErrors } from './errors.js';
+import { stepTitlesIn } from './pastedSteps.js';
+
+export const DEFAULT_REMINDER_TIME = { morning: '08:00', afternoon: '13:00', evening: '21:00' };
+
+const SCHEDULE_DEFAULTS = {
+  daily: {},
+  weekdays: { weekdays: [] },
+  timesPerWeek: { timesPerWeek: 2 },
+  everyNDays: { intervalDays: 2 },
+};
+
+export const newSchedule = (kind, anchorDate) => ({ kind, ...SCHEDULE_DEFAULTS[kind], anchorDate });
+
+export const newRoutine = (id, today) => ({
+  id,
+  name: '',
+  category: 'skincare',
+  timeSlot: 'morning',
+  defaultSchedule: newSchedule('daily', today),
+  isActive: true,
+  reminderEnabled: false,
+  cyclePhases: [],
+  startDate: today,
+});
+
+export const tidyRoutine = (routine) => ({ ...routine, name: tidyLine(routine.name) });
+
+export const tidyStep = (step) => ({
+  ...step,
+  title: tidyLine(step.title),
+  note: tidyParagraphs(step.note ?? '') || null,
+});
+
+export const routineErrors = (routine) => recordErrors('routine', tidyRoutine(routine));
+
+export function stepErrors(routineId, step) {
+  const { productIds, ...record } = tidyStep(step);
+  return recordErrors('step', { position: 0, ...record, routineId });
+}
+
+export const isDraftValid = ({ routine, steps }) =>
+  !hasErrors(routineErrors(routine)) &&
+  !steps.some((step) => hasErrors(stepErrors(routine.id, step)));
+
+/** The steps with one more for each line of `text`, or an `error` if they would be too many. */
+export function withTypedSteps(steps, text, newId) {
+  const titles = stepTitlesIn(text);
+  if (steps.length + titles.length > LIMITS.stepsPerRoutine) {
+    return { error: `A routine can have ${LIMITS.stepsPerRoutine} steps at most.` };
+  }
+  return { steps: [...steps, ...titles.map((title) => ({ id: newId(), title, productIds: [] }))] };
+}
+
+export function moved(items, from, to) {
+  const reordered = [...items];
+  reordered.splice(to, 0, ...reordered.splice(from, 1));
+  return reordered;
+}
+
+/** The first day of a new pattern: the start date if that lies ahead or the routine is new. */
+export function firstDayFor({ routine, step = {}, isNew }, today) {
+  const start = step.startDate ?? routine.startDate;
+  return isCalendarDate(start ?? '') && (isNew || start > today) ? start : today;
+}
+
+/**
+ * The draft's `routine` and `steps` with another start date. In a new routine, the patterns that
+ * began on the old start move along; `patternStart` remembers it while a date is half typed.
+ */
+export function withStart({ routine, steps, isNew, patternStart = routine.startDate }, startDate) {
+  if (!isNew || !isCalendarDate(startDate ?? ''))
+    return { routine: { ...routine, startDate }, patternStart };
+  const follow = (schedule) =>
+    schedule?.anchorDate === patternStart ? { ...schedule, anchorDate: startDate } : schedule;
+  const turn = readTurn(steps);
+  const turned =
+    turn?.startDate === patternStart ? applyTurn(steps, { ...turn, startDate }) : steps;
+  return {
+    routine: { ...routine, startDate, defaultSchedule: follow(routine.defaultSchedule) },
+    steps: turned.map((step) =>
+      isInTurn(step) ? step : { ...step, scheduleOverride: follow(step.scheduleOverride) },
+    ),
+    patternStart: startDate,
+  };
+}

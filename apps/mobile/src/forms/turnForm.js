@@ -1,0 +1,28 @@
+import { turnProblem } from '@selfcare/planner';
+import { RANGES } from '@selfcare/records';
+import { fields, schemaProblems } from '@selfcare/records/validate';
+import { byField } from './errors.js';
+
+export const PART_DAYS = { minimum: 1, maximum: RANGES.intervalDays.maximum - 1 };
+
+const TURN = fields.object('Turn', {
+  startDate: fields.date('First day'),
+  parts: {
+    type: 'array',
+    items: { type: 'object', properties: { days: fields.wholeNumber('Days', PART_DAYS) } },
+  },
+});
+
+/** By field: `startDate`, `parts.<index>.days`, or `parts` for the turn as a whole. */
+export function turnErrors(turn) {
+  const problems = schemaProblems(TURN, turn);
+  const whole = problems.length === 0 && turnProblem(turn);
+  return whole ? { parts: whole } : byField(problems);
+}
+
+/** The turn with exactly these steps: new ones join at the end, and rests stay where they are. */
+export function withMembers(turn, stepIds) {
+  const kept = turn.parts.filter(({ stepId }) => !stepId || stepIds.includes(stepId));
+  const joining = stepIds.filter((id) => !kept.some(({ stepId }) => stepId === id));
+  return { ...turn, parts: [...kept, ...joining.map((stepId) => ({ stepId, days: 1 }))] };
+}

@@ -1,0 +1,19 @@
+import { createContext, useCallback, useContext } from 'react';
+
+export const DialogContext = createContext(null);
+
+/**
+ * `ask({ title, message, options, cancelLabel })` shows a sheet of `{ label, icon, tone }` options,
+ * and resolves to the one chosen, or to null.
+ */
+export const useDialog = () => useContext(DialogContext);
+
+/** Asks before something that can't be undone, and resolves to whether to go ahead. */
+export function useConfirm() {
+  const ask = useDialog();
+  return useCallback(
+    async ({ action, ...question }) =>
+      Boolean(await ask({ ...question, options: [{ label: action, tone: 'danger' }] })),
+    [ask],
+  );
+}

@@ -1,0 +1,52 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useLayoutEffect } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import { newRoutine } from '../forms/routineForm';
+import { selectIsLocked } from '../store/selectors/account';
+import { selectToday } from '../store/selectors/plan';
+import { selectWholeRoutine } from '../store/selectors/records';
+import { draftClosed, draftOpened } from '../store/slices/draft';
+import { useServices } from './useServices';
+
+const isDraftOf = (draft, routineId) =>
+  Boolean(draft) && (draft.isNew ? !routineId : draft.routine.id === routineId);
+
+/** Opens the draft of a routine, or of a new one, for as long as this screen is in the stack. */
+export function useOwnDraft(routineId) {
+  const store = useStore();
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const { newId } = useServices();
+
+  useLayoutEffect(() => {
+    const state = store.getState();
+    if (!isDraftOf(state.draft, routineId)) {
+      const opened = routineId
+        ? selectWholeRoutine(state, routineId)
+        : { routine: newRoutine(newId(), selectToday(state)), steps: [], isNew: true };
+      store.dispatch(opened && !selectIsLocked(state) ? draftOpened(opened) : draftClosed());
+    }
+    return () => {
+      // After a crash the screen is still in the stack, and its draft waits for it.
+      const isInStack = navigation.getState()?.routes.some((route) => route.key === key);
+      if (!isInStack && isDraftOf(store.getState().draft, routineId)) store.dispatch(draftClosed());
+    };
+  }, [key, navigation, newId, routineId, store]);
+
+  useEffect(() => {
+    const state = store.getState();
+    if (!state.draft && selectIsLocked(state)) navigation.replace('Paywall');
+  }, [navigation, store]);
+
+  return useSelector(({ draft }) => (isDraftOf(draft, routineId) ? draft : null));
+}
+
+/** The draft, for a screen above the editor. A reload leaves none, and then the screen closes. */
+export function useSharedDraft() {
+  const navigation = useNavigation();
+  const draft = useSelector((state) => state.draft);
+  useEffect(() => {
+    if (!draft && navigation.isFocused()) navigation.goBack();
+  }, [draft, navigation]);
+  return draft;
+}

@@ -1,0 +1,27 @@
+import { useCallback } from 'react';
+import { useDispatch } from 'react-redux';
+import { RefusedEdit } from '../store/edits/commit';
+import { noticeShown } from '../store/slices/notice';
+
+export function useNotice() {
+  const dispatch = useDispatch();
+  return useCallback((text, undo) => dispatch(noticeShown({ text, undo })), [dispatch]);
+}
+
+/** Dispatches an edit and returns `{ result }`. If it is refused, says why and returns null. */
+export function useEdit() {
+  const dispatch = useDispatch();
+  const notify = useNotice();
+  return useCallback(
+    (thunk) => {
+      try {
+        return { result: dispatch(thunk) };
+      } catch (error) {
+        if (!(error instanceof RefusedEdit)) throw error;
+        notify(error.message);
+        return null;
+      }
+    },
+    [dispatch, notify],
+  );
+}

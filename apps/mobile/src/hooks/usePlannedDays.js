@@ -1,0 +1,52 @@
+import { planDays } from '@selfcare/planner';
+import { useCallback, useMemo, useState } from 'react';
+import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
+import { completionBucket } from '../store/buckets';
+import { loadBuckets } from '../store/device/loadBuckets';
+import { selectAccess } from '../store/selectors/account';
+import { pastBucketsFor, pastInput } from '../store/selectors/past';
+import { selectErasure, selectPlanInput } from '../store/selectors/plan';
+import { selectBucket } from '../store/selectors/records';
+import { useLoaded } from './useTask';
+
+function useBucketsLoaded(names) {
+  const dispatch = useDispatch();
+  const isLoaded = useSelector((state) => names.every((name) => state.confirmed[name]));
+  const load = useCallback(() => dispatch(loadBuckets(names)), [dispatch, names]);
+  const { error, reload } = useLoaded(isLoaded ? null : load);
+  return { isLoaded, error: isLoaded ? null : error, reload };
+}
+
+/** A step that a past day lists only for its check stays in view when it is unchecked. */
+const withUncheckedSince = (since) => (completion) =>
+  Date.parse(completion.deletedAt) >= since ? { ...completion, deletedAt: null } : completion;
+
+/**
+ * The planner's `days` from `from` to `to`, or null while their history loads; `routine` narrows
+ * them to one. Today's check-offs are loaded but not watched, so a check redraws only its row.
+ */
+export function usePlannedDays(from, to, routine) {
+  const store = useStore();
+  const [openedAt] = useState(() => selectAccess(store.getState()).now);
+  const everything = useSelector(selectPlanInput);
+  const erasure = useSelector(selectErasure);
+  const input = useMemo(
+    () => (routine ? { ...everything, routines: [routine] } : everything),
+    [everything, routine],
+  );
+  const names = useMemo(() => pastBucketsFor(input, from, to), [input, from, to]);
+  const needed = useMemo(() => [...names, completionBucket(input.today)], [names, input.today]);
+  const { isLoaded, error, reload } = useBucketsLoaded(needed);
+  const buckets = useSelector(
+    (state) => names.map((name) => selectBucket(state, name)),
+    shallowEqual,
+  );
+
+  const days = useMemo(() => {
+    if (!isLoaded) return null;
+    const { versions, completions } = pastInput(names, buckets, erasure);
+    const shown = from === to ? completions.map(withUncheckedSince(openedAt)) : completions;
+    return planDays({ ...input, versions, completions: shown }, from, to);
+  }, [buckets, erasure, from, input, isLoaded, names, openedAt, to]);
+  return { days, error, reload };
+}

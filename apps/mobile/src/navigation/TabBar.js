@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+import { fitting, radius, size, themed } from '../../styles';
+import { SyncLine } from '../components/account/SyncLine';
+import { Icon } from '../components/common/Icon';
+import { Row } from '../components/common/Stack';
+import { Tappable } from '../components/common/Tappable';
+import { Text } from '../components/common/Text';
+
+const ICONS = {
+  Today: 'today',
+  Calendar: 'calendar',
+  Routines: 'list',
+  Shelf: 'flask',
+  Settings: 'settings',
+};
+const FITTED = fitting('caption', 4);
+
+export function TabBar({ state, navigation, insets }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.ground}>
+      <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        <SyncLine />
+        <Row role="tablist" gap="none" style={styles.tabs}>
+          {state.routes.map(({ key, name, params }, index) => {
+            const isActive = index === state.index;
+            const tone = isActive ? 'accentText' : 'muted';
+            return (
+              <Tappable
+                key={key}
+                role="tab"
+                label={name}
+                aria-selected={isActive}
+                onPress={() => navigation.navigate(name, params)}
+                style={styles.tab}
+              >
+                <Icon
+                  name={isActive ? ICONS[name] : `${ICONS[name]}-outline`}
+                  scale="lg"
+                  tone={tone}
+                />
+                <Text variant={isActive ? 'badge' : 'caption'} tone={tone} {...FITTED}>
+                  {name}
+                </Text>
+              </Tappable>
+            );
+          })}
+        </Row>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  ground: { backgroundColor: colors.page[1] },
+  bar: {
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.tabBar,
+    borderTopRightRadius: radius.tabBar,
+    boxShadow: colors.highShadow,
+  },
+  tabs: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  tab: { flex: 1, minHeight: size.tabBar, alignItems: 'center' },
+}));

@@ -1,0 +1,59 @@
+import { TRIAL_DAYS } from '@selfcare/records';
+import { Image, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import logo from '../../../assets/logo.png';
+import { size, space } from '../../../styles';
+import { LeftoverAccounts } from '../../components/account/LeftoverAccounts';
+import { SignInForm } from '../../components/account/SignInForm';
+import { Card } from '../../components/common/Card';
+import { Page, pageStyles } from '../../components/common/Page';
+import { Stack } from '../../components/common/Stack';
+import { Hint, Text } from '../../components/common/Text';
+
+export function WelcomeScreen({ hasSharedRoutine }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Page>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          pageStyles.column,
+          styles.content,
+          { paddingBottom: bottom + space.xl },
+        ]}
+      >
+        <Stack gap="sm" style={styles.brand}>
+          <Image aria-hidden alt="" source={logo} style={styles.logo} />
+          <Text variant="display" level={1} centered>
+            Self Care
+          </Text>
+          <Text tone="muted" centered>
+            Your routines, on the right days. No streaks, no scores.
+          </Text>
+        </Stack>
+        {hasSharedRoutine && (
+          <Card>
+            <Text centered>
+              Someone shared a routine with you. You will see it right after this.
+            </Text>
+          </Card>
+        )}
+        <SignInForm />
+        <Hint centered>Free for {TRIAL_DAYS} days, with no payment card.</Hint>
+        <LeftoverAccounts />
+      </ScrollView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: space.xl,
+    paddingTop: space.xl,
+    paddingHorizontal: space.xl,
+  },
+  brand: { alignItems: 'center' },
+  logo: { width: size.logo, height: size.logo },
+});

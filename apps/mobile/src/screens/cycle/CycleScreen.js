@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { Screen } from '../../components/common/Screen';
+import { SwitchRow } from '../../components/common/Switch';
+import { Hint } from '../../components/common/Text';
+import { CycleRows } from '../../components/cycle/CycleRows';
+import { CycleSummary } from '../../components/cycle/CycleSummary';
+import { LastStartForm } from '../../components/cycle/LastStartForm';
+import { LogPeriodSheet } from '../../components/cycle/LogPeriodSheet';
+import { useConfirm } from '../../hooks/useDialog';
+import { useNotice } from '../../hooks/useEdit';
+import { changeCycleSettings, eraseCycleData } from '../../store/edits/cycle';
+import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
+
+const ERASURE = {
+  title: 'Erase your cycle data?',
+  message:
+    "Every logged period and your lengths are removed from all your devices and from the server. Your routines stay. This can't be undone.",
+  action: 'Erase for good',
+};
+
+export function CycleScreen() {
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const notify = useNotice();
+  const settings = useSelector(selectCycleSettings);
+  const today = useSelector(selectToday);
+  const [isLogging, setIsLogging] = useState(false);
+  const isOn = Boolean(settings?.enabled);
+
+  async function erase() {
+    if (!(await confirm(ERASURE))) return;
+    dispatch(eraseCycleData());
+    notify('Cycle data erased');
+  }
+
+  return (
+    <Screen title="Cycle">
+      <Card>
+        <SwitchRow
+          label="Track my cycle"
+          description={!isOn && 'Show routines only in the phases you choose'}
+          value={isOn}
+          onChange={(enabled) => dispatch(changeCycleSettings({ enabled }))}
+        />
+      </Card>
+      {isOn && settings.lastPeriodStart && (
+        <CycleSummary settings={settings} today={today} onLog={() => setIsLogging(true)} />
+      )}
+      {isOn && !settings.lastPeriodStart && (
+        <Card>
+          <LastStartForm latest={null} />
+        </Card>
+      )}
+      {isOn && <CycleRows settings={settings} today={today} />}
+      <Hint centered>Phases are estimates for planning, not for contraception or diagnosis.</Hint>
+      {settings && <Button label="Erase cycle data" tone="danger" onPress={erase} />}
+      {isLogging && <LogPeriodSheet onClose={() => setIsLogging(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/common/Button';
+import { Card, SectionTitle } from '../../components/common/Card';
+import { Missing } from '../../components/common/Missing';
+import { Screen } from '../../components/common/Screen';
+import { Row } from '../../components/common/Stack';
+import { Switch } from '../../components/common/Switch';
+import { RoutineFacts } from '../../components/routines/RoutineFacts';
+import { RoutineStatus } from '../../components/routines/RoutineStatus';
+import { StepDetails } from '../../components/routines/StepDetails';
+import { WeekGrid } from '../../components/routines/WeekGrid';
+import { useRoutineActions } from '../../hooks/useRoutineActions';
+import { selectWholeRoutine } from '../../store/selectors/records';
+
+export function RoutineDetailScreen({ navigation, route }) {
+  const { routineId } = route.params;
+  const actions = useRoutineActions();
+  const whole = useSelector((state) => selectWholeRoutine(state, routineId));
+  if (!whole) return <Missing what="routine" />;
+  const { routine, steps } = whole;
+  const showCopy = (copyId) => navigation.replace('RoutineDetail', { routineId: copyId });
+
+  return (
+    <Screen title={routine.name}>
+      <Card>
+        <Row>
+          <RoutineFacts routine={routine}>
+            <RoutineStatus routine={routine} />
+          </RoutineFacts>
+          <Switch
+            label="Active"
+            value={routine.isActive}
+            onChange={(isOn) => actions.setActive(routineId, isOn)}
+          />
+        </Row>
+      </Card>
+      {steps.length > 0 && (
+        <>
+          <WeekGrid routine={routine} steps={steps} />
+          <SectionTitle icon="list-outline" title="Steps" />
+          <StepDetails routine={routine} steps={steps} />
+        </>
+      )}
+      <Button label="Edit" onPress={() => actions.edit(routineId)} />
+      <Row gap="sm" wrap>
+        <Button
+          grow
+          label="Duplicate"
+          tone="outline"
+          onPress={() => actions.duplicate(routineId, showCopy)}
+        />
+        <Button grow label="Share" tone="outline" onPress={() => actions.share(routineId)} />
+      </Row>
+      <Button
+        label="Delete"
+        tone="plain"
+        onPress={() => actions.remove(routine, navigation.goBack)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import { startingOn } from '@selfcare/planner';
+import { useCallback } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from '../../components/common/Button';
+import { Card, SectionTitle } from '../../components/common/Card';
+import { IconDisc } from '../../components/common/Icon';
+import { Failure, Loading, Message } from '../../components/common/Message';
+import { Screen } from '../../components/common/Screen';
+import { Row, Stack } from '../../components/common/Stack';
+import { Hint, Text } from '../../components/common/Text';
+import { RoutineFacts } from '../../components/routines/RoutineFacts';
+import { StepSummary } from '../../components/routines/StepDetails';
+import { useEdit, useNotice } from '../../hooks/useEdit';
+import { useGate } from '../../hooks/useGate';
+import { useLoaded } from '../../hooks/useTask';
+import { host } from '../../services/host';
+import { callApi } from '../../store/account';
+import { addSharedRoutine } from '../../store/edits/routines';
+import { selectToday } from '../../store/selectors/plan';
+import { CATEGORY } from '../../text/labels';
+
+function SharedRoutine({ share }) {
+  const { routine, steps } = startingOn(share.snapshot, useSelector(selectToday));
+  return (
+    <>
+      <Card>
+        <Stack gap="none">
+          <Hint>{share.senderName ? `Shared by ${share.senderName}` : 'Shared with you'}</Hint>
+          <Text variant="title" level={2}>
+            {routine.name}
+          </Text>
+        </Stack>
+        <Row>
+          <IconDisc name={CATEGORY[routine.category].icon} />
+          <RoutineFacts routine={routine} />
+        </Row>
+      </Card>
+      <SectionTitle icon="list-outline" title="Steps" />
+      <Card gap="lg">
+        {steps.length === 0 && <Hint>This routine has no steps.</Hint>}
+        {steps.map((step, index) => (
+          <StepSummary key={index} routine={routine} step={step} />
+        ))}
+      </Card>
+    </>
+  );
+}
+
+export function SharePreviewScreen({ navigation, route }) {
+  const { shareId } = route.params;
+  const dispatch = useDispatch();
+  const edit = useEdit();
+  const gate = useGate();
+  const notify = useNotice();
+  const {
+    data: share,
+    error,
+    reload,
+  } = useLoaded(useCallback(() => dispatch(callApi('getShare', shareId)), [dispatch, shareId]));
+
+  function add() {
+    const copy = edit(addSharedRoutine(share));
+    if (!copy) return;
+    notify('Added. It is off until you switch it on.');
+    navigation.replace('RoutineDetail', { routineId: copy.result });
+  }
+
+  return (
+    <Screen
+      title="Shared routine"
+      footer={share && <Button label="Add to my routines" onPress={() => gate(add)} />}
+    >
+      {error?.status === 404 && (
+        <Message
+          icon="unlink-outline"
+          title="This routine is no longer available."
+          text="Ask the sender for a new link."
+        />
+      )}
+      {error && error.status !== 404 && <Failure error={error} onRetry={reload} />}
+      {share ? <SharedRoutine share={share} /> : !error && <Loading />}
+      {share && host.openInPhoneApp && (
+        <Button
+          label="Open in the phone app"
+          tone="plain"
+          onPress={() => host.openInPhoneApp(`s/${share.id}`)}
+        />
+      )}
+    </Screen>
+  );
+}

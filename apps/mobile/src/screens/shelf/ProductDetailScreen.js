@@ -1,0 +1,62 @@
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/common/Button';
+import { Card, SectionTitle } from '../../components/common/Card';
+import { ListRow } from '../../components/common/ListRow';
+import { Missing } from '../../components/common/Missing';
+import { Screen } from '../../components/common/Screen';
+import { Hint, Text } from '../../components/common/Text';
+import { Stars } from '../../components/shelf/Rating';
+import { useConfirm } from '../../hooks/useDialog';
+import { useEdit } from '../../hooks/useEdit';
+import { deleteProduct } from '../../store/edits/products';
+import { selectLive, selectProductUses } from '../../store/selectors/records';
+import { CATEGORY, PRODUCT_STATUS } from '../../text/labels';
+import { dotted } from '../../text/words';
+
+export function ProductDetailScreen({ navigation, route }) {
+  const { productId } = route.params;
+  const edit = useEdit();
+  const confirm = useConfirm();
+  const product = useSelector((state) => selectLive(state, 'product', { id: productId }));
+  const uses = useSelector((state) => selectProductUses(state, productId));
+  if (!product) return <Missing what="product" />;
+
+  async function remove() {
+    const question = {
+      title: `Delete “${product.name}”?`,
+      message: 'It is also untagged from your steps.',
+      action: 'Delete product',
+    };
+    if (!(await confirm(question))) return;
+    navigation.goBack();
+    edit(deleteProduct(productId));
+  }
+
+  return (
+    <Screen title={product.name}>
+      <Card gap="sm">
+        {product.brand ? <Text variant="heading">{product.brand}</Text> : null}
+        <Hint>
+          {dotted(CATEGORY[product.category].label, PRODUCT_STATUS[product.status].label)}
+        </Hint>
+        <Stars rating={product.rating} scale="md" />
+        {product.notes ? <Text selectable>{product.notes}</Text> : null}
+      </Card>
+      <SectionTitle icon="list-outline" title="Used in" />
+      <Card flush={uses.length > 0}>
+        {uses.length === 0 && <Hint>No step yet. Tag it under Products when you edit a step.</Hint>}
+        {uses.map(({ routine, step }) => (
+          <ListRow
+            key={step.id}
+            icon={CATEGORY[routine.category].icon}
+            title={step.title}
+            description={routine.name}
+            onPress={() => navigation.navigate('RoutineDetail', { routineId: routine.id })}
+          />
+        ))}
+      </Card>
+      <Button label="Edit" onPress={() => navigation.navigate('ProductEditor', { productId })} />
+      <Button label="Delete" tone="plain" onPress={remove} />
+    </Screen>
+  );
+}

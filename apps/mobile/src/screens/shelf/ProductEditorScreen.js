@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { CategoryField } from '../../components/common/CategoryField';
+import { Choice } from '../../components/common/Chips';
+import { Field } from '../../components/common/Field';
+import { Screen } from '../../components/common/Screen';
+import { TextField } from '../../components/common/TextField';
+import { RatingField } from '../../components/shelf/Rating';
+import { hasErrors } from '../../forms/errors';
+import { newProduct, productErrors, tidyProduct } from '../../forms/productForm';
+import { useEdit } from '../../hooks/useEdit';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useServices } from '../../hooks/useServices';
+import { changedFields, hasFields } from '../../store/edits/changedFields';
+import { saveProduct } from '../../store/edits/products';
+import { selectLive } from '../../store/selectors/records';
+import { optionsOf, PRODUCT_STATUS } from '../../text/labels';
+
+export function ProductEditorScreen({ navigation, route }) {
+  const edit = useEdit();
+  const { newId } = useServices();
+  const stored = useSelector((state) =>
+    selectLive(state, 'product', { id: route.params?.productId }),
+  );
+  const [opened] = useState(() => stored ?? newProduct(newId()));
+  const [product, setProduct] = useState(opened);
+  const [refusals, setRefusals] = useState(0);
+  const allowLeaving = useLeaveGuard(hasFields(changedFields(opened, product)));
+  const errors = refusals > 0 ? productErrors(product) : {};
+  const field = (name) => ({
+    value: product[name],
+    onChange: (value) => setProduct({ ...product, [name]: value }),
+  });
+
+  function save() {
+    if (hasErrors(productErrors(product))) return setRefusals(refusals + 1);
+    if (!edit(saveProduct(tidyProduct(product), opened))) return;
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={stored ? 'Edit product' : 'New product'}
+      refusals={refusals}
+      footer={<Button label="Save product" onPress={save} />}
+    >
+      <Card>
+        <TextField label="Name" error={errors.name} {...field('name')} />
+        <TextField label="Brand" error={errors.brand} {...field('brand')} />
+      </Card>
+      <Card>
+        <RatingField {...field('rating')} />
+        <Field label="Status">
+          <Choice
+            label="Status"
+            layout="pairs"
+            options={optionsOf(PRODUCT_STATUS)}
+            {...field('status')}
+          />
+        </Field>
+      </Card>
+      <Card>
+        <CategoryField {...field('category')} />
+      </Card>
+      <Card>
+        <TextField label="Notes" paragraphs error={errors.notes} {...field('notes')} />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { AddButton, Button } from '../../components/common/Button';
+import { CategoryFilter, categoryInUse } from '../../components/common/CategoryFilter';
+import { Message } from '../../components/common/Message';
+import { ListPage, TabTitle } from '../../components/common/Page';
+import { Input } from '../../components/common/TextField';
+import { ProductRow } from '../../components/shelf/ProductRow';
+import { useProductSearch } from '../../hooks/useProductSearch';
+import { selectProducts } from '../../store/selectors/records';
+
+export function ShelfScreen({ navigation }) {
+  const products = useSelector(selectProducts);
+  const [query, setQuery] = useState('');
+  const [chosen, setChosen] = useState(null);
+  const filter = categoryInUse(products, chosen);
+  const matches = useProductSearch(query);
+  const items = useMemo(
+    () =>
+      matches
+        .filter(({ category }) => !filter || category === filter)
+        .map((product) => ({ key: product.id, product })),
+    [filter, matches],
+  );
+  const open = useCallback(
+    (productId) => navigation.navigate('ProductDetail', { productId }),
+    [navigation],
+  );
+  const renderItem = useCallback(
+    ({ item }) => <ProductRow product={item.product} onOpen={open} />,
+    [open],
+  );
+  const add = () => navigation.navigate('ProductEditor');
+
+  const whenEmpty =
+    products.length > 0 ? (
+      <Message
+        icon="search-outline"
+        title="No product matches"
+        text="Try other words, or another category."
+      />
+    ) : (
+      <Message
+        icon="flask-outline"
+        title="Your shelf is empty"
+        text="Keep the products you use here, rate them, and tag them to steps."
+      >
+        <Button label="Add product" onPress={add} />
+      </Message>
+    );
+
+  return (
+    <ListPage
+      header={
+        <>
+          <TabTitle title="Shelf" />
+          {products.length > 0 && (
+            <Input
+              label="Search the shelf"
+              placeholder="Search by name or brand"
+              icon="search-outline"
+              inputMode="search"
+              autoCorrect={false}
+              value={query}
+              onChange={setQuery}
+            />
+          )}
+          <CategoryFilter records={products} value={filter} onChange={setChosen} />
+        </>
+      }
+      items={items}
+      renderItem={renderItem}
+      footer={items.length === 0 && whenEmpty}
+      floating={<AddButton label="New product" onPress={add} />}
+    />
+  );
+}

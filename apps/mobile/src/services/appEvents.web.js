@@ -1,0 +1,9 @@
+import { listen } from './listen';
+
+export const appEvents = {
+  onForeground: (listener) =>
+    listen(window, ['visibilitychange', 'focus'], () => !document.hidden && listener()),
+  onBackground: (listener) =>
+    listen(window, ['visibilitychange'], () => document.hidden && listener()),
+  onReconnect: (listener) => listen(window, ['online', 'offline'], () => listener()),
+};

@@ -1,0 +1,4 @@
+export const clock = {
+  now: () => Date.now(),
+  timeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+};

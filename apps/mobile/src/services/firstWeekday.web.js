@@ -1,0 +1,7 @@
+const MONDAY = 1;
+
+// expo-localization reads only `weekInfo`, which Chrome has replaced, and counts it from Sunday.
+export function firstWeekday() {
+  const locale = new Intl.Locale(navigator.language);
+  return ((locale.getWeekInfo?.() ?? locale.weekInfo)?.firstDay ?? MONDAY) % 7;
+}

@@ -1,0 +1,9 @@
+/** What the surroundings of the app need. On a phone that is nothing: see the web twin. */
+export const host = {
+  claim({ onHeld }) {
+    onHeld();
+  },
+  keepOffline() {},
+  openInPhoneApp: null,
+  warnBeforeClosing: () => () => {},
+};

@@ -1,0 +1,40 @@
+import { APP_SCHEME } from './config';
+import { listen } from './listen';
+
+const LOCK = 'self-care-routine-planner';
+// After a reload, the page before this one needs a moment to let go.
+const PATIENCE_MS = 400;
+
+let waiting;
+
+export const host = {
+  /**
+   * Makes this the one live tab, since two would overwrite each other's stored data. Without
+   * `steal` it waits for the other tab to close. `onBlocked` gets `elsewhere` or `insecure`.
+   */
+  claim({ steal, onHeld, onBlocked }) {
+    if (!window.isSecureContext) return onBlocked('insecure');
+    waiting?.abort();
+    waiting = new AbortController();
+    const timer = setTimeout(() => onBlocked('elsewhere'), PATIENCE_MS);
+    let wasHeld = false;
+    navigator.locks
+      .request(LOCK, steal ? { steal } : { signal: waiting.signal }, () => {
+        clearTimeout(timer);
+        wasHeld = true;
+        onHeld();
+        return new Promise(() => {});
+      })
+      .catch(() => wasHeld && onBlocked('elsewhere'));
+  },
+
+  /** Caches the app, and asks the browser not to evict its data. It works without either. */
+  keepOffline() {
+    navigator.serviceWorker?.register('/sw.js').catch(() => {});
+    navigator.storage?.persist?.();
+  },
+
+  openInPhoneApp: (path) => window.location.assign(`${APP_SCHEME}://${path}`),
+
+  warnBeforeClosing: () => listen(window, ['beforeunload'], (event) => event.preventDefault()),
+};

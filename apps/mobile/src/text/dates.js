@@ -1,0 +1,51 @@
+import { addDays, daysBetween } from '@selfcare/planner';
+
+const A_SUNDAY = '2023-01-01';
+
+/** Formats in the device's locale. In UTC, because a calendar date has no zone to be moved by. */
+function formatter(options) {
+  let format;
+  return (date) => {
+    format ??= new Intl.DateTimeFormat(undefined, { timeZone: 'UTC', ...options });
+    return format.format(Date.parse(date));
+  };
+}
+
+/** Adds the year to a date that is not in today's. */
+function withYearIfNeeded(options) {
+  const [plain, withYear] = [options, { ...options, year: 'numeric' }].map(formatter);
+  return (date, today) => (date.slice(0, 4) === today.slice(0, 4) ? plain : withYear)(date);
+}
+
+export const fullDate = withYearIfNeeded({ weekday: 'long', day: 'numeric', month: 'long' });
+export const dayAndMonth = withYearIfNeeded({ day: 'numeric', month: 'long' });
+export const shortDate = withYearIfNeeded({ day: 'numeric', month: 'short' });
+export const weekdayAndDate = withYearIfNeeded({
+  weekday: 'short',
+  day: 'numeric',
+  month: 'short',
+});
+export const dateWithYear = formatter({ day: 'numeric', month: 'long', year: 'numeric' });
+export const monthAndYear = formatter({ month: 'long', year: 'numeric' });
+export const shortWeekday = formatter({ weekday: 'short' });
+export const longWeekday = formatter({ weekday: 'long' });
+
+const hourAndMinute = formatter({ hour: 'numeric', minute: '2-digit' });
+
+export const timeOfDay = (time) => hourAndMinute(`${A_SUNDAY}T${time}:00Z`);
+
+const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+
+export const relativeDate = (date, today) =>
+  NEAR_DAYS[daysBetween(today, date)] ?? weekdayAndDate(date, today);
+
+export const dateRange = ({ from, to }, today) =>
+  from === to ? shortDate(from, today) : `${shortDate(from, today)} – ${shortDate(to, today)}`;
+
+/** The seven days in the order of a week that starts on `first`, as `{ weekday, short, long }`. */
+export const weekFrom = (first) =>
+  Array.from({ length: 7 }, (_, i) => {
+    const weekday = (first + i) % 7;
+    const date = addDays(A_SUNDAY, weekday);
+    return { weekday, short: shortWeekday(date), long: longWeekday(date) };
+  });

@@ -1,0 +1,89 @@
+import { isInTurn, reminderTimeOf, weekdaysOf } from '@selfcare/planner';
+import { dayAndMonth, relativeDate, timeOfDay } from './dates.js';
+import { PHASE, SLOT } from './labels.js';
+import { dotted, listed, lowerFirst } from './words.js';
+
+const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+const TIMES = { 1: 'Once', 2: 'Twice' };
+
+function weekdayList(schedule) {
+  const days = [...weekdaysOf(schedule)].sort((a, b) => (a || 7) - (b || 7));
+  return listed(
+    days.map((day) => (days.length > 2 ? WEEKDAYS[day].slice(0, 3) : `${WEEKDAYS[day]}s`)),
+  );
+}
+
+export function describeSchedule(schedule) {
+  const { kind, weekdays, timesPerWeek, intervalDays, daysOn } = schedule;
+  if (kind === 'daily' || (kind === 'weekdays' && weekdays.length === 7)) return 'Daily';
+  if (kind === 'weekdays') return weekdayList(schedule);
+  if (kind === 'timesPerWeek') {
+    return `${TIMES[timesPerWeek] ?? `${timesPerWeek} times`} a week: ${weekdayList(schedule)}`;
+  }
+  if (daysOn > 1) return `${daysOn} days on, ${intervalDays - daysOn} off`;
+  return intervalDays === 2 ? 'Every other day' : `Every ${intervalDays} days`;
+}
+
+/** "From 4 March to 10 March", or null without dates. */
+export function describeBounds({ startDate, endDate }, today) {
+  const [from, to] = [startDate, endDate].map((date) => date && dayAndMonth(date, today));
+  if (from && to) return from === to ? `On ${from}` : `From ${from} to ${to}`;
+  return from ? `From ${from}` : to ? `Until ${to}` : null;
+}
+
+function whoseSchedule(routine, step) {
+  if (step.scheduleOverride) {
+    const words = lowerFirstUnlessName(describeSchedule(step.scheduleOverride));
+    return `${isInTurn(step) ? 'Takes turns' : 'Own schedule'}: ${words}`;
+  }
+  return `Same as routine: ${lowerFirstUnlessName(describeSchedule(routine.defaultSchedule))}`;
+}
+
+const lowerFirstUnlessName = (words) =>
+  WEEKDAYS.some((day) => words.startsWith(day.slice(0, 3))) ? words : lowerFirst(words);
+
+/** A step's effective schedule, marked as inherited or its own, with its own slot and dates. */
+export const describeStep = (routine, step, today) =>
+  dotted(
+    whoseSchedule(routine, step),
+    SLOT[step.timeSlotOverride]?.label,
+    describeBounds(step, today),
+  );
+
+export const describePhases = (phases) => phases?.map((phase) => PHASE[phase].label).join(', ');
+
+export function describeRoutine(routine) {
+  const time = reminderTimeOf(routine);
+  return dotted(
+    describeSchedule(routine.defaultSchedule),
+    time && `Reminder at ${timeOfDay(time)}`,
+  );
+}
+
+export const describeDates = (dates, today) =>
+  `Next: ${dates.map((date) => relativeDate(date, today)).join(' · ')}`;
+
+/** For the reasons of the planner's `whyNeverDue`. */
+export const NEVER_DUE = {
+  ended: 'This has ended, so it will not be due again.',
+  dates: 'This would never be due: no day of the schedule lies between its start and end.',
+  phases: 'This would never be due: the schedule and the chosen cycle phases never meet.',
+};
+
+/** For the answer of the planner's `whyNotToday`. */
+export function describeAbsence({ reason, date, phase }, today) {
+  switch (reason) {
+    case 'ended':
+      return `Ended ${dayAndMonth(date, today)}`;
+    case 'notStarted':
+      return `Starts ${dayAndMonth(date, today)}`;
+    case 'phase':
+      return `${PHASE[phase].label} phase, from ${dayAndMonth(date, today)}`;
+    case 'schedule':
+      return `Next ${relativeDate(date, today)}`;
+    case 'empty':
+      return 'No steps yet';
+    default:
+      return 'No day ahead has a step due';
+  }
+}

@@ -1,0 +1,36 @@
+import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
+import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
+import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
+import { Platform } from 'react-native';
+
+export const fontFiles = { Nunito_400Regular, Nunito_600SemiBold, Nunito_700Bold };
+
+const [REGULAR, SEMIBOLD, BOLD] = Object.keys(fontFiles);
+
+// Phones scale points by the person's text size; browsers do that only for rem.
+const scalable = (points) => (Platform.OS === 'web' ? `${points / 16}rem` : points);
+
+const face = (fontFamily, size, line) => ({
+  fontFamily,
+  fontSize: scalable(size),
+  lineHeight: scalable(line),
+});
+
+export const type = {
+  display: face(BOLD, 28, 36),
+  title: face(BOLD, 22, 28),
+  heading: face(BOLD, 18, 24),
+  button: face(BOLD, 16, 22),
+  strong: face(SEMIBOLD, 16, 22),
+  body: face(REGULAR, 16, 22),
+  label: face(SEMIBOLD, 14, 20),
+  small: face(REGULAR, 14, 20),
+  badge: face(BOLD, 12, 16),
+  caption: face(SEMIBOLD, 12, 16),
+};
+
+/** Text in a row of five or seven narrow cells grows only as far as its cell allows. */
+export const fitting = (variant, share) =>
+  Platform.OS === 'web'
+    ? { style: { fontSize: `min(${type[variant].fontSize}, ${share}vw)`, lineHeight: '1.35' } }
+    : { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.5 };
