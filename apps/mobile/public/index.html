@@ -25,9 +25,15 @@
       #root {
         display: flex;
       }
+      :focus-visible {
+        outline: 2px solid #8a5200;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background-color: #2d1b0e;
+        }
+        :focus-visible {
+          outline-color: #f7ba53;
         }
       }
     </style>

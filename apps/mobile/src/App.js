@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { fontFiles, ThemeProvider } from '../styles';
@@ -13,7 +13,7 @@ import { NoticeBar } from './components/common/NoticeBar';
 import { ServicesContext } from './hooks/useServices';
 import { Root } from './navigation/Root';
 import { services as deviceServices } from './services';
-import { host } from './services/host';
+
 import { startBackgroundWork } from './store/backgroundWork';
 import { createAppStore } from './store/createAppStore';
 
@@ -21,27 +21,25 @@ export function App({ services = deviceServices }) {
   const [store] = useState(() => createAppStore(services));
   const [hasFonts, fontError] = useFonts({ ...fontFiles, ...iconFont });
   useEffect(() => startBackgroundWork(store, services), [services, store]);
-  useEffect(() => host.keepOffline(), []);
+
   if (!hasFonts && !fontError) return null;
 
   return (
-    <GestureHandlerRootView>
-      <ServicesContext value={services}>
-        <Provider store={store}>
-          <SafeAreaProvider>
-            <ThemeProvider>
-              <StatusBar style="auto" />
-              <CrashBoundary>
-                <DialogProvider>
-                  <WriteFailure />
-                  <Root />
-                  <NoticeBar />
-                </DialogProvider>
-              </CrashBoundary>
-            </ThemeProvider>
-          </SafeAreaProvider>
-        </Provider>
-      </ServicesContext>
-    </GestureHandlerRootView>
+    <ServicesContext value={services}>
+      <Provider store={store}>
+        <SafeAreaProvider>
+          <ThemeProvider>
+            <StatusBar style="auto" />
+            <CrashBoundary>
+              <DialogProvider>
+                <WriteFailure />
+                <Root />
+                <NoticeBar />
+              </DialogProvider>
+            </CrashBoundary>
+          </ThemeProvider>
+        </SafeAreaProvider>
+      </Provider>
+    </ServicesContext>
   );
 }

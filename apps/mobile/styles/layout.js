@@ -16,7 +16,6 @@ export const size = {
   checkbox: 28,
   switchWidth: 52,
   switchHeight: 32,
-  dayNumber: 30,
   gridCircle: 24,
   cycleBar: 28,
   marker: 16,

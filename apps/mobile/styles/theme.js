@@ -23,3 +23,9 @@ export function themed(describe) {
     return sheets[useColors().scheme];
   };
 }
+
+/** `{ name: colour }` as a style for each name. */
+export const backgrounds = (byName) =>
+  Object.fromEntries(
+    Object.entries(byName).map(([name, backgroundColor]) => [name, { backgroundColor }]),
+  );

@@ -1,4 +1,4 @@
-// An entry of its own, so that the app loads ajv with its editors and not before Today.
+// An entry of its own, so that the planner and the store don't load ajv.
 import Ajv from 'ajv';
 import moment from 'moment';
 import { object } from './fields.js';

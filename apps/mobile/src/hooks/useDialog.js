@@ -3,8 +3,8 @@ import { createContext, useCallback, useContext } from 'react';
 export const DialogContext = createContext(null);
 
 /**
- * `ask({ title, message, options, cancelLabel })` shows a sheet of `{ label, icon, tone }` options,
- * and resolves to the one chosen, or to null.
+ * `ask({ title, message, options, cancelLabel })` shows a sheet of options, each
+ * `{ label, icon, isDestructive }`, and resolves to the one chosen, or to null.
  */
 export const useDialog = () => useContext(DialogContext);
 
@@ -13,7 +13,7 @@ export function useConfirm() {
   const ask = useDialog();
   return useCallback(
     async ({ action, ...question }) =>
-      Boolean(await ask({ ...question, options: [{ label: action, tone: 'danger' }] })),
+      Boolean(await ask({ ...question, options: [{ label: action, isDestructive: true }] })),
     [ask],
   );
 }

@@ -10,40 +10,17 @@ import { useColors } from '../../styles';
 import { CrashBoundary } from '../components/common/CrashBoundary';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useServices } from '../hooks/useServices';
-import { NewPasswordScreen } from '../screens/auth/NewPasswordScreen';
-import { CycleScreen } from '../screens/cycle/CycleScreen';
-import { RoutineDetailScreen } from '../screens/routines/RoutineDetailScreen';
-import { RoutineEditorScreen } from '../screens/routines/RoutineEditorScreen';
-import { StepEditorScreen } from '../screens/routines/StepEditorScreen';
-import { TurnsScreen } from '../screens/routines/TurnsScreen';
-import { PaywallScreen } from '../screens/settings/PaywallScreen';
-import { RefusedChangesScreen } from '../screens/settings/RefusedChangesScreen';
-import { LinksScreen } from '../screens/sharing/LinksScreen';
-import { SharePreviewScreen } from '../screens/sharing/SharePreviewScreen';
-import { ShareRoutineScreen } from '../screens/sharing/ShareRoutineScreen';
-import { ProductDetailScreen } from '../screens/shelf/ProductDetailScreen';
-import { ProductEditorScreen } from '../screens/shelf/ProductEditorScreen';
+import { host } from '../services/host';
+import { lateScreens, loadLateScreens } from './lateScreens';
 import { linking } from './linking';
 import { Tabs } from './Tabs';
 
 const { Navigator, Screen } = createNativeStackNavigator();
 
-const SCREENS = {
-  Tabs,
-  RoutineDetail: RoutineDetailScreen,
-  RoutineEditor: RoutineEditorScreen,
-  StepEditor: StepEditorScreen,
-  Turns: TurnsScreen,
-  ShareRoutine: ShareRoutineScreen,
-  ProductDetail: ProductDetailScreen,
-  ProductEditor: ProductEditorScreen,
-  SharePreview: SharePreviewScreen,
-  Cycle: CycleScreen,
-  Links: LinksScreen,
-  NewPassword: NewPasswordScreen,
-  RefusedChanges: RefusedChangesScreen,
-  Paywall: PaywallScreen,
-};
+const { Tabs: tabPaths, ...stackPaths } = linking.config.screens;
+const SCREENS = { Tabs, ...lateScreens(Object.keys(stackPaths)) };
+
+const AFTER_FIRST_PAINT_MS = 150;
 
 // The page title ends up in the browser's history, so it names nothing personal.
 const DOCUMENT_TITLE = { enabled: false };
@@ -63,6 +40,15 @@ export function SignedIn({ initialState }) {
     const base = colors.scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.page[1] } };
   }, [colors]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      // A screen that needs them tries again, and shows what went wrong.
+      loadLateScreens().catch(() => {});
+      host.keepOffline();
+    }, AFTER_FIRST_PAINT_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   useEffect(
     () =>

@@ -1,11 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { enableScreens } from 'react-native-screens';
 import { CrashBoundary } from '../components/common/CrashBoundary';
-import { CalendarScreen } from '../screens/calendar/CalendarScreen';
-import { RoutinesScreen } from '../screens/routines/RoutinesScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { ShelfScreen } from '../screens/shelf/ShelfScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
+import { lateScreens } from './lateScreens';
 import { TabBar } from './TabBar';
 
 // Off by default in a browser, where the keyboard could then reach the tabs that are behind.
@@ -14,10 +11,7 @@ enableScreens();
 const { Navigator, Screen } = createBottomTabNavigator();
 const SCREENS = {
   Today: TodayScreen,
-  Calendar: CalendarScreen,
-  Routines: RoutinesScreen,
-  Shelf: ShelfScreen,
-  Settings: SettingsScreen,
+  ...lateScreens(['Calendar', 'Routines', 'Shelf', 'Settings']),
 };
 const OPTIONS = { headerShown: false };
 

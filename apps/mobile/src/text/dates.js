@@ -19,7 +19,7 @@ function withYearIfNeeded(options) {
 
 export const fullDate = withYearIfNeeded({ weekday: 'long', day: 'numeric', month: 'long' });
 export const dayAndMonth = withYearIfNeeded({ day: 'numeric', month: 'long' });
-export const shortDate = withYearIfNeeded({ day: 'numeric', month: 'short' });
+const shortDate = withYearIfNeeded({ day: 'numeric', month: 'short' });
 export const weekdayAndDate = withYearIfNeeded({
   weekday: 'short',
   day: 'numeric',
@@ -28,7 +28,7 @@ export const weekdayAndDate = withYearIfNeeded({
 export const dateWithYear = formatter({ day: 'numeric', month: 'long', year: 'numeric' });
 export const monthAndYear = formatter({ month: 'long', year: 'numeric' });
 export const shortWeekday = formatter({ weekday: 'short' });
-export const longWeekday = formatter({ weekday: 'long' });
+const longWeekday = formatter({ weekday: 'long' });
 
 const hourAndMinute = formatter({ hour: 'numeric', minute: '2-digit' });
 
@@ -39,8 +39,13 @@ const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 export const relativeDate = (date, today) =>
   NEAR_DAYS[daysBetween(today, date)] ?? weekdayAndDate(date, today);
 
-export const dateRange = ({ from, to }, today) =>
-  from === to ? shortDate(from, today) : `${shortDate(from, today)} – ${shortDate(to, today)}`;
+const YEAR_GOES_WITHOUT_SAYING_DAYS = 60;
+
+export function dateRange({ from, to }, today) {
+  const isNear = Math.abs(daysBetween(today, to)) <= YEAR_GOES_WITHOUT_SAYING_DAYS;
+  const end = shortDate(to, isNear ? to : today);
+  return from === to ? end : `${shortDate(from, from)} – ${end}`;
+}
 
 /** The seven days in the order of a week that starts on `first`, as `{ weekday, short, long }`. */
 export const weekFrom = (first) =>

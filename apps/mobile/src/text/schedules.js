@@ -61,7 +61,10 @@ export function describeRoutine(routine) {
 }
 
 export const describeDates = (dates, today) =>
-  `Next: ${dates.map((date) => relativeDate(date, today)).join(' · ')}`;
+  dates.length > 0 && `Next: ${dotted(...dates.map((date) => relativeDate(date, today)))}`;
+
+export const describeNextDate = (date, today) =>
+  `${date === today ? 'Due' : 'Next due'} ${relativeDate(date, today)}`;
 
 /** For the reasons of the planner's `whyNeverDue`. */
 export const NEVER_DUE = {
@@ -80,7 +83,7 @@ export function describeAbsence({ reason, date, phase }, today) {
     case 'phase':
       return `${PHASE[phase].label} phase, from ${dayAndMonth(date, today)}`;
     case 'schedule':
-      return `Next ${relativeDate(date, today)}`;
+      return describeNextDate(date, today);
     case 'empty':
       return 'No steps yet';
     default:

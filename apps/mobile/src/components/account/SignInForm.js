@@ -89,8 +89,8 @@ export function SignInForm() {
         <Button
           label={
             {
-              password: 'Forgot it? Email me a code',
-              register: 'Email me a code instead',
+              password: 'Forgot it? Get a code by email',
+              register: 'Get a code by email instead',
               code: 'Send a new code',
             }[mode]
           }

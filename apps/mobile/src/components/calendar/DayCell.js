@@ -1,8 +1,9 @@
 import { View } from 'react-native';
-import { fitting, radius, size, space, stroke, themed } from '../../../styles';
+import { backgrounds, fitting, radius, size, space, stroke, themed } from '../../../styles';
+import { PHASE } from '../../text/labels';
+import { Icon } from '../common/Icon';
 import { Tappable } from '../common/Tappable';
 import { Text } from '../common/Text';
-import { PhaseMark } from '../cycle/PhaseMark';
 
 const FITTED = fitting('label', 4.6);
 
@@ -10,47 +11,43 @@ const FITTED = fitting('label', 4.6);
 export function DayCell({ date, marking = {}, onPress }) {
   const styles = useStyles();
   const { accessibilityLabel, isPlanned, isSelected, isToday, phase } = marking;
+  const tone = isSelected ? 'onAccent' : 'text';
   return (
     <Tappable
       label={accessibilityLabel}
       aria-pressed={isSelected}
       onPress={() => onPress(date)}
-      style={styles.cell}
+      style={[styles.cell, styles[phase], isToday && styles.today, isSelected && styles.selected]}
     >
-      <View style={[styles.number, isToday && styles.today, isSelected && styles.selected]}>
-        <Text variant="label" tone={isSelected ? 'onAccent' : 'text'} {...FITTED}>
-          {date.day}
-        </Text>
-      </View>
+      <Text variant="label" tone={tone} {...FITTED}>
+        {date.day}
+      </Text>
       <View style={styles.marks}>
-        {phase && <PhaseMark phase={phase} />}
-        {isPlanned && <View style={styles.dot} />}
+        {phase && <Icon name={PHASE[phase].icon} scale="tiny" tone={isSelected ? tone : 'muted'} />}
+        {isPlanned && <View style={[styles.dot, isSelected && styles.selectedDot]} />}
       </View>
     </Tappable>
   );
 }
 
 const useStyles = themed((colors) => ({
-  cell: { alignSelf: 'stretch', alignItems: 'center', paddingVertical: space.hair },
-  number: {
-    width: size.dayNumber,
-    height: size.dayNumber,
-    borderRadius: radius.round,
+  cell: {
+    alignSelf: 'stretch',
     alignItems: 'center',
-    justifyContent: 'center',
+    margin: stroke.thin,
+    borderRadius: radius.md,
+    borderWidth: stroke.thick,
+    borderColor: colors.clear,
   },
-  today: { borderWidth: stroke.thick, borderColor: colors.accentText },
-  selected: { backgroundColor: colors.accent },
-  marks: {
-    height: size.marker + space.hair,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.hair,
-  },
+  ...backgrounds(colors.phaseTint),
+  today: { borderColor: colors.accentText },
+  selected: { backgroundColor: colors.accent, borderColor: colors.onAccent },
+  marks: { height: space.md, flexDirection: 'row', alignItems: 'center', gap: space.xs },
   dot: {
     width: size.dot,
     height: size.dot,
     borderRadius: radius.round,
     backgroundColor: colors.accentText,
   },
+  selectedDot: { backgroundColor: colors.onAccent },
 }));

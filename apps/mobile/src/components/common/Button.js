@@ -23,13 +23,13 @@ export function Wash({ colors, style }) {
   );
 }
 
-/** `tone` is primary, outline, plain or danger. `name` replaces the label for screen readers. */
-export function Button({ label, name, icon, tone = 'primary', busy, grow, onPress, ...props }) {
+/** `tone` is primary, outline, plain or danger. */
+export function Button({ label, icon, tone = 'primary', busy, grow, onPress, ...props }) {
   const styles = useStyles();
   const colors = useColors();
   return (
     <Tappable
-      label={name ?? label}
+      label={icon && label}
       aria-busy={busy}
       onPress={() => busy || onPress()}
       style={[styles.button, styles[tone], grow && styles.grow]}

@@ -85,7 +85,7 @@ const useStyles = themed((colors) => ({
   chosen: { borderColor: colors.accentText, backgroundColor: colors.tint },
   content: { justifyContent: 'center' },
   label: { flexShrink: 1 },
-  pairs: { flexGrow: 1, minWidth: '46%' },
+  pairs: { flexGrow: 1, flexBasis: '40%', minWidth: 'auto' },
   fill: { flexGrow: 1 },
   strip: { marginHorizontal: -space.lg, flexGrow: 0 },
   stripContent: { paddingHorizontal: space.lg },

@@ -1,8 +1,25 @@
 import { useCallback, useState } from 'react';
+import { View } from 'react-native';
 import { DialogContext } from '../../hooks/useDialog';
 import { Button } from './Button';
+import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+
+/** An action of a menu has an icon; the answer to a question is a button. */
+function Option({ label, icon, isDestructive, onPress }) {
+  if (!icon)
+    return <Button label={label} tone={isDestructive ? 'danger' : 'outline'} onPress={onPress} />;
+  return (
+    <ListRow
+      icon={icon}
+      title={label}
+      tone={isDestructive ? 'error' : undefined}
+      endIcon={null}
+      onPress={onPress}
+    />
+  );
+}
 
 /** One sheet for every question, since iOS can't show a second while the first is closing. */
 export function DialogProvider({ children }) {
@@ -32,15 +49,11 @@ export function DialogProvider({ children }) {
               {dialog.message}
             </Text>
           )}
-          {dialog.options.map((option) => (
-            <Button
-              key={option.label}
-              label={option.label}
-              icon={option.icon}
-              tone={option.tone ?? 'outline'}
-              onPress={() => answer(option)}
-            />
-          ))}
+          <View>
+            {dialog.options.map((option) => (
+              <Option key={option.label} {...option} onPress={() => answer(option)} />
+            ))}
+          </View>
         </Sheet>
       )}
     </DialogContext>

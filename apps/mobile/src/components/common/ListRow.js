@@ -36,12 +36,13 @@ export function ListRow({
 }
 
 /** A card whose fields stay out of the way until it is opened, or one of them has an error. */
-export function FoldedCard({ title, summary, hasError, children }) {
+export function FoldedCard({ icon, title, summary, hasError, children }) {
   const [isOpen, setIsOpen] = useState(false);
   if (hasError && !isOpen) setIsOpen(true);
   return (
     <Card flush>
       <ListRow
+        icon={icon}
         title={title}
         description={summary}
         aria-expanded={isOpen}

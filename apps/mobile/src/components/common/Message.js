@@ -30,7 +30,7 @@ export function Message({ icon, title, text, children }) {
 export function MessagePage(props) {
   return (
     <Page>
-      <ScrollView contentContainerStyle={[pageStyles.column, styles.page]}>
+      <ScrollView contentContainerStyle={[pageStyles.column, pageStyles.centered]}>
         <Message {...props} />
       </ScrollView>
     </Page>
@@ -65,6 +65,6 @@ export function Failure({ error, onRetry }) {
 const styles = StyleSheet.create({
   card: { padding: space.xl, gap: space.lg },
   centered: { alignItems: 'center' },
-  page: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.xl },
+
   loading: { padding: space.xxl },
 });

@@ -68,6 +68,7 @@ export function ListPage({
 
 export const pageStyles = StyleSheet.create({
   fill: { flex: 1 },
+  centered: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.xl },
   column: {
     width: '100%',
     maxWidth: size.column,

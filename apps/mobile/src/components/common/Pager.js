@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { size, space } from '../../../styles';
 import { IconButton } from './Button';
 import { Row } from './Stack';
@@ -21,9 +21,11 @@ export function Swipe({ onTurn, children }) {
     [onTurn],
   );
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
-      <View collapsable={false}>{children}</View>
-    </GestureDetector>
+    <GestureHandlerRootView style={styles.swipe}>
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <View collapsable={false}>{children}</View>
+      </GestureDetector>
+    </GestureHandlerRootView>
   );
 }
 
@@ -50,4 +52,4 @@ export function PagerTitle({ title, unit, onTurn }) {
   );
 }
 
-const styles = StyleSheet.create({ title: { flex: 1 } });
+const styles = StyleSheet.create({ title: { flex: 1 }, swipe: { flexGrow: 0 } });

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { radius, size, themed } from '../../../styles';
+import { backgrounds, radius, size, themed } from '../../../styles';
 import { PHASE } from '../../text/labels';
 import { Icon } from '../common/Icon';
 
@@ -21,7 +21,5 @@ const useStyles = themed((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  ...Object.fromEntries(
-    Object.entries(colors.phase).map(([phase, backgroundColor]) => [phase, { backgroundColor }]),
-  ),
+  ...backgrounds(colors.phase),
 }));

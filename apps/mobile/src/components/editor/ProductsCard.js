@@ -54,6 +54,7 @@ export function ProductsCard({ productIds, category, onChange }) {
         <Choice
           label="Tagged products"
           multiple
+          layout="natural"
           options={offered.map((product) => ({
             value: product.id,
             label: product.name,

@@ -1,7 +1,8 @@
 import { DEFAULT_REMINDER_TIME } from '../../forms/routineForm';
 import { useReminderPermission } from '../../hooks/useReminderPermission';
 import { useServices } from '../../hooks/useServices';
-import { PermissionNote } from '../account/PermissionNote';
+import { NotificationsOff } from '../account/NotificationsOff';
+import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { DateField } from '../common/DateField';
 import { SwitchRow } from '../common/Switch';
@@ -37,7 +38,10 @@ export function ReminderCard({ routine, error, onChange }) {
             error={error}
             onChange={(reminderTime) => onChange({ reminderTime })}
           />
-          <PermissionNote permission={permission} onRequest={request} />
+          {permission === 'denied' && <NotificationsOff />}
+          {permission === 'undetermined' && (
+            <Button label="Allow notifications" tone="outline" onPress={request} />
+          )}
         </>
       )}
     </Card>

@@ -22,7 +22,7 @@ import { draftChanged } from '../../store/slices/draft';
 import { SLOT_OPTIONS } from '../../text/labels';
 import { Button } from '../common/Button';
 import { Card, SectionTitle } from '../common/Card';
-import { CategoryField } from '../common/CategoryField';
+import { CategoryCard } from '../common/CategoryCard';
 import { Choice } from '../common/Chips';
 import { Field } from '../common/Field';
 import { Screen } from '../common/Screen';
@@ -96,6 +96,8 @@ export function RoutineForm({ draft }) {
         )}
       </Card>
 
+      <CategoryCard value={routine.category} onChange={(category) => change({ category })} />
+
       <SectionTitle icon="list-outline" title="Steps" />
       <StepsCard
         routine={routine}
@@ -137,15 +139,13 @@ export function RoutineForm({ draft }) {
         onChange={(cyclePhases) => change({ cyclePhases })}
       />
 
-      <SectionTitle icon="options-outline" title="Details" />
-      <Card>
-        <CategoryField value={routine.category} onChange={(category) => change({ category })} />
-      </Card>
+      <SectionTitle icon="options-outline" title="Options" />
+
       <ReminderCard routine={routine} error={reminderError} onChange={change} />
       <Card>
         <SwitchRow
           label="Active"
-          description="Switched off, it keeps its steps and its past"
+          description="Off keeps its steps and its past"
           value={routine.isActive}
           onChange={(isActive) => change({ isActive })}
         />

@@ -90,6 +90,7 @@ export function TurnForm({ draft }) {
           <Choice
             label="Steps that take turns"
             multiple
+            layout="natural"
             options={steps.map(({ id, title }) => ({ value: id, label: title }))}
             value={memberIds}
             onChange={(ids) => setTurn(withMembers(turn, ids))}

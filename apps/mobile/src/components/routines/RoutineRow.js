@@ -26,7 +26,7 @@ export const RoutineRow = memo(function RoutineRow({ routine, actions }) {
         {
           label: 'Delete',
           icon: 'trash-outline',
-          tone: 'danger',
+          isDestructive: true,
           run: () => actions.remove(routine),
         },
       ],

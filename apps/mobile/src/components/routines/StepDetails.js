@@ -7,7 +7,7 @@ import { readLastDone } from '../../store/device/doneDays';
 import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
 import { selectBucket } from '../../store/selectors/records';
 import { relativeDate } from '../../text/dates';
-import { describeStep } from '../../text/schedules';
+import { describeNextDate, describeStep } from '../../text/schedules';
 import { dotted } from '../../text/words';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -54,7 +54,7 @@ export function StepDetails({ routine, steps }) {
     const [next] = nextDates({ routine, step, cycleSettings }, today, 1);
     const last = lastDone?.[step.id];
     return dotted(
-      routine.isActive && (next ? `Next ${relativeDate(next, today)}` : 'Not due again'),
+      routine.isActive && (next ? describeNextDate(next, today) : 'Not due again'),
       last && `Last done ${relativeDate(last, today)}`,
     );
   }

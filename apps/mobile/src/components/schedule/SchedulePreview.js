@@ -15,9 +15,7 @@ export function SchedulePreview({ routine, step = {} }) {
   return (
     <Callout aria-live="polite">
       <Text variant="strong">{describeSchedule(effectiveSchedule(routine, step))}</Text>
-      <Hint>
-        {dates.length > 0 ? describeDates(dates, today) : NEVER_DUE[whyNeverDue(subject, today)]}
-      </Hint>
+      <Hint>{describeDates(dates, today) || NEVER_DUE[whyNeverDue(subject, today)]}</Hint>
     </Callout>
   );
 }

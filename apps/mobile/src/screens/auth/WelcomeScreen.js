@@ -28,7 +28,7 @@ export function WelcomeScreen({ hasSharedRoutine }) {
             Self Care
           </Text>
           <Text tone="muted" centered>
-            Your routines, on the right days. No streaks, no scores.
+            {'Your routines, on the right days.\nNo streaks, no scores.'}
           </Text>
         </Stack>
         {hasSharedRoutine && (

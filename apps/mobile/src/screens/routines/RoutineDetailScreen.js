@@ -53,7 +53,7 @@ export function RoutineDetailScreen({ navigation, route }) {
       </Row>
       <Button
         label="Delete"
-        tone="plain"
+        tone="danger"
         onPress={() => actions.remove(routine, navigation.goBack)}
       />
     </Screen>

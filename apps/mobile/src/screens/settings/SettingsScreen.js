@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { LeaveCard } from '../../components/account/LeaveCard';
 import { NameSheet } from '../../components/account/NameSheet';
-import { PermissionNote } from '../../components/account/PermissionNote';
+import { NotificationsOff } from '../../components/account/NotificationsOff';
 import { Card, Divider } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
 import { ListPage, TabTitle } from '../../components/common/Page';
@@ -17,7 +17,11 @@ import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
 import { describeAccess } from '../../text/access';
 import { describePosition } from '../../text/cycle';
 
-const PERMISSION = { granted: 'Allowed', denied: 'Not allowed', undetermined: 'Not asked for yet' };
+const PERMISSION = {
+  granted: 'Allowed',
+  denied: 'Not allowed',
+  undetermined: 'Tap to allow reminders',
+};
 
 function selectCycleLine(state) {
   const settings = selectCycleSettings(state);
@@ -85,8 +89,9 @@ export function SettingsScreen({ navigation }) {
               icon="notifications-outline"
               title="Notifications"
               description={PERMISSION[permission]}
+              onPress={permission === 'undetermined' ? request : undefined}
             >
-              <PermissionNote permission={permission} onRequest={request} />
+              {permission === 'denied' && <NotificationsOff />}
             </ListRow>
             <Divider />
             <ListRow

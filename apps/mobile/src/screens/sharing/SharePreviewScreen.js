@@ -1,4 +1,4 @@
-import { startingOn } from '@selfcare/planner';
+import { nextDates, startingOn } from '@selfcare/planner';
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
@@ -18,9 +18,15 @@ import { callApi } from '../../store/account';
 import { addSharedRoutine } from '../../store/edits/routines';
 import { selectToday } from '../../store/selectors/plan';
 import { CATEGORY } from '../../text/labels';
+import { describeDates } from '../../text/schedules';
+
+const DATES_SHOWN = 3;
 
 function SharedRoutine({ share }) {
-  const { routine, steps } = startingOn(share.snapshot, useSelector(selectToday));
+  const today = useSelector(selectToday);
+  const { routine, steps } = startingOn(share.snapshot, today);
+  const datesOf = (step) =>
+    step.scheduleOverride && describeDates(nextDates({ routine, step }, today, DATES_SHOWN), today);
   return (
     <>
       <Card>
@@ -39,7 +45,7 @@ function SharedRoutine({ share }) {
       <Card gap="lg">
         {steps.length === 0 && <Hint>This routine has no steps.</Hint>}
         {steps.map((step, index) => (
-          <StepSummary key={index} routine={routine} step={step} />
+          <StepSummary key={index} routine={routine} step={step} dates={datesOf(step)} />
         ))}
       </Card>
     </>

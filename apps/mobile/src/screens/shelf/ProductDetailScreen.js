@@ -56,7 +56,7 @@ export function ProductDetailScreen({ navigation, route }) {
         ))}
       </Card>
       <Button label="Edit" onPress={() => navigation.navigate('ProductEditor', { productId })} />
-      <Button label="Delete" tone="plain" onPress={remove} />
+      <Button label="Delete" tone="danger" onPress={remove} />
     </Screen>
   );
 }

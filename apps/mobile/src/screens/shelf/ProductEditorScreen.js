@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
-import { CategoryField } from '../../components/common/CategoryField';
+import { CategoryCard } from '../../components/common/CategoryCard';
 import { Choice } from '../../components/common/Chips';
 import { Field } from '../../components/common/Field';
 import { Screen } from '../../components/common/Screen';
@@ -51,6 +51,7 @@ export function ProductEditorScreen({ navigation, route }) {
         <TextField label="Name" error={errors.name} {...field('name')} />
         <TextField label="Brand" error={errors.brand} {...field('brand')} />
       </Card>
+      <CategoryCard {...field('category')} />
       <Card>
         <RatingField {...field('rating')} />
         <Field label="Status">
@@ -62,9 +63,7 @@ export function ProductEditorScreen({ navigation, route }) {
           />
         </Field>
       </Card>
-      <Card>
-        <CategoryField {...field('category')} />
-      </Card>
+
       <Card>
         <TextField label="Notes" paragraphs error={errors.notes} {...field('notes')} />
       </Card>
