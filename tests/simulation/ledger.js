@@ -4,14 +4,21 @@
  *
  * A write is beaten by one that reached a device's storage and was made either in sight of it, or
  * later on a device whose clock is known to be right. A write under a doubtful clock may count as
- * made at any time up to its device's next whole sync.
+ * made at any time up to its device's next whole sync. `firstValues` lists `[name, value]` at the start.
  */
-export function createLedger() {
-  const writes = [];
+export function createLedger(firstValues) {
+  const writes = firstValues.map(([name, value]) => ({
+    name,
+    value,
+    latestTime: 0,
+    isStored: true,
+  }));
+
+  const buildsOn = ({ replaces }, other) =>
+    replaces && (replaces === other || buildsOn(replaces, other));
 
   const beats = (write, other) =>
-    write.isStored &&
-    (write.replaces === other || (write.isOnTime && write.time > other.latestTime));
+    write.isStored && (buildsOn(write, other) || (write.isOnTime && write.time > other.latestTime));
 
   return {
     /** Notes that `value` was written over `seen`. Set `isStored` on the result once it is. */

@@ -37,7 +37,8 @@ async function simulate(seed) {
   world.time = beginning;
   await restoreBeginning();
   const random = createRandom(seed);
-  const ledger = createLedger();
+  const atFirst = Object.entries(await world.serverRecords(model));
+  const ledger = createLedger(atFirst.map(([name, record]) => [name, valueOf(record)]));
   const faults = {
     areOn: true,
     count: (name) => (faultCounts[name] = (faultCounts[name] ?? 0) + 1),

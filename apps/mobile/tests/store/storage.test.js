@@ -136,3 +136,23 @@ test('a sync that cannot write its records keeps the outbox', async () => {
   await device.restart();
   await expectDataWhole();
 });
+
+test('an edit that was stamped again is stored before it is sent', async () => {
+  device.skewMs = 3_600_000;
+  await toggle(device, stepId);
+  const accept = device.api.sync;
+  const rejected = [{ index: 0, code: 'clock_ahead', message: 'Ahead.' }];
+  let sentStamp, storedThen;
+  jest
+    .spyOn(device.api, 'sync')
+    .mockImplementationOnce(async (request) => ({ ...(await accept(request)), rejected }))
+    .mockImplementationOnce((request) => {
+      sentStamp = request.changes[0].record.updatedAt;
+      storedThen = device.values.get('user/ada/outbox');
+      return accept(request);
+    });
+  device.storage.before = () => new Promise(setImmediate);
+  await sync(device);
+  expect(sentStamp).toBe('2027-03-01T12:00:00.000Z');
+  expect(storedThen).not.toMatch('2027-03-01T13:00');
+});
