@@ -5,7 +5,8 @@ import { main } from './lib/commands.js';
 import { ROOT } from './lib/paths.js';
 import { setUp } from './lib/setUp.js';
 
-const { npm_command: command, npm_config_local_prefix: project = ROOT } = process.env;
+const command = process.env.npm_command;
+const project = process.env.npm_config_local_prefix ?? ROOT;
 const isForAnotherProject = realpathSync(project) !== realpathSync(ROOT);
 
 if (['pack', 'publish'].includes(command) || isForAnotherProject) await main(setUp);

@@ -23,7 +23,7 @@ function usualPlaces({ PATH = '', PROGRAMFILES, LOCALAPPDATA }) {
 
 /** Resolves to the path of Chrome or Chromium, installing Playwright's if there is none. */
 export async function findBrowser() {
-  const { CHROME_PATH } = process.env;
+  const CHROME_PATH = process.env.CHROME_PATH;
   if (CHROME_PATH) {
     if (!existsSync(CHROME_PATH))
       throw new Failure(`CHROME_PATH is ${CHROME_PATH}, which does not exist.`);

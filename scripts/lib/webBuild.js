@@ -41,6 +41,7 @@ async function addServiceWorker(folder) {
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/(health|openapi\.json)$/],
+    importScripts: ['/notification-click.js'],
     swDest: join(folder, 'sw.js'),
     mode: 'production',
     inlineWorkboxRuntime: true,

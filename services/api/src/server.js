@@ -1,5 +1,4 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import { LIMITS } from '@selfcare/records';
 import Fastify from 'fastify';
 import { IN_MEMORY, openDatabase } from './db/connection.js';
@@ -42,7 +41,7 @@ export async function buildServer({
 
   server.setErrorHandler(handleError);
   server.addHook('onResponse', logReply);
-  await server.register(helmet, securityHeaders(publicUrl));
+  server.addHook('onRequest', securityHeaders(publicUrl));
   if (corsOrigins.length > 0) {
     await server.register(cors, {
       origin: corsOrigins,

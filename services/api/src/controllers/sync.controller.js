@@ -1,4 +1,4 @@
-import { isKnownWrite, latestWriteOf } from '../db/writes.js';
+import { isKnownWrite } from '../db/writes.js';
 import { decodeCursor } from '../sync/cursor.js';
 import { beginningAt, pullPage } from '../sync/pull.js';
 import { pushChanges } from '../sync/push.js';
@@ -12,13 +12,7 @@ export async function sync({ server, user, body }) {
   const isKnown = cursor !== null && (await isKnownWrite(db, user, cursor.write));
 
   const { valid, rejected } = screenChanges(body.changes ?? [], now);
-  const {
-    write,
-    written,
-    rejected: overQuota,
-  } = valid.length > 0
-    ? await pushChanges(db, user.id, valid, now)
-    : { write: latestWriteOf(user), rejected: [] };
+  const { write, written, rejected: overQuota } = await pushChanges(db, user, valid, now);
 
   const position = isKnown ? cursor.position : beginningAt(write);
   return {

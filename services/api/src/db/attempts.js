@@ -1,4 +1,4 @@
-import { digest } from './secrets.js';
+import { digest } from './digest.js';
 
 /** Adds one to the subject's window, or opens a new one. Resolves to `{ count, expires_at }`. */
 export async function countAttempt(db, { kind, windowMs }, subject, now) {

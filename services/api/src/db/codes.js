@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { digest } from './secrets.js';
+import { digest } from './digest.js';
 
 export const CODE_MINUTES = 10;
 const TRIES_PER_CODE = 5;

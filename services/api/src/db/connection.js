@@ -14,7 +14,7 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 export const isPostgresUrl = (location) => /^postgres(ql)?:\/\//.test(location);
 
-const isPostgres = (db) => db.client.dialect === 'postgresql';
+export const isPostgres = (db) => db.client.dialect === 'postgresql';
 
 function sqliteConfig(filename) {
   if (filename !== IN_MEMORY) {

@@ -1,3 +1,4 @@
+import { placeholders, runPrepared } from './prepared.js';
 import { toRecord } from './recordRows.js';
 
 const ROWS_PER_READ = 1000;
@@ -12,15 +13,13 @@ const count = async (query) => (await query.count({ rows: '*' }).first()).rows;
 
 /** Resolves to a Map from name to record, of those that exist. */
 export async function findRecords(db, userId, names) {
-  const rows = await recordsOf(db, userId).whereIn('name', names).select('name', 'body');
+  const rows = await runPrepared(
+    db,
+    `select name, body from records where user_id = ? and name in (${placeholders(names.length)})`,
+    [userId, ...names],
+  );
   return new Map(rows.map((row) => [row.name, toRecord(row)]));
 }
-
-export const saveRows = (db, rows) =>
-  db('records')
-    .insert(rows)
-    .onConflict(['user_id', 'name'])
-    .merge(['seq', 'parent_id', 'is_live', 'purge_at', 'body']);
 
 export const deleteRecords = (db, userId, names) =>
   recordsOf(db, userId).whereIn('name', names).delete();

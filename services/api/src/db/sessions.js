@@ -1,11 +1,13 @@
+import { randomBytes } from 'node:crypto';
 import { DAY_MS } from '@selfcare/records';
-import { digest, randomText } from './secrets.js';
+import { runPrepared } from './prepared.js';
+import { digest } from './digest.js';
 
 const LIFETIME_MS = 90 * DAY_MS;
 
 /** Resolves to the token, which only the caller ever sees. */
 export async function openSession(db, userId, now, { byCode = false } = {}) {
-  const token = randomText(32);
+  const token = randomBytes(32).toString('base64url');
   await db('sessions').insert({
     token_hash: digest(token),
     user_id: userId,
@@ -17,10 +19,12 @@ export async function openSession(db, userId, now, { byCode = false } = {}) {
 
 /** Resolves to `{ session, user }`, or to null, and renews the session at most once a day. */
 export async function resumeSession(db, token, now) {
-  const row = await db('sessions')
-    .join('users', 'users.id', 'user_id')
-    .where({ token_hash: digest(token) })
-    .first('users.*', 'token_hash', 'opened_by_code_at', 'expires_at');
+  const [row] = await runPrepared(
+    db,
+    `select users.*, token_hash, opened_by_code_at, expires_at
+     from sessions join users on users.id = user_id where token_hash = ?`,
+    [digest(token)],
+  );
   if (!row || row.expires_at <= now) return null;
   const { token_hash, opened_by_code_at, expires_at, ...user } = row;
   if (expires_at < now + LIFETIME_MS - DAY_MS) {

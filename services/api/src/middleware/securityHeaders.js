@@ -1,22 +1,29 @@
+import helmet from 'helmet';
+
 const SELF = "'self'";
 
-/** The options of helmet. Its defaults would upgrade requests to https, which 127.0.0.1 lacks. */
-export const securityHeaders = (publicUrl) => ({
-  contentSecurityPolicy: {
-    useDefaults: false,
-    directives: {
-      defaultSrc: [SELF],
-      scriptSrc: [SELF, "'unsafe-eval'"], // ajv compiles schemas with new Function.
-      styleSrc: [SELF, "'unsafe-inline'"], // react-native-web writes its styles inline.
-      imgSrc: [SELF, 'data:', 'blob:'],
-      fontSrc: [SELF, 'data:'],
-      connectSrc: [SELF, 'blob:'],
-      objectSrc: ["'none'"],
-      baseUri: ["'none'"],
-      formAction: [SELF],
-      frameAncestors: ["'none'"],
+/** An onRequest hook. helmet is set up once here; its Fastify plugin does so for every request. */
+export function securityHeaders(publicUrl) {
+  const setHeaders = helmet({
+    contentSecurityPolicy: {
+      useDefaults: false, // They would upgrade requests to https, which a local run lacks.
+      directives: {
+        defaultSrc: [SELF],
+        scriptSrc: [SELF, "'unsafe-eval'"], // ajv compiles schemas with new Function.
+        styleSrc: [SELF, "'unsafe-inline'"], // react-native-web writes its styles inline.
+        imgSrc: [SELF, 'data:', 'blob:'],
+        fontSrc: [SELF, 'data:'],
+        connectSrc: [SELF, 'blob:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: [SELF],
+        frameAncestors: ["'none'"],
+      },
     },
-  },
-  referrerPolicy: { policy: 'no-referrer' },
-  strictTransportSecurity: Boolean(publicUrl?.startsWith('https:')) && { includeSubDomains: false },
-});
+    referrerPolicy: { policy: 'no-referrer' },
+    strictTransportSecurity: Boolean(publicUrl?.startsWith('https:')) && {
+      includeSubDomains: false,
+    },
+  });
+  return (request, reply, done) => setHeaders(request.raw, reply.raw, done);
+}

@@ -2,19 +2,18 @@ import { purgedTombstone } from '@selfcare/records';
 import { dropDeletedPages } from '../db/connection.js';
 import { purgeTimeOf } from '../db/recordRows.js';
 import { findRecords, findRoutinesToPurge } from '../db/records.js';
-import { beginWrite } from '../db/writes.js';
+import { withUserLocked } from '../db/users.js';
 import { Refusal } from '../errors.js';
 import { storeChanges } from '../sync/push.js';
 
 const EVERY_MS = 3_600_000;
 
 const purge = (db, { user_id: userId, name }, now) =>
-  db.transaction(async (trx) => {
-    const write = await beginWrite(trx, userId, 1);
+  withUserLocked(db, userId, async (trx, user) => {
     // Read under the lock: a device may have revived it, or another process purged it.
     const routine = (await findRecords(trx, userId, [name])).get(name);
     if ((purgeTimeOf('routine', routine) ?? now) >= now) return;
-    await storeChanges(trx, userId, write, [{ type: 'routine', record: purgedTombstone(routine) }]);
+    await storeChanges(trx, user, [{ type: 'routine', record: purgedTombstone(routine) }]);
   });
 
 function ignoreDeletedAccount(error) {

@@ -1,15 +1,10 @@
 import { isErased, isLive } from '@selfcare/records';
 import { dropDeletedPages } from '../db/connection.js';
-import { toRecord, toRow } from '../db/recordRows.js';
-import {
-  deleteRecords,
-  deleteRoutineContents,
-  findRecords,
-  readType,
-  saveRows,
-} from '../db/records.js';
+import { toRecord } from '../db/recordRows.js';
+import { deleteRecords, deleteRoutineContents, findRecords, readType } from '../db/records.js';
 import { revokeShares, sharesOf } from '../db/shares.js';
-import { beginWrite } from '../db/writes.js';
+import { withUserLocked } from '../db/users.js';
+import { commitWrite, latestWriteOf } from '../db/writes.js';
 import { mergeChanges, namesToConsult } from './merge.js';
 import { findOverQuota } from './quotas.js';
 
@@ -33,16 +28,15 @@ async function purgeRoutine(trx, userId, routineId) {
 
 const isEraser = ({ type, record }) => type === 'cycleErasure' || record.purged;
 
-/** Stores changes under the numbers that `write` took, and deletes what they erase. */
-export async function storeChanges(trx, userId, write, changes) {
-  const firstSeq = write.seq - changes.length + 1;
-  const rows = changes.map((change, offset) => toRow(userId, firstSeq + offset, change));
-  if (rows.length > 0) await saveRows(trx, rows);
+/** Stores changes and deletes what they erase. `user` must have been read under its lock. */
+export async function storeChanges(trx, user, changes) {
+  if (changes.length === 0) return latestWriteOf(user);
+  const { write } = await commitWrite(trx, user, changes);
   for (const { record } of changes.filter(isEraser)) {
-    if (record.purged) await purgeRoutine(trx, userId, record.id);
-    else await eraseCycleData(trx, userId, record);
+    if (record.purged) await purgeRoutine(trx, user.id, record.id);
+    else await eraseCycleData(trx, user.id, record);
   }
-  return rows;
+  return write;
 }
 
 async function mergeWithinQuotas(trx, userId, changes) {
@@ -63,19 +57,36 @@ async function mergeWithinQuotas(trx, userId, changes) {
   };
 }
 
-/**
- * Applies valid changes in one transaction. Resolves to the `write`, what was `rejected`, and
- * `written`: the rows that now stand after write number `since`, or null if it erased any.
- */
-export async function pushChanges(db, userId, changes, now) {
-  const pushed = await db.transaction(async (trx) => {
-    const write = await beginWrite(trx, userId, changes.length);
+/** Most batches only store records and race with no other. Resolves to null for the rest. */
+async function pushWithoutLock(db, user, changes) {
+  const { winners, deletedRoutineIds, rejected } = await mergeWithinQuotas(db, user.id, changes);
+  if (winners.length === 0 || deletedRoutineIds.length > 0 || winners.some(isEraser)) return null;
+  const committed = await commitWrite(db, user, winners);
+  return (
+    committed && {
+      write: committed.write,
+      written: { since: user.sync_seq, rows: committed.rows },
+      rejected,
+    }
+  );
+}
+
+async function pushWithLock(db, userId, changes, now) {
+  const { hasErased, ...pushed } = await withUserLocked(db, userId, async (trx, user) => {
     const { winners, deletedRoutineIds, rejected } = await mergeWithinQuotas(trx, userId, changes);
     for (const id of deletedRoutineIds) await revokeShares(trx, userId, now, { routine_id: id });
-    const rows = await storeChanges(trx, userId, write, winners);
-    const written = winners.some(isEraser) ? null : { since: write.seq - changes.length, rows };
-    return { write, rejected, written };
+    const write = await storeChanges(trx, user, winners);
+    return { write, rejected, hasErased: winners.some(isEraser) };
   });
-  if (!pushed.written) await dropDeletedPages(db);
+  if (hasErased) await dropDeletedPages(db);
   return pushed;
+}
+
+/**
+ * Applies valid changes, all in one write. Resolves to the account's newest `write`, what was
+ * `rejected` and, where known, `written`: the only rows that follow write number `since`.
+ */
+export async function pushChanges(db, user, changes, now) {
+  if (changes.length === 0) return { write: latestWriteOf(user), rejected: [] };
+  return (await pushWithoutLock(db, user, changes)) ?? pushWithLock(db, user.id, changes, now);
 }
