@@ -1,0 +1,121 @@
+import { tidyAccountFields, tidyParagraphs } from '../src/index.js';
+import { accountProblems, isCalendarDate, recordProblems } from '../src/validate.js';
+
+const id = '0b0e6a52-5c1f-4a55-9d53-0f6b1c2d3e4f';
+const updatedAt = '2027-03-01T08:00:00.000Z';
+const routine = {
+  id,
+  name: 'Evening',
+  category: 'skincare',
+  timeSlot: 'evening',
+  defaultSchedule: { kind: 'daily' },
+  isActive: true,
+  updatedAt,
+};
+
+const fieldsAtFault = (type, record) => recordProblems(type, record).map(({ field }) => field);
+
+describe('records', () => {
+  test('a live record needs its content, and a deletion only its identity', () => {
+    expect(recordProblems('routine', routine)).toEqual([]);
+    expect(recordProblems('routine', { id, updatedAt, deletedAt: updatedAt })).toEqual([]);
+    expect(recordProblems('routine', { id, updatedAt, deletedAt: null })).toContainEqual({
+      field: 'name',
+      message: 'Name is required.',
+    });
+  });
+
+  test('length counts characters, so an emoji is one', () => {
+    expect(recordProblems('routine', { ...routine, name: '🧴'.repeat(60) })).toEqual([]);
+    expect(recordProblems('routine', { ...routine, name: 'a'.repeat(61) })).toEqual([
+      { field: 'name', message: 'Name must be 1 to 60 characters long.' },
+    ]);
+  });
+
+  test.each([
+    [{ colour: 'red' }, 'colour'],
+    [{ id: id.toUpperCase() }, 'id'],
+    [{ updatedAt: '2027-03-01T08:00:00' }, 'updatedAt'],
+    [{ updatedAt: '2027-02-30T08:00:00Z' }, 'updatedAt'],
+    [{ reminderEnabled: true }, 'reminderTime'],
+    [{ reminderTime: '24:00' }, 'reminderTime'],
+    [{ purged: true }, 'purged'],
+    [{ startDate: '2027-03-02', endDate: '2027-03-01' }, 'endDate'],
+    [{ defaultSchedule: { kind: 'weekdays', weekdays: [] } }, 'defaultSchedule.weekdays'],
+    [
+      { defaultSchedule: { kind: 'timesPerWeek', timesPerWeek: 7 } },
+      'defaultSchedule.timesPerWeek',
+    ],
+    [{ defaultSchedule: { kind: 'everyNDays', intervalDays: 3 } }, 'defaultSchedule.anchorDate'],
+    [
+      {
+        defaultSchedule: {
+          kind: 'everyNDays',
+          intervalDays: 3,
+          daysOn: 3,
+          anchorDate: '2027-03-01',
+        },
+      },
+      'defaultSchedule.daysOn',
+    ],
+  ])('%j is a problem with %s', (fields, field) => {
+    expect(fieldsAtFault('routine', { ...routine, ...fields })).toEqual([field]);
+  });
+
+  test('a version holds a valid record under its own key', () => {
+    const version = { of: 'routine', key: id, date: '2027-03-01', state: routine, updatedAt };
+    expect(fieldsAtFault('version', version)).toEqual([]);
+    expect(fieldsAtFault('version', { ...version, key: 'other' })).toEqual(['key']);
+    expect(fieldsAtFault('version', { ...version, state: { ...routine, updatedAt: [] } })).toEqual([
+      'state.updatedAt',
+    ]);
+  });
+
+  test('a date must exist', () => {
+    const dates = [
+      '2028-02-29',
+      '2027-12-31',
+      '2027-02-29',
+      '2027-04-31',
+      '2027-13-01',
+      '1899-12-31',
+      '2027-3-1',
+    ];
+    expect(dates.filter(isCalendarDate)).toEqual(['2028-02-29', '2027-12-31']);
+  });
+});
+
+describe('typed text', () => {
+  test('account fields are tidied, and a password keeps its spaces and case', () => {
+    expect(
+      tidyAccountFields({
+        email: ' Mia\u200b@Example.com\n',
+        code: '１２３ 45-6',
+        password: ' Cafe\u0301 ',
+        displayName: 'Mia\t K',
+        timezone: 7,
+      }),
+    ).toEqual({
+      email: 'mia@example.com',
+      code: '123456',
+      password: ' Caf\u00e9 ',
+      displayName: 'Mia K',
+      timezone: 7,
+    });
+  });
+
+  test('paragraphs keep their lines', () => {
+    expect(tidyParagraphs(' one\r\n\r\ntwo ')).toBe('one\n\ntwo');
+  });
+
+  test('an email is one address', () => {
+    const emails = [
+      'mia+x@example.co.uk',
+      'mia@example',
+      'a@b.co,c@d.co',
+      'Mia <a@b.co>',
+      'a\u0000@b.co',
+    ];
+    expect(emails.filter((email) => accountProblems({ email }).length === 0)).toEqual([emails[0]]);
+  });
+});

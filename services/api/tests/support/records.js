@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+
+export const START = Date.parse('2027-03-10T12:00:00.000Z');
+
+/** A stamp some seconds after START. */
+export const at = (seconds) => new Date(START + seconds * 1000).toISOString();
+
+const change = (type, record) => ({ type, record: { updatedAt: at(0), ...record } });
+
+export const routine = (fields) =>
+  change('routine', {
+    id: randomUUID(),
+    name: 'Evening skincare',
+    category: 'skincare',
+    timeSlot: 'evening',
+    defaultSchedule: { kind: 'daily' },
+    isActive: true,
+    ...fields,
+  });
+
+export const step = (parent, fields) =>
+  change('step', {
+    id: randomUUID(),
+    routineId: parent.record.id,
+    position: 0,
+    title: 'Cleanse',
+    ...fields,
+  });
+
+export const product = (fields) =>
+  change('product', {
+    id: randomUUID(),
+    name: 'Gel',
+    category: 'skincare',
+    status: 'using',
+    ...fields,
+  });
+
+export const tag = (ofStep, ofProduct, fields) =>
+  change('stepProduct', { stepId: ofStep.record.id, productId: ofProduct.record.id, ...fields });
+
+export const completion = (ofStep, date, fields) =>
+  change('completion', { stepId: ofStep.record.id, date, ...fields });
+
+export const period = (start, fields) =>
+  change('period', { start, cycleLength: 28, periodLength: 5, ...fields });
+
+export const cycleSettings = (fields) => change('cycleSettings', { enabled: true, ...fields });
+
+export const cycleErasure = (fields) => change('cycleErasure', fields);
+
+export const version = ({ type, record }, date) =>
+  change('version', { of: type, key: record.id ?? 'only', date, state: record });
+
+export const edited = ({ type, record }, seconds, fields) =>
+  change(type, { ...record, ...fields, updatedAt: at(seconds) });
+
+export const deleted = (original, seconds) => edited(original, seconds, { deletedAt: at(seconds) });
+
+export const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
+
+export const daysAgo = (days) => at(-days * 86_400).slice(0, 10);
+
+/** Pulled changes as they were sent. */
+export const unowned = (changes) =>
+  changes.map(({ type, record: { userId, ...record } }) => ({ type, record }));

@@ -1,0 +1,3 @@
+import { readSettings, serve } from '../../src/index.js';
+
+await serve(readSettings(process.env));
