@@ -1,12 +1,21 @@
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-export function useReducedMotion() {
-  const [isReduced, setIsReduced] = useState(false);
-  useEffect(() => {
-    AccessibilityInfo.isReduceMotionEnabled().then((reduced) => reduced && setIsReduced(true));
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
-    return () => subscription?.remove();
-  }, []);
-  return isReduced;
+// Asked once, at the start: the answer comes too late for a sheet that is already opening.
+let isReduced = false;
+const listeners = new Set();
+
+function update(reduced) {
+  isReduced = reduced;
+  listeners.forEach((listener) => listener());
 }
+
+AccessibilityInfo.isReduceMotionEnabled().then(update);
+AccessibilityInfo.addEventListener('reduceMotionChanged', update);
+
+function subscribe(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export const useReducedMotion = () => useSyncExternalStore(subscribe, () => isReduced);

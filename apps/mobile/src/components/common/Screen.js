@@ -9,6 +9,9 @@ import { Page, pageStyles } from './Page';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
+// At a large text size, a longer title that stayed in view would fill a small screen.
+const LONGEST_FIXED_TITLE = 24;
+
 /** Scrolls to the first message that asks, once for each count of refused saves. */
 function useReveal(refusals) {
   const scroller = useRef(null);
@@ -35,21 +38,26 @@ export function Screen({ title, footer, refusals = 0, children }) {
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const { scroller, content, reveal } = useReveal(refusals);
+  const titleScrolls = title.length > LONGEST_FIXED_TITLE;
+  const header = (
+    <Row gap="none" style={[pageStyles.column, styles.header]}>
+      <IconButton
+        icon="chevron-back"
+        scale="lg"
+        tone="text"
+        label="Back"
+        onPress={navigation.goBack}
+      />
+      <Text variant="title" level={1} centered style={styles.title}>
+        {title}
+      </Text>
+    </Row>
+  );
   return (
     <Page>
-      <Row gap="none" style={[pageStyles.column, styles.header]}>
-        <IconButton
-          icon="chevron-back"
-          scale="lg"
-          tone="text"
-          label="Back"
-          onPress={navigation.goBack}
-        />
-        <Text variant="title" level={1} centered style={styles.title}>
-          {title}
-        </Text>
-      </Row>
+      {!titleScrolls && header}
       <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+        {titleScrolls && header}
         <View
           ref={content}
           collapsable={false}

@@ -10,7 +10,7 @@ export function Text({ variant = 'body', tone = 'text', centered, level, style, 
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
-      style={[styles[variant], styles[tone], centered && styles.centered, style]}
+      style={[styles.wrapping, styles[variant], styles[tone], centered && styles.centered, style]}
     />
   );
 }
@@ -20,5 +20,7 @@ export const Hint = (props) => <Text variant="small" tone="muted" {...props} />;
 const useStyles = themed((colors) => ({
   ...type,
   ...Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }])),
+  // Without it, a browser lets one long word push its row off the screen.
+  wrapping: { minWidth: 0 },
   centered: { textAlign: 'center' },
 }));

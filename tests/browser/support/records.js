@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+
+export const DAILY = { kind: 'daily', anchorDate: '2027-03-01' };
+
+/** The changes that make a routine, with only the spec's fields. A step is a title or its fields. */
+export function routine(name, steps, fields = {}) {
+  const id = randomUUID();
+  const defaults = {
+    category: 'skincare',
+    timeSlot: 'morning',
+    defaultSchedule: DAILY,
+    isActive: true,
+  };
+  return [
+    { type: 'routine', record: { id, name, ...defaults, ...fields } },
+    ...steps.map((step, position) => ({
+      type: 'step',
+      record: {
+        id: randomUUID(),
+        routineId: id,
+        position,
+        ...(typeof step === 'string' ? { title: step } : step),
+      },
+    })),
+  ];
+}
+
+export function taggedProduct(stepChange, name, fields = {}) {
+  const id = randomUUID();
+  return [
+    { type: 'product', record: { id, name, category: 'skincare', status: 'using', ...fields } },
+    { type: 'stepProduct', record: { stepId: stepChange.record.id, productId: id } },
+  ];
+}
+
+export const cycle = (lastPeriodStart, lengths = {}) => ({
+  type: 'cycleSettings',
+  record: { enabled: true, lastPeriodStart, cycleLength: 28, periodLength: 5, ...lengths },
+});

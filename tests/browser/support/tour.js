@@ -1,0 +1,95 @@
+import { expect } from '@playwright/test';
+import { cycle, routine, taggedProduct } from './records.js';
+
+const longest = (word, length) => word.repeat(length).slice(0, length).trim();
+
+export const LONG_NAME = longest('Extraordinarily', 60);
+
+/** An account with something on every screen, and the longest names that are allowed. */
+export function fullAccount() {
+  const step = { title: longest('Hydrating serum ', 80), note: longest('Pat it in. ', 500) };
+  const fields = {
+    reminderEnabled: true,
+    reminderTime: '07:30',
+    cyclePhases: ['luteal', 'follicular'],
+  };
+  const made = routine(LONG_NAME, [step, 'Cream', 'Balm'], fields);
+  const product = { brand: longest('Laboratoires', 80), rating: 4, notes: 'Light and calm.' };
+  return [
+    ...made,
+    ...routine('Walk', ['Outside'], { category: 'exercise', timeSlot: 'evening' }),
+    ...taggedProduct(made[1], longest('Niacinamide', 80), product),
+    cycle('2027-02-13'),
+    { type: 'period', record: { start: '2027-01-15', cycleLength: 28, periodLength: 5 } },
+  ];
+}
+
+/** Visits each screen and sheet of a full account, and calls `look(name)` on it. */
+export async function tour(app, look) {
+  async function visit(name, landmark, ...taps) {
+    for (const tap of taps) await (tap.click ? tap.click() : app.tap(tap));
+    await expect(landmark).toBeVisible();
+    await look(name);
+  }
+  const tab = (name) => app.page.getByRole('tab', { name });
+
+  await visit('today', app.text('Pat it in'), app.step('Cream'), /^Note on/);
+  await visit('log-period', app.button('Another day'), /^Luteal/);
+  await visit('calendar', app.heading('Calendar'), 'Cancel', tab('Calendar'));
+  await visit('routines', app.heading('Routines'), tab('Routines'));
+  await visit('actions', app.button('Duplicate'), `Actions for ${LONG_NAME}`);
+  await visit('confirm', app.button('Delete routine'), 'Delete');
+  await visit('detail', app.button('Next week'), 'Cancel', new RegExp(`^${LONG_NAME} Morning`));
+  await visit(
+    'editor',
+    app.field('First day'),
+    'Edit',
+    /^Category/,
+    app.radio('Every few days'),
+    /^Start and end/,
+    /^Cycle phases/,
+  );
+  await visit(
+    'turns',
+    app.button('A day later'),
+    'Take turns',
+    app.checkbox(/^Hydrating/),
+    'Add rest days',
+  );
+  await visit(
+    'step',
+    app.checkbox('Monday'),
+    'Save turn',
+    'Edit Cream',
+    app.radio('Custom'),
+    app.radio('Weekdays'),
+    /^Products/,
+    /^Time of day/,
+  );
+  await visit(
+    'share',
+    app.button('Copy link'),
+    'Back',
+    'Discard changes',
+    'Back',
+    'Discard changes',
+    'Share',
+    'Create link',
+  );
+  await app.page.goto(await app.text(/\/s\//).innerText());
+  await visit('preview', app.button('Add to my routines'));
+  await visit('shelf', app.heading('Shelf'), 'Back', tab('Shelf'));
+  await visit('product', app.heading('Used in'), /^Niacinamide/);
+  await visit('product-editor', app.field('Brand'), 'Edit');
+  await visit('settings', app.heading('Settings'), 'Back', 'Back', tab('Settings'));
+  await visit('cycle', app.button('My period started'), /^Cycle/, /^Earlier periods/);
+  await visit('earlier-period', app.button('Remove this period'), '15 January 2027');
+  await visit('paywall', app.button('Subscribe'), 'Cancel', 'Back', /^Subscription/);
+  await visit('welcome', app.button('Sign in'), 'Back', /^Sign out/);
+  await visit(
+    'sign-up',
+    app.page.getByRole('alert').first(),
+    'Create an account',
+    'Create account',
+  );
+}
