@@ -20,10 +20,14 @@
       body {
         overflow: hidden;
         color-scheme: light dark;
+        -webkit-tap-highlight-color: transparent;
         background: #ffe3c3 url('/mark.png') center / 160px no-repeat;
       }
       #root {
         display: flex;
+      }
+      [data-pressable]:active {
+        opacity: 0.6;
       }
       :focus-visible {
         outline: 2px solid #8a5200;

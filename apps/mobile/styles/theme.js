@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { palettes } from './colors';
@@ -13,19 +14,29 @@ export const useColors = () => useContext(ColorsContext);
 
 /** Turns `(colors) => styles` into a hook, with one style sheet for each palette. */
 export function themed(describe) {
-  const sheets = Object.fromEntries(
-    Object.entries(palettes).map(([scheme, colors]) => [
-      scheme,
-      StyleSheet.create(describe(colors)),
-    ]),
-  );
+  const sheets = mapValues(palettes, (colors) => StyleSheet.create(describe(colors)));
   return function useStyles() {
     return sheets[useColors().scheme];
   };
 }
 
+const TONES = [
+  'text',
+  'muted',
+  'accentText',
+  'onAccent',
+  'onDone',
+  'clear',
+  'error',
+  'onInverse',
+  'accentOnInverse',
+];
+
+/** A style for each colour that text and icons can have. */
+export const useTones = themed((colors) =>
+  Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }])),
+);
+
 /** `{ name: colour }` as a style for each name. */
 export const backgrounds = (byName) =>
-  Object.fromEntries(
-    Object.entries(byName).map(([name, backgroundColor]) => [name, { backgroundColor }]),
-  );
+  mapValues(byName, (backgroundColor) => ({ backgroundColor }));

@@ -1,7 +1,7 @@
 import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
 import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
 import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 export const fontFiles = { Nunito_400Regular, Nunito_600SemiBold, Nunito_700Bold };
 
@@ -32,5 +32,7 @@ export const type = {
 /** Text in a row of five or seven narrow cells grows only as far as its cell allows. */
 export const fitting = (variant, share) =>
   Platform.OS === 'web'
-    ? { style: { fontSize: `min(${type[variant].fontSize}, ${share}vw)`, lineHeight: '1.35' } }
+    ? StyleSheet.create({
+        style: { fontSize: `min(${type[variant].fontSize}, ${share}vw)`, lineHeight: '1.35' },
+      })
     : { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.5 };

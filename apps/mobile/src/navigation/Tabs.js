@@ -1,12 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { enableScreens } from 'react-native-screens';
-import { CrashBoundary } from '../components/common/CrashBoundary';
+
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { lateScreens } from './lateScreens';
 import { TabBar } from './TabBar';
-
-// Off by default in a browser, where the keyboard could then reach the tabs that are behind.
-enableScreens();
+import { TabScene } from './TabScene';
 
 const { Navigator, Screen } = createBottomTabNavigator();
 const SCREENS = {
@@ -16,11 +13,11 @@ const SCREENS = {
 const OPTIONS = { headerShown: false };
 
 const tabBar = (props) => <TabBar {...props} />;
-const guarded = ({ children }) => <CrashBoundary>{children}</CrashBoundary>;
+const scene = ({ children }) => <TabScene>{children}</TabScene>;
 
 export function Tabs() {
   return (
-    <Navigator tabBar={tabBar} screenOptions={OPTIONS} screenLayout={guarded}>
+    <Navigator tabBar={tabBar} screenOptions={OPTIONS} screenLayout={scene}>
       {Object.entries(SCREENS).map(([name, component]) => (
         <Screen key={name} name={name} component={component} />
       ))}

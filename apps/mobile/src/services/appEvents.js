@@ -19,5 +19,5 @@ const onAppState = (wanted) => (listener) => {
 export const appEvents = {
   onForeground: onAppState('active'),
   onBackground: onAppState('background'),
-  onReconnect: (listener) => NetInfo.addEventListener(() => listener()),
+  onConnectionChange: (listener) => NetInfo.addEventListener(() => listener()),
 };

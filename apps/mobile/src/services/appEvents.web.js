@@ -5,5 +5,5 @@ export const appEvents = {
     listen(window, ['visibilitychange', 'focus'], () => !document.hidden && listener()),
   onBackground: (listener) =>
     listen(window, ['visibilitychange'], () => document.hidden && listener()),
-  onReconnect: (listener) => listen(window, ['online', 'offline'], () => listener()),
+  onConnectionChange: (listener) => listen(window, ['online', 'offline'], () => listener()),
 };

@@ -17,7 +17,7 @@ export const services = {
   sessionToken,
   /** `now()`, `timeZone()`. */
   clock,
-  /** `onForeground`, `onBackground`, `onReconnect`: each takes a listener and returns its stop. */
+  /** `onForeground`, `onBackground`, `onConnectionChange`: each takes a listener and returns its stop. */
   appEvents,
   /** `replace([{ at, timeZone, title, body }])`, and what the screens need of permission. */
   reminders,

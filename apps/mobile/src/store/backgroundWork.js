@@ -91,7 +91,7 @@ export function startBackgroundWork(store, { appEvents, pushChannel }) {
     ),
     watch(store, reminderInputs, remindSoon),
     appEvents.onForeground(catchUp),
-    appEvents.onReconnect(catchUp),
+    appEvents.onConnectionChange(catchUp),
     appEvents.onBackground(finishUp),
     pushChannel.onMessage(catchUp),
     () => clearInterval(ticker),

@@ -47,7 +47,7 @@ test('opening syncs and registers for push, whether the account opens before or 
 
 test.each([
   ['appEvents', 'onForeground'],
-  ['appEvents', 'onReconnect'],
+  ['appEvents', 'onConnectionChange'],
   ['pushChannel', 'onMessage'],
 ])('%s.%s syncs at once', async (service, event) => {
   device.services[service][event].fire();

@@ -7,7 +7,7 @@ import { Text } from '../common/Text';
 
 const FITTED = fitting('label', 4.6);
 
-/** react-native-calendars gives it the day, and the `marking` that MonthCard made for it. */
+/** react-native-calendars gives it the day, and the `marking` that MonthGrid made for it. */
 export function DayCell({ date, marking = {}, onPress }) {
   const styles = useStyles();
   const { accessibilityLabel, isPlanned, isSelected, isToday, phase } = marking;

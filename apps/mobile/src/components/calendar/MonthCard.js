@@ -1,113 +1,30 @@
-import { datesFrom, daysBetween, hasEntries, monthOf } from '@selfcare/planner';
-import { PHASES } from '@selfcare/records';
-import { memo, useCallback, useMemo } from 'react';
+import { addMonths, monthOf } from '@selfcare/planner';
+import { Activity } from 'react';
 import { StyleSheet } from 'react-native';
-// Not the package's index, which brings its agenda, timeline and lists along.
-import Calendar from 'react-native-calendars/src/calendar';
-import { fitting, radius, space } from '../../../styles';
-import { usePlannedDays } from '../../hooks/usePlannedDays';
-import { firstWeekday } from '../../services/firstWeekday';
-import { fullDate, monthAndYear, weekFrom } from '../../text/dates';
-import { PHASE } from '../../text/labels';
+import { radius, space } from '../../../styles';
+import { usePreloadedDays } from '../../hooks/usePlannedDays';
+import { monthAndYear } from '../../text/dates';
 import { Card } from '../common/Card';
 import { PagerTitle, Swipe } from '../common/Pager';
-import { Row } from '../common/Stack';
-import { Text } from '../common/Text';
-import { PhaseMark } from '../cycle/PhaseMark';
-import { DayCell } from './DayCell';
+import { MonthGrid } from './MonthGrid';
 
-const FITTED = fitting('caption', 4);
-const THEME = {
-  calendarBackground: 'transparent',
-  weekVerticalMargin: 0,
-  'stylesheet.calendar.main': { container: {} },
-};
-
-function markingFor(date, day, { selected, today }) {
-  const phase = day?.position?.phase;
-  const isPlanned = Boolean(day) && hasEntries(day);
-  const isToday = date === today;
-  const accessibilityLabel = [
-    fullDate(date, today),
-    isToday && 'today',
-    phase && `${PHASE[phase].label} phase`,
-    isPlanned && 'steps planned',
-  ]
-    .filter(Boolean)
-    .join(', ');
-  return { accessibilityLabel, phase, isPlanned, isToday, isSelected: date === selected };
-}
-
-function WeekdayNames() {
-  return (
-    <Row aria-hidden gap="none" style={styles.weekdays}>
-      {weekFrom(firstWeekday()).map(({ weekday, short }) => (
-        <Text
-          key={weekday}
-          variant="caption"
-          tone="muted"
-          centered
-          {...FITTED}
-          style={[styles.weekday, FITTED.style]}
-        >
-          {short}
-        </Text>
-      ))}
-    </Row>
-  );
-}
-
-function PhaseLegend() {
-  return (
-    <Row gap="sm" wrap style={styles.legend}>
-      {PHASES.map((phase) => (
-        <Row key={phase} gap="xs">
-          <PhaseMark phase={phase} />
-          <Text variant="caption" tone="muted">
-            {PHASE[phase].label}
-          </Text>
-        </Row>
-      ))}
-    </Row>
-  );
-}
-
-/** The month that `month`, any date, lies in. */
-export const MonthCard = memo(function MonthCard({ month, selected, today, onSelect, onTurn }) {
-  const { from, to } = monthOf(month);
-  const { days } = usePlannedDays(from, to);
-  const markedDates = useMemo(() => {
-    const dates = datesFrom(from, daysBetween(from, to) + 1);
-    return Object.fromEntries(
-      dates.map((date, i) => [date, markingFor(date, days?.[i], { selected, today })]),
-    );
-  }, [days, from, selected, to, today]);
-  const select = useCallback(({ dateString }) => onSelect(dateString), [onSelect]);
-
+/** The month of the date `month`. Its neighbours are drawn out of sight, so a turn is instant. */
+export function MonthCard({ month, onTurn, ...props }) {
+  const { from } = monthOf(month);
+  const [before, after] = [addMonths(from, -1), addMonths(from, 1)];
+  const hasNeighbours = usePreloadedDays(before, monthOf(after).to);
   return (
     <Card flush style={styles.card}>
       <PagerTitle title={monthAndYear(from)} unit="month" onTurn={onTurn} />
       <Swipe onTurn={onTurn}>
-        <Calendar
-          key={from}
-          current={from}
-          firstDay={firstWeekday()}
-          hideExtraDays
-          customHeader={WeekdayNames}
-          dayComponent={DayCell}
-          markedDates={markedDates}
-          onDayPress={select}
-          theme={THEME}
-        />
+        {(hasNeighbours ? [before, from, after] : [from]).map((first) => (
+          <Activity key={first} mode={first === from ? 'visible' : 'hidden'}>
+            <MonthGrid from={first} {...props} />
+          </Activity>
+        ))}
       </Swipe>
-      {days?.some(({ position }) => position) && <PhaseLegend />}
     </Card>
   );
-});
+}
 
-const styles = StyleSheet.create({
-  card: { borderRadius: radius.hero, padding: space.sm },
-  weekdays: { paddingVertical: space.xs },
-  weekday: { flex: 1 },
-  legend: { justifyContent: 'center', paddingVertical: space.sm },
-});
+const styles = StyleSheet.create({ card: { borderRadius: radius.hero, padding: space.sm } });

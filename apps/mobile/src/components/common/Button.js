@@ -1,6 +1,6 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radius, size, space, stroke, themed, useColors } from '../../../styles';
+import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -12,14 +12,9 @@ const TEXT_TONE = {
   danger: 'error',
 };
 
-export function Wash({ colors, style }) {
+function AccentFill({ style }) {
   return (
-    <LinearGradient
-      colors={colors}
-      start={{ x: 0, y: 0.5 }}
-      end={{ x: 1, y: 0.5 }}
-      style={[StyleSheet.absoluteFill, style]}
-    />
+    <Gradient across colors={useColors().accentGradient} style={[StyleSheet.absoluteFill, style]} />
   );
 }
 
@@ -35,7 +30,7 @@ export function Button({ label, icon, tone = 'primary', busy, grow, onPress, ...
       style={[styles.button, styles[tone], grow && styles.grow]}
       {...props}
     >
-      {tone === 'primary' && <Wash colors={colors.accentGradient} style={styles.wash} />}
+      {tone === 'primary' && <AccentFill style={styles.fill} />}
       {busy && <ActivityIndicator aria-hidden color={colors[TEXT_TONE[tone]]} />}
       {icon && !busy && <Icon name={icon} tone={TEXT_TONE[tone]} />}
       <Text variant="button" tone={TEXT_TONE[tone]} centered style={styles.label}>
@@ -59,7 +54,7 @@ export function AddButton(props) {
   const styles = useStyles();
   return (
     <Tappable style={styles.add} {...props}>
-      <Wash colors={useColors().accentGradient} style={styles.round} />
+      <AccentFill style={styles.round} />
       <Icon name="add" tone="onAccent" scale="lg" />
     </Tappable>
   );
@@ -80,7 +75,7 @@ const useStyles = themed((colors) => ({
   danger: { borderWidth: stroke.thick, borderColor: colors.error },
   plain: { minHeight: size.touch, paddingHorizontal: space.sm },
   grow: { flexGrow: 1, flexBasis: size.chip, minWidth: 'auto' },
-  wash: { borderRadius: radius.md },
+  fill: { borderRadius: radius.md },
   label: { flexShrink: 1 },
   icon: { width: size.touch, alignItems: 'center' },
   round: { borderRadius: radius.round },

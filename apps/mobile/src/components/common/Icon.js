@@ -1,11 +1,22 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { View } from 'react-native';
-import { iconSize, radius, size, themed, useColors } from '../../../styles';
+import mapValues from 'lodash/mapValues';
+import { StyleSheet, Text, View } from 'react-native';
+import { iconSize, radius, size, themed, useTones } from '../../../styles';
 
 export const iconFont = Ionicons.font;
 
+// The glyph as plain text: the library's own component is three deep and styles each icon anew.
 export function Icon({ name, scale = 'md', tone = 'accentText' }) {
-  return <Ionicons aria-hidden name={name} size={iconSize[scale]} color={useColors()[tone]} />;
+  return (
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={[glyphs[scale], useTones()[tone]]}
+    >
+      {String.fromCodePoint(Ionicons.glyphMap[name])}
+    </Text>
+  );
 }
 
 export function IconDisc({ name, tone, small }) {
@@ -16,6 +27,10 @@ export function IconDisc({ name, tone, small }) {
     </View>
   );
 }
+
+const glyphs = StyleSheet.create(
+  mapValues(iconSize, (fontSize) => ({ fontFamily: Ionicons.getFontFamily(), fontSize })),
+);
 
 const useStyles = themed((colors) => ({
   disc: {

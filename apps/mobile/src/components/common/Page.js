@@ -1,7 +1,7 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { FlatList, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, useColors } from '../../../styles';
+import { Gradient } from './Gradient';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -9,14 +9,14 @@ import { Text } from './Text';
 export function Page({ children }) {
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <LinearGradient colors={useColors().page} style={pageStyles.fill}>
+    <Gradient colors={useColors().page} style={pageStyles.fill}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[pageStyles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
       >
         {children}
       </KeyboardAvoidingView>
-    </LinearGradient>
+    </Gradient>
   );
 }
 
@@ -42,7 +42,7 @@ export function ListPage({
   renderItem,
   footer,
   floating,
-  firstItems = 8,
+  firstItems = 6,
 }) {
   return (
     <Page>
@@ -56,8 +56,8 @@ export function ListPage({
           footer ? <Stack style={items.length > 0 && styles.footer}>{footer}</Stack> : null
         }
         initialNumToRender={firstItems}
-        maxToRenderPerBatch={4}
-        windowSize={7}
+        maxToRenderPerBatch={2}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[pageStyles.column, styles.list]}
       />

@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../styles';
 
@@ -10,9 +11,7 @@ export function Row({ wrap, style, ...props }) {
   return <Stack {...props} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
-const gaps = StyleSheet.create(
-  Object.fromEntries(Object.entries({ none: 0, ...space }).map(([name, gap]) => [name, { gap }])),
-);
+const gaps = StyleSheet.create(mapValues({ none: 0, ...space }, (gap) => ({ gap })));
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

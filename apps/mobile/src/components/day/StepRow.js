@@ -6,7 +6,8 @@ import { useEdit } from '../../hooks/useEdit';
 import { lightTap } from '../../services/haptics';
 import { toggleDone } from '../../store/edits/completions';
 import { selectLive } from '../../store/selectors/records';
-import { IconButton, Wash } from '../common/Button';
+import { IconButton } from '../common/Button';
+import { Gradient } from '../common/Gradient';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Stack';
 import { Tappable } from '../common/Tappable';
@@ -27,9 +28,9 @@ export const StepRow = memo(function StepRow(props) {
     if (edit(toggleDone({ stepId, routineId, date }))) lightTap();
   }
 
+  // A check changes only colours, so that nothing has to be laid out again.
   return (
-    <View>
-      {isDone && <Wash colors={colors.doneGradient} />}
+    <Gradient across colors={isDone ? colors.doneGradient : colors.cardGradient}>
       <Row gap="none" style={styles.row}>
         <Tappable
           role="checkbox"
@@ -40,7 +41,7 @@ export const StepRow = memo(function StepRow(props) {
           style={styles.target}
         >
           <View style={[styles.circle, isDone && styles.done, isFuture && styles.future]}>
-            {isDone && <Icon name="checkmark" tone="onDone" />}
+            <Icon name="checkmark" tone={isDone ? 'onDone' : 'clear'} />
           </View>
         </Tappable>
         <Tappable onPress={() => onOpen(routineId)} style={styles.text}>
@@ -58,7 +59,7 @@ export const StepRow = memo(function StepRow(props) {
         ) : null}
       </Row>
       {showsNote && <Hint style={styles.note}>{note}</Hint>}
-    </View>
+    </Gradient>
   );
 });
 

@@ -43,7 +43,7 @@ export function createDevice({ now, createApi, newId = randomUUID }) {
         appEvents: {
           onForeground: createEvent(),
           onBackground: createEvent(),
-          onReconnect: createEvent(),
+          onConnectionChange: createEvent(),
         },
         reminders: { replace: async (reminders) => (device.reminders = reminders) },
         billing: {},

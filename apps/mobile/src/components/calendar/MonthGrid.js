@@ -1,0 +1,107 @@
+import { datesFrom, daysBetween, hasEntries, monthOf } from '@selfcare/planner';
+import { PHASES } from '@selfcare/records';
+import { memo, useCallback, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+// Not the package's index, which brings its agenda, timeline and lists along.
+import Calendar from 'react-native-calendars/src/calendar';
+import { fitting, space } from '../../../styles';
+import { usePlannedDays } from '../../hooks/usePlannedDays';
+import { firstWeekday } from '../../services/firstWeekday';
+import { fullDate, weekFrom } from '../../text/dates';
+import { PHASE } from '../../text/labels';
+import { Row } from '../common/Stack';
+import { Text } from '../common/Text';
+import { PhaseMark } from '../cycle/PhaseMark';
+import { DayCell } from './DayCell';
+
+const FITTED = fitting('caption', 4);
+const THEME = {
+  weekVerticalMargin: 0,
+  'stylesheet.calendar.main': { container: {}, monthView: {} },
+};
+
+function markingFor(date, day, { selected, today }) {
+  const phase = day?.position?.phase;
+  const isPlanned = Boolean(day) && hasEntries(day);
+  const isToday = date === today;
+  const accessibilityLabel = [
+    fullDate(date, today),
+    isToday && 'today',
+    phase && `${PHASE[phase].label} phase`,
+    isPlanned && 'steps planned',
+  ]
+    .filter(Boolean)
+    .join(', ');
+  return { accessibilityLabel, phase, isPlanned, isToday, isSelected: date === selected };
+}
+
+function WeekdayNames() {
+  return (
+    <Row aria-hidden gap="none" style={styles.weekdays}>
+      {weekFrom(firstWeekday()).map(({ weekday, short }) => (
+        <Text
+          key={weekday}
+          variant="caption"
+          tone="muted"
+          centered
+          {...FITTED}
+          style={[styles.weekday, FITTED.style]}
+        >
+          {short}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+function PhaseLegend() {
+  return (
+    <Row gap="sm" wrap style={styles.legend}>
+      {PHASES.map((phase) => (
+        <Row key={phase} gap="xs">
+          <PhaseMark phase={phase} />
+          <Text variant="caption" tone="muted">
+            {PHASE[phase].label}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+/** The month that starts on `from`. */
+export const MonthGrid = memo(function MonthGrid({ from, selected, today, onSelect }) {
+  const { to } = monthOf(from);
+  const { days } = usePlannedDays(from, to);
+
+  const markedDates = useMemo(() => {
+    const dates = datesFrom(from, daysBetween(from, to) + 1);
+    return Object.fromEntries(
+      dates.map((date, i) => [date, markingFor(date, days?.[i], { selected, today })]),
+    );
+  }, [days, from, selected, to, today]);
+  const select = useCallback(({ dateString }) => onSelect(dateString), [onSelect]);
+
+  return (
+    <>
+      <Calendar
+        current={from}
+        firstDay={firstWeekday()}
+        hideExtraDays
+        customHeader={WeekdayNames}
+        dayComponent={DayCell}
+        markedDates={markedDates}
+        onDayPress={select}
+        theme={THEME}
+      />
+
+      {days?.some(({ position }) => position) && <PhaseLegend />}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  weekdays: { paddingVertical: space.xs },
+  weekday: { flex: 1 },
+  legend: { justifyContent: 'center', paddingVertical: space.sm },
+});

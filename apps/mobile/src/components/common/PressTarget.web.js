@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+
+// Pressable follows hover, focus and press in React state, which makes a list slow to draw. Here
+// the browser does it: index.html dims [data-pressable]:active.
+const MARK = { pressable: '' };
+
+// Only a real button turns these keys into a click by itself.
+function clickOnKey(event) {
+  if (event.key !== ' ' && event.key !== 'Enter') return;
+  event.preventDefault();
+  if (!event.repeat) event.currentTarget.click();
+}
+
+export const PressTarget = ({ role, disabled, style, onPress, ...props }) => (
+  <View
+    role={role}
+    aria-disabled={disabled}
+    tabIndex={disabled ? -1 : 0}
+    dataSet={MARK}
+    onClick={disabled ? undefined : onPress}
+    onKeyDown={role === 'button' ? undefined : clickOnKey}
+    {...props}
+    style={[styles.target, style]}
+  />
+);
+
+const styles = StyleSheet.create({
+  target: { cursor: 'pointer', touchAction: 'manipulation', userSelect: 'none' },
+});
