@@ -1,4 +1,5 @@
 import { addDays, daysBetween } from './dates.js';
+import { isInTurn, readTurn, turnLength } from './turns.js';
 
 function shifted(record, scheduleField, days) {
   const moved = { ...record };
@@ -23,12 +24,31 @@ function earliestDate({ routine, steps }, today) {
   ].sort()[0];
 }
 
-/** The routine and its steps with all their dates moved together, so that it starts on `date`. */
-export function startingOn({ routine, steps }, date) {
+/** A turn that was added months after the start would keep the next person waiting as long. */
+function withTurnUnderWay(steps, start, sharedOn) {
+  const turn = readTurn(steps);
+  if (!turn || !(turn.startDate <= sharedOn)) return steps;
+  const rounds = Math.max(0, Math.floor(daysBetween(start, turn.startDate) / turnLength(turn)));
+  const earlier = (schedule) => ({
+    ...schedule,
+    anchorDate: addDays(schedule.anchorDate, -rounds * turnLength(turn)),
+  });
+  return steps.map((step) =>
+    isInTurn(step) ? { ...step, scheduleOverride: earlier(step.scheduleOverride) } : step,
+  );
+}
+
+/**
+ * The routine and its steps with all their dates moved together, so that it starts on `date`.
+ * A turn that was running on `sharedOn` begins in the first round, on the same days as before.
+ */
+export function startingOn({ routine, steps }, date, sharedOn) {
   const start = routine.startDate ?? earliestDate({ routine, steps }, date) ?? date;
   const days = daysBetween(start, date);
   return {
     routine: { ...shifted(routine, 'defaultSchedule', days), startDate: date },
-    steps: steps.map((step) => shifted(step, 'scheduleOverride', days)),
+    steps: withTurnUnderWay(steps, start, sharedOn).map((step) =>
+      shifted(step, 'scheduleOverride', days),
+    ),
   };
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { addDays, daysBetween, effectiveSchedule, startingOn } from '../src/index.js';
+import { addDays, applyTurn, daysBetween, effectiveSchedule, startingOn } from '../src/index.js';
 import { anyDate, anyRoutine, SEEDED } from './support/arbitraries.js';
 import { datesOfStep, every, march, onWeekdays, routineOf, stepsOf } from './support/build.js';
 
@@ -44,4 +44,25 @@ test('without a start date, the earliest anchor moves to today; weekdays stay', 
 test('a routine with only an end keeps the days that it has left', () => {
   const whole = { routine: routineOf({ endDate: '2027-03-05' }), steps: stepsOf({ A: {} }) };
   expect(datesIn(startingOn(whole, '2027-03-03'), 'A', '2027-03-01')).toEqual(march(3, 4, 5));
+});
+
+describe('a turn that was added long after the start', () => {
+  const parts = [
+    { stepId: 'a', days: 1 },
+    { stepId: 'b', days: 2 },
+  ];
+  const whole = {
+    routine: routineOf({ startDate: '2027-01-01' }),
+    steps: applyTurn([{ id: 'a' }, { id: 'b' }], { startDate: march(3), parts }),
+  };
+  const anchorsWhenShared = (sharedOn) =>
+    startingOn(whole, '2027-06-01', sharedOn).steps.map((step) => step.scheduleOverride.anchorDate);
+
+  test('begins in the first round of the copy, if it was running', () => {
+    expect(anchorsWhenShared(march(10))).toEqual(['2027-06-02', '2027-06-03']);
+  });
+
+  test('keeps its distance from the start, if it had not begun', () => {
+    expect(anchorsWhenShared(march(2))).toEqual(['2027-08-01', '2027-08-02']);
+  });
 });

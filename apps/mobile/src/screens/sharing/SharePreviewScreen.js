@@ -24,7 +24,7 @@ const DATES_SHOWN = 3;
 
 function SharedRoutine({ share }) {
   const today = useSelector(selectToday);
-  const { routine, steps } = startingOn(share.snapshot, today);
+  const { routine, steps } = startingOn(share.snapshot, today, share.sharedOn);
   const datesOf = (step) =>
     step.scheduleOverride && describeDates(nextDates({ routine, step }, today, DATES_SHOWN), today);
   return (

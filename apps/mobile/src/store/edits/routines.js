@@ -95,8 +95,8 @@ export const duplicateRoutine = (id) => (dispatch, getState) => {
 };
 
 export const addSharedRoutine =
-  ({ id, snapshot }) =>
+  ({ id, snapshot, sharedOn }) =>
   (dispatch) => {
-    const { routine, steps } = startingOn(snapshot, dispatch(readClock()));
+    const { routine, steps } = startingOn(snapshot, dispatch(readClock()), sharedOn);
     return dispatch(saveCopy({ routine: { ...routine, sourceShareId: id }, steps }));
   };
