@@ -1,4 +1,4 @@
-export const space = { hair: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 };
+export const space = { hair: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radius = { sm: 8, md: 12, card: 18, hero: 28, tabBar: 16, round: 999 };
 
@@ -29,6 +29,6 @@ export const size = {
 
 export const iconSize = { tiny: 10, sm: 16, md: 20, lg: 26, hero: 40 };
 
-export const motion = { tap: 120, transition: 220 };
+export const motion = { transition: 220 };
 
 export const opacity = { pressed: 0.6, disabled: 0.4, backdrop: 0.45 };

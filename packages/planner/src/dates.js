@@ -14,9 +14,6 @@ export const toDayNumber = (date) => Date.parse(date) / DAY_MS;
 
 export const toDate = (dayNumber) => new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
 
-/** 0 is Sunday. */
-export const weekdayOf = (date) => mod(toDayNumber(date) - A_SUNDAY, 7);
-
 export const addDays = (date, days) => toDate(toDayNumber(date) + days);
 
 export const daysBetween = (from, to) => toDayNumber(to) - toDayNumber(from);

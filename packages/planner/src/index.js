@@ -8,7 +8,7 @@ export {
   phaseDays,
   phaseOfDay,
 } from './cycle.js';
-export { addDays, addMonths, datesFrom, daysBetween, monthOf, weekdayOf } from './dates.js';
+export { addDays, addMonths, datesFrom, daysBetween, monthOf } from './dates.js';
 export { groupBy } from './groups.js';
 export { changedAfter, FIRST_VERSION_DATE } from './history.js';
 export {
@@ -18,8 +18,8 @@ export {
   startCorrectedByLog,
 } from './periods.js';
 export { entriesOf, hasEntries, oldestFirst, planDays, reminderTimeOf } from './plan.js';
-export { MAX_PENDING_REMINDERS, planReminders } from './reminders.js';
-export { effectiveSchedule, effectiveSlot, isDue, weekdaysOf } from './schedule.js';
+export { planReminders } from './reminders.js';
+export { effectiveSchedule, isDue, weekdaysOf } from './schedule.js';
 export { startingOn } from './shift.js';
 export { applyTurn, isInTurn, readTurn, turnLength, turnProblem } from './turns.js';
 export { nextDates, nextPlannedDate, whyNeverDue, whyNotToday } from './upcoming.js';

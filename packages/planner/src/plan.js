@@ -62,9 +62,24 @@ function listWhereDue({ origin, days }, stretch, { slot, pattern, entry }, isInP
   });
 }
 
-function listWhereDone({ origin, days }, stretch, { slot, entry }, completions) {
-  completions.forEach(({ date }) => {
-    const day = toDayNumber(date);
+/** For each step, the day numbers of the grid's past days on which it was checked. */
+function doneDaysByStep({ origin, days }, completions, today) {
+  const dayNumbers = new Map(
+    days.filter(({ date }) => date < today).map(({ date }, i) => [date, origin + i]),
+  );
+  const byStep = new Map();
+  completions.forEach(({ stepId, date, deletedAt }) => {
+    const day = dayNumbers.get(date);
+    if (deletedAt || day === undefined) return;
+    const found = byStep.get(stepId);
+    if (found) found.push(day);
+    else byStep.set(stepId, [day]);
+  });
+  return byStep;
+}
+
+function listWhereDone({ origin, days }, stretch, { slot, entry }, doneDays) {
+  doneDays.forEach((day) => {
     if (day < stretch.first || day > stretch.last) return;
     const entries = days[day - origin][slot];
     if (entries[entries.length - 1] !== entry) entries.push(entry);
@@ -83,9 +98,9 @@ export function planDays(input, from, to) {
   const { cycleSettings, today = '', versions = NONE, completions = NONE } = input;
   const range = { from, to, today };
   const versionsByRoutine = groupBy(versions, ({ routineId }) => routineId ?? null);
-  const past = completions.filter((completion) => completion.date < today && isLive(completion));
-  const doneByStep = groupBy(past, ({ stepId }) => stepId);
+
   const grid = emptyGrid(cycleSettings, versionsByRoutine.get(null) ?? NONE, range);
+  const doneByStep = doneDaysByStep(grid, completions, today);
 
   for (const stretch of orderedStretches(input, versionsByRoutine, range)) {
     const { routine, rows } = stretch;

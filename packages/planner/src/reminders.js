@@ -5,7 +5,7 @@ import { entriesOf, planDays, reminderTimeOf } from './plan.js';
 import { nextPlannedDate } from './upcoming.js';
 import { instantOf, wallClockAt } from './wallClock.js';
 
-export const MAX_PENDING_REMINDERS = 60;
+const MAX_PENDING_REMINDERS = 60;
 const DAYS_PER_PASS = 14;
 
 function remindersOn(day, checked, timeZone) {

@@ -53,16 +53,16 @@ describe('a turn that was added long after the start', () => {
   ];
   const whole = {
     routine: routineOf({ startDate: '2027-01-01' }),
-    steps: applyTurn([{ id: 'a' }, { id: 'b' }], { startDate: march(3), parts }),
+    steps: applyTurn([{ id: 'a' }, { id: 'b' }], { startDate: '2027-03-03', parts }),
   };
   const anchorsWhenShared = (sharedOn) =>
     startingOn(whole, '2027-06-01', sharedOn).steps.map((step) => step.scheduleOverride.anchorDate);
 
   test('begins in the first round of the copy, if it was running', () => {
-    expect(anchorsWhenShared(march(10))).toEqual(['2027-06-02', '2027-06-03']);
+    expect(anchorsWhenShared('2027-03-10')).toEqual(['2027-06-02', '2027-06-03']);
   });
 
   test('keeps its distance from the start, if it had not begun', () => {
-    expect(anchorsWhenShared(march(2))).toEqual(['2027-08-01', '2027-08-02']);
+    expect(anchorsWhenShared('2027-03-02')).toEqual(['2027-08-01', '2027-08-02']);
   });
 });

@@ -62,7 +62,7 @@ function record(title, { identity, required, fields }) {
   };
 }
 
-export const VERSIONED_TYPES = ['routine', 'step', 'stepProduct', 'cycleSettings'];
+const VERSIONED_TYPES = ['routine', 'step', 'stepProduct', 'cycleSettings'];
 
 export const RECORD_SCHEMAS = {
   routine: record('Routine', {

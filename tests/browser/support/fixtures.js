@@ -5,7 +5,7 @@ import { WEB_FOLDER } from '../../../scripts/lib/paths.js';
 import { PASSWORD, screensOf } from './screens.js';
 
 export const EMAIL = 'ana@example.com';
-export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', timezoneId: 'UTC' };
+const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', timezoneId: 'UTC' };
 
 /** The real server and any number of browsers, which share one clock that a test can move. */
 async function createWorld(browser) {

@@ -1,9 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { host } from '../services/host';
 import { useConfirm } from './useDialog';
 
-/** Asks before unsaved changes are left behind. Call the function it returns once they are saved. */
+/** Asks before unsaved changes are left behind. Once they are saved, `leave()` goes back unasked. */
 export function useLeaveGuard(hasChanges) {
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -20,7 +20,8 @@ export function useLeaveGuard(hasChanges) {
   });
   useEffect(() => (hasChanges ? host.warnBeforeClosing() : undefined), [hasChanges]);
 
-  return useCallback(() => {
+  return function leave(navigate = navigation.goBack) {
     mayLeave.current = true;
-  }, []);
+    navigate();
+  };
 }

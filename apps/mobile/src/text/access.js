@@ -3,7 +3,7 @@ import { DAY_MS } from '@selfcare/records';
 import { dateWithYear } from './dates.js';
 import { plural } from './words.js';
 
-export const daysLeft = ({ endsAt, now }) => Math.max(1, Math.round((endsAt - now) / DAY_MS));
+const daysLeft = ({ endsAt, now }) => Math.max(1, Math.round((endsAt - now) / DAY_MS));
 
 export function describeAccess(access, timeZone) {
   if (access.status === 'trial')

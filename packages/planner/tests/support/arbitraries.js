@@ -11,7 +11,7 @@ const maybe = (arbitrary) => fc.option(arbitrary, { freq: 2 });
 /** Takes in a leap day and several changes of clocks. */
 export const anyDate = between(0, 500).map((days) => addDays('2027-01-01', days));
 
-export const anySchedule = fc.oneof(
+const anySchedule = fc.oneof(
   fc.constant(DAILY),
   fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 }).map((days) => onWeekdays(...days)),
   between(1, 6).map(timesAWeek),

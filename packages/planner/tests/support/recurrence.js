@@ -19,7 +19,7 @@ function rulesOf({ kind, weekdays, timesPerWeek, intervalDays, daysOn = 1, ancho
 }
 
 /** A schedule's occurrences, at noon in a zone less than 12 hours from UTC. */
-export const occurrences = (schedule, from, to, timeZone) =>
+const occurrences = (schedule, from, to, timeZone) =>
   rulesOf(schedule, from).flatMap(([start, rule]) =>
     new RRuleTemporal({
       rruleString: `DTSTART;TZID=${timeZone}:${start.replaceAll('-', '')}T120000\nRRULE:${rule}`,

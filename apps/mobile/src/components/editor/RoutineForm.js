@@ -50,7 +50,7 @@ export function RoutineForm({ draft }) {
   const cycleSettings = useSelector(selectCycleSettings);
   const [entry, setEntry] = useState({ text: '' });
   const [refusals, setRefusals] = useState(0);
-  const allowLeaving = useLeaveGuard(isEdited(draft) || entry.text.trim() !== '');
+  const leave = useLeaveGuard(isEdited(draft) || entry.text.trim() !== '');
 
   const errors = routineErrors(routine);
   const { name: nameError, reminderTime: reminderError, ...timingErrors } = errors;
@@ -69,8 +69,7 @@ export function RoutineForm({ draft }) {
     const edited = { ...draft, routine: tidyRoutine(routine), steps: addSteps(entry.text) };
     if (!edited.steps || !isDraftValid(edited)) return setRefusals(refusals + 1);
     if (!edit(saveRoutine(edited))) return;
-    allowLeaving();
-    navigation.popTo('RoutineDetail', { routineId: routine.id });
+    leave(() => navigation.popTo('RoutineDetail', { routineId: routine.id }));
   }
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { errorsWithin, hasErrors } from '../../forms/errors';
@@ -23,12 +22,11 @@ const SLOTS = [{ value: null, label: 'Same as routine' }, ...SLOT_OPTIONS];
 /** Edits one step of the draft. It reaches the store when the routine is saved. */
 export function StepForm({ draft, opened }) {
   const { routine, steps } = draft;
-  const navigation = useNavigation();
   const dispatch = useDispatch();
   const today = useSelector(selectToday);
   const [step, setStep] = useState(opened);
   const [refusals, setRefusals] = useState(0);
-  const allowLeaving = useLeaveGuard(hasFields(changedFields(opened, step)));
+  const leave = useLeaveGuard(hasFields(changedFields(opened, step)));
 
   const errors = stepErrors(routine.id, step);
   const { title, note, ...ownTimingErrors } = errors;
@@ -37,8 +35,7 @@ export function StepForm({ draft, opened }) {
 
   function finish(edited) {
     dispatch(draftChanged({ steps: edited }));
-    allowLeaving();
-    navigation.goBack();
+    leave();
   }
 
   function save() {

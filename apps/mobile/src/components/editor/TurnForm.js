@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import {
   addDays,
   applyTurn,
@@ -52,7 +51,6 @@ function TurnPreview({ routine, steps, turn }) {
 
 export function TurnForm({ draft }) {
   const { routine, steps } = draft;
-  const navigation = useNavigation();
   const dispatch = useDispatch();
   const today = useSelector(selectToday);
   const [opened] = useState(
@@ -60,7 +58,7 @@ export function TurnForm({ draft }) {
   );
   const [turn, setTurn] = useState(opened);
   const [refusals, setRefusals] = useState(0);
-  const allowLeaving = useLeaveGuard(turn !== opened);
+  const leave = useLeaveGuard(turn !== opened);
 
   const errors = turnErrors(turn);
   const { startDate, endDate } = routineErrors(routine);
@@ -69,8 +67,7 @@ export function TurnForm({ draft }) {
 
   function finish(chosen) {
     dispatch(draftChanged({ steps: applyTurn(steps, chosen) }));
-    allowLeaving();
-    navigation.goBack();
+    leave();
   }
 
   const save = () => (hasErrors(errors) ? setRefusals(refusals + 1) : finish(turn));

@@ -18,7 +18,7 @@ import { saveProduct } from '../../store/edits/products';
 import { selectLive } from '../../store/selectors/records';
 import { optionsOf, PRODUCT_STATUS } from '../../text/labels';
 
-export function ProductEditorScreen({ navigation, route }) {
+export function ProductEditorScreen({ route }) {
   const edit = useEdit();
   const { newId } = useServices();
   const stored = useSelector((state) =>
@@ -27,7 +27,7 @@ export function ProductEditorScreen({ navigation, route }) {
   const [opened] = useState(() => stored ?? newProduct(newId()));
   const [product, setProduct] = useState(opened);
   const [refusals, setRefusals] = useState(0);
-  const allowLeaving = useLeaveGuard(hasFields(changedFields(opened, product)));
+  const leave = useLeaveGuard(hasFields(changedFields(opened, product)));
   const errors = refusals > 0 ? productErrors(product) : {};
   const field = (name) => ({
     value: product[name],
@@ -37,8 +37,7 @@ export function ProductEditorScreen({ navigation, route }) {
   function save() {
     if (hasErrors(productErrors(product))) return setRefusals(refusals + 1);
     if (!edit(saveProduct(tidyProduct(product), opened))) return;
-    allowLeaving();
-    navigation.goBack();
+    leave();
   }
 
   return (

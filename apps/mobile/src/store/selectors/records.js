@@ -37,7 +37,7 @@ export const selectRoutines = liveOf(listOf('routine'));
 export const selectProducts = liveOf(listOf('product'));
 export const selectTags = liveOf(selectAllTags);
 
-export const selectStepsByRoutine = createSelector(selectAllSteps, (steps) =>
+const selectStepsByRoutine = createSelector(selectAllSteps, (steps) =>
   groupBy(steps.filter(isLive).sort(byPosition), (step) => step.routineId),
 );
 

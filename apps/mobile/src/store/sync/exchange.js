@@ -13,7 +13,7 @@ import { restamp } from './restamp.js';
 export const correctedOffset = (offset, { serverTime, askedAt, answeredAt }) =>
   Math.min(Math.max(offset, serverTime - answeredAt), serverTime - askedAt);
 
-export const saveCheckpoint =
+const saveCheckpoint =
   (fields) =>
   async (dispatch, getState, { account: { disk } }) => {
     const before = getState().sync.checkpoint;
