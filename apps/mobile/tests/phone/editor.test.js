@@ -1,0 +1,107 @@
+import { screen } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import * as scheduleText from '../../src/text/schedules';
+import { control, goToMarch, heading, newPhone, openApp, settle, tap, type } from './support/app';
+import { pick } from './support/picker';
+
+const checkboxes = () =>
+  screen.queryAllByRole('checkbox').map((box) => box.props.accessibilityLabel);
+
+async function showToday(day) {
+  goToMarch(day);
+  await settle();
+}
+
+async function saveAndReturnToToday() {
+  await tap('Save routine');
+  await tap('Back');
+}
+
+beforeEach(async () => {
+  await openApp(await newPhone());
+  await tap('Create routine');
+  type('Name', 'Glow');
+  type('Add a step', '• Cleanse\n• Exfoliate');
+});
+
+test('a step with its own weekdays shows only on those, and is checked with a haptic', async () => {
+  await tap('Edit Exfoliate');
+  await tap('Custom', 'radio');
+  await tap('Weekdays', 'radio');
+  await tap('Monday', 'checkbox');
+  await tap('Thursday', 'checkbox');
+  await tap('Save step');
+  await saveAndReturnToToday();
+
+  await showToday(2);
+  expect(checkboxes()).toEqual(['Cleanse, Glow']);
+  await showToday(4);
+  expect(checkboxes()).toEqual(['Cleanse, Glow', 'Exfoliate, Glow']);
+
+  await tap('Exfoliate, Glow', 'checkbox');
+  expect(control('Exfoliate, Glow', 'checkbox')).toBeChecked();
+  expect(control('Cleanse, Glow', 'checkbox')).not.toBeChecked();
+  expect(Haptics.impactAsync.mock.calls).toEqual([[Haptics.ImpactFeedbackStyle.Light]]);
+});
+
+test.each(['00:00', '23:59'])('the date picker gives its day, when it reports %s', async (time) => {
+  await tap(/Start and end dates/);
+  expect(await pick('Start date', 'date', `2027-03-03T${time}:00Z`)).toEqual({
+    shown: '2027-03-01T12:00:00.000Z',
+    timeZoneName: 'UTC',
+  });
+  await saveAndReturnToToday();
+
+  await showToday(2);
+  expect(checkboxes()).toEqual([]);
+  await showToday(3);
+  expect(checkboxes()).toHaveLength(2);
+});
+
+test('leaving with unsaved changes asks first', async () => {
+  await tap('Back');
+  await tap('Keep editing');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Glow');
+
+  await tap('Back');
+  await tap('Discard changes');
+  await tap('Create routine');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+
+  await tap('Back');
+  expect(heading('Nothing planned today')).toBeVisible();
+});
+
+test('a refused save puts the message beside the field, and keeps the steps', async () => {
+  type('Name', ' ');
+  await tap('Save routine');
+  expect(screen.getByRole('alert')).toHaveTextContent(/name/i);
+  expect(control('Edit Cleanse')).toBeVisible();
+});
+
+describe('a crash in drawing', () => {
+  // React reports the error that the boundary caught.
+  beforeEach(() => console.error.mockImplementation(() => {}));
+
+  async function crashDuring(textFunction, action) {
+    const fault = jest.spyOn(scheduleText, textFunction).mockImplementation(() => {
+      throw new Error('A fault.');
+    });
+    await action();
+    fault.mockRestore();
+    expect(heading('Something went wrong')).toBeVisible();
+  }
+
+  test('in the editor keeps the draft for another try', async () => {
+    await crashDuring('describeStep', () => tap('Times a week', 'radio'));
+    await tap('Try again');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Glow');
+    expect(control('Times a week', 'radio')).toBeChecked();
+  });
+
+  test('in the screen above the editor offers the way back to the draft', async () => {
+    await crashDuring('describeBounds', () => tap('Edit Cleanse'));
+    await tap('Go back');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Glow');
+  });
+});

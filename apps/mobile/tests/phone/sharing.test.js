@@ -1,0 +1,63 @@
+import { ApiError } from '@selfcare/client';
+import { act, screen } from '@testing-library/react-native';
+import { signOut } from '../../src/store/session';
+import { march } from '../store/support/person';
+import { control, heading, newPhone, openApp, settle, signIn, tap } from './support/app';
+import { receiveLink } from './support/links';
+
+const SHARE = {
+  id: '6f1c2a9e-8b57-4c1d-9a43-0d2e7b5f3c18',
+  senderName: 'Grace',
+  sharedOn: march(1),
+  snapshot: {
+    routine: {
+      name: 'Wind down',
+      category: 'wellness',
+      timeSlot: 'evening',
+      defaultSchedule: { kind: 'daily', anchorDate: march(1) },
+      cyclePhases: [],
+    },
+    steps: [{ title: 'Read a few pages', position: 0 }],
+  },
+};
+const LINK = `selfcare://s/${SHARE.id}`;
+
+let phone;
+beforeEach(async () => {
+  phone = await newPhone();
+  phone.api.getShare = async (id) => {
+    if (id === SHARE.id) return SHARE;
+    throw new ApiError({ status: 404, code: 'not_found', message: 'Not found.' });
+  };
+});
+
+async function follow(link) {
+  act(() => receiveLink(link));
+  await settle();
+}
+
+test('a link received on Welcome leads to Share Preview, whose copy is switched off', async () => {
+  await phone.dispatch(signOut());
+  await openApp(phone);
+  await follow(LINK);
+  expect(screen.getByText(/Someone shared a routine with you/)).toBeVisible();
+
+  await signIn();
+  expect(screen.getByText('Shared by Grace')).toBeVisible();
+  await tap('Add to my routines');
+  expect(heading('Wind down')).toBeVisible();
+  expect(control('Active', 'switch')).not.toBeChecked();
+});
+
+test('a link that starts the app opens Share Preview, with Today behind it', async () => {
+  await openApp(phone, { link: LINK });
+  expect(screen.getByText('Read a few pages')).toBeVisible();
+  await tap('Back');
+  expect(heading('Nothing planned today')).toBeVisible();
+});
+
+test('a revoked link, received while the app is open, says that the routine has gone', async () => {
+  await openApp(phone);
+  await follow('selfcare://s/revoked');
+  expect(heading('This routine is no longer available.')).toBeVisible();
+});

@@ -1,0 +1,56 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../../src/App';
+import { createLocalBilling } from '../../../src/services/billing';
+import { createLocalPushChannel } from '../../../src/services/pushChannel';
+import { reminders } from '../../../src/services/reminders';
+import { aloneDevice, marchNoon } from '../../store/support/aloneDevice';
+import { launchWith } from './links';
+import { notifications } from './notifications';
+
+// Past every debounce and animation, and short of the time for which a notice shows.
+const SETTLE = { steps: 5, ms: 300 };
+
+/** Lets timers and promises run, in steps so that effects can start the next ones. */
+export async function settle() {
+  for (let step = 0; step < SETTLE.steps; step++)
+    await act(() => jest.advanceTimersByTimeAsync(SETTLE.ms));
+}
+
+/** A phone that signed in on Monday 1 March 2027, with the app closed. Its store can seed data. */
+export function newPhone() {
+  jest.setSystemTime(marchNoon(1));
+  notifications.reset();
+  return aloneDevice({ now: () => Date.now() });
+}
+
+export const goToMarch = (day) => jest.setSystemTime(marchNoon(day));
+
+/** Starts the real app on what the phone has stored. `link` is the address that starts it. */
+export async function openApp(phone, { link = null, billing } = {}) {
+  await phone.storage.settled();
+  launchWith(link);
+  Object.assign(phone.services, {
+    reminders,
+    pushChannel: createLocalPushChannel({ reminders }),
+    billing: { ...createLocalBilling(phone.services), ...billing },
+  });
+  render(<App services={phone.services} />);
+  await settle();
+}
+
+export const control = (name, role = 'button') => screen.getByRole(role, { name });
+
+export const heading = (name) => screen.queryByRole('heading', { name });
+
+export async function tap(name, role) {
+  fireEvent.press(control(name, role));
+  await settle();
+}
+
+export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+
+export async function signIn() {
+  type('Email', 'ada@example.com');
+  type('Password', 'a long enough password');
+  await tap('Sign in');
+}
