@@ -3,7 +3,7 @@ import deburr from 'lodash/deburr.js';
 /** Text without its case, accents and apostrophes: "L’Oréal" and "loreal" are alike. */
 export const folded = (text) =>
   deburr(text.normalize('NFKD'))
-    .replace(/[\p{M}\p{Cf}'’`]/gu, '')
+    .replace(/[\p{M}\p{Cf}'‘’ʼ`]/gu, '')
     .toLowerCase();
 
 /** Products by name, each with the text that a search looks through. */

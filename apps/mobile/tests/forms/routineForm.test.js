@@ -1,0 +1,69 @@
+import { randomUUID as newId } from 'node:crypto';
+import { readTurn } from '@selfcare/planner';
+import { EXAMPLES, fromExample } from '../../src/forms/examples.js';
+import {
+  firstDayFor,
+  isDraftValid,
+  newRoutine,
+  newSchedule,
+  withStart,
+} from '../../src/forms/routineForm.js';
+import { march } from '../store/support/person.js';
+
+const TODAY = march(10);
+const draftOf = (example, fields) => ({
+  ...fromExample(example, { ...newRoutine(newId(), TODAY), ...fields }, { firstDay: TODAY, newId }),
+  isNew: true,
+});
+const skinCycling = () => draftOf(EXAMPLES.find(({ routine }) => routine.name === 'Skin cycling'));
+const startingOn = (draft, date) => ({ ...draft, ...withStart(draft, date) });
+const anchorsOf = ({ routine, steps }) =>
+  [routine.defaultSchedule, ...steps.map((step) => step.scheduleOverride)]
+    .filter(Boolean)
+    .map(({ anchorDate }) => anchorDate);
+
+describe('an example', () => {
+  test.each(EXAMPLES)('$routine.name can be saved as it is', (example) => {
+    expect(isDraftValid(draftOf(example))).toBe(true);
+  });
+
+  test('keeps a name that was typed before it was picked', () => {
+    expect(draftOf(EXAMPLES[0], { name: 'Mine' }).routine.name).toBe('Mine');
+  });
+
+  test('with a turn starts it on the first day', () => {
+    const { startDate, parts } = readTurn(skinCycling().steps);
+    expect([startDate, parts.map(({ days }) => days)]).toEqual([TODAY, [1, 1, 2]]);
+  });
+});
+
+describe('another start date', () => {
+  test("moves a new routine's patterns along, and its turn as a whole", () => {
+    expect(anchorsOf(startingOn(skinCycling(), march(20)))).toEqual([20, 20, 21, 22].map(march));
+  });
+
+  test('still moves them after the date was half typed or cleared', () => {
+    const typed = ['unreadable', null, march(3)].reduce(startingOn, skinCycling());
+    expect(anchorsOf(typed)).toEqual([3, 3, 4, 5].map(march));
+  });
+
+  test('leaves a pattern that was given a first day of its own', () => {
+    const draft = draftOf(EXAMPLES[0], { defaultSchedule: newSchedule('everyNDays', march(12)) });
+    expect(anchorsOf(startingOn(draft, march(3)))).toEqual([march(12)]);
+  });
+
+  test('leaves the patterns of a saved routine', () => {
+    const moved = startingOn({ ...skinCycling(), isNew: false }, march(3));
+    expect(moved.routine.startDate).toBe(march(3));
+    expect(anchorsOf(moved)).toEqual([10, 10, 11, 12].map(march));
+  });
+});
+
+test.each([
+  ['a new routine that starts earlier', true, march(3), march(3)],
+  ['a saved routine that has started', false, march(3), TODAY],
+  ['a saved routine that starts later', false, march(20), march(20)],
+  ['a routine with no start', true, null, TODAY],
+])('the first day of a new pattern, in %s', (_, isNew, startDate, firstDay) => {
+  expect(firstDayFor({ routine: { startDate }, isNew }, TODAY)).toBe(firstDay);
+});

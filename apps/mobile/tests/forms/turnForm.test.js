@@ -1,0 +1,36 @@
+import { PART_DAYS, turnErrors, withMembers } from '../../src/forms/turnForm.js';
+
+const turnOf = (days, startDate = '2027-03-01') => ({
+  startDate,
+  parts: days.map((count, i) => ({ stepId: `step ${i}`, days: count })),
+});
+
+test.each([
+  [[1, 1, 2], []],
+  [[1, PART_DAYS.maximum], []],
+  [[1, 0], ['parts.1.days']],
+  [
+    ['two', 1.5],
+    ['parts.0.days', 'parts.1.days'],
+  ],
+  [[2, PART_DAYS.maximum], ['parts']],
+  [[1], ['parts']],
+])('a turn of %j days has errors in %j', (days, fields) => {
+  expect(Object.keys(turnErrors(turnOf(days))).sort()).toEqual(fields);
+});
+
+test('a first day that does not exist is named', () => {
+  expect(turnErrors(turnOf([1, 1], '2027-02-30'))).toEqual({
+    startDate: expect.stringMatching(/first day/i),
+  });
+});
+
+test('steps that join go last with one day, and the others and the rests stay as they were', () => {
+  const rest = { stepId: null, days: 2 };
+  const [first, second] = turnOf([3, 4]).parts;
+  expect(withMembers({ parts: [first, rest, second] }, ['new', second.stepId]).parts).toEqual([
+    rest,
+    second,
+    { stepId: 'new', days: 1 },
+  ]);
+});

@@ -1,0 +1,52 @@
+import { dayAndMonth } from '../../src/text/dates.js';
+import { describeBounds, describeSchedule, describeStep } from '../../src/text/schedules.js';
+import { march } from '../store/support/person.js';
+
+const TODAY = march(1);
+const on = (...weekdays) => ({ kind: 'weekdays', weekdays });
+const every = (intervalDays, daysOn) => ({ kind: 'everyNDays', intervalDays, daysOn });
+const times = (timesPerWeek) => ({ kind: 'timesPerWeek', timesPerWeek });
+
+test.each([
+  ['Daily', { kind: 'daily' }],
+  ['Daily', on(0, 1, 2, 3, 4, 5, 6)],
+  ['Thursdays', on(4)],
+  ['Wednesdays and Sundays', on(0, 3)],
+  ['Mon, Sat and Sun', on(0, 1, 6)],
+  ['Once a week: Mondays', times(1)],
+  ['Twice a week: Mondays and Thursdays', times(2)],
+  ['3 times a week: Mon, Wed and Fri', times(3)],
+  ['Every other day', every(2)],
+  ['Every 4 days', every(4, 1)],
+  ['21 days on, 7 off', every(28, 21)],
+])('a schedule reads "%s"', (words, schedule) => {
+  expect(describeSchedule(schedule)).toBe(words);
+});
+
+test.each([
+  ['Same as routine: daily', {}],
+  ['Same as routine: daily · Evening', { timeSlotOverride: 'evening' }],
+  ['Own schedule: Mondays and Thursdays', { scheduleOverride: on(1, 4) }],
+  ['Own schedule: every other day', { scheduleOverride: every(2) }],
+])('a step reads "%s"', (words, step) => {
+  expect(describeStep({ defaultSchedule: { kind: 'daily' } }, step, TODAY)).toBe(words);
+});
+
+test("a start and an end read as a span, in the device's language", () => {
+  const [startDate, endDate] = [march(4), march(10)];
+  const [from, to] = [startDate, endDate].map((date) => dayAndMonth(date, TODAY));
+  const records = [
+    { startDate, endDate },
+    { startDate },
+    { endDate },
+    { startDate, endDate: startDate },
+    {},
+  ];
+  expect(records.map((record) => describeBounds(record, TODAY))).toEqual([
+    `From ${from} to ${to}`,
+    `From ${from}`,
+    `Until ${to}`,
+    `On ${from}`,
+    null,
+  ]);
+});
