@@ -33,9 +33,13 @@ function triggerFor({ at, timeZone }) {
   return { type: CALENDAR, year, month, day, hour, minute };
 }
 
-function stateOf({ granted, canAskAgain }) {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
+// After one refusal, Android gives the same answer as before it was ever asked.
+let wasRefused = false;
+
+// On Android, `granted` can stay true while the app's notifications are switched off.
+function stateOf({ status, granted, canAskAgain }) {
+  if (status === 'granted') return 'granted';
+  return canAskAgain && !granted && !wasRefused ? 'undetermined' : 'denied';
 }
 
 const permission = async () => stateOf(await Notifications.getPermissionsAsync());
@@ -71,7 +75,8 @@ export const reminders = {
   permission,
   async requestPermission() {
     await createChannel();
-    return (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'denied';
+    wasRefused = (await Notifications.requestPermissionsAsync()).status !== 'granted';
+    return wasRefused ? 'denied' : 'granted';
   },
   openSettings: () => Linking.openSettings(),
   replace: (planned) => inTurn(() => replace(planned)),

@@ -22,8 +22,12 @@ beforeEach(async () => {
   await tap('Edit');
 });
 
-test('12. Denied reminders', async () => {
-  notifications.answer = 'denied';
+test.each([
+  ['refused at the prompt', { answer: 'refusedOnce' }],
+  ['refused for good', { permission: 'denied' }],
+  ['switched off in the settings', { permission: 'switchedOff' }],
+])('12. Denied reminders: %s', async (_, system) => {
+  Object.assign(notifications, system);
   await tap('Reminder', 'switch');
   expect(screen.getByText(OFF)).toBeVisible();
   await tap('Open settings');

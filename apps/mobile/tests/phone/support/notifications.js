@@ -1,7 +1,23 @@
+import { Platform } from 'react-native';
+
+// As the library's native code answers. Android 13 may ask twice, and calls "never asked" denied.
+const ANDROID_MAY_ASK = { status: 'denied', granted: false, canAskAgain: true };
+const DENIED = { status: 'denied', granted: false, canAskAgain: false };
 const ANSWERS = {
-  undetermined: { granted: false, canAskAgain: true },
-  granted: { granted: true, canAskAgain: true },
-  denied: { granted: false, canAskAgain: false },
+  granted: { status: 'granted', granted: true, canAskAgain: true },
+  denied: DENIED,
+  ...Platform.select({
+    ios: {
+      undetermined: { status: 'undetermined', granted: false, canAskAgain: true },
+      refusedOnce: DENIED,
+      switchedOff: DENIED,
+    },
+    android: {
+      undetermined: ANDROID_MAY_ASK,
+      refusedOnce: ANDROID_MAY_ASK,
+      switchedOff: { status: 'denied', granted: true, canAskAgain: true },
+    },
+  }),
 };
 const tapListeners = new Set();
 
