@@ -3,7 +3,7 @@ const APP_ID = 'app.selfcareroutineplanner';
 
 // With the API on https, its share links open the app as well: see docs/phones.md.
 const apiUrl = new URL(process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost');
-const linkHosts = apiUrl.protocol === 'https:' ? [apiUrl.host] : [];
+const linkHosts = apiUrl.protocol === 'https:' ? [apiUrl.hostname] : [];
 
 export default {
   name: 'Self Care',
@@ -22,6 +22,12 @@ export default {
     // Health data stays out of the phone's cloud backup; the account is the backup.
     allowBackup: false,
     permissions: ['SCHEDULE_EXACT_ALARM'],
+    // Expo's template asks for these, and the app uses none of them.
+    blockedPermissions: [
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+    ].map((name) => `android.permission.${name}`),
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BACKGROUND.light },
     intentFilters: linkHosts.map((host) => ({
       action: 'VIEW',
@@ -34,7 +40,7 @@ export default {
   plugins: [
     'expo-font',
     'expo-localization',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-sqlite',
     ['expo-notifications', { icon: './assets/notification.png', color: '#8A5200' }],
     [
