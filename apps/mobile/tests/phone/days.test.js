@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import * as texts from '../../src/components/common/Text';
 import { fullDate, monthAndYear } from '../../src/text/dates';
 import { addRoutine, march, sync } from '../store/support/person';
@@ -55,4 +57,15 @@ test('the Calendar turns a month at a time, and comes back to today', async () =
 
   await tap('Back to today');
   expect(control(dayCell(TODAY))).toHaveAccessibleName(/today, steps planned$/);
+});
+
+test.each([
+  [-120, '2027-04-01'],
+  [120, '2027-02-01'],
+  [30, TODAY],
+])('a swipe of %d points leads to the month of %s', async (translationX, month) => {
+  await tap('Calendar', 'tab');
+  const { gesture } = screen.UNSAFE_getByType(GestureDetector).props;
+  await act(async () => fireGestureHandler(gesture, [{ translationX }]));
+  expect(screen.getByText(monthAndYear(month))).toBeVisible();
 });

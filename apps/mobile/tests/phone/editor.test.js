@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
+import { weekFrom } from '../../src/text/dates';
 import * as scheduleText from '../../src/text/schedules';
 import { control, goToMarch, heading, newPhone, openApp, settle, tap, type } from './support/app';
 import { pick } from './support/picker';
+
+const [MONDAY, , , THURSDAY] = weekFrom(1);
 
 const checkboxes = () =>
   screen.queryAllByRole('checkbox').map((box) => box.props.accessibilityLabel);
@@ -28,8 +31,8 @@ test('a step with its own weekdays shows only on those, and is checked with a ha
   await tap('Edit Exfoliate');
   await tap('Custom', 'radio');
   await tap('Weekdays', 'radio');
-  await tap('Monday', 'checkbox');
-  await tap('Thursday', 'checkbox');
+  await tap(MONDAY.long, 'checkbox');
+  await tap(THURSDAY.long, 'checkbox');
   await tap('Save step');
   await saveAndReturnToToday();
 

@@ -1,9 +1,8 @@
 import { ApiError } from '@selfcare/client';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { signOut } from '../../src/store/session';
 import { march } from '../store/support/person';
-import { control, heading, newPhone, openApp, settle, signIn, tap } from './support/app';
-import { receiveLink } from './support/links';
+import { control, follow, heading, newPhone, openApp, signIn, tap } from './support/app';
 
 const SHARE = {
   id: '6f1c2a9e-8b57-4c1d-9a43-0d2e7b5f3c18',
@@ -30,11 +29,6 @@ beforeEach(async () => {
     throw new ApiError({ status: 404, code: 'not_found', message: 'Not found.' });
   };
 });
-
-async function follow(link) {
-  act(() => receiveLink(link));
-  await settle();
-}
 
 test('a link received on Welcome leads to Share Preview, whose copy is switched off', async () => {
   await phone.dispatch(signOut());

@@ -4,16 +4,23 @@ import { createLocalBilling } from '../../../src/services/billing';
 import { createLocalPushChannel } from '../../../src/services/pushChannel';
 import { reminders } from '../../../src/services/reminders';
 import { aloneDevice, marchNoon } from '../../store/support/aloneDevice';
-import { launchWith } from './links';
+import { launchWith, receiveLink } from './links';
 import { notifications } from './notifications';
 
 // Past every debounce and animation, and short of the time for which a notice shows.
 const SETTLE = { steps: 5, ms: 300 };
 
+// A browser shows text that is outside a <Text>; a phone does not.
+function strayTextIn(node) {
+  if (typeof node === 'string') return [node];
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(strayTextIn);
+}
+
 /** Lets timers and promises run, in steps so that effects can start the next ones. */
 export async function settle() {
   for (let step = 0; step < SETTLE.steps; step++)
     await act(() => jest.advanceTimersByTimeAsync(SETTLE.ms));
+  expect([screen.toJSON()].flat().flatMap(strayTextIn)).toEqual([]);
 }
 
 /** A phone that signed in on Monday 1 March 2027, with the app closed. Its store can seed data. */
@@ -35,6 +42,11 @@ export async function openApp(phone, { link = null, billing } = {}) {
     billing: { ...createLocalBilling(phone.services), ...billing },
   });
   render(<App services={phone.services} />);
+  await settle();
+}
+
+export async function follow(link) {
+  act(() => receiveLink(link));
   await settle();
 }
 
