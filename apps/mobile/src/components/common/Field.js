@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { radius, size, space, stroke, themed, type } from '../../../styles';
 import { Stack } from './Stack';
 import { Hint, Text } from './Text';
@@ -11,6 +11,10 @@ export function ErrorText({ children }) {
   const reveal = useContext(RevealContext);
   const view = useRef(null);
   useEffect(() => reveal?.(view.current), [reveal]);
+  // On a phone the alert role alone announces nothing.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(children);
+  }, [children]);
   return (
     <View ref={view} collapsable={false}>
       <Text role="alert" variant="label" tone="error">

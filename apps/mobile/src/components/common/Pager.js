@@ -39,9 +39,11 @@ export function PagerTitle({ title, unit, onTurn }) {
         label={`Previous ${unit}`}
         onPress={() => onTurn(-1)}
       />
-      <Text variant="heading" centered aria-live="polite" style={styles.title}>
-        {title}
-      </Text>
+      <View aria-live="polite" style={styles.title}>
+        <Text variant="heading" centered>
+          {title}
+        </Text>
+      </View>
       <IconButton
         icon="chevron-forward"
         tone="accentText"

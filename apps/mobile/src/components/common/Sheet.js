@@ -1,4 +1,4 @@
-import { Pressable, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { motion, opacity, radius, size, space, themed } from '../../../styles';
@@ -17,7 +17,7 @@ export function Sheet({ isOpen, title, cancelLabel = 'Cancel', onClose, children
     <Modal
       isVisible={isOpen}
       aria-label={title}
-      avoidKeyboard
+
       onBackButtonPress={onClose}
       animationInTiming={timing}
       animationOutTiming={1}
@@ -27,25 +27,32 @@ export function Sheet({ isOpen, title, cancelLabel = 'Cancel', onClose, children
       customBackdrop={
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
       }
-      style={[styles.modal, { marginTop: top + space.xl }]}
+      style={styles.modal}
     >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.sheet}
-        contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
+      {/* The library's own avoidKeyboard does nothing on Android. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.frame, { marginTop: top + space.xl }]}
       >
-        <Text variant="title" level={2} centered>
-          {title}
-        </Text>
-        <RevealContext value={null}>{children}</RevealContext>
-        <Button label={cancelLabel} tone="plain" onPress={onClose} />
-      </ScrollView>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.sheet}
+          contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
+        >
+          <Text variant="title" level={2} centered>
+            {title}
+          </Text>
+          <RevealContext value={null}>{children}</RevealContext>
+          <Button label={cancelLabel} tone="plain" onPress={onClose} />
+        </ScrollView>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const useStyles = themed((colors) => ({
-  modal: { margin: 0, justifyContent: 'flex-end' },
+  modal: { margin: 0 },
+  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   sheet: {
     flexGrow: 0,

@@ -16,6 +16,7 @@ function CyclePicture({ settings, currentDay }) {
   const days = Array.from({ length: settings.cycleLength }, (_, i) => i + 1);
   return (
     <Row
+      accessible
       role="img"
       aria-label={`Day ${currentDay} of a ${settings.cycleLength}-day cycle`}
       gap="hair"

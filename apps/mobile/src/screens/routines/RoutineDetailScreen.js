@@ -21,7 +21,10 @@ export function RoutineDetailScreen({ navigation, route }) {
   const showCopy = (copyId) => navigation.replace('RoutineDetail', { routineId: copyId });
 
   return (
-    <Screen title={routine.name}>
+    <Screen
+      title={routine.name}
+      footer={<Button label="Edit" onPress={() => actions.edit(routineId)} />}
+    >
       <Card>
         <Row>
           <RoutineFacts routine={routine}>
@@ -41,7 +44,7 @@ export function RoutineDetailScreen({ navigation, route }) {
           <StepDetails routine={routine} steps={steps} />
         </>
       )}
-      <Button label="Edit" onPress={() => actions.edit(routineId)} />
+
       <Row gap="sm" wrap>
         <Button
           grow
