@@ -25,6 +25,7 @@ export const palettes = {
     accentText: '#8A5200',
     tint: '#FFF3DF',
     panel: '#FEDAB4',
+    gridRing: '#FFFFFF',
     phaseTint: {
       menstrual: '#FCE0E0',
       follicular: '#E2F3E2',
@@ -55,6 +56,7 @@ export const palettes = {
     accentText: '#F7BA53',
     tint: '#443825',
     panel: '#4A3320',
+    gridRing: '#7A5F45',
     phaseTint: {
       menstrual: '#573839',
       follicular: '#354A37',

@@ -16,6 +16,7 @@ const outranks = (version, other) =>
 /**
  * Makes `(type, record, date)`, which gives the record as it stood at the end of that day, or
  * null if it was not there yet. The start date is always the current one: moving it reaches back.
+ * If it has been moved to an earlier day since, `formerStart` is what it was.
  */
 export function historyReader(versions) {
   let byKey;
@@ -27,6 +28,9 @@ export function historyReader(versions) {
     for (const version of byKey.get(recordKey(type, record)) ?? []) {
       if (version.of === type && version.date <= date && outranks(version, found)) found = version;
     }
-    return found ? { ...found.state, startDate: record.startDate } : record;
+    if (!found) return record;
+    const { startDate } = record;
+    const formerStart = found.state.startDate > startDate ? found.state.startDate : undefined;
+    return { ...found.state, startDate, formerStart };
   };
 }

@@ -21,6 +21,6 @@ export { entriesOf, hasEntries, oldestFirst, planDays, reminderTimeOf } from './
 export { planReminders } from './reminders.js';
 export { effectiveSchedule, isDue, weekdaysOf } from './schedule.js';
 export { startingOn } from './shift.js';
-export { applyTurn, isInTurn, readTurn, turnLength, turnProblem } from './turns.js';
+export { applyTurn, isInTurn, readTurn, roundStart, turnLength, turnProblem } from './turns.js';
 export { nextDates, nextPlannedDate, whyNeverDue, whyNotToday } from './upcoming.js';
 export { instantOf, wallClockAt } from './wallClock.js';

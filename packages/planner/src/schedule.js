@@ -15,7 +15,7 @@ export function weekdaysOf({ kind, weekdays, timesPerWeek }) {
  * The due-date rules. Every kind comes down to one pattern of day numbers: due on each of `bases`,
  * and whole multiples of `every` days before and after it, from `first` to `last`.
  */
-function patternOf(schedule, first, last) {
+function patternOf(schedule, first, last, runsBeforeAnchor) {
   switch (schedule.kind) {
     case 'daily':
       return { every: 1, bases: [0], first, last };
@@ -25,7 +25,8 @@ function patternOf(schedule, first, last) {
     case 'everyNDays': {
       const anchor = toDayNumber(schedule.anchorDate);
       const bases = Array.from({ length: schedule.daysOn ?? 1 }, (_, i) => anchor + i);
-      return { every: schedule.intervalDays, bases, first: Math.max(first, anchor), last };
+      const from = runsBeforeAnchor ? first : Math.max(first, anchor);
+      return { every: schedule.intervalDays, bases, first: from, last };
     }
     default:
       throw new RangeError(`Unknown kind of schedule: ${schedule.kind}`);
@@ -52,8 +53,16 @@ export const boundsOf = (routine, step) => ({
   last: Math.min(endOf(routine), endOf(step)),
 });
 
+/** A pattern that began on a former start also fills the days that an earlier start added. */
+function beganOn(formerStart, { anchorDate, intervalDays }, { takesTurns }) {
+  const offset = toDayNumber(anchorDate) - toDayNumber(formerStart);
+  return takesTurns ? offset >= 0 && offset < intervalDays : offset === 0;
+}
+
 /** The pattern of a step's schedule within its dates. */
 export function stepPattern(routine, step) {
   const { first, last } = boundsOf(routine, step);
-  return patternOf(effectiveSchedule(routine, step), first, last);
+  const schedule = effectiveSchedule(routine, step);
+  const formerStart = step.formerStart ?? routine.formerStart;
+  return patternOf(schedule, first, last, formerStart && beganOn(formerStart, schedule, step));
 }

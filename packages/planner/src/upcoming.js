@@ -57,8 +57,12 @@ export function nextPlannedDate({ routines, steps, cycleSettings }, from) {
  * reason is `ended`, `notStarted`, `empty`, `never`, `phase` or `schedule`.
  */
 export function whyNotToday({ routine, steps, cycleSettings }, today) {
-  if (routine.endDate && routine.endDate < today) return { reason: 'ended', date: routine.endDate };
-  if (!steps.some(isLive)) return { reason: 'empty' };
+  const live = steps.filter(isLive);
+  const lastDay = Math.max(
+    ...(live.length > 0 ? live : [{}]).map((step) => boundsOf(routine, step).last),
+  );
+  if (lastDay < toDayNumber(today)) return { reason: 'ended', date: toDate(lastDay) };
+  if (live.length === 0) return { reason: 'empty' };
   const routines = [{ ...routine, isActive: true }];
   const date = nextPlannedDate({ routines, steps, cycleSettings }, today);
   if (date === today) return null;

@@ -32,7 +32,7 @@ const ajv = new Ajv({
   formats: { 'calendar-date': isCalendarDate, instant: isInstant },
 });
 
-function describeError({ keyword, instancePath, params, parentSchema }, rootSchema) {
+function describeError({ keyword, instancePath, params, parentSchema, data }, rootSchema) {
   const path = instancePath.split('/').slice(1);
   if (keyword === 'required') {
     const name = params.missingProperty;
@@ -45,7 +45,10 @@ function describeError({ keyword, instancePath, params, parentSchema }, rootSche
   }
   return {
     field: path.join('.'),
-    message: `${parentSchema.title} must be ${parentSchema.description}.`,
+    message:
+      data === null && parentSchema.format
+        ? `${parentSchema.title} is required.`
+        : `${parentSchema.title} must be ${parentSchema.description}.`,
   };
 }
 

@@ -1,4 +1,4 @@
-import { isInTurn, readTurn, applyTurn } from '@selfcare/planner';
+import { isInTurn, readTurn, applyTurn, startingOn } from '@selfcare/planner';
 import { LIMITS, tidyLine, tidyParagraphs } from '@selfcare/records';
 import { isCalendarDate } from '@selfcare/records/validate';
 import { hasErrors, recordErrors } from './errors.js';
@@ -61,18 +61,22 @@ export function moved(items, from, to) {
   return reordered;
 }
 
-/** The first day of a new pattern: the start date if that lies ahead or the routine is new. */
-export function firstDayFor({ routine, step = {}, isNew }, today) {
+/** The first day of a new pattern: the start date if that lies ahead or the routine `isFresh`. */
+export function firstDayFor({ routine, step = {}, isFresh }, today) {
   const start = step.startDate ?? routine.startDate;
-  return isCalendarDate(start ?? '') && (isNew || start > today) ? start : today;
+  return isCalendarDate(start ?? '') && (isFresh || start > today) ? start : today;
 }
 
 /**
- * The draft's `routine` and `steps` with another start date. In a new routine, the patterns that
- * began on the old start move along; `patternStart` remembers it while a date is half typed.
+ * The draft's `routine` and `steps` with another start date. In a fresh routine, one with no past,
+ * the patterns that began on the old start move along; `patternStart` remembers it while a date is
+ * half typed.
  */
-export function withStart({ routine, steps, isNew, patternStart = routine.startDate }, startDate) {
-  if (!isNew || !isCalendarDate(startDate ?? ''))
+export function withStart(
+  { routine, steps, isFresh, patternStart = routine.startDate },
+  startDate,
+) {
+  if (!isFresh || !isCalendarDate(startDate ?? ''))
     return { routine: { ...routine, startDate }, patternStart };
   const follow = (schedule) =>
     schedule?.anchorDate === patternStart ? { ...schedule, anchorDate: startDate } : schedule;
@@ -86,4 +90,41 @@ export function withStart({ routine, steps, isNew, patternStart = routine.startD
     ),
     patternStart: startDate,
   };
+}
+
+/** A step with another start date. A first day that the person has not set follows it. */
+export function withStepStart(draft, step, startDate, today) {
+  const started = { ...step, startDate };
+  const [before, anchorDate] = [step, started].map((each) =>
+    firstDayFor({ ...draft, step: each }, today),
+  );
+  const follows = step.scheduleOverride?.anchorDate === before && !isInTurn(step);
+  return follows
+    ? { ...started, scheduleOverride: { ...step.scheduleOverride, anchorDate } }
+    : started;
+}
+
+function hasDatesToMove({ routine, steps, isFresh }) {
+  const isPattern = (schedule) => !isFresh && schedule?.kind === 'everyNDays';
+  const isDated = (step) => step.startDate || step.endDate || isPattern(step.scheduleOverride);
+  return routine.endDate || isPattern(routine.defaultSchedule) || steps.some(isDated);
+}
+
+/**
+ * For a stored routine whose start has moved, the draft's changes that move its other dates as
+ * far; else null. `datesStart` is the start that those dates belong to.
+ */
+export function datesMovedAlong(draft) {
+  const { routine, isNew, datesStart = draft.original.routine.startDate } = draft;
+  const { startDate, endDate, defaultSchedule } = routine;
+  const dates = [
+    startDate,
+    datesStart,
+    endDate ?? startDate,
+    defaultSchedule.anchorDate ?? startDate,
+  ];
+  if (isNew || startDate === datesStart || !hasDatesToMove(draft)) return null;
+  if (!dates.every((date) => isCalendarDate(date ?? ''))) return null;
+  const asItWas = { ...draft, ...withStart(draft, datesStart) };
+  return { ...startingOn(asItWas, startDate), patternStart: startDate, datesStart: startDate };
 }

@@ -1,4 +1,4 @@
-import { turnProblem } from '@selfcare/planner';
+import { roundStart, turnProblem } from '@selfcare/planner';
 import { RANGES } from '@selfcare/records';
 import { fields, schemaProblems } from '@selfcare/records/validate';
 import { byField } from './errors.js';
@@ -25,4 +25,10 @@ export function withMembers(turn, stepIds) {
   const kept = turn.parts.filter(({ stepId }) => !stepId || stepIds.includes(stepId));
   const joining = stepIds.filter((id) => !kept.some(({ stepId }) => stepId === id));
   return { ...turn, parts: [...kept, ...joining.map((stepId) => ({ stepId, days: 1 }))] };
+}
+
+/** A running turn with other parts counts from its current round, so today keeps its place. */
+export function withParts(opened, turn, parts, today) {
+  const isUnmoved = opened.parts.length > 0 && turn.startDate === opened.startDate;
+  return { parts, startDate: isUnmoved ? roundStart(opened, today) : turn.startDate };
 }

@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useLayoutEffect } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { newRoutine } from '../forms/routineForm';
+import { hasPast } from '../store/edits/routines';
 import { selectIsLocked } from '../store/selectors/account';
 import { selectToday } from '../store/selectors/plan';
 import { selectWholeRoutine } from '../store/selectors/records';
@@ -24,7 +25,11 @@ export function useOwnDraft(routineId) {
       const opened = routineId
         ? selectWholeRoutine(state, routineId)
         : { routine: newRoutine(newId(), selectToday(state)), steps: [], isNew: true };
-      store.dispatch(opened && !selectIsLocked(state) ? draftOpened(opened) : draftClosed());
+      store.dispatch(
+        opened && !selectIsLocked(state)
+          ? draftOpened({ ...opened, isFresh: !hasPast(opened.routine, selectToday(state)) })
+          : draftClosed(),
+      );
     }
     return () => {
       // After a crash the screen is still in the stack, and its draft waits for it.

@@ -7,19 +7,26 @@ import { selectToday } from '../store/selectors/plan';
 import { dayAndMonth } from '../text/dates';
 import { useNotice } from './useEdit';
 
-/** `save(period, thunk)` checks a period, stores it and offers Undo; or it sets `errors`. */
+/** `save(period, thunk, movedFrom)` checks a period, stores it and offers Undo; or sets `errors`. */
 export function usePeriodEntry(onSaved) {
   const dispatch = useDispatch();
   const notify = useNotice();
   const today = useSelector(selectToday);
   const [errors, setErrors] = useState({});
 
-  function save(period, thunk) {
+  function save(period, thunk, movedFrom) {
     const found = recordErrors('period', { ...DEFAULT_LENGTHS, ...period });
     setErrors(found);
     if (hasErrors(found)) return;
     try {
-      notify(`Period start saved: ${dayAndMonth(period.start, today)}`, dispatch(thunk));
+      const start = dayAndMonth(period.start, today);
+      const isMoved = movedFrom && movedFrom !== period.start;
+      notify(
+        isMoved
+          ? `Period start moved from ${dayAndMonth(movedFrom, today)} to ${start}`
+          : `Period start saved: ${start}`,
+        dispatch(thunk),
+      );
       onSaved?.();
     } catch (error) {
       if (!(error instanceof RefusedEdit)) throw error;

@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo } from 'react';
 import { useColors } from '../../styles';
 import { CrashBoundary } from '../components/common/CrashBoundary';
+import { useDialogDismissal } from '../hooks/useDialog';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useServices } from '../hooks/useServices';
 import { host } from '../services/host';
@@ -34,6 +35,9 @@ const guarded = ({ children, navigation, route }) => (
 export function SignedIn({ initialState }) {
   const navigation = useNavigationContainerRef();
   const { reminders } = useServices();
+  // The browser's Back can change the screen under an open question, and a 401 can remove it.
+  const dismissDialog = useDialogDismissal();
+  useEffect(() => dismissDialog, [dismissDialog]);
   const colors = useColors();
   const animation = useReducedMotion() ? 'none' : 'default';
   const theme = useMemo(() => {
@@ -65,6 +69,7 @@ export function SignedIn({ initialState }) {
       linking={linking}
       initialState={initialState}
       theme={theme}
+      onStateChange={dismissDialog}
       documentTitle={DOCUMENT_TITLE}
     >
       <Navigator screenOptions={{ headerShown: false, animation }} screenLayout={guarded}>

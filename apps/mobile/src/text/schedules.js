@@ -1,4 +1,4 @@
-import { isInTurn, reminderTimeOf, weekdaysOf } from '@selfcare/planner';
+import { daysBetween, isInTurn, reminderTimeOf, weekdaysOf } from '@selfcare/planner';
 import { dayAndMonth, relativeDate, timeOfDay } from './dates.js';
 import { PHASE, SLOT } from './labels.js';
 import { dotted, listed, lowerFirst } from './words.js';
@@ -52,12 +52,22 @@ export const describeStep = (routine, step, today) =>
 
 export const describePhases = (phases) => phases?.map((phase) => PHASE[phase].label).join(', ');
 
-export function describeRoutine(routine) {
+/** The routine's schedule, unless no step follows it. */
+export const describeDays = (routine, steps) =>
+  steps.length > 0 && steps.every((step) => step.scheduleOverride)
+    ? 'Each step has its own days'
+    : describeSchedule(routine.defaultSchedule);
+
+/** Where in a pattern of several days a copy begins, if not on its first day. */
+export function describeHeadStart({ kind, anchorDate, intervalDays, daysOn }, startDate) {
+  const daysIn =
+    kind === 'everyNDays' && daysOn > 1 && daysBetween(anchorDate, startDate) % intervalDays;
+  return daysIn > 0 && `Begins on day ${daysIn + 1} of its ${intervalDays}`;
+}
+
+export function describeRoutine(routine, steps) {
   const time = reminderTimeOf(routine);
-  return dotted(
-    describeSchedule(routine.defaultSchedule),
-    time && `Reminder at ${timeOfDay(time)}`,
-  );
+  return dotted(describeDays(routine, steps), time && `Reminder at ${timeOfDay(time)}`);
 }
 
 export const describeDates = (dates, today) =>

@@ -13,7 +13,7 @@ import { march } from '../store/support/person.js';
 const TODAY = march(10);
 const draftOf = (example, fields) => ({
   ...fromExample(example, { ...newRoutine(newId(), TODAY), ...fields }, { firstDay: TODAY, newId }),
-  isNew: true,
+  isFresh: true,
 });
 const skinCycling = () => draftOf(EXAMPLES.find(({ routine }) => routine.name === 'Skin cycling'));
 const startingOn = (draft, date) => ({ ...draft, ...withStart(draft, date) });
@@ -53,7 +53,7 @@ describe('another start date', () => {
   });
 
   test('leaves the patterns of a saved routine', () => {
-    const moved = startingOn({ ...skinCycling(), isNew: false }, march(3));
+    const moved = startingOn({ ...skinCycling(), isFresh: false }, march(3));
     expect(moved.routine.startDate).toBe(march(3));
     expect(anchorsOf(moved)).toEqual([10, 10, 11, 12].map(march));
   });
@@ -64,6 +64,6 @@ test.each([
   ['a saved routine that has started', false, march(3), TODAY],
   ['a saved routine that starts later', false, march(20), march(20)],
   ['a routine with no start', true, null, TODAY],
-])('the first day of a new pattern, in %s', (_, isNew, startDate, firstDay) => {
-  expect(firstDayFor({ routine: { startDate }, isNew }, TODAY)).toBe(firstDay);
+])('the first day of a new pattern, in %s', (_, isFresh, startDate, firstDay) => {
+  expect(firstDayFor({ routine: { startDate }, isFresh }, TODAY)).toBe(firstDay);
 });

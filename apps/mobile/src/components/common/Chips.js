@@ -61,7 +61,7 @@ export function ChipStrip({ children }) {
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+
       style={styles.strip}
       contentContainerStyle={styles.stripContent}
     >

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { DialogContext } from '../../hooks/useDialog';
 import { Button } from './Button';
@@ -24,18 +24,25 @@ function Option({ label, icon, isDestructive, onPress }) {
 /** One sheet for every question, since iOS can't show a second while the first is closing. */
 export function DialogProvider({ children }) {
   const [dialog, setDialog] = useState(null);
-  const ask = useCallback(
-    (question) => new Promise((resolve) => setDialog({ ...question, resolve, isOpen: true })),
+  const settle = useRef(null);
+  const dialogs = useMemo(
+    () => ({
+      ask: (question) =>
+        new Promise((resolve) => {
+          settle.current = resolve;
+          setDialog({ ...question, isOpen: true });
+        }),
+      answer(option) {
+        setDialog((shown) => (shown?.isOpen ? { ...shown, isOpen: false } : shown));
+        settle.current?.(option);
+      },
+    }),
     [],
   );
-
-  function answer(option) {
-    setDialog({ ...dialog, isOpen: false });
-    dialog.resolve(option);
-  }
+  const { answer } = dialogs;
 
   return (
-    <DialogContext value={ask}>
+    <DialogContext value={dialogs}>
       {children}
       {dialog && (
         <Sheet

@@ -18,9 +18,10 @@ export function PickerInput({ mode, label, value, max = '2999-12-31', error, onC
       current.value = shown;
   }, [value]);
 
-  function report({ target }) {
+  function report({ target, type }) {
     const entered = target.validity.badInput ? UNREADABLE : target.value || null;
-    if (entered !== (value ?? null)) onChange(entered);
+    const isHalfTyped = entered === UNREADABLE || (mode === 'date' && entered?.startsWith('0'));
+    if (entered !== (value ?? null) && (type === 'blur' || !isHalfTyped)) onChange(entered);
   }
 
   return (
@@ -31,7 +32,7 @@ export function PickerInput({ mode, label, value, max = '2999-12-31', error, onC
       aria-label={label}
       aria-invalid={Boolean(error)}
       onChange={report}
-      onKeyUp={report}
+      onBlur={report}
       style={[
         input.box,
         input.text,

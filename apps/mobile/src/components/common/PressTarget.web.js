@@ -17,7 +17,7 @@ export const PressTarget = ({ role, disabled, style, onPress, ...props }) => (
     aria-disabled={disabled}
     tabIndex={disabled ? -1 : 0}
     dataSet={MARK}
-    onClick={disabled ? undefined : onPress}
+    onClick={disabled ? undefined : ({ detail }) => onPress(detail > 1)}
     onKeyDown={role === 'button' ? undefined : clickOnKey}
     {...props}
     style={[styles.target, style]}

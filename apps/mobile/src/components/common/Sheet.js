@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +13,8 @@ import { Text } from './Text';
 export function Sheet({ isOpen, title, cancelLabel = 'Cancel', onClose, children }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const screen = useContext(NavigationContext);
+  useEffect(() => screen?.addListener('blur', onClose), [onClose, screen]);
   // The library takes 0 for "use the default".
   const timing = useReducedMotion() ? 1 : motion.transition;
   return (

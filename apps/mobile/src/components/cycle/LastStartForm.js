@@ -1,3 +1,4 @@
+import { startCorrectedByLastStart } from '@selfcare/planner';
 import { useState } from 'react';
 import { usePeriodEntry } from '../../hooks/usePeriodEntry';
 import { setLastPeriodStart } from '../../store/edits/cycle';
@@ -22,7 +23,16 @@ export function LastStartForm({ latest, onSaved }) {
         error={errors.start}
         onChange={setStart}
       />
-      <Button label="Save" onPress={() => save({ start }, setLastPeriodStart(start))} />
+      <Button
+        label="Save"
+        onPress={() =>
+          save(
+            { start },
+            setLastPeriodStart(start),
+            startCorrectedByLastStart({ lastPeriodStart: latest }, start),
+          )
+        }
+      />
     </>
   );
 }

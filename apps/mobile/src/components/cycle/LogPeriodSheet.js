@@ -1,7 +1,9 @@
-import { addDays } from '@selfcare/planner';
+import { addDays, startCorrectedByLog } from '@selfcare/planner';
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import { usePeriodEntry } from '../../hooks/usePeriodEntry';
 import { logPeriod } from '../../store/edits/cycle';
+import { selectCycleSettings } from '../../store/selectors/plan';
 import { relativeDate } from '../../text/dates';
 import { capitalized } from '../../text/words';
 import { Button } from '../common/Button';
@@ -17,7 +19,8 @@ const fill = { flexGrow: 1 };
 export function LogPeriodSheet({ onClose, children }) {
   const { errors, save, today } = usePeriodEntry(onClose);
   const [other, setOther] = useState(undefined);
-  const log = (start) => save({ start }, logPeriod(start));
+  const settings = useSelector(selectCycleSettings);
+  const log = (start) => save({ start }, logPeriod(start), startCorrectedByLog(settings, start));
   return (
     <Sheet isOpen title="Log a period" onClose={onClose}>
       <Button label="My period started today" onPress={() => log(today)} />

@@ -16,30 +16,39 @@ import { TextField } from '../common/TextField';
 const MOST_OFFERED = 8;
 
 /** Tags products of the shelf to a step, or adds one to the shelf on the spot. */
-export function ProductsCard({ productIds, category, onChange }) {
+export function ProductsCard({ productIds, category, query, isUnfinished, onQuery, onChange }) {
   const edit = useEdit();
   const { newId } = useServices();
   const shelf = useSelector((state) => selectBucket(state, 'product'));
-  const [query, setQuery] = useState('');
+
   const [error, setError] = useState(null);
   const matches = useProductSearch(query);
   const tagged = productIds.map((id) => shelf[id]).filter(isLive);
   const offered = [...new Set([...matches.slice(0, MOST_OFFERED), ...tagged])];
   const name = tidyLine(query);
-  const isOnShelf = matches.some((product) => folded(product.name) === folded(name));
+  const isNamed = (product) => isLive(product) && folded(product.name) === folded(name);
+  const onShelf = name !== '' && Object.values(shelf).find(isNamed);
 
-  function addToShelf() {
+  function tag(ids) {
+    onChange([...new Set(ids)]);
+    onQuery('');
+    setError(null);
+  }
+
+  function tagTyped() {
+    if (name === '') return;
+    if (onShelf) return tag([...productIds, onShelf.id]);
     const product = tidyProduct(newProduct(newId(), { name, category }));
     const nameError = productErrors(product).name;
     setError(nameError);
     if (nameError || !edit(saveProduct(product))) return;
-    onChange([...productIds, product.id]);
-    setQuery('');
+    tag([...productIds, product.id]);
   }
 
   return (
     <FoldedCard
       title="Products"
+      hasError={isUnfinished}
       summary={tagged.map((product) => product.name).join(', ') || 'None'}
     >
       <TextField
@@ -47,8 +56,9 @@ export function ProductsCard({ productIds, category, onChange }) {
         icon="search-outline"
         autoCorrect={false}
         value={query}
-        error={error}
-        onChange={setQuery}
+        error={error ?? (isUnfinished && 'Add or choose this product, or clear the field.')}
+        onChange={onQuery}
+        onSubmitEditing={tagTyped}
       />
       {offered.length > 0 && (
         <Choice
@@ -61,11 +71,11 @@ export function ProductsCard({ productIds, category, onChange }) {
             detail: product.brand,
           }))}
           value={productIds}
-          onChange={onChange}
+          onChange={tag}
         />
       )}
-      {name !== '' && !isOnShelf && (
-        <Button label={`Add “${name}” to my shelf`} tone="outline" onPress={addToShelf} />
+      {name !== '' && !onShelf && (
+        <Button label={`Add “${name}” to my shelf`} tone="outline" onPress={tagTyped} />
       )}
     </FoldedCard>
   );

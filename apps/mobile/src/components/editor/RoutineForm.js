@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { errorsWithin } from '../../forms/errors';
 import { fromExample } from '../../forms/examples';
 import {
+  datesMovedAlong,
   firstDayFor,
   isDraftValid,
   routineErrors,
@@ -12,12 +13,13 @@ import {
   withStart,
   withTypedSteps,
 } from '../../forms/routineForm';
-import { useEdit } from '../../hooks/useEdit';
+import { useEdit, useNotice } from '../../hooks/useEdit';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServices } from '../../hooks/useServices';
 import { changedFields, hasFields } from '../../store/edits/changedFields';
 import { saveRoutine } from '../../store/edits/routines';
 import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
+import { selectLive } from '../../store/selectors/records';
 import { draftChanged } from '../../store/slices/draft';
 import { SLOT_OPTIONS } from '../../text/labels';
 import { Button } from '../common/Button';
@@ -45,6 +47,7 @@ export function RoutineForm({ draft }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const edit = useEdit();
+  const notify = useNotice();
   const { newId } = useServices();
   const today = useSelector(selectToday);
   const cycleSettings = useSelector(selectCycleSettings);
@@ -55,6 +58,8 @@ export function RoutineForm({ draft }) {
   const errors = routineErrors(routine);
   const { name: nameError, reminderTime: reminderError, ...timingErrors } = errors;
   const isTimingValid = !hasFields(timingErrors);
+  const movedAlong = datesMovedAlong(draft);
+  const isStored = useSelector((state) => Boolean(selectLive(state, 'routine', routine)));
   const firstDay = firstDayFor(draft, today);
   const change = (fields) => dispatch(draftChanged({ routine: { ...routine, ...fields } }));
 
@@ -69,6 +74,8 @@ export function RoutineForm({ draft }) {
     const edited = { ...draft, routine: tidyRoutine(routine), steps: addSteps(entry.text) };
     if (!edited.steps || !isDraftValid(edited)) return setRefusals(refusals + 1);
     if (!edit(saveRoutine(edited))) return;
+    if (!isNew && !isStored)
+      notify('This routine was deleted on another device. Saving brought it back.');
     leave(() => navigation.popTo('RoutineDetail', { routineId: routine.id }));
   }
 
@@ -131,7 +138,15 @@ export function RoutineForm({ draft }) {
         unbounded="No start or end"
         onStart={(startDate) => dispatch(draftChanged(withStart(draft, startDate)))}
         onEnd={(endDate) => change({ endDate })}
-      />
+      >
+        {movedAlong && (
+          <Button
+            label="Move the other dates along"
+            tone="outline"
+            onPress={() => dispatch(draftChanged(movedAlong))}
+          />
+        )}
+      </BoundsCard>
       <PhasesCard
         value={routine.cyclePhases}
         neverMeets={isTimingValid && whyNeverDue({ routine, cycleSettings }, today) === 'phases'}

@@ -1,7 +1,13 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { errorsWithin, hasErrors } from '../../forms/errors';
-import { firstDayFor, routineErrors, stepErrors, tidyStep } from '../../forms/routineForm';
+import {
+  firstDayFor,
+  routineErrors,
+  stepErrors,
+  tidyStep,
+  withStepStart,
+} from '../../forms/routineForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { changedFields, hasFields } from '../../store/edits/changedFields';
 import { selectToday } from '../../store/selectors/plan';
@@ -26,7 +32,9 @@ export function StepForm({ draft, opened }) {
   const today = useSelector(selectToday);
   const [step, setStep] = useState(opened);
   const [refusals, setRefusals] = useState(0);
-  const leave = useLeaveGuard(hasFields(changedFields(opened, step)));
+  const [productQuery, setProductQuery] = useState('');
+  const hasTypedProduct = productQuery.trim() !== '';
+  const leave = useLeaveGuard(hasFields(changedFields(opened, step)) || hasTypedProduct);
 
   const errors = stepErrors(routine.id, step);
   const { title, note, ...ownTimingErrors } = errors;
@@ -39,7 +47,7 @@ export function StepForm({ draft, opened }) {
   }
 
   function save() {
-    if (hasErrors(errors)) return setRefusals(refusals + 1);
+    if (hasErrors(errors) || hasTypedProduct) return setRefusals(refusals + 1);
     finish(steps.map((each) => (each.id === step.id ? tidyStep(step) : each)));
   }
 
@@ -70,7 +78,7 @@ export function StepForm({ draft, opened }) {
         record={step}
         errors={errors}
         unbounded="Runs as long as the routine does"
-        onStart={(startDate) => change({ startDate })}
+        onStart={(startDate) => setStep(withStepStart(draft, step, startDate, today))}
         onEnd={(endDate) => change({ endDate })}
       />
       <FoldedCard
@@ -86,6 +94,9 @@ export function StepForm({ draft, opened }) {
         />
       </FoldedCard>
       <ProductsCard
+        query={productQuery}
+        onQuery={setProductQuery}
+        isUnfinished={refusals > 0 && hasTypedProduct}
         productIds={step.productIds}
         category={routine.category}
         onChange={(productIds) => change({ productIds })}

@@ -1,4 +1,5 @@
 import { isInTurn } from '@selfcare/planner';
+import { useState } from 'react';
 import { Card, Divider } from '../common/Card';
 import { Choice } from '../common/Chips';
 import { Hint } from '../common/Text';
@@ -12,8 +13,13 @@ const SOURCES = [
 
 export function StepScheduleCard({ routine, step, errors, hasPreview, firstDay, onChange }) {
   const { scheduleOverride } = step;
-  const choose = (isCustom) =>
-    onChange(isCustom ? (scheduleOverride ?? routine.defaultSchedule) : null);
+  const [lastOwn, setLastOwn] = useState(routine.defaultSchedule);
+
+  function choose(isCustom) {
+    setLastOwn(scheduleOverride ?? lastOwn);
+    onChange(isCustom ? (scheduleOverride ?? lastOwn) : null);
+  }
+
   return (
     <Card>
       {isInTurn(step) ? (

@@ -11,7 +11,7 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { hasErrors } from '../../forms/errors';
 import { firstDayFor, routineErrors } from '../../forms/routineForm';
-import { turnErrors, withMembers } from '../../forms/turnForm';
+import { turnErrors, withMembers, withParts } from '../../forms/turnForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
 import { draftChanged } from '../../store/slices/draft';
@@ -63,6 +63,7 @@ export function TurnForm({ draft }) {
   const errors = turnErrors(turn);
   const { startDate, endDate } = routineErrors(routine);
   const memberIds = turn.parts.map(({ stepId }) => stepId).filter(Boolean);
+  const setParts = (parts) => setTurn(withParts(opened, turn, parts, today));
   const shift = (days) => setTurn({ ...turn, startDate: addDays(turn.startDate, days) });
 
   function finish(chosen) {
@@ -90,9 +91,17 @@ export function TurnForm({ draft }) {
             layout="natural"
             options={steps.map(({ id, title }) => ({ value: id, label: title }))}
             value={memberIds}
-            onChange={(ids) => setTurn(withMembers(turn, ids))}
+            onChange={(ids) => setParts(withMembers(turn, ids).parts)}
           />
         </Field>
+        {routine.defaultSchedule.kind !== 'daily' && (
+          <Callout>
+            <Hint>
+              A turn counts every day of the week, not only the routine’s days. Add rest days to
+              space it out.
+            </Hint>
+          </Callout>
+        )}
       </Card>
       {turn.parts.length > 0 && (
         <>
@@ -101,7 +110,7 @@ export function TurnForm({ draft }) {
             parts={turn.parts}
             errors={errors}
             titleOf={(id) => steps.find((step) => step.id === id).title}
-            onChange={(parts) => setTurn({ ...turn, parts })}
+            onChange={setParts}
           />
           <Card>
             <DateField

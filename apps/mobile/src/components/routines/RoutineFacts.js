@@ -6,7 +6,7 @@ import { dotted } from '../../text/words';
 import { Stack } from '../common/Stack';
 import { Hint, Text } from '../common/Text';
 
-export function RoutineFacts({ routine, children }) {
+export function RoutineFacts({ routine, steps, children }) {
   const today = useSelector(selectToday);
   const limits = dotted(describeBounds(routine, today), describePhases(routine.cyclePhases));
   return (
@@ -14,7 +14,7 @@ export function RoutineFacts({ routine, children }) {
       <Text variant="strong">
         {dotted(CATEGORY[routine.category].label, SLOT[routine.timeSlot].label)}
       </Text>
-      <Hint>{describeRoutine(routine)}</Hint>
+      <Hint>{describeRoutine(routine, steps)}</Hint>
       {limits ? <Hint>{limits}</Hint> : null}
       {children}
     </Stack>

@@ -1,9 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import { space } from '../../../styles';
 import { useDialog } from '../../hooks/useDialog';
+import { selectSteps } from '../../store/selectors/records';
 import { SLOT } from '../../text/labels';
-import { describeSchedule } from '../../text/schedules';
+import { describeDays } from '../../text/schedules';
 import { dotted } from '../../text/words';
 import { IconButton } from '../common/Button';
 import { Card } from '../common/Card';
@@ -15,6 +17,7 @@ import { RoutineStatus } from './RoutineStatus';
 export const RoutineRow = memo(function RoutineRow({ routine, actions }) {
   const ask = useDialog();
   const { id, name } = routine;
+  const steps = useSelector((state) => selectSteps(state, id));
 
   async function offerActions() {
     const chosen = await ask({
@@ -38,10 +41,8 @@ export const RoutineRow = memo(function RoutineRow({ routine, actions }) {
     <Card flush style={styles.card}>
       <Tappable onPress={() => actions.open(id)} style={styles.text}>
         <Text variant="strong">{name}</Text>
-        <Hint>
-          {dotted(SLOT[routine.timeSlot].label, describeSchedule(routine.defaultSchedule))}
-        </Hint>
-        <RoutineStatus routine={routine} />
+        <Hint>{dotted(SLOT[routine.timeSlot].label, describeDays(routine, steps))}</Hint>
+        <RoutineStatus routine={routine} steps={steps} />
       </Tappable>
       <Switch
         label={name}

@@ -2,13 +2,11 @@ import { whyNotToday } from '@selfcare/planner';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
-import { selectSteps } from '../../store/selectors/records';
 import { describeAbsence } from '../../text/schedules';
 import { Text } from '../common/Text';
 
 /** Why a routine is not on Today. Nothing if it is. */
-export function RoutineStatus({ routine }) {
-  const steps = useSelector((state) => selectSteps(state, routine.id));
+export function RoutineStatus({ routine, steps }) {
   const cycleSettings = useSelector(selectCycleSettings);
   const today = useSelector(selectToday);
   const status = useMemo(() => {

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { nextDates } from '@selfcare/planner';
+import { addDays, nextDates } from '@selfcare/planner';
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useLoaded } from '../../hooks/useTask';
@@ -51,8 +51,9 @@ export function StepDetails({ routine, steps }) {
   const { data: lastDone } = useLoaded(useIsFocused() ? read : null);
 
   function datesOf(step) {
-    const [next] = nextDates({ routine, step, cycleSettings }, today, 1);
     const last = lastDone?.[step.id];
+    const from = last === today ? addDays(today, 1) : today;
+    const [next] = nextDates({ routine, step, cycleSettings }, from, 1);
     return dotted(
       routine.isActive && (next ? describeNextDate(next, today) : 'Not due again'),
       last && `Last done ${relativeDate(last, today)}`,

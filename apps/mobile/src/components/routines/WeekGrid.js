@@ -1,5 +1,5 @@
 import { addDays, datesFrom, entriesOf } from '@selfcare/planner';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { fitting, radius, size, space, stroke, themed } from '../../../styles';
@@ -11,7 +11,7 @@ import { Card } from '../common/Card';
 import { Failure } from '../common/Message';
 import { PagerTitle, Swipe } from '../common/Pager';
 import { Row } from '../common/Stack';
-import { Text } from '../common/Text';
+import { Hint, Text } from '../common/Text';
 
 const WEEK = 7;
 const FITTED = fitting('caption', 3);
@@ -36,7 +36,12 @@ export function WeekGrid({ routine, steps }) {
   const turn = useCallback((by) => setWeek((shown) => shown + by), []);
   const dates = datesFrom(addDays(today, week * WEEK), WEEK);
   const [from, to] = [dates[0], dates.at(-1)];
-  const { days, error, reload } = usePlannedDays(from, to, routine);
+  const isPreview = !routine.isActive && week >= 0;
+  const planned = useMemo(
+    () => (isPreview ? { ...routine, isActive: true } : routine),
+    [isPreview, routine],
+  );
+  const { days, error, reload } = usePlannedDays(from, to, planned);
   if (error) return <Failure error={error} onRetry={reload} />;
   const spoken = (row) =>
     `${row.title}: ${listed(row.dates.map((date) => weekdayAndDate(date, today))) || 'no day this week'}`;
@@ -48,6 +53,11 @@ export function WeekGrid({ routine, steps }) {
         unit="week"
         onTurn={turn}
       />
+      {isPreview && (
+        <Hint centered style={styles.remark}>
+          As it would be if switched on
+        </Hint>
+      )}
       <Swipe onTurn={turn}>
         <Row aria-hidden gap="none" style={styles.row}>
           <View style={styles.name} />
@@ -74,7 +84,9 @@ export function WeekGrid({ routine, steps }) {
             style={styles.row}
           >
             <View style={styles.name}>
-              <Text variant="label">{row.title}</Text>
+              <Text variant="label" numberOfLines={3}>
+                {row.title}
+              </Text>
             </View>
             <Row gap="none" style={styles.panel}>
               {dates.map((date) => (
@@ -113,10 +125,11 @@ const useStyles = themed((colors) => ({
     height: size.gridCircle,
     borderRadius: radius.round,
     borderWidth: stroke.thick,
-    borderColor: colors.card,
+    borderColor: colors.gridRing,
     ...centered,
   },
-  planned: { backgroundColor: colors.card },
+  remark: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  planned: { backgroundColor: colors.card, borderColor: colors.card },
   dot: {
     width: size.swatch,
     height: size.swatch,

@@ -5,7 +5,7 @@ import { DateField } from '../common/DateField';
 import { FoldedCard } from '../common/ListRow';
 
 /** The start and end date of a routine or a step. `unbounded` describes having neither. */
-export function BoundsCard({ record, errors, unbounded, onStart, onEnd }) {
+export function BoundsCard({ record, errors, unbounded, onStart, onEnd, children }) {
   const today = useSelector(selectToday);
   const hasError = Boolean(errors.startDate || errors.endDate);
   return (
@@ -16,7 +16,7 @@ export function BoundsCard({ record, errors, unbounded, onStart, onEnd }) {
     >
       <DateField
         label="Start date"
-        hint="An earlier start lets you fill in earlier days."
+        hint="An earlier start adds days to the Calendar, and a later one takes them out. To pause, switch the routine off instead."
         optional
         value={record.startDate}
         error={errors.startDate}
@@ -29,6 +29,7 @@ export function BoundsCard({ record, errors, unbounded, onStart, onEnd }) {
         error={errors.endDate}
         onChange={onEnd}
       />
+      {children}
     </FoldedCard>
   );
 }

@@ -52,14 +52,20 @@ function RunFields({ schedule, onChange }) {
 export function IntervalFields({ schedule, errors, onChange }) {
   const [hasRuns, setHasRuns] = useState(schedule.daysOn > 1);
 
+  const [lastDaysOn, setLastDaysOn] = useState(null);
+
   function switchRuns(isOn) {
     setHasRuns(isOn);
+    setLastDaysOn(schedule.daysOn);
     const { minimum, maximum } = RANGES.intervalDays;
     const intervalDays = Math.min(
       maximum,
       Math.max(minimum, Number(schedule.intervalDays) || minimum),
     );
-    onChange({ daysOn: null, intervalDays });
+    onChange({
+      daysOn: isOn && isRun(lastDaysOn) && lastDaysOn < intervalDays ? lastDaysOn : null,
+      intervalDays,
+    });
   }
 
   return (

@@ -1,5 +1,6 @@
 import { weekdaysOf } from '@selfcare/planner';
 import { RANGES } from '@selfcare/records';
+import { useState } from 'react';
 import { newSchedule } from '../../forms/routineForm';
 import { optionsOf, SCHEDULE_KIND } from '../../text/labels';
 import { Button } from '../common/Button';
@@ -15,7 +16,15 @@ const TIMES = Array.from({ length: RANGES.timesPerWeek.maximum }, (_, i) => ({
 /** For routines and steps alike. `firstDay` is where a new pattern begins. */
 export function SchedulePicker({ schedule, errors, firstDay, onChange }) {
   const change = (fields) => onChange({ ...schedule, ...fields });
-  const chooseKind = (kind) => kind !== schedule.kind && onChange(newSchedule(kind, firstDay));
+  // A look at another kind must not wipe a pattern that took work to enter.
+  const [setAside, putAside] = useState({});
+
+  function chooseKind(kind) {
+    if (kind === schedule.kind) return;
+    putAside({ ...setAside, [schedule.kind]: schedule });
+    onChange(setAside[kind] ?? newSchedule(kind, firstDay));
+  }
+
   return (
     <>
       <Choice

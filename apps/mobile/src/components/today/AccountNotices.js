@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { reminderTimeOf } from '@selfcare/planner';
 import { DAY_MS } from '@selfcare/records';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectAccess } from '../../store/selectors/account';
+import { selectRoutines } from '../../store/selectors/records';
 import { passwordOfferEnded } from '../../store/slices/session';
 import { describeAccess } from '../../text/access';
 import { Button } from '../common/Button';
@@ -12,20 +14,29 @@ import { Hint, Text } from '../common/Text';
 
 const WARNING_DAYS = 3;
 
-function selectTrialEnding(state) {
+function selectAccessLine(state) {
   const access = selectAccess(state);
+  if (access.status === 'expired') {
+    const hasReminders = selectRoutines(state).some(
+      (each) => each.isActive && reminderTimeOf(each),
+    );
+    return hasReminders && 'Your reminders have stopped, since they need Premium.';
+  }
   const isEnding = access.status === 'trial' && access.endsAt - access.now <= WARNING_DAYS * DAY_MS;
-  return isEnding ? describeAccess(access) : null;
+  return (
+    isEnding &&
+    `${describeAccess(access)}. Then editing, sharing and reminders stop; Today and check-offs stay.`
+  );
 }
 
 export function TrialLine() {
   const navigation = useNavigation();
-  const ending = useSelector(selectTrialEnding);
-  if (!ending) return null;
+  const line = useSelector(selectAccessLine);
+  if (!line) return null;
   return (
     <Tappable onPress={() => navigation.navigate('Paywall')}>
       <Hint>
-        {ending}. Then editing, sharing and reminders stop; Today and check-offs stay.{' '}
+        {line}{' '}
         <Text variant="label" tone="accentText">
           See plans
         </Text>

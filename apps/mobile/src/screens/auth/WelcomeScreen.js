@@ -5,7 +5,6 @@ import logo from '../../../assets/logo.png';
 import { size, space } from '../../../styles';
 import { LeftoverAccounts } from '../../components/account/LeftoverAccounts';
 import { SignInForm } from '../../components/account/SignInForm';
-import { Card } from '../../components/common/Card';
 import { Page, pageStyles } from '../../components/common/Page';
 import { Stack } from '../../components/common/Stack';
 import { Hint, Text } from '../../components/common/Text';
@@ -23,21 +22,17 @@ export function WelcomeScreen({ hasSharedRoutine }) {
         ]}
       >
         <Stack gap="sm" style={styles.brand}>
-          <Image aria-hidden alt="" source={logo} style={styles.logo} />
+          {!hasSharedRoutine && <Image aria-hidden alt="" source={logo} style={styles.logo} />}
           <Text variant="display" level={1} centered>
             Self Care
           </Text>
           <Text tone="muted" centered>
-            {'Your routines, on the right days.\nNo streaks, no scores.'}
+            {hasSharedRoutine
+              ? 'Someone shared a routine with you. You will see it right after this.'
+              : 'Your routines, on the right days.\nNo streaks, no scores.'}
           </Text>
         </Stack>
-        {hasSharedRoutine && (
-          <Card>
-            <Text centered>
-              Someone shared a routine with you. You will see it right after this.
-            </Text>
-          </Card>
-        )}
+
         <SignInForm />
         <Hint centered>Free for {TRIAL_DAYS} days, with no payment card.</Hint>
         <LeftoverAccounts />

@@ -27,8 +27,8 @@ export function RoutineDetailScreen({ navigation, route }) {
     >
       <Card>
         <Row>
-          <RoutineFacts routine={routine}>
-            <RoutineStatus routine={routine} />
+          <RoutineFacts routine={routine} steps={steps}>
+            <RoutineStatus routine={routine} steps={steps} />
           </RoutineFacts>
           <Switch
             label="Active"
@@ -48,6 +48,7 @@ export function RoutineDetailScreen({ navigation, route }) {
       <Row gap="sm" wrap>
         <Button
           grow
+          once
           label="Duplicate"
           tone="outline"
           onPress={() => actions.duplicate(routineId, showCopy)}

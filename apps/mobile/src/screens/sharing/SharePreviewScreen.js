@@ -1,4 +1,4 @@
-import { nextDates, startingOn } from '@selfcare/planner';
+import { effectiveSchedule, nextDates, startingOn } from '@selfcare/planner';
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
@@ -18,7 +18,8 @@ import { callApi } from '../../store/account';
 import { addSharedRoutine } from '../../store/edits/routines';
 import { selectToday } from '../../store/selectors/plan';
 import { CATEGORY } from '../../text/labels';
-import { describeDates } from '../../text/schedules';
+import { describeDates, describeHeadStart } from '../../text/schedules';
+import { dotted } from '../../text/words';
 
 const DATES_SHOWN = 3;
 
@@ -26,7 +27,10 @@ function SharedRoutine({ share }) {
   const today = useSelector(selectToday);
   const { routine, steps } = startingOn(share.snapshot, today, share.sharedOn);
   const datesOf = (step) =>
-    step.scheduleOverride && describeDates(nextDates({ routine, step }, today, DATES_SHOWN), today);
+    dotted(
+      describeHeadStart(effectiveSchedule(routine, step), today),
+      describeDates(nextDates({ routine, step }, today, DATES_SHOWN), today),
+    );
   return (
     <>
       <Card>
@@ -38,7 +42,7 @@ function SharedRoutine({ share }) {
         </Stack>
         <Row>
           <IconDisc name={CATEGORY[routine.category].icon} />
-          <RoutineFacts routine={routine} />
+          <RoutineFacts routine={routine} steps={steps} />
         </Row>
       </Card>
       <SectionTitle icon="list-outline" title="Steps" />

@@ -25,6 +25,7 @@ export function ShareRoutineScreen({ route }) {
             <Button
               label={links.length > 0 ? 'Create another link' : 'Create link'}
               tone={links.length > 0 ? 'outline' : 'primary'}
+              once
               busy={task.isBusy}
               onPress={() =>
                 gate(() => task.run(() => dispatch(shareRoutine(routineId)).then(reload)))

@@ -1,4 +1,4 @@
-import { startingOn } from '@selfcare/planner';
+import { startingOn, whyNotToday } from '@selfcare/planner';
 import { blueprintOf, isLive, LIMITS } from '@selfcare/records';
 import { copyName } from '../../text/copyName.js';
 import {
@@ -16,7 +16,7 @@ const NOTHING_YET = { routine: {}, steps: [] };
 const DELETED_ELSEWHERE = 'This routine was deleted on another device.';
 
 // A routine that has not begun has no past to keep, so a typo mended on day one leaves no trace.
-const hasPast = (routine, today) =>
+export const hasPast = (routine, today) =>
   Boolean(routine) && (Boolean(routine.changedOn) || !(routine.startDate >= today));
 
 /** Saves a draft, new or not, and returns the routine's id. */
@@ -80,7 +80,11 @@ const saveCopy =
 export const duplicateRoutine = (id) => (dispatch, getState) => {
   const { routine, steps } = wholeRoutine(getState(), id);
   const { reminderEnabled = false, reminderTime = null } = routine;
-  const blueprint = blueprintOf(routine, steps);
+  const today = dispatch(readClock());
+  const asItIs = blueprintOf(routine, steps);
+  // A course that is over is copied to be run again.
+  const blueprint =
+    whyNotToday({ routine, steps }, today)?.reason === 'ended' ? startingOn(asItIs, today) : asItIs;
   return dispatch(
     saveCopy({
       routine: {
