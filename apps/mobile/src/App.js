@@ -1,7 +1,6 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { fontFiles, ThemeProvider } from '../styles';
@@ -13,7 +12,6 @@ import { NoticeBar } from './components/common/NoticeBar';
 import { ServicesContext } from './hooks/useServices';
 import { Root } from './navigation/Root';
 import { services as deviceServices } from './services';
-
 import { startBackgroundWork } from './store/backgroundWork';
 import { createAppStore } from './store/createAppStore';
 

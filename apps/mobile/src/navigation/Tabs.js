@@ -1,5 +1,4 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { lateScreens } from './lateScreens';
 import { TabBar } from './TabBar';
