@@ -154,3 +154,16 @@ test('a first sync makes Today usable before old completions arrive, and shows p
   expect(Object.keys(fresh.state().confirmed).filter((name) => name.includes('/'))).toHaveLength(2);
   await expectInStep(world, fresh);
 });
+
+test('a page of check-offs writes few keys, however many steps it names', async () => {
+  const updatedAt = new Date(world.time).toISOString();
+  const changes = Array.from({ length: LIMITS.changesPerSync }, () => ({
+    type: 'completion',
+    record: { stepId: a.services.newId(), date: march(1), completedAt: updatedAt, updatedAt },
+  }));
+  expect((await world.clientOf(a).sync({ cursor: null, changes })).rejected).toEqual([]);
+  b.storage.writes.length = 0;
+  await sync(b);
+  await expectInStep(world, b);
+  expect(b.storage.writes.flat().length).toBeLessThan(25);
+});

@@ -76,3 +76,20 @@ test('"last done" follows checks and unchecks, synced or not', async () => {
   await sync(device);
   expect((await lastDone())[first]).toBe(march(5));
 });
+
+test('"last done" is found years back, and behind later months that were unchecked', async () => {
+  device.goTo('2029-06-15T12:00Z');
+  const later = ['2027-11', '2028-01', '2028-02', '2028-05', '2028-09', '2029-02', '2029-06'].map(
+    (month) => `${month}-01`,
+  );
+  for (const date of [march(31), ...later]) await toggle(device, first, date);
+  await toggle(device, second, '2029-06-15');
+  await sync(device);
+  for (const date of later.slice(0, 4)) await toggle(device, first, date);
+  await sync(device);
+  for (const date of later.slice(4)) await toggle(device, first, date);
+  expect(await device.dispatch(readLastDone([first, second]))).toEqual({
+    [first]: march(31),
+    [second]: '2029-06-15',
+  });
+});

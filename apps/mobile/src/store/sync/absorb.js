@@ -1,6 +1,6 @@
 import { isErased, routineIdOf } from '@selfcare/records';
-import { completionBucket, overlay, toBuckets, typeOfBucket, versionBucket } from '../buckets.js';
-import { doneDaysName, markDay } from '../device/doneDays.js';
+import { overlay, toBuckets, typeOfBucket, versionBucket } from '../buckets.js';
+import { doneDaysAfter } from '../device/doneDays.js';
 import { storedBucketNames } from '../device/loadBuckets.js';
 import { bucketsArrived } from '../slices/confirmed.js';
 
@@ -12,7 +12,9 @@ const merged = (confirmed, incoming, name) => overlay(confirmed[name], incoming[
 async function removalsIn(disk, confirmed, incoming) {
   const routines = merged(confirmed, incoming, 'routine');
   const [erasure] = Object.values(merged(confirmed, incoming, 'cycleErasure'));
-  const steps = Object.values(merged(confirmed, incoming, 'step'));
+  // Only a routine or a step that arrives can leave a step under a purged routine.
+  const steps =
+    incoming.routine || incoming.step ? Object.values(merged(confirmed, incoming, 'step')) : [];
   const stepIds = new Set(
     steps.filter((step) => routines[step.routineId]?.purged).map(({ id }) => id),
   );
@@ -20,7 +22,6 @@ async function removalsIn(disk, confirmed, incoming) {
     ({ id, purged }) => purged && confirmed.routine[id] && !confirmed.routine[id].purged,
   );
   return {
-    stepIds,
     buckets: [
       ...(hasPurge || stepIds.size > 0 ? await storedBucketNames(disk) : []),
       ...(incoming.cycleErasure ? CYCLE_BUCKETS : []),
@@ -35,23 +36,6 @@ async function removalsIn(disk, confirmed, incoming) {
 function without(bucket, isRemoved) {
   const kept = Object.entries(bucket).filter(([, record]) => !isRemoved(record));
   return kept.length === Object.keys(bucket).length ? bucket : Object.fromEntries(kept);
-}
-
-async function doneDaysAfter(disk, changes, buckets, purgedStepIds) {
-  const completions = changes
-    .filter(({ type }) => type === 'completion')
-    .map(({ record }) => record);
-  const index = await disk.read([
-    ...new Set(completions.map(({ stepId }) => doneDaysName(stepId))),
-  ]);
-  for (const date of new Set(completions.map((completion) => completion.date))) {
-    for (const completion of Object.values(buckets[completionBucket(date)] ?? {})) {
-      const months = index[doneDaysName(completion.stepId)];
-      if (months) markDay(months, completion);
-    }
-  }
-  for (const stepId of purgedStepIds) index[doneDaysName(stepId)] = {};
-  return index;
 }
 
 /** Merges changes that the server has into the confirmed records: on the device, then in memory. */
@@ -75,10 +59,7 @@ export const absorb =
       }
       if (Object.keys(changed).length === 0) return;
 
-      await disk.write({
-        ...changed,
-        ...(await doneDaysAfter(disk, changes, changed, removals.stepIds)),
-      });
+      await disk.write({ ...changed, ...(await doneDaysAfter(disk, held, changed)) });
       const loaded = Object.entries(changed).filter(([name]) => confirmed[name]);
       if (loaded.length > 0) dispatch(bucketsArrived(Object.fromEntries(loaded)));
     });
