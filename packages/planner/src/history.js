@@ -1,4 +1,4 @@
-import { isLive, recordKey, supersedes } from '@selfcare/records';
+import { recordKey, supersedes } from '@selfcare/records';
 import { groupBy } from './groups.js';
 
 /** The date of the version that holds a record as it was before its first change. */
@@ -14,23 +14,44 @@ const outranks = (version, other) =>
   (version.date !== FIRST_VERSION_DATE && supersedes(version, other));
 
 /**
- * Makes `(type, record, date)`, which gives the record as it stood at the end of that day, or
- * null if it was not there yet. The start date is always the current one: moving it reaches back.
- * If it has been moved to an earlier day since, `formerStart` is what it was.
+ * The start date is always the current one: moving it reaches back. If it has been moved to an
+ * earlier day since, `formerStart` is what it was.
  */
-export function historyReader(versions) {
-  let byKey;
-  return (type, record, date) => {
-    if (record.addedOn > date && !record.startDate) return null;
-    if (!changedAfter(record, date)) return record;
-    byKey ??= groupBy(versions.filter(isLive), ({ key }) => key);
-    let found = null;
-    for (const version of byKey.get(recordKey(type, record)) ?? []) {
-      if (version.of === type && version.date <= date && outranks(version, found)) found = version;
+const stateIn = ({ state }, { startDate }) => ({
+  ...state,
+  startDate,
+  formerStart: state.startDate > startDate ? state.startDate : undefined,
+});
+
+/** Whether a record may have been other than it is, on `from` or since. */
+export const differedSince = (from) => (record) => record.addedOn > from || record.changedOn > from;
+
+/**
+ * Makes `(type, record)`, which gives `{ dates, on }`: the dates on which the record may have
+ * changed, and `on(date)`, the record as it stood at the end of that day or null if it was not there
+ * yet. `on` is asked in the order of dates, and gives the same object while nothing has changed.
+ */
+export function historyReader(allVersions, today) {
+  const byKey = groupBy(allVersions, (version) => version.key);
+  return (type, record) => {
+    const versions = (byKey.get(recordKey(type, record)) ?? []).filter(
+      (version) => version.of === type && !version.deletedAt,
+    );
+    let asked = '';
+    let found, state;
+    function on(date) {
+      if (date >= today) return record;
+      if (record.addedOn > date && !record.startDate) return null;
+      if (!changedAfter(record, date)) return record;
+      const before = found;
+      versions.forEach((version) => {
+        if (version.date > asked && version.date <= date && outranks(version, found))
+          found = version;
+      });
+      asked = date;
+      if (found !== before) state = stateIn(found, record);
+      return state ?? record;
     }
-    if (!found) return record;
-    const { startDate } = record;
-    const formerStart = found.state.startDate > startDate ? found.state.startDate : undefined;
-    return { ...found.state, startDate, formerStart };
+    return { dates: [record.addedOn, record.changedOn, ...versions.map(({ date }) => date)], on };
   };
 }

@@ -16,33 +16,29 @@ export const oldestFirst = (a, b) =>
   Date.parse(a.createdAt) - Date.parse(b.createdAt) || compare(a.id, b.id);
 
 /** Every routine's stretches, in the order in which a day lists routines. */
-function orderedStretches({ routines, steps, stepProducts = NONE }, versionsByRoutine, range) {
+function orderedStretches({ routines, steps, stepProducts = NONE }, historyOf, range) {
   const stepsByRoutine = groupBy(steps, (step) => step.routineId);
   const tagsByStep = groupBy(stepProducts, (tag) => tag.stepId);
+  const tagsOf = (step) => tagsByStep.get(step.id) ?? NONE;
   const stretches = routines
     .filter(isLive)
     .sort(oldestFirst)
     .flatMap((routine) => {
       const own = stepsByRoutine.get(routine.id) ?? NONE;
-      const tags = own.flatMap((step) => tagsByStep.get(step.id) ?? NONE);
-      const versions = versionsByRoutine.get(routine.id) ?? NONE;
-      return stretchesOf({ routine, steps: own, tags }, versions, range);
+      return stretchesOf({ routine, steps: own, tagsOf }, historyOf, range);
     });
   const byTime = groupBy(stretches, ({ routine }) => reminderTimeOf(routine) ?? '24:00');
   return [...byTime.keys()].sort().flatMap((time) => byTime.get(time));
 }
 
 /** The days with nothing listed yet, and for each the phase that filters it. */
-function emptyGrid(cycleSettings, versions, { from, to, today }) {
-  const settingsAt = historyReader(versions);
+function emptyGrid(cycleSettings, historyOf, { from, to }) {
+  const settingsHistory = cycleSettings && historyOf('cycleSettings', cycleSettings);
   const positionOn = positionFinder(cycleSettings);
   const origin = toDayNumber(from);
   const phases = [];
   const days = datesFrom(from, daysBetween(from, to) + 1).map((date, i) => {
-    const settings =
-      date < today && cycleSettings
-        ? settingsAt('cycleSettings', cycleSettings, date)
-        : cycleSettings;
+    const settings = settingsHistory?.on(date);
     const position = settings?.enabled || cycleSettings?.enabled ? positionOn(origin + i) : null;
     phases.push(settings?.enabled ? position?.phase : null);
     return { date, position, morning: [], afternoon: [], evening: [] };
@@ -97,12 +93,12 @@ function listWhereDone({ origin, days }, stretch, { slot, entry }, doneDays) {
 export function planDays(input, from, to) {
   const { cycleSettings, today = '', versions = NONE, completions = NONE } = input;
   const range = { from, to, today };
-  const versionsByRoutine = groupBy(versions, ({ routineId }) => routineId ?? null);
+  const historyOf = historyReader(versions, today);
 
-  const grid = emptyGrid(cycleSettings, versionsByRoutine.get(null) ?? NONE, range);
+  const grid = emptyGrid(cycleSettings, historyOf, range);
   const doneByStep = doneDaysByStep(grid, completions, today);
 
-  for (const stretch of orderedStretches(input, versionsByRoutine, range)) {
+  for (const stretch of orderedStretches(input, historyOf, range)) {
     const { routine, rows } = stretch;
     const isInPhase =
       routine.cyclePhases?.length && grid.phases.map((phase) => fitsPhase(routine, phase));

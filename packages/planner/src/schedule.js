@@ -2,14 +2,14 @@ import { A_SUNDAY, toDayNumber } from './dates.js';
 
 const MONDAY = 1;
 
+/** For each count of days a week, the weekdays that spread them evenly from Monday. */
+const SPREADS = Array.from({ length: 7 }, (_, count) =>
+  Array.from({ length: count }, (__, i) => MONDAY + Math.floor((7 * i) / count)),
+);
+
 /** The weekdays (0 is Sunday) of a `weekdays` or `timesPerWeek` schedule. */
-export function weekdaysOf({ kind, weekdays, timesPerWeek }) {
-  if (kind === 'weekdays') return weekdays;
-  return Array.from(
-    { length: timesPerWeek },
-    (_, i) => MONDAY + Math.floor((7 * i) / timesPerWeek),
-  );
-}
+export const weekdaysOf = ({ kind, weekdays, timesPerWeek }) =>
+  kind === 'weekdays' ? weekdays : SPREADS[timesPerWeek];
 
 /**
  * The due-date rules. Every kind comes down to one pattern of day numbers: due on each of `bases`,
@@ -24,7 +24,8 @@ function patternOf(schedule, first, last, runsBeforeAnchor) {
       return { every: 7, bases: weekdaysOf(schedule).map((day) => A_SUNDAY + day), first, last };
     case 'everyNDays': {
       const anchor = toDayNumber(schedule.anchorDate);
-      const bases = Array.from({ length: schedule.daysOn ?? 1 }, (_, i) => anchor + i);
+      const bases = [anchor];
+      while (bases.length < schedule.daysOn) bases.push(anchor + bases.length);
       const from = runsBeforeAnchor ? first : Math.max(first, anchor);
       return { every: schedule.intervalDays, bases, first: from, last };
     }

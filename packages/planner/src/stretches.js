@@ -1,54 +1,68 @@
 import { byPosition, isLive } from '@selfcare/records';
 import { toDayNumber } from './dates.js';
-import { groupBy } from './groups.js';
-import { historyReader } from './history.js';
+import { differedSince } from './history.js';
 import { effectiveSlot, stepPattern } from './schedule.js';
 
-const NO_PRODUCTS = [];
+const NONE = [];
 
-const asItIs = (_, record) => record;
-
-/** The routine and one row a step, in order. A step that is off or removed has no pattern. */
-function compile(current, stateOf) {
-  const stood = stateOf('routine', current.routine) ?? { ...current.routine, isActive: false };
-  const routine = { ...stood, createdAt: current.routine.createdAt };
-  const isOn = isLive(routine) && routine.isActive;
-  const tags = current.tags.filter((tag) => isLive(stateOf('stepProduct', tag)));
-  const tagsByStep = groupBy(tags, (tag) => tag.stepId);
-  const rows = current.steps.map((currentStep) => {
-    const state = stateOf('step', currentStep);
-    const step = state ?? currentStep;
-    const productIds = tagsByStep.get(step.id)?.map((tag) => tag.productId) ?? NO_PRODUCTS;
-    return {
-      slot: effectiveSlot(routine, step),
-      pattern: isOn && isLive(state) ? stepPattern(routine, step) : null,
-      entry: { stepId: step.id, routineId: routine.id, routine, step, productIds },
-    };
-  });
-  return { routine, rows: rows.sort((a, b) => byPosition(a.entry.step, b.entry.step)) };
+/** A step that is off, removed or not there yet has no pattern. */
+function rowOf(routine, state, step, tags) {
+  const productIds = tags.length > 0 ? tags.map((tag) => tag.productId) : NONE;
+  const isOn = routine.isActive && isLive(routine) && isLive(state);
+  return {
+    slot: effectiveSlot(routine, step),
+    pattern: isOn ? stepPattern(routine, step) : null,
+    entry: { stepId: step.id, routineId: routine.id, routine, step, productIds },
+  };
 }
 
-/** The days after `from`, up to `to`, on which a routine may differ from the day before. */
-function changeDates({ routine, steps, tags }, versions, { from, to, today }) {
-  if (from >= today) return [];
-  const dates = [
-    ...versions.map(({ date }) => date),
-    ...[routine, ...steps, ...tags].flatMap(({ addedOn, changedOn }) => [addedOn, changedOn]),
-  ].filter((date) => date > from && date < today);
-  return [...new Set([...dates, today])].filter((date) => date <= to).sort();
+/** The history of each of a routine's records that has any in the range, by record. */
+function historiesOf({ routine, steps, tagsOf }, historyOf, { from, today }) {
+  const histories = new Map();
+  if (from >= today) return histories;
+  const differed = differedSince(from);
+  const add = (type, record) => differed(record) && histories.set(record, historyOf(type, record));
+  add('routine', routine);
+  steps.forEach((step) => {
+    add('step', step);
+    tagsOf(step).forEach((tag) => add('stepProduct', tag));
+  });
+  return histories;
+}
+
+/** The first day of the range, and those on which a routine may differ from the day before. */
+function startsOf(histories, { from, to, today }) {
+  const starts = new Set([from]);
+  histories.forEach(({ dates }) => {
+    dates.forEach((date) => date > from && date <= to && date < today && starts.add(date));
+    if (today <= to) starts.add(today);
+  });
+  return [...starts].sort();
 }
 
 /**
  * Cuts a range of dates into the stretches in which one routine stays the same, each as
- * `{ routine, rows, first, last }` with day numbers. `current` is `{ routine, steps, tags }`.
+ * `{ routine, rows, first, last }` with day numbers and one row a step, in order. `current` is
+ * `{ routine, steps, tagsOf(step) }`.
  */
-export function stretchesOf(current, versions, range) {
-  const stateAt = historyReader(versions);
-  const starts = [range.from, ...changeDates(current, versions, range)];
+export function stretchesOf(current, historyOf, range) {
+  const histories = historiesOf(current, historyOf, range);
+  const starts = startsOf(histories, range);
+  const { createdAt } = current.routine;
   return starts.map((date, i) => {
-    const stateOf = date < range.today ? (type, record) => stateAt(type, record, date) : asItIs;
-    const last = starts[i + 1] ? toDayNumber(starts[i + 1]) - 1 : toDayNumber(range.to);
-    const { routine, rows } = compile(current, stateOf);
-    return { routine, rows, first: toDayNumber(date), last };
+    const stateOf = (record) => (histories.has(record) ? histories.get(record).on(date) : record);
+    const stood = stateOf(current.routine) ?? { ...current.routine, isActive: false };
+    const routine = stood.createdAt === createdAt ? stood : { ...stood, createdAt };
+    const isTagged = (tag) => isLive(stateOf(tag));
+    const rows = current.steps.map((step) => {
+      const state = stateOf(step);
+      return rowOf(routine, state, state ?? step, current.tagsOf(step).filter(isTagged));
+    });
+    return {
+      routine,
+      rows: rows.sort((a, b) => byPosition(a.entry.step, b.entry.step)),
+      first: toDayNumber(date),
+      last: starts[i + 1] ? toDayNumber(starts[i + 1]) - 1 : toDayNumber(range.to),
+    };
   });
 }
