@@ -1,5 +1,5 @@
 import { planDays } from '@selfcare/planner';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
 import { completionBucket } from '../store/buckets';
 import { loadBuckets } from '../store/device/loadBuckets';
@@ -9,33 +9,12 @@ import { selectErasure, selectPlanInput } from '../store/selectors/plan';
 import { selectBucket } from '../store/selectors/records';
 import { useLoaded } from './useTask';
 
-const PRELOAD_AFTER_MS = 200;
-
 function useBucketsLoaded(names) {
   const dispatch = useDispatch();
   const isLoaded = useSelector((state) => names.every((name) => state.confirmed[name]));
   const load = useCallback(() => dispatch(loadBuckets(names)), [dispatch, names]);
   const { error, reload } = useLoaded(isLoaded ? null : load);
   return { isLoaded, error: isLoaded ? null : error, reload };
-}
-
-/** Loads the history of these days once the screen has settled. Returns whether it is there. */
-export function usePreloadedDays(from, to) {
-  const store = useStore();
-  const range = `${from}/${to}`;
-  const [loadedRange, setLoadedRange] = useState(null);
-  useEffect(() => {
-    const timer = setTimeout(() => {
-      const names = pastBucketsFor(selectPlanInput(store.getState()), from, to);
-      // If it fails, it is tried again when the days are shown.
-      store.dispatch(loadBuckets(names)).then(
-        () => setLoadedRange(range),
-        () => {},
-      );
-    }, PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [from, range, store, to]);
-  return loadedRange === range;
 }
 
 /** A step that a past day lists only for its check stays in view when it is unchecked. */

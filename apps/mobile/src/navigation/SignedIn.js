@@ -11,8 +11,8 @@ import { CrashBoundary } from '../components/common/CrashBoundary';
 import { useDialogDismissal } from '../hooks/useDialog';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useServices } from '../hooks/useServices';
-import { host } from '../services/host';
-import { lateScreens, loadLateScreens } from './lateScreens';
+
+import { lateScreens } from './lateScreens';
 import { linking } from './linking';
 import { Tabs } from './Tabs';
 
@@ -20,8 +20,6 @@ const { Navigator, Screen } = createNativeStackNavigator();
 
 const { Tabs: tabPaths, ...stackPaths } = linking.config.screens;
 const SCREENS = { Tabs, ...lateScreens(Object.keys(stackPaths)) };
-
-const AFTER_FIRST_PAINT_MS = 150;
 
 // The page title ends up in the browser's history, so it names nothing personal.
 const DOCUMENT_TITLE = { enabled: false };
@@ -44,15 +42,6 @@ export function SignedIn({ initialState }) {
     const base = colors.scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.page[1] } };
   }, [colors]);
-
-  useEffect(() => {
-    const timer = setTimeout(() => {
-      // A screen that needs them tries again, and shows what went wrong.
-      loadLateScreens().catch(() => {});
-      host.keepOffline();
-    }, AFTER_FIRST_PAINT_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   useEffect(
     () =>

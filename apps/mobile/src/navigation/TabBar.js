@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { fitting, radius, size, themed } from '../../styles';
 import { SyncLine } from '../components/account/SyncLine';
@@ -15,6 +16,24 @@ const ICONS = {
 };
 const FITTED = fitting('caption', 4);
 
+const Tab = memo(function Tab({ route: { name, params }, isActive, navigation }) {
+  const tone = isActive ? 'accentText' : 'muted';
+  return (
+    <Tappable
+      role="tab"
+      label={name}
+      aria-selected={isActive}
+      onPress={() => navigation.navigate(name, params)}
+      style={useStyles().tab}
+    >
+      <Icon name={isActive ? ICONS[name] : `${ICONS[name]}-outline`} scale="lg" tone={tone} />
+      <Text variant={isActive ? 'badge' : 'caption'} tone={tone} {...FITTED}>
+        {name}
+      </Text>
+    </Tappable>
+  );
+});
+
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
   return (
@@ -22,29 +41,14 @@ export function TabBar({ state, navigation, insets }) {
       <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <SyncLine />
         <Row role="tablist" gap="none" style={styles.tabs}>
-          {state.routes.map(({ key, name, params }, index) => {
-            const isActive = index === state.index;
-            const tone = isActive ? 'accentText' : 'muted';
-            return (
-              <Tappable
-                key={key}
-                role="tab"
-                label={name}
-                aria-selected={isActive}
-                onPress={() => navigation.navigate(name, params)}
-                style={styles.tab}
-              >
-                <Icon
-                  name={isActive ? ICONS[name] : `${ICONS[name]}-outline`}
-                  scale="lg"
-                  tone={tone}
-                />
-                <Text variant={isActive ? 'badge' : 'caption'} tone={tone} {...FITTED}>
-                  {name}
-                </Text>
-              </Tappable>
-            );
-          })}
+          {state.routes.map((route, index) => (
+            <Tab
+              key={route.key}
+              route={route}
+              isActive={index === state.index}
+              navigation={navigation}
+            />
+          ))}
         </Row>
       </View>
     </View>

@@ -1,17 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
 import { CrashBoundary } from '../components/common/CrashBoundary';
 
-export function TabScene({ children }) {
+import { TabStage } from './TabStage';
+
+/** A tab is drawn when it is first shown or, sooner, in the idle time after the app has opened. */
+export function TabScene({ drawsAhead, children }) {
+  const isFocused = useIsFocused();
+  const [wasShown, setWasShown] = useState(isFocused);
+  if (isFocused && !wasShown) setWasShown(true);
+
   return (
-    <View style={[styles.scene, !useIsFocused() && styles.behind]}>
-      <CrashBoundary>{children}</CrashBoundary>
-    </View>
+    <TabStage isFocused={isFocused} wasShown={wasShown}>
+      {(wasShown || drawsAhead) && <CrashBoundary>{children}</CrashBoundary>}
+    </TabStage>
   );
 }
-
-const styles = StyleSheet.create({
-  scene: { flex: 1 },
-  // Out of the keyboard's reach, like display: none, but its layout is kept for the way back.
-  behind: Platform.select({ web: { contentVisibility: 'hidden' }, default: {} }),
-});

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TodayScreen } from '../screens/today/TodayScreen';
-import { lateScreens } from './lateScreens';
+import { lateScreens, useLateScreensLoaded } from './lateScreens';
 import { TabBar } from './TabBar';
 import { TabScene } from './TabScene';
 
@@ -9,12 +9,13 @@ const SCREENS = {
   Today: TodayScreen,
   ...lateScreens(['Calendar', 'Routines', 'Shelf', 'Settings']),
 };
-const OPTIONS = { headerShown: false };
+const OPTIONS = { headerShown: false, lazy: false };
 
 const tabBar = (props) => <TabBar {...props} />;
-const scene = ({ children }) => <TabScene>{children}</TabScene>;
 
 export function Tabs() {
+  const drawsAhead = useLateScreensLoaded();
+  const scene = ({ children }) => <TabScene drawsAhead={drawsAhead}>{children}</TabScene>;
   return (
     <Navigator tabBar={tabBar} screenOptions={OPTIONS} screenLayout={scene}>
       {Object.entries(SCREENS).map(([name, component]) => (

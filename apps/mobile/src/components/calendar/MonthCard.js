@@ -1,26 +1,30 @@
-import { addMonths, monthOf } from '@selfcare/planner';
-import { Activity } from 'react';
+import { monthOf } from '@selfcare/planner';
 import { StyleSheet } from 'react-native';
 import { radius, space } from '../../../styles';
-import { usePreloadedDays } from '../../hooks/usePlannedDays';
+import { usePreloadedMonths } from '../../hooks/usePreloadedMonths';
 import { monthAndYear } from '../../text/dates';
 import { Card } from '../common/Card';
+import { Offstage } from '../common/Offstage';
 import { PagerTitle, Swipe } from '../common/Pager';
 import { MonthGrid } from './MonthGrid';
 
 /** The month of the date `month`. Its neighbours are drawn out of sight, so a turn is instant. */
-export function MonthCard({ month, onTurn, ...props }) {
+export function MonthCard({ month, selected, onTurn, ...props }) {
   const { from } = monthOf(month);
-  const [before, after] = [addMonths(from, -1), addMonths(from, 1)];
-  const hasNeighbours = usePreloadedDays(before, monthOf(after).to);
+  const months = [...new Set([...usePreloadedMonths(from), from])];
+  const selectedMonth = monthOf(selected).from;
   return (
     <Card flush style={styles.card}>
       <PagerTitle title={monthAndYear(from)} unit="month" onTurn={onTurn} />
       <Swipe onTurn={onTurn}>
-        {(hasNeighbours ? [before, from, after] : [from]).map((first) => (
-          <Activity key={first} mode={first === from ? 'visible' : 'hidden'}>
-            <MonthGrid from={first} {...props} />
-          </Activity>
+        {months.map((first) => (
+          <Offstage key={first} isShown={first === from}>
+            <MonthGrid
+              from={first}
+              selected={first === selectedMonth ? selected : null}
+              {...props}
+            />
+          </Offstage>
         ))}
       </Swipe>
     </Card>

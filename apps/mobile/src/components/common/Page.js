@@ -1,7 +1,8 @@
-import { FlatList, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, useColors } from '../../../styles';
 import { Gradient } from './Gradient';
+import { List } from './List';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -31,9 +32,7 @@ export function TabTitle({ title, children }) {
   );
 }
 
-const Gap = () => <View style={styles.gap} />;
 const NO_ITEMS = [];
-const keyOf = (item) => item.key;
 
 /** A tab that is one long list. Items carry a `key`; `floating` is its add button. */
 export function ListPage({
@@ -46,20 +45,13 @@ export function ListPage({
 }) {
   return (
     <Page>
-      <FlatList
-        data={items}
-        keyExtractor={keyOf}
+      <List
+        header={<Stack style={styles.header}>{header}</Stack>}
+        items={items}
         renderItem={renderItem}
-        ItemSeparatorComponent={Gap}
-        ListHeaderComponent={<Stack style={styles.header}>{header}</Stack>}
-        ListFooterComponent={
-          footer ? <Stack style={items.length > 0 && styles.footer}>{footer}</Stack> : null
-        }
-        initialNumToRender={firstItems}
-        maxToRenderPerBatch={2}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[pageStyles.column, styles.list]}
+        footer={footer ? <Stack style={items.length > 0 && styles.footer}>{footer}</Stack> : null}
+        firstItems={firstItems}
+        contentStyle={[pageStyles.column, styles.list]}
       />
       <View style={[pageStyles.column, styles.floating]}>{floating}</View>
     </Page>
@@ -82,7 +74,6 @@ const styles = StyleSheet.create({
   title: { minHeight: size.touch, justifyContent: 'space-between' },
   footer: { marginTop: space.md },
   header: { marginBottom: space.md },
-  gap: { height: space.md },
   floating: {
     position: 'absolute',
     bottom: 0,

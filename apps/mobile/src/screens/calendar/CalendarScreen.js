@@ -9,6 +9,7 @@ import { ListPage, TabTitle } from '../../components/common/Page';
 import { Stack } from '../../components/common/Stack';
 import { Hint, Text } from '../../components/common/Text';
 import { dayItems, renderDayItem } from '../../components/day/dayItems';
+import { useIsVisited } from '../../hooks/useIsVisited';
 import { usePlannedDays } from '../../hooks/usePlannedDays';
 import { useRoutineActions } from '../../hooks/useRoutineActions';
 import { selectToday } from '../../store/selectors/plan';
@@ -51,7 +52,8 @@ export function CalendarScreen({ navigation, route }) {
   const selected = isCalendarDate(route.params?.date ?? '') ? route.params.date : today;
   const select = useCallback((date) => navigation.setParams({ date }), [navigation]);
   const { days, error, reload } = usePlannedDays(selected, selected);
-  const day = days?.[0];
+  // Drawn ahead, its rows would be redrawn by each check on Today.
+  const day = useIsVisited() ? days?.[0] : undefined;
   const items = useMemo(() => (day ? dayItems(day, open) : []), [day, open]);
   const remark = dotted(
     day?.position && describePosition(day.position),

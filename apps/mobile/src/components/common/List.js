@@ -1,0 +1,26 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { space } from '../../../styles';
+
+const Gap = () => <View style={styles.gap} />;
+const keyOf = (item) => item.key;
+
+/** A scrolling list that draws `firstItems` at once, and the rest as they come near. */
+export function List({ header, items, renderItem, footer, firstItems, contentStyle }) {
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      initialNumToRender={firstItems}
+      maxToRenderPerBatch={2}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={contentStyle}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ gap: { height: space.md } });
