@@ -4,6 +4,7 @@ import Fastify from 'fastify';
 import { IN_MEMORY, openDatabase } from './db/connection.js';
 import { notFound } from './errors.js';
 import { handleError } from './middleware/errorHandler.js';
+import { acceptEmptyJson } from './middleware/jsonBody.js';
 import { loggingOptions, logReply } from './middleware/logging.js';
 import { securityHeaders } from './middleware/securityHeaders.js';
 import { apiRoutes } from './routes/index.js';
@@ -39,6 +40,7 @@ export async function buildServer({
   const shared = { db, now, mailer, stores, publicUrl, runUpkeep: () => runUpkeep(db, now()) };
   for (const [name, value] of Object.entries(shared)) server.decorate(name, value);
 
+  acceptEmptyJson(server);
   server.setErrorHandler(handleError);
   server.addHook('onResponse', logReply);
   server.addHook('onRequest', securityHeaders(publicUrl));

@@ -66,7 +66,7 @@ describe.each(ENGINES)('bad input on $engine', (engine) => {
   test('a refusal names its cause', async () => {
     const cases = [
       ['POST /sync', '{"changes": [', 400, 'valid JSON'],
-      ['POST /sync', '', 400, 'valid JSON'],
+      ['POST /sync', '', 400, 'must be an object'],
       ['POST /sync', '{"__proto__": {}}', 400, 'valid JSON'],
       ['POST /sync', [], 400, 'must be an object'],
       ['POST /sync', null, 400, 'must be an object'],

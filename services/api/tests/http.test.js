@@ -9,6 +9,13 @@ import { useApi } from './support/useApi.js';
 describe('routes', () => {
   const api = useApi({}, { corsOrigins: ['https://app.example.com'] });
 
+  test('take an empty body that is called JSON for none', async () => {
+    const { token } = await api.signUp();
+    const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
+    const deletion = await api.server.inject({ method: 'DELETE', url: '/account', headers });
+    expect(deletion.statusCode).toBe(200);
+  });
+
   test('need a session, but for those that the OpenAPI description calls open', async () => {
     const { paths } = (await api.server.inject('/openapi.json')).json();
     const open = [];
@@ -106,6 +113,8 @@ describe('the web app', () => {
       ['/nothing', 'application/json'],
       ['/.fingerprint', 'text/plain'],
       ['/shares/x', 'text/html'],
+      ['/shares/a/b', '*/*'],
+      [`/shares/${'x'.repeat(200)}`, '*/*'],
     ]) {
       const reply = await get(url, { accept });
       expect([reply.statusCode, reply.json().code]).toEqual([404, 'not_found']);

@@ -2,13 +2,11 @@ import { STATUS_CODES } from 'node:http';
 import { LIMITS } from '@selfcare/records';
 import { notFound, Refusal } from '../errors.js';
 
-const invalidJson = () => new Refusal(400, 'invalid_json', 'The request body must be valid JSON.');
-
 const FASTIFY_REFUSALS = {
   FST_ERR_BAD_URL: notFound,
   FST_ERR_MAX_PARAM_LENGTH: notFound,
-  FST_ERR_CTP_EMPTY_JSON_BODY: invalidJson,
-  FST_ERR_CTP_INVALID_JSON_BODY: invalidJson,
+  FST_ERR_CTP_INVALID_JSON_BODY: () =>
+    new Refusal(400, 'invalid_json', 'The request body must be valid JSON.'),
   FST_ERR_CTP_BODY_TOO_LARGE: () =>
     new Refusal(413, 'too_large', `A request may be at most ${LIMITS.requestBytes / 1e6} MB.`),
   FST_ERR_CTP_INVALID_MEDIA_TYPE: () =>

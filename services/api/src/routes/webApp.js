@@ -22,6 +22,8 @@ export function serveWebApp(server, folder) {
 /** Whether a request that matches no route or file is for one of the app's own screens. */
 export function asksForScreen({ method, url, headers: { accept = '*/*' } }) {
   if (method !== 'GET' && method !== 'HEAD') return false;
+  // A share id that is too long or has a slash matches no route, and is still the API's to refuse.
+  if (url.startsWith('/shares/')) return false;
   // Link previews and curl accept anything, but so does a browser that asks for a missing script.
   return accept.includes('text/html') || (accept === '*/*' && !extname(url.split('?')[0]));
 }
