@@ -23,4 +23,4 @@ export { effectiveSchedule, isDue, weekdaysOf } from './schedule.js';
 export { startingOn } from './shift.js';
 export { applyTurn, isInTurn, readTurn, roundStart, turnLength, turnProblem } from './turns.js';
 export { nextDates, nextPlannedDate, whyNeverDue, whyNotToday } from './upcoming.js';
-export { instantOf, wallClockAt } from './wallClock.js';
+export { wallClockAt } from './wallClock.js';

@@ -1,5 +1,5 @@
 import { addDays, daysBetween } from './dates.js';
-import { isInTurn, readTurn, turnLength } from './turns.js';
+import { isInTurn, readTurn } from './turns.js';
 
 function shifted(record, scheduleField, days) {
   const moved = { ...record };
@@ -24,31 +24,41 @@ function earliestDate({ routine, steps }, today) {
   ].sort()[0];
 }
 
-/** A turn that was added months after the start would keep the next person waiting as long. */
-function withTurnUnderWay(steps, start, sharedOn) {
+/**
+ * A pattern that was chosen months after the start would keep the next person waiting as long, so
+ * one that was running on `sharedOn` goes back by whole rounds. In a course, with its end or its
+ * dated steps, a late pattern may be a stage of it, and only a turn goes back.
+ */
+function underWay({ routine, steps }, start, sharedOn) {
+  const isCourse = routine.endDate || steps.some((step) => step.startDate || step.endDate);
   const turn = readTurn(steps);
-  if (!turn || !(turn.startDate <= sharedOn)) return steps;
-  const rounds = Math.max(0, Math.floor(daysBetween(start, turn.startDate) / turnLength(turn)));
-  const earlier = (schedule) => ({
-    ...schedule,
-    anchorDate: addDays(schedule.anchorDate, -rounds * turnLength(turn)),
-  });
-  return steps.map((step) =>
-    isInTurn(step) ? { ...step, scheduleOverride: earlier(step.scheduleOverride) } : step,
-  );
+  function earlier(schedule, began) {
+    if (schedule?.kind !== 'everyNDays' || !(began <= sharedOn)) return schedule;
+    const { anchorDate, intervalDays } = schedule;
+    const rounds = Math.max(0, Math.floor(daysBetween(start, began) / intervalDays));
+    return { ...schedule, anchorDate: addDays(anchorDate, -rounds * intervalDays) };
+  }
+  const alone = (schedule) => (isCourse ? schedule : earlier(schedule, schedule?.anchorDate));
+  return {
+    routine: { ...routine, defaultSchedule: alone(routine.defaultSchedule) },
+    steps: steps.map((step) => {
+      const { scheduleOverride: own } = step;
+      if (!own) return step;
+      return {
+        ...step,
+        scheduleOverride: isInTurn(step) ? earlier(own, turn.startDate) : alone(own),
+      };
+    }),
+  };
 }
 
-/**
- * The routine and its steps with all their dates moved together, so that it starts on `date`.
- * A turn that was running on `sharedOn` begins in the first round, on the same days as before.
- */
-export function startingOn({ routine, steps }, date, sharedOn) {
-  const start = routine.startDate ?? earliestDate({ routine, steps }, date) ?? date;
+/** The routine and its steps with all their dates moved together, so that it starts on `date`. */
+export function startingOn(whole, date, sharedOn) {
+  const start = whole.routine.startDate ?? earliestDate(whole, date) ?? date;
   const days = daysBetween(start, date);
+  const { routine, steps } = underWay(whole, start, sharedOn);
   return {
     routine: { ...shifted(routine, 'defaultSchedule', days), startDate: date },
-    steps: withTurnUnderWay(steps, start, sharedOn).map((step) =>
-      shifted(step, 'scheduleOverride', days),
-    ),
+    steps: steps.map((step) => shifted(step, 'scheduleOverride', days)),
   };
 }

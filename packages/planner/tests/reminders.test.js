@@ -1,4 +1,5 @@
-import { instantOf, planReminders, wallClockAt } from '../src/index.js';
+import { planReminders, wallClockAt } from '../src/index.js';
+import { instantOf } from '../src/wallClock.js';
 import { every, onWeekdays, routineOf, stepsOf, tracking } from './support/build.js';
 
 const ringing = (reminderTime, fields) =>

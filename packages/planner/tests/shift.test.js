@@ -66,3 +66,28 @@ describe('a turn that was added long after the start', () => {
     expect(anchorsWhenShared('2027-03-02')).toEqual(['2027-08-01', '2027-08-02']);
   });
 });
+
+describe('a pattern that was chosen long after the start', () => {
+  const steps = stepsOf({ A: {}, B: { scheduleOverride: every(3, '2027-05-22') } });
+  const firstDates = (fields, sharedOn) => {
+    const routine = routineOf({
+      startDate: '2027-03-01',
+      defaultSchedule: every(2, '2027-05-20'),
+      ...fields,
+    });
+    const copy = startingOn({ routine, steps }, '2027-06-01', sharedOn);
+    return copy.steps.map((step) => effectiveSchedule(copy.routine, step).anchorDate);
+  };
+
+  test('begins in the first round of the copy, if it was running', () => {
+    expect(firstDates({}, '2027-05-25')).toEqual(['2027-06-01', '2027-06-02']);
+    expect(firstDates({}, '2027-05-21')).toEqual(['2027-06-01', '2027-08-22']);
+  });
+
+  test('keeps its place in a course', () => {
+    expect(firstDates({ endDate: '2027-06-30' }, '2027-05-25')).toEqual([
+      '2027-08-20',
+      '2027-08-22',
+    ]);
+  });
+});
