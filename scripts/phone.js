@@ -1,10 +1,8 @@
 import { networkInterfaces } from 'node:os';
 import { Failure, main, say } from './lib/commands.js';
 import { runExpo } from './lib/expo.js';
+import { installIfMissing } from './lib/install.js';
 import { startServer } from './lib/server.js';
-import { setUp } from './lib/setUp.js';
-
-const EXPO_IN_BROWSER = 'http://localhost:8081';
 
 function localNetworkAddress() {
   const addresses = Object.values(networkInterfaces())
@@ -26,12 +24,9 @@ function localNetworkAddress() {
 
 await main(async () => {
   const host = process.env.HOST || localNetworkAddress();
-  await setUp(); // Share links open the web app.
+  await installIfMissing();
   say('Starting the server for the local network. Use it only on one that you trust.');
-  const { server, url } = await startServer(
-    { CORS_ORIGINS: EXPO_IN_BROWSER, ...process.env, HOST: host },
-    { forPhone: true },
-  );
+  const { server, url } = await startServer({ ...process.env, HOST: host }, { forPhone: true });
   try {
     await runExpo(
       'Starting Expo. Scan the QR code with a phone on the same network.',
