@@ -139,3 +139,13 @@ test('someone who does not track sees no phases, and the editor leads to the swi
   await app.tap('Back');
   await expect(app.field('Name')).toHaveValue('Kept');
 });
+
+test('a period that another device logged after an erasure can be erased too', async ({
+  world,
+}) => {
+  const app = await world.signedIn({ changes: [period('2027-02-20')] });
+  await app.page.goto('/settings/cycle');
+  await app.tap('Erase cycle data');
+  await app.tap('Erase for good');
+  await expect.poll(() => app.account.stored('period')).toEqual([]);
+});

@@ -89,6 +89,7 @@ test('every fixed address survives a reload, and a wrong one leads somewhere', a
     '/calendar/2027-02-30': 'Monday 1 March',
     '/routines': 'Routines',
     '/routines/gone': 'No such routine',
+    '/routines/constructor': 'No such routine',
     '/shelf': 'Shelf',
     '/settings': 'Settings',
     '/edit/turns': 'Monday 1 March',
@@ -99,4 +100,9 @@ test('every fixed address survives a reload, and a wrong one leads somewhere', a
     await app.page.goto(path);
     await expect(app.heading(heading)).toBeVisible();
   }
+});
+
+test('titles follow the month grid in a locale with another calendar', async ({ world }) => {
+  const app = await world.signedIn({ locale: 'en-GB-u-ca-persian' });
+  await expect(app.heading('Monday 1 March')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { EMAIL, expect, test } from './support/fixtures.js';
 import { PASSWORD } from './support/screens.js';
+import { sideTour } from './support/sideTour.js';
 import { fullAccount, tour } from './support/tour.js';
 
 const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -12,9 +13,13 @@ function overflowingText() {
   while (texts.nextNode()) {
     const { parentElement: element, data } = texts.currentNode;
     if (!element.checkVisibility() || !/\w/.test(data)) continue;
-    const range = new Range();
-    range.selectNode(texts.currentNode);
-    const text = range.getBoundingClientRect();
+    // Word by word, since a space at the end of a line hangs over its edge.
+    const words = [...data.matchAll(/\S+/g)].map(({ 0: word, index }) => {
+      const range = new Range();
+      range.setStart(texts.currentNode, index);
+      range.setEnd(texts.currentNode, index + word.length);
+      return range.getBoundingClientRect();
+    });
     const control = element.closest('button, [role=radio], [role=checkbox], [role=tab]');
     let isInScroller = false;
     for (let at = element; at; at = at.parentElement)
@@ -22,50 +27,60 @@ function overflowingText() {
     const frames = [control, !isInScroller && document.body].filter(Boolean);
     const overflows = frames
       .map((frame) => frame.getBoundingClientRect())
-      .some(({ left, right }) => text.left < left - 1 || text.right > right + 4);
+      .some(({ left, right }) =>
+        words.some((word) => word.left < left - 1 || word.right > right + 1),
+      );
     if (overflows) found.push(data);
   }
   return found;
 }
 
-for (const colorScheme of ['light', 'dark']) {
-  test(`no screen has an axe violation at WCAG 2.2 AA, ${colorScheme}`, async ({ world }) => {
-    const app = await world.signedIn({
-      changes: fullAccount(),
-      colorScheme,
-      reducedMotion: 'reduce',
+const TOURS = {
+  async 'a full account'(world, options, look) {
+    const app = await world.signedIn({ changes: fullAccount(), ...options });
+    await tour(app, (screen) => look(app.page, screen));
+  },
+  async 'a new account and its troubles'(world, options, look) {
+    const app = await world.openBrowser(options);
+    await sideTour(world, app, (screen) => look(app.page, screen));
+  },
+};
+
+const doubleText = (context) =>
+  context.addInitScript(() =>
+    addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = '200%')),
+  );
+
+for (const [name, visitAll] of Object.entries(TOURS)) {
+  for (const colorScheme of ['light', 'dark']) {
+    test(`${name}: no axe violation at WCAG 2.2 AA, ${colorScheme}`, async ({
+      world,
+    }, testInfo) => {
+      await visitAll(world, { colorScheme, reducedMotion: 'reduce' }, async (page, screen) => {
+        await page.screenshot({ path: testInfo.outputPath(`${screen}.png`) });
+        const { violations } = await new AxeBuilder({ page }).withTags(WCAG).analyze();
+        const found = violations.flatMap(({ id, nodes }) =>
+          nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+        );
+        expect.soft(found, screen).toEqual([]);
+      });
     });
-    await tour(app, async (screen) => {
-      const { violations } = await new AxeBuilder({ page: app.page }).withTags(WCAG).analyze();
-      const found = violations.flatMap(({ id, nodes }) =>
-        nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
-      );
-      expect.soft(found, screen).toEqual([]);
+  }
+
+  test(`${name}: nothing is cut off at 320 px with double text size`, async ({
+    world,
+  }, testInfo) => {
+    const options = {
+      viewport: { width: 320, height: 640 },
+      reducedMotion: 'reduce',
+      before: doubleText,
+    };
+    await visitAll(world, options, async (page, screen) => {
+      await page.screenshot({ path: testInfo.outputPath(`${screen}.png`) });
+      expect.soft(await page.evaluate(overflowingText), screen).toEqual([]);
     });
   });
 }
-
-test('nothing is cut off at 320 px with double text size and the longest names', async ({
-  world,
-}, testInfo) => {
-  const before = (context) =>
-    context.addInitScript(() =>
-      addEventListener(
-        'DOMContentLoaded',
-        () => (document.documentElement.style.fontSize = '200%'),
-      ),
-    );
-  const app = await world.signedIn({
-    changes: fullAccount(),
-    viewport: { width: 320, height: 640 },
-    reducedMotion: 'reduce',
-    before,
-  });
-  await tour(app, async (screen) => {
-    await app.page.screenshot({ path: testInfo.outputPath(`${screen}.png`) });
-    expect.soft(await app.page.evaluate(overflowingText), screen).toEqual([]);
-  });
-});
 
 test('signing in, building a routine, checking and deleting work by keyboard alone', async ({
   world,

@@ -153,4 +153,6 @@ test('Today says when a log moved a period, and when reminders have stopped', as
   await expect(app.text('Period start moved from 23 February to 1 March')).toBeVisible();
   await world.travelTo('2027-03-16T09:00:00Z');
   await expect(app.text('Your reminders have stopped')).toBeVisible();
+  await app.openRoutine('Skin');
+  await expect(app.text(/^Reminder at 0?8:00 · Needs Premium$/)).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { loggedCycles } from '@selfcare/planner';
 import { DAY_MS } from '@selfcare/records';
+import { withStepMoved } from '../../apps/mobile/src/forms/routineForm.js';
 import { readLastDone } from '../../apps/mobile/src/store/device/doneDays.js';
 import {
   changeCycleSettings,
@@ -18,6 +19,7 @@ import {
   entriesOn,
   isDone,
   march,
+  newStep,
   sync,
   titlesOn,
   toggle,
@@ -56,6 +58,17 @@ test('Y3: edits to two steps of one routine both survive', async () => {
   editStep(a, cleanse, { title: 'From A' });
   editStep(b, tone, { title: 'From B' });
   await expectOnBoth(titles(1), ['From A', 'From B']);
+});
+
+test.each([
+  ['added above', (steps) => [newStep(b, 'New'), ...steps], ['New', 'From A', 'Tone']],
+  ['added between', ([x, y]) => [x, newStep(b, 'New'), y], ['From A', 'New', 'Tone']],
+  ['moved above', (steps) => withStepMoved(steps, 1, 0), ['Tone', 'From A']],
+])('an edit of a step survives another being %s elsewhere', async (_, rearrange, expected) => {
+  editStep(a, cleanse, { title: 'From A' });
+  world.wait(1);
+  editRoutine(b, routine.id, {}, rearrange);
+  await expectOnBoth(titles(1), expected);
 });
 
 test('the later edit wins, whichever is synced first', async () => {

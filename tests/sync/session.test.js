@@ -142,3 +142,17 @@ test.each([
   expect(records.product.map(({ name }) => name)).toEqual(products);
   expect(a.select(selectHasUnsynced)).toBe(true);
 });
+
+test('the device is cleared even if a 401 overtakes the answer to deleting the account', async () => {
+  const device = world.device({
+    async adapter(config) {
+      const reply = await world.api.adapter(config);
+      if (config.method === 'delete') await device.dispatch(syncNow());
+      return reply;
+    },
+  });
+  await device.dispatch(signIn('login', ADA));
+  await sync(device);
+  await device.dispatch(deleteAccount());
+  expect([device.state().session.status, userKeys(device)]).toEqual(['signedOut', []]);
+});

@@ -1,6 +1,6 @@
 import { LIMITS } from '@selfcare/records';
 import { commit } from '../../apps/mobile/src/store/edits/commit.js';
-import { selectOutbox } from '../../apps/mobile/src/store/selectors/account.js';
+import { selectHasUnsynced, selectOutbox } from '../../apps/mobile/src/store/selectors/account.js';
 import { selectProducts, selectRoutines } from '../../apps/mobile/src/store/selectors/records.js';
 import { syncNow } from '../../apps/mobile/src/store/sync/syncNow.js';
 import {
@@ -120,6 +120,7 @@ describe('Y6: after the database is restored from last week', () => {
     });
     expect(await a.dispatch(syncNow())).toBe(false);
     await a.restart();
+    expect(a.select(selectHasUnsynced)).toBe(true);
     await sync(a, b);
     expect(b.select(selectProducts)).toHaveLength(600);
     await expectInStep(world, a, b);

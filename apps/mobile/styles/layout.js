@@ -24,7 +24,8 @@ export const size = {
   progress: 4,
   numberInput: 64,
   textArea: 96,
-  chip: 120,
+  shortLabel: 120,
+  revealMargin: 120,
 };
 
 export const iconSize = { tiny: 10, sm: 16, md: 20, lg: 26, hero: 40 };

@@ -14,12 +14,15 @@ export const LIMITS = {
   email: 254,
 };
 
+export const TOO_MANY_STEPS = `A routine can have ${LIMITS.stepsPerRoutine} steps at most.`;
+
 export const RANGES = {
   timesPerWeek: { minimum: 1, maximum: 6 },
   intervalDays: { minimum: 2, maximum: 90 },
   cycleLength: { minimum: 21, maximum: 40 },
   periodLength: { minimum: 2, maximum: 10 },
   rating: { minimum: 1, maximum: 5 },
+  position: { minimum: 0, maximum: 2 ** 31 - 1 },
   passwordLength: { minimum: 8, maximum: 200 },
 };
 
@@ -29,3 +32,5 @@ export const DAY_MS = 86_400_000;
 export const MAX_STAMP_LEAD_MS = 5 * 60_000;
 
 export const PURGE_AFTER_DAYS = 30;
+
+export const EXPORT_FORMAT = 1;

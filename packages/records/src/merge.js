@@ -18,7 +18,9 @@ export function supersedes(incoming, held) {
     Boolean(incoming.purged) - Boolean(held.purged) ||
     stampOf(incoming) - stampOf(held) ||
     Boolean(incoming.deletedAt) - Boolean(held.deletedAt);
-  return lead === 0 ? contentOf(incoming) > contentOf(held) : lead > 0;
+  if (lead !== 0) return lead > 0;
+  // Nearly every tie is one record seen twice, which needs no sorting of keys.
+  return JSON.stringify(incoming) !== JSON.stringify(held) && contentOf(incoming) > contentOf(held);
 }
 
 /** All that stays of a deleted routine after its purge. */

@@ -103,7 +103,7 @@ export const RECORD_SCHEMAS = {
     fields: {
       id: uuid('id'),
       routineId: uuid('routineId'),
-      position: wholeNumber('position', { minimum: 0, maximum: 2 ** 31 - 1 }),
+      position: wholeNumber('position', RANGES.position),
       title: requiredText('Title', LIMITS.stepTitle),
       note: optional(text('Note', LIMITS.stepNote)),
       scheduleOverride: optional(schedule),

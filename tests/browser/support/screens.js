@@ -36,6 +36,18 @@ export function screensOf(page) {
       await expect(app.field('Password')).toBeHidden();
     },
 
+    /** Has the server answer the app's next sync with a 401. */
+    async endSession() {
+      await page.route('**/sync', (route) =>
+        route.continue({
+          headers: { ...route.request().headers(), authorization: 'Bearer ended' },
+        }),
+      );
+      await page.evaluate(() => window.dispatchEvent(new Event('online')));
+      await app.button('Sign in').waitFor();
+      await page.unroute('**/sync');
+    },
+
     async signUp(email, name = '') {
       await app.tap('Create an account');
       await app.field('Name (optional)').fill(name);

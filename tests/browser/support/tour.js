@@ -24,14 +24,19 @@ export function fullAccount() {
   ];
 }
 
-/** Visits each screen and sheet of a full account, and calls `look(name)` on it. */
-export async function tour(app, look) {
-  async function visit(name, landmark, ...taps) {
+/** `visit` makes the `taps`, waits for the `landmark`, and calls `look(name)`. */
+export const visitor = (app, look) => ({
+  async visit(name, landmark, ...taps) {
     for (const tap of taps) await (tap.click ? tap.click() : app.tap(tap));
     await expect(landmark).toBeVisible();
     await look(name);
-  }
-  const tab = (name) => app.page.getByRole('tab', { name });
+  },
+  tab: (name) => app.page.getByRole('tab', { name }),
+});
+
+/** Visits each screen and sheet of a full account. */
+export async function tour(app, look) {
+  const { visit, tab } = visitor(app, look);
 
   await visit('today', app.text('Pat it in'), app.step('Cream'), /^Note on/);
   await visit('log-period', app.button('Another day'), /^Luteal/);

@@ -19,9 +19,3 @@ export const errorsWithin = (errors, name) =>
       .filter(([field]) => field.startsWith(`${name}.`))
       .map(([field, message]) => [field.slice(name.length + 1), message]),
   );
-
-/** Typed digits as a number. Anything else stays text, for the schema to name. */
-export function typedNumber(text) {
-  const digits = text.normalize('NFKC').trim();
-  return /^\d{1,6}$/.test(digits) ? Number(digits) : text;
-}

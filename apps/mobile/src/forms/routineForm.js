@@ -1,5 +1,5 @@
 import { isInTurn, readTurn, applyTurn, startingOn } from '@selfcare/planner';
-import { LIMITS, tidyLine, tidyParagraphs } from '@selfcare/records';
+import { LIMITS, tidyLine, tidyParagraphs, TOO_MANY_STEPS } from '@selfcare/records';
 import { isCalendarDate } from '@selfcare/records/validate';
 import { hasErrors, recordErrors } from './errors.js';
 import { stepTitlesIn } from './pastedSteps.js';
@@ -49,9 +49,7 @@ export const isDraftValid = ({ routine, steps }) =>
 /** The steps with one more for each line of `text`, or an `error` if they would be too many. */
 export function withTypedSteps(steps, text, newId) {
   const titles = stepTitlesIn(text);
-  if (steps.length + titles.length > LIMITS.stepsPerRoutine) {
-    return { error: `A routine can have ${LIMITS.stepsPerRoutine} steps at most.` };
-  }
+  if (steps.length + titles.length > LIMITS.stepsPerRoutine) return { error: TOO_MANY_STEPS };
   return { steps: [...steps, ...titles.map((title) => ({ id: newId(), title, productIds: [] }))] };
 }
 
@@ -59,6 +57,12 @@ export function moved(items, from, to) {
   const reordered = [...items];
   reordered.splice(to, 0, ...reordered.splice(from, 1));
   return reordered;
+}
+
+/** The step that moves gives up its position, so that it is the one to get another. */
+export function withStepMoved(steps, from, to) {
+  const { position, ...unplaced } = steps[from];
+  return moved(steps, from, to).map((step, i) => (i === to ? unplaced : step));
 }
 
 /** The first day of a new pattern: the start date if that lies ahead or the routine `isFresh`. */

@@ -10,24 +10,32 @@ import { draftClosed, draftOpened } from '../store/slices/draft';
 import { useServices } from './useServices';
 
 const isDraftOf = (draft, routineId) =>
-  Boolean(draft) && (draft.isNew ? !routineId : draft.routine.id === routineId);
+  Boolean(draft) && (routineId ? draft.routine.id === routineId : draft.isNew);
+
+/** A draft that was cut short comes first. A new one has no id in the address that a reload keeps. */
+function draftFor(state, { routineId, isFromAddress, newId }) {
+  if (routineId) return state.leftDrafts[routineId] ?? selectWholeRoutine(state, routineId);
+  const left = isFromAddress && Object.values(state.leftDrafts).findLast(({ isNew }) => isNew);
+  return left || { routine: newRoutine(newId(), selectToday(state)), steps: [], isNew: true };
+}
 
 /** Opens the draft of a routine, or of a new one, for as long as this screen is in the stack. */
 export function useOwnDraft(routineId) {
   const store = useStore();
   const navigation = useNavigation();
-  const { key } = useRoute();
+  const { key, path } = useRoute();
   const { newId } = useServices();
 
   useLayoutEffect(() => {
     const state = store.getState();
     if (!isDraftOf(state.draft, routineId)) {
-      const opened = routineId
-        ? selectWholeRoutine(state, routineId)
-        : { routine: newRoutine(newId(), selectToday(state)), steps: [], isNew: true };
+      const opened = draftFor(state, { routineId, isFromAddress: Boolean(path), newId });
       store.dispatch(
         opened && !selectIsLocked(state)
-          ? draftOpened({ ...opened, isFresh: !hasPast(opened.routine, selectToday(state)) })
+          ? draftOpened({
+              ...opened,
+              isFresh: !hasPast((opened.original ?? opened).routine, selectToday(state)),
+            })
           : draftClosed(),
       );
     }
@@ -36,7 +44,7 @@ export function useOwnDraft(routineId) {
       const isInStack = navigation.getState()?.routes.some((route) => route.key === key);
       if (!isInStack && isDraftOf(store.getState().draft, routineId)) store.dispatch(draftClosed());
     };
-  }, [key, navigation, newId, routineId, store]);
+  }, [key, navigation, newId, path, routineId, store]);
 
   useEffect(() => {
     const state = store.getState();

@@ -1,12 +1,7 @@
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 import { RefusedEdit } from '../store/edits/commit';
-import { noticeShown } from '../store/slices/notice';
-
-export function useNotice() {
-  const dispatch = useDispatch();
-  return useCallback((text, undo) => dispatch(noticeShown({ text, undo })), [dispatch]);
-}
+import { useNotice } from './useNotice';
 
 /** Dispatches an edit and returns `{ result }`. If it is refused, says why and returns null. */
 export function useEdit() {

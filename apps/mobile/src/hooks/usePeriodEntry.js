@@ -5,7 +5,7 @@ import { hasErrors, recordErrors } from '../forms/errors';
 import { RefusedEdit } from '../store/edits/commit';
 import { selectToday } from '../store/selectors/plan';
 import { dayAndMonth } from '../text/dates';
-import { useNotice } from './useEdit';
+import { useNotice } from './useNotice';
 
 /** `save(period, thunk, movedFrom)` checks a period, stores it and offers Undo; or sets `errors`. */
 export function usePeriodEntry(onSaved) {

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { deleteRoutine, duplicateRoutine, setRoutineActive } from '../store/edits/routines';
 import { useConfirm } from './useDialog';
-import { useEdit, useNotice } from './useEdit';
+import { useEdit } from './useEdit';
+import { useNotice } from './useNotice';
 import { useGate } from './useGate';
 
 /** What can be done with a routine, the same from every screen. */

@@ -11,7 +11,6 @@ import { CrashBoundary } from '../components/common/CrashBoundary';
 import { useDialogDismissal } from '../hooks/useDialog';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useServices } from '../hooks/useServices';
-
 import { lateScreens } from './lateScreens';
 import { linking } from './linking';
 import { Tabs } from './Tabs';

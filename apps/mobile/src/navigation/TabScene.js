@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { CrashBoundary } from '../components/common/CrashBoundary';
-
 import { TabStage } from './TabStage';
 
 /** A tab is drawn when it is first shown or, sooner, in the idle time after the app has opened. */

@@ -1,14 +1,16 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { keepDrafts } from './device/keepDrafts.js';
 import { keepOutbox } from './device/keepOutbox.js';
 import { clock, readClock } from './slices/clock.js';
 import { confirmed } from './slices/confirmed.js';
 import { draft } from './slices/draft.js';
+import { leftDrafts } from './slices/leftDrafts.js';
 import { notice } from './slices/notice.js';
 import { outbox } from './slices/outbox.js';
 import { accountClosed, session } from './slices/session.js';
 import { sync } from './slices/sync.js';
 
-const slices = combineSlices(clock, confirmed, draft, notice, outbox, session, sync);
+const slices = combineSlices(clock, confirmed, draft, leftDrafts, notice, outbox, session, sync);
 
 // Nothing of one person may stay in memory for the next.
 const reducer = (state, action) =>
@@ -31,7 +33,7 @@ export function createAppStore(services) {
         thunk: { extraArgument: context },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(keepOutbox(context)),
+      }).concat(keepOutbox(context), keepDrafts(context)),
   });
   store.dispatch(readClock());
   return store;

@@ -1,4 +1,4 @@
-import { isErased, RECORD_ORDER } from '@selfcare/records';
+import { EXPORT_FORMAT, isErased, RECORD_ORDER } from '@selfcare/records';
 import { groupBy } from '@selfcare/planner';
 import { callApi } from './account.js';
 import { changesIn, toBuckets } from './buckets.js';
@@ -6,8 +6,6 @@ import { readAllConfirmed } from './device/loadBuckets.js';
 import { toInstant } from './edits/stamps.js';
 import { selectAccount } from './selectors/account.js';
 import { selectErasure } from './selectors/plan.js';
-
-const EXPORT_FORMAT = 1;
 
 /**
  * The server's export, merged with the device's records and unsynced edits. Offline it is the

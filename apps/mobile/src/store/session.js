@@ -1,9 +1,10 @@
 import { addDays } from '@selfcare/planner';
 import { completionBucket, CURRENT_BUCKETS } from './buckets.js';
-import { CHECKPOINT, eraseAccountDisk, openAccountDisk } from './device/accountDisk.js';
+import { CHECKPOINT, DRAFTS, eraseAccountDisk, openAccountDisk } from './device/accountDisk.js';
 import { DEVICE_FORMAT, readDirectory, saveAccountEntry } from './device/directory.js';
 import { readClock } from './slices/clock.js';
 import { bucketsArrived } from './slices/confirmed.js';
+import { leftDraftsLoaded } from './slices/leftDrafts.js';
 import { outboxLoaded } from './slices/outbox.js';
 import { accountClosed, accountOpened, accountsChanged } from './slices/session.js';
 import { checkpointReached } from './slices/sync.js';
@@ -37,17 +38,18 @@ const openAccount =
     const days = [today, addDays(today, -1)].map(completionBucket);
     // The outbox first: what leaves it meanwhile, in a tab that is being replaced, is in the rest.
     const outbox = await disk.loadOutbox();
-    const { [CHECKPOINT]: checkpoint, ...buckets } = await disk.read([
-      CHECKPOINT,
-      ...CURRENT_BUCKETS,
-      ...days,
-    ]);
+    const {
+      [CHECKPOINT]: checkpoint,
+      [DRAFTS]: drafts,
+      ...buckets
+    } = await disk.read([CHECKPOINT, DRAFTS, ...CURRENT_BUCKETS, ...days]);
     if (timing) checkpoint.clockOffset = correctedOffset(checkpoint.clockOffset ?? 0, timing);
 
     dispatch(closeAccount('loading'));
     dispatch(outboxLoaded(outbox));
     dispatch(checkpointReached(checkpoint));
     dispatch(bucketsArrived(buckets));
+    dispatch(leftDraftsLoaded(drafts));
     context.account = { userId, disk, api: dispatch(sessionApi(token, disk)) };
     dispatch(accountOpened({ userId, offersPassword }));
   };
@@ -99,27 +101,26 @@ export const removeFromDevice =
     await dispatch(saveAccountEntry(userId, null));
   };
 
+// The id is given, since a 401 may have closed the account meanwhile.
 const leaveDevice =
-  () =>
-  async (dispatch, _, { services, account }) => {
+  (userId) =>
+  async (dispatch, _, { services }) => {
     await services.sessionToken.clear();
     dispatch(closeAccount('loading'));
-    await dispatch(removeFromDevice(account.userId)).finally(() =>
-      dispatch(closeAccount('signedOut')),
-    );
+    await dispatch(removeFromDevice(userId)).finally(() => dispatch(closeAccount('signedOut')));
   };
 
 export const signOut =
   () =>
-  async (dispatch, _, { account: { api } }) => {
-    await dispatch(leaveDevice());
+  async (dispatch, _, { account: { api, userId } }) => {
+    await dispatch(leaveDevice(userId));
     // Offline, the token is gone all the same, and its session runs out unused.
     await api.logout().catch(() => {});
   };
 
 export const deleteAccount =
   () =>
-  async (dispatch, _, { account: { api } }) => {
+  async (dispatch, _, { account: { api, userId } }) => {
     await api.deleteAccount();
-    await dispatch(leaveDevice());
+    await dispatch(leaveDevice(userId));
   };

@@ -1,12 +1,22 @@
 import { addDays, daysBetween } from '@selfcare/planner';
 
+/** Until this time it is still the evening before. */
+export const NIGHT_ENDS = '04:00';
+
 const A_SUNDAY = '2023-01-01';
 
-/** Formats in the device's locale. In UTC, because a calendar date has no zone to be moved by. */
+/**
+ * Formats in the device's locale, and the month grid's calendar. In UTC, because a calendar date has
+ * no zone to be moved by.
+ */
 function formatter(options) {
   let format;
   return (date) => {
-    format ??= new Intl.DateTimeFormat(undefined, { timeZone: 'UTC', ...options });
+    format ??= new Intl.DateTimeFormat(undefined, {
+      timeZone: 'UTC',
+      calendar: 'gregory',
+      ...options,
+    });
     return format.format(Date.parse(date));
   };
 }

@@ -1,5 +1,5 @@
-import { daysBetween, isInTurn, reminderTimeOf, weekdaysOf } from '@selfcare/planner';
-import { dayAndMonth, relativeDate, timeOfDay } from './dates.js';
+import { daysBetween, isInTurn, weekdaysOf } from '@selfcare/planner';
+import { dayAndMonth, relativeDate } from './dates.js';
 import { PHASE, SLOT } from './labels.js';
 import { dotted, listed, lowerFirst } from './words.js';
 
@@ -63,11 +63,6 @@ export function describeHeadStart({ kind, anchorDate, intervalDays, daysOn }, st
   const daysIn =
     kind === 'everyNDays' && daysOn > 1 && daysBetween(anchorDate, startDate) % intervalDays;
   return daysIn > 0 && `Begins on day ${daysIn + 1} of its ${intervalDays}`;
-}
-
-export function describeRoutine(routine, steps) {
-  const time = reminderTimeOf(routine);
-  return dotted(describeDays(routine, steps), time && `Reminder at ${timeOfDay(time)}`);
 }
 
 export const describeDates = (dates, today) =>

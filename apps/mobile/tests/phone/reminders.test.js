@@ -34,7 +34,7 @@ test.each([
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 
   await tap('Save routine');
-  expect(screen.getByText(/Reminder at/)).toBeVisible();
+  expect(screen.getByText(/^Reminder at .* · Not allowed on this device$/)).toBeVisible();
   expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
 });
 

@@ -1,12 +1,11 @@
 import { Readable } from 'node:stream';
+import { EXPORT_FORMAT } from '@selfcare/records';
 import { RECORD_TYPES } from '@selfcare/records/validate';
 import { pushTokensOf } from '../db/pushTokens.js';
 import { toOwnedRecord } from '../db/recordRows.js';
 import { readType } from '../db/records.js';
 import { sharesOf } from '../db/shares.js';
 import { accountView, iso } from './views.js';
-
-const FORMAT = 1;
 
 const shareView = (share) => ({
   id: share.id,
@@ -34,7 +33,7 @@ async function* exportText(db, userId, summary) {
 export async function exportAccount({ server, user }, reply) {
   const { db } = server;
   const summary = {
-    format: FORMAT,
+    format: EXPORT_FORMAT,
     exportedAt: iso(server.now()),
     ...accountView(server, user),
     shares: (await sharesOf(db, user.id).orderBy('created_at')).map(shareView),

@@ -1,6 +1,6 @@
 import { useDispatch, useStore } from 'react-redux';
 import { useConfirm } from '../../hooks/useDialog';
-import { useNotice } from '../../hooks/useEdit';
+import { useNotice } from '../../hooks/useNotice';
 import { useTask } from '../../hooks/useTask';
 import { forgetExport } from '../../services/saveFile';
 import { selectHasUnsynced } from '../../store/selectors/account';
@@ -44,6 +44,8 @@ export function LeaveCard() {
         new Promise((resolve) => setTimeout(resolve, LAST_SYNC_MS)),
       ]);
     }
+    // That sync may have ended the session. Welcome then offers to remove the data, with a warning.
+    if (!store.getState().session.userId) return;
     if (!hasUnsynced() || (await confirm(UNSYNCED))) await leave(signOut());
   }
 
@@ -63,7 +65,7 @@ export function LeaveCard() {
         icon="trash-outline"
         tone="error"
         title="Delete account"
-        description="Removes everything, everywhere"
+        description="Removes it from the server and this device"
         endIcon={null}
         onPress={() => task.run(deleteIfSure)}
       />

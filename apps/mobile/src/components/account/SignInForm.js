@@ -2,7 +2,7 @@ import { RANGES, tidyLine } from '@selfcare/records';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useAccountForm } from '../../hooks/useAccountForm';
-import { useNotice } from '../../hooks/useEdit';
+import { useNotice } from '../../hooks/useNotice';
 import { requestCode, signIn } from '../../store/session';
 import { Button } from '../common/Button';
 import { ErrorText } from '../common/Field';

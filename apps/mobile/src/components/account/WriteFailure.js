@@ -13,8 +13,8 @@ export function WriteFailure() {
   const { top } = useSafeAreaInsets();
   if (!useSelector((state) => state.sync.writeFailed)) return null;
   return (
-    <Row role="alert" style={[styles.banner, { paddingTop: top + space.sm }]}>
-      <Stack grow>
+    <Row role="alert" gap="xs" wrap style={[styles.banner, { paddingTop: top + space.sm }]}>
+      <Stack grow style={styles.text}>
         <Text variant="label" tone="error">
           Your last change couldn’t be saved on this device. Its storage may be full.
         </Text>
@@ -26,4 +26,5 @@ export function WriteFailure() {
 
 const useStyles = themed((colors) => ({
   banner: { backgroundColor: colors.card, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  text: { flexBasis: '60%' },
 }));

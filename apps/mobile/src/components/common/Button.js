@@ -74,7 +74,7 @@ const useStyles = themed((colors) => ({
   outline: { borderWidth: stroke.thick, borderColor: colors.accentText },
   danger: { borderWidth: stroke.thick, borderColor: colors.error },
   plain: { minHeight: size.touch, paddingHorizontal: space.sm },
-  grow: { flexGrow: 1, flexBasis: size.chip, minWidth: 'auto' },
+  grow: { flexGrow: 1, flexBasis: size.shortLabel, minWidth: 'auto' },
   fill: { borderRadius: radius.md },
   label: { flexShrink: 1 },
   icon: { width: size.touch, alignItems: 'center' },

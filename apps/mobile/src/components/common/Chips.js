@@ -59,12 +59,7 @@ export function Choice({ label, options, value, onChange, multiple, layout = 'fi
 export function ChipStrip({ children }) {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-
-      style={styles.strip}
-      contentContainerStyle={styles.stripContent}
-    >
+    <ScrollView horizontal style={styles.strip} contentContainerStyle={styles.stripContent}>
       {children}
     </ScrollView>
   );

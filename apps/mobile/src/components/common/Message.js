@@ -65,6 +65,5 @@ export function Failure({ error, onRetry }) {
 const styles = StyleSheet.create({
   card: { padding: space.xl, gap: space.lg },
   centered: { alignItems: 'center' },
-
   loading: { padding: space.xxl },
 });

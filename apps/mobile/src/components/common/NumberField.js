@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { size, space } from '../../../styles';
-import { typedNumber } from '../../forms/errors';
+import { typedNumber } from '../../forms/typedNumber';
 import { lowerFirst } from '../../text/words';
 import { IconButton } from './Button';
 import { Field } from './Field';
@@ -51,6 +51,6 @@ export function NumberField({ label, name = label, unit, value, range, error, on
 }
 
 const styles = StyleSheet.create({
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: size.chip },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: size.shortLabel },
   input: { width: size.numberInput, paddingHorizontal: space.xs, textAlign: 'center' },
 });

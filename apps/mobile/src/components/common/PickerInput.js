@@ -46,7 +46,7 @@ export function PickerInput({ mode, label, value, max, error, onChange }) {
     if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker);
     // iOS reports no choice of the day that is already marked.
     if (!value) onChange(today);
-    setIsOpen(!isOpen);
+    setIsOpen(!value || !isOpen);
   }
 
   return (

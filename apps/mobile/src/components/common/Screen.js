@@ -22,7 +22,7 @@ function useReveal(refusals) {
       if (revealed.current === refusals) return;
       revealed.current = refusals;
       view.measureLayout(content.current, (_, y) =>
-        scroller.current?.scrollTo({ y: Math.max(0, y - size.chip), animated: false }),
+        scroller.current?.scrollTo({ y: Math.max(0, y - size.revealMargin), animated: false }),
       );
     },
     [refusals],

@@ -21,7 +21,6 @@ export function Sheet({ isOpen, title, cancelLabel = 'Cancel', onClose, children
     <Modal
       isVisible={isOpen}
       aria-label={title}
-
       onBackButtonPress={onClose}
       animationInTiming={timing}
       animationOutTiming={1}

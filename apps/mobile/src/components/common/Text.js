@@ -17,7 +17,6 @@ export const Hint = (props) => <Text variant="small" tone="muted" {...props} />;
 
 const styles = StyleSheet.create({
   ...type,
-
   // Without it, a browser lets one long word push its row off the screen.
   wrapping: { minWidth: 0 },
   centered: { textAlign: 'center' },

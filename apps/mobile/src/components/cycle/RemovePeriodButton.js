@@ -1,4 +1,5 @@
-import { useEdit, useNotice } from '../../hooks/useEdit';
+import { useEdit } from '../../hooks/useEdit';
+import { useNotice } from '../../hooks/useNotice';
 import { changePeriods } from '../../store/edits/cycle';
 import { Button } from '../common/Button';
 

@@ -13,10 +13,11 @@ import {
   withStart,
   withTypedSteps,
 } from '../../forms/routineForm';
-import { useEdit, useNotice } from '../../hooks/useEdit';
+import { useEdit } from '../../hooks/useEdit';
+import { useNotice } from '../../hooks/useNotice';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServices } from '../../hooks/useServices';
-import { changedFields, hasFields } from '../../store/edits/changedFields';
+import { hasFields, isDraftEdited } from '../../store/edits/changedFields';
 import { saveRoutine } from '../../store/edits/routines';
 import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
 import { selectLive } from '../../store/selectors/records';
@@ -38,10 +39,6 @@ import { PhasesCard } from './PhasesCard';
 import { ReminderCard } from './ReminderCard';
 import { StepsCard } from './StepsCard';
 
-const isEdited = ({ original, routine, steps }) =>
-  hasFields(changedFields(original.routine, routine)) ||
-  hasFields(changedFields(original, { steps }));
-
 export function RoutineForm({ draft }) {
   const { routine, steps, isNew } = draft;
   const navigation = useNavigation();
@@ -53,7 +50,7 @@ export function RoutineForm({ draft }) {
   const cycleSettings = useSelector(selectCycleSettings);
   const [entry, setEntry] = useState({ text: '' });
   const [refusals, setRefusals] = useState(0);
-  const leave = useLeaveGuard(isEdited(draft) || entry.text.trim() !== '');
+  const leave = useLeaveGuard(isDraftEdited(draft) || entry.text.trim() !== '');
 
   const errors = routineErrors(routine);
   const { name: nameError, reminderTime: reminderError, ...timingErrors } = errors;

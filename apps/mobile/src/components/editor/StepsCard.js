@@ -3,7 +3,7 @@ import { isInTurn } from '@selfcare/planner';
 import { useCallback, useMemo } from 'react';
 import { useStore } from 'react-redux';
 import { LINE_BREAK } from '../../forms/pastedSteps';
-import { moved } from '../../forms/routineForm';
+import { withStepMoved } from '../../forms/routineForm';
 import { draftChanged } from '../../store/slices/draft';
 import { Button, IconButton } from '../common/Button';
 import { Card } from '../common/Card';
@@ -23,7 +23,9 @@ export function StepsCard({ routine, steps, isTimingValid, entry }) {
   const open = useCallback((stepId) => navigation.navigate('StepEditor', { stepId }), [navigation]);
   const move = useCallback(
     (from, to) =>
-      store.dispatch(draftChanged({ steps: moved(store.getState().draft.steps, from, to) })),
+      store.dispatch(
+        draftChanged({ steps: withStepMoved(store.getState().draft.steps, from, to) }),
+      ),
     [store],
   );
 

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { selectToday } from '../../store/selectors/plan';
 import { CATEGORY, SLOT } from '../../text/labels';
-import { describeBounds, describePhases, describeRoutine } from '../../text/schedules';
+import { describeBounds, describeDays, describePhases } from '../../text/schedules';
 import { dotted } from '../../text/words';
 import { Stack } from '../common/Stack';
 import { Hint, Text } from '../common/Text';
@@ -14,7 +14,7 @@ export function RoutineFacts({ routine, steps, children }) {
       <Text variant="strong">
         {dotted(CATEGORY[routine.category].label, SLOT[routine.timeSlot].label)}
       </Text>
-      <Hint>{describeRoutine(routine, steps)}</Hint>
+      <Hint>{describeDays(routine, steps)}</Hint>
       {limits ? <Hint>{limits}</Hint> : null}
       {children}
     </Stack>

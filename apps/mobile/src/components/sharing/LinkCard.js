@@ -1,6 +1,6 @@
 import { wallClockAt } from '@selfcare/planner';
 import { useDispatch, useSelector } from 'react-redux';
-import { useNotice } from '../../hooks/useEdit';
+import { useNotice } from '../../hooks/useNotice';
 import { useTask } from '../../hooks/useTask';
 import { copyLink } from '../../services/copyLink';
 import { callApi } from '../../store/account';

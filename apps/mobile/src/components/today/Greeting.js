@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { selectAccount } from '../../store/selectors/account';
 import { selectToday } from '../../store/selectors/plan';
-import { fullDate } from '../../text/dates';
+import { fullDate, NIGHT_ENDS } from '../../text/dates';
 import { Stack } from '../common/Stack';
 import { Text } from '../common/Text';
 
@@ -9,7 +9,7 @@ function selectGreeting(state) {
   const { time } = state.clock;
   const { displayName } = selectAccount(state).user;
   const part =
-    time < '04:00' || time >= '18:00' ? 'evening' : time < '12:00' ? 'morning' : 'afternoon';
+    time < NIGHT_ENDS || time >= '18:00' ? 'evening' : time < '12:00' ? 'morning' : 'afternoon';
   return displayName ? `Good ${part}, ${displayName}` : `Good ${part}`;
 }
 

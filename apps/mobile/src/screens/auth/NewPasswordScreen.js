@@ -5,7 +5,7 @@ import { ErrorText } from '../../components/common/Field';
 import { Screen } from '../../components/common/Screen';
 import { PasswordField } from '../../components/common/TextField';
 import { useAccountForm } from '../../hooks/useAccountForm';
-import { useNotice } from '../../hooks/useEdit';
+import { useNotice } from '../../hooks/useNotice';
 import { callApi } from '../../store/account';
 import { passwordOfferEnded } from '../../store/slices/session';
 

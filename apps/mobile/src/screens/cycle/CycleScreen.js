@@ -10,9 +10,9 @@ import { CycleSummary } from '../../components/cycle/CycleSummary';
 import { LastStartForm } from '../../components/cycle/LastStartForm';
 import { LogPeriodSheet } from '../../components/cycle/LogPeriodSheet';
 import { useConfirm } from '../../hooks/useDialog';
-import { useNotice } from '../../hooks/useEdit';
+import { useNotice } from '../../hooks/useNotice';
 import { changeCycleSettings, eraseCycleData } from '../../store/edits/cycle';
-import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
+import { selectCycleSettings, selectPeriods, selectToday } from '../../store/selectors/plan';
 
 const ERASURE = {
   title: 'Erase your cycle data?',
@@ -26,6 +26,8 @@ export function CycleScreen() {
   const confirm = useConfirm();
   const notify = useNotice();
   const settings = useSelector(selectCycleSettings);
+  // A device that had not heard of an erasure can leave a period without settings.
+  const hasPeriods = useSelector(selectPeriods).length > 0;
   const today = useSelector(selectToday);
   const [isLogging, setIsLogging] = useState(false);
   const isOn = Boolean(settings?.enabled);
@@ -56,7 +58,9 @@ export function CycleScreen() {
       )}
       {isOn && <CycleRows settings={settings} today={today} />}
       <Hint centered>Phases are estimates for planning, not for contraception or diagnosis.</Hint>
-      {settings && <Button label="Erase cycle data" tone="danger" onPress={erase} />}
+      {(settings || hasPeriods) && (
+        <Button label="Erase cycle data" tone="danger" onPress={erase} />
+      )}
       {isLogging && <LogPeriodSheet onClose={() => setIsLogging(false)} />}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { reminderTimeOf } from '@selfcare/planner';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
 import { Card, SectionTitle } from '../../components/common/Card';
@@ -5,6 +6,7 @@ import { Missing } from '../../components/common/Missing';
 import { Screen } from '../../components/common/Screen';
 import { Row } from '../../components/common/Stack';
 import { Switch } from '../../components/common/Switch';
+import { ReminderLine } from '../../components/routines/ReminderLine';
 import { RoutineFacts } from '../../components/routines/RoutineFacts';
 import { RoutineStatus } from '../../components/routines/RoutineStatus';
 import { StepDetails } from '../../components/routines/StepDetails';
@@ -18,6 +20,7 @@ export function RoutineDetailScreen({ navigation, route }) {
   const whole = useSelector((state) => selectWholeRoutine(state, routineId));
   if (!whole) return <Missing what="routine" />;
   const { routine, steps } = whole;
+  const reminderTime = reminderTimeOf(routine);
   const showCopy = (copyId) => navigation.replace('RoutineDetail', { routineId: copyId });
 
   return (
@@ -28,6 +31,7 @@ export function RoutineDetailScreen({ navigation, route }) {
       <Card>
         <Row>
           <RoutineFacts routine={routine} steps={steps}>
+            {reminderTime && <ReminderLine time={reminderTime} />}
             <RoutineStatus routine={routine} steps={steps} />
           </RoutineFacts>
           <Switch

@@ -7,7 +7,7 @@ import { ErrorText } from '../../components/common/Field';
 import { Failure, Loading, Message } from '../../components/common/Message';
 import { Screen } from '../../components/common/Screen';
 import { Hint } from '../../components/common/Text';
-import { useNotice } from '../../hooks/useEdit';
+import { useNotice } from '../../hooks/useNotice';
 import { useServices } from '../../hooks/useServices';
 import { useLoaded, useTask } from '../../hooks/useTask';
 import { purchase, refreshAccount, restorePurchase } from '../../store/account';

@@ -7,7 +7,7 @@ import { NotificationsOff } from '../../components/account/NotificationsOff';
 import { Card, Divider } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
 import { ListPage, TabTitle } from '../../components/common/Page';
-import { useNotice } from '../../hooks/useEdit';
+import { useNotice } from '../../hooks/useNotice';
 import { useReminderPermission } from '../../hooks/useReminderPermission';
 import { useTask } from '../../hooks/useTask';
 import { saveExport } from '../../services/saveFile';

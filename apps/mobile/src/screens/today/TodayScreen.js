@@ -10,6 +10,7 @@ import { PasswordOffer, TrialLine } from '../../components/today/AccountNotices'
 import { EmptyToday } from '../../components/today/EmptyToday';
 import { FirstSync } from '../../components/today/FirstSync';
 import { Greeting } from '../../components/today/Greeting';
+import { LeftDrafts } from '../../components/today/LeftDrafts';
 import { useLastEvening } from '../../hooks/useLastEvening';
 import { usePlannedDays } from '../../hooks/usePlannedDays';
 import { useRoutineActions } from '../../hooks/useRoutineActions';
@@ -41,6 +42,7 @@ export function TodayScreen() {
           <PhaseChip />
           <TrialLine />
           <PasswordOffer />
+          <LeftDrafts />
         </>
       }
       items={items}

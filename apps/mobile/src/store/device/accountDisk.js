@@ -3,6 +3,7 @@ import { createPersistoid, getStoredState } from 'redux-persist';
 import { storedObject } from './storedShape.js';
 
 export const CHECKPOINT = 'checkpoint';
+export const DRAFTS = 'drafts';
 const OUTBOX = 'outbox';
 
 const prefixOf = (userId) => `user/${userId}/`;

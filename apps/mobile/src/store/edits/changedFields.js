@@ -9,3 +9,7 @@ export const changedFields = (original, edited) =>
   );
 
 export const hasFields = (fields) => Object.keys(fields).length > 0;
+
+export const isDraftEdited = ({ original, routine, steps }) =>
+  hasFields(changedFields(original.routine, routine)) ||
+  hasFields(changedFields(original, { steps }));

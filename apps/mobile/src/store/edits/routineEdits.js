@@ -2,19 +2,7 @@ import { isLive } from '@selfcare/records';
 import { selectRecord } from '../selectors/records.js';
 import { changedFields, hasFields } from './changedFields.js';
 import { deleted } from './commit.js';
-
-/** Gives steps rising positions and moves as few as it can, to spare other devices' edits. */
-function positioned(steps, originals) {
-  const places = steps
-    .filter(({ id }) => originals.has(id))
-    .map(({ id }) => originals.get(id).position)
-    .sort((a, b) => a - b);
-  let position = -1;
-  return steps.map((step) => {
-    position = Math.max(position + 1, originals.has(step.id) ? places.shift() : 0);
-    return { ...step, position };
-  });
-}
+import { positioned } from './positions.js';
 
 /** Only the fields that the person changed are laid over the record as it is now. */
 function recordEdits(state, type, original, edited) {
@@ -55,15 +43,17 @@ export function routineEdits(state, original, edited) {
   const kept = new Set(edited.steps.map(({ id }) => id));
   return [
     ...recordEdits(state, 'routine', original.routine, edited.routine),
-    ...positioned(edited.steps, originals).flatMap(({ productIds = [], ...fields }) => {
-      const step = { ...fields, routineId: edited.routine.id };
-      const stepBefore = originals.get(step.id) ?? {};
-      const isStored = Boolean(selectRecord(state, 'step', step));
-      return [
-        ...recordEdits(state, 'step', stepBefore, step),
-        ...tagEdits(state, step, (isStored && stepBefore.productIds) || [], productIds),
-      ];
-    }),
+    ...positioned(edited.steps, ({ id }) => originals.has(id)).flatMap(
+      ({ productIds = [], ...fields }) => {
+        const step = { ...fields, routineId: edited.routine.id };
+        const stepBefore = originals.get(step.id) ?? {};
+        const isStored = Boolean(selectRecord(state, 'step', step));
+        return [
+          ...recordEdits(state, 'step', stepBefore, step),
+          ...tagEdits(state, step, (isStored && stepBefore.productIds) || [], productIds),
+        ];
+      },
+    ),
     ...original.steps
       .filter(({ id }) => !kept.has(id))
       .flatMap((step) => removalEdits(state, 'step', step)),

@@ -1,5 +1,5 @@
 import { startingOn, whyNotToday } from '@selfcare/planner';
-import { blueprintOf, isLive, LIMITS } from '@selfcare/records';
+import { blueprintOf, isLive, LIMITS, TOO_MANY_STEPS } from '@selfcare/records';
 import { copyName } from '../../text/copyName.js';
 import {
   selectLive,
@@ -8,6 +8,7 @@ import {
   selectWholeRoutine,
 } from '../selectors/records.js';
 import { readClock } from '../slices/clock.js';
+import { leftDraftDiscarded } from '../slices/leftDrafts.js';
 import { commit, deleted, RefusedEdit } from './commit.js';
 import { routineEdits } from './routineEdits.js';
 import { correctedNow, toInstant } from './stamps.js';
@@ -30,9 +31,7 @@ export const saveRoutine =
     if (!isLive(stored) && selectRoutines(state).length >= LIMITS.routines) {
       throw new RefusedEdit(`You can have ${LIMITS.routines} routines at most. Delete one first.`);
     }
-    if (steps.length > LIMITS.stepsPerRoutine) {
-      throw new RefusedEdit(`A routine can have ${LIMITS.stepsPerRoutine} steps at most.`);
-    }
+    if (steps.length > LIMITS.stepsPerRoutine) throw new RefusedEdit(TOO_MANY_STEPS);
     const createdAt = toInstant(correctedNow(state, services.clock));
     const edited = { routine: stored ? routine : { ...routine, createdAt }, steps };
     const edits = routineEdits(state, original, edited).map((edit) => ({
@@ -59,6 +58,7 @@ export const setRoutineActive = (id, isActive) => (dispatch, getState) => {
 export const deleteRoutine = (id) => (dispatch, getState) => {
   const routine = selectLive(getState(), 'routine', { id });
   if (routine) dispatch(commit([{ type: 'routine', record: deleted(routine) }]));
+  dispatch(leftDraftDiscarded(id));
 };
 
 const saveCopy =
@@ -84,7 +84,9 @@ export const duplicateRoutine = (id) => (dispatch, getState) => {
   const asItIs = blueprintOf(routine, steps);
   // A course that is over is copied to be run again.
   const blueprint =
-    whyNotToday({ routine, steps }, today)?.reason === 'ended' ? startingOn(asItIs, today) : asItIs;
+    whyNotToday({ routine, steps }, today)?.reason === 'ended'
+      ? startingOn(asItIs, today, today)
+      : asItIs;
   return dispatch(
     saveCopy({
       routine: {

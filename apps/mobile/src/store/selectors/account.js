@@ -30,4 +30,6 @@ export const selectOutbox = createSelector(
   },
 );
 
-export const selectHasUnsynced = (state) => Object.keys(state.outbox.pending).length > 0;
+/** Whether the server may lack something: an edit, or what it lost in a restore. */
+export const selectHasUnsynced = ({ outbox, sync }) =>
+  Object.keys(outbox.pending).length > 0 || Boolean(sync.checkpoint.resend);

@@ -14,8 +14,12 @@ export function selectBucket({ confirmed, outbox }, name) {
 }
 
 /** The record, live or deleted, that has the identifying fields of `identity`. */
-export const selectRecord = (state, type, identity) =>
-  selectBucket(state, bucketOf(type, identity))[recordKey(type, identity)];
+export function selectRecord(state, type, identity) {
+  const bucket = selectBucket(state, bucketOf(type, identity));
+  const key = recordKey(type, identity);
+  // An id from a web address can be any word, such as "constructor".
+  return Object.hasOwn(bucket, key) ? bucket[key] : undefined;
+}
 
 export function selectLive(state, type, identity) {
   const record = selectRecord(state, type, identity);

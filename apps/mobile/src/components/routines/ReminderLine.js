@@ -1,0 +1,16 @@
+import { useSelector } from 'react-redux';
+import { useReminderPermission } from '../../hooks/useReminderPermission';
+import { selectIsLocked } from '../../store/selectors/account';
+import { timeOfDay } from '../../text/dates';
+import { dotted } from '../../text/words';
+import { Hint } from '../common/Text';
+
+/** When a routine's reminder rings, and what keeps it from ringing. */
+export function ReminderLine({ time }) {
+  const isLocked = useSelector(selectIsLocked);
+  const { permission = 'granted' } = useReminderPermission();
+  const obstacle = isLocked
+    ? 'Needs Premium'
+    : permission !== 'granted' && 'Not allowed on this device';
+  return <Hint>{dotted(`Reminder at ${timeOfDay(time)}`, obstacle)}</Hint>;
+}

@@ -1,0 +1,5 @@
+/** Typed digits as a number. Anything else stays text, for the schema to name. */
+export function typedNumber(text) {
+  const digits = text.normalize('NFKC').trim();
+  return /^\d{1,6}$/.test(digits) ? Number(digits) : text;
+}

@@ -1,0 +1,13 @@
+import { clock } from '../../../src/services/clock';
+
+test.each([
+  ['Europe/Berlin', 'Europe/Berlin'],
+  ['Etc/Unknown', 'UTC'],
+  [undefined, 'UTC'],
+])('a system whose zone is %s runs on %s', (timeZone, expected) => {
+  const zone = jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
+    .mockReturnValue({ timeZone });
+  expect(clock.timeZone()).toBe(expected);
+  zone.mockRestore();
+});

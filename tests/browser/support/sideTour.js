@@ -1,0 +1,88 @@
+import { expect } from '@playwright/test';
+import { EMAIL } from './fixtures.js';
+import { visitor } from './tour.js';
+
+/** Makes the server turn down each change, as one with stricter rules would. */
+const spoilChanges = (route) => {
+  const body = route.request().postDataJSON();
+  for (const { record } of body.changes) record.unknownField = true;
+  return route.continue({ postData: JSON.stringify(body) });
+};
+
+/** Runs in the page, and lasts until it is loaded again. */
+function breakStorage(method) {
+  IDBObjectStore.prototype[method] = () => {
+    throw new DOMException('The disk is busy.', 'UnknownError');
+  };
+}
+
+/** From Welcome, visits what a new person sees and what shows when things go wrong. */
+export async function sideTour(world, app, look) {
+  const { page } = app;
+  const { visit, tab } = visitor(app, look);
+  page.on('dialog', (dialog) => dialog.accept());
+
+  await page.goto('/s/unknown');
+  await visit('welcome-shared', app.text('Someone shared'));
+  await app.field('Email').fill(EMAIL);
+  await visit('code', app.field('Code'), /Get a code/);
+  await app.field('Code').fill(world.codeFor(EMAIL));
+  await visit('link-gone', app.text('no longer available'), 'Continue');
+  await visit('empty-today', app.button('Create routine'), 'Back');
+  await visit('new-password', page.getByRole('alert'), 'Set a password', 'Save password');
+  await visit('empty-calendar', app.text('Nothing planned on'), 'Back', tab('Calendar'));
+  await visit('empty-shelf', app.button('Add product'), tab('Shelf'));
+  await visit('display-name', app.field('Display name'), tab('Settings'), /^Display name/);
+  await visit('cycle-off', app.toggle('Track my cycle'), 'Cancel', /^Cycle/);
+  await visit('cycle-start', app.field('Last period start'), app.toggle('Track my cycle'));
+  await app.field('Last period start').fill('2027-02-20');
+  await visit('cycle-lengths', page.getByRole('dialog'), 'Save', /^Average cycle length/);
+  await visit('last-period', app.button('Remove this period'), 'Cancel', /^Last period start/);
+  await visit('empty-routines', app.button('Create routine'), 'Cancel', 'Back', tab('Routines'));
+  await visit('new-routine', app.button('Skin cycling'), 'Create routine');
+  await visit('reminder', app.field('Reminder time'), 'Skin cycling', app.toggle('Reminder'));
+
+  await page.goto('/today');
+  await visit('left-draft', app.button('Continue editing'));
+  for (const name of ['Continue editing', 'Save routine', 'Share', 'Create link'])
+    await app.tap(name);
+  await expect(app.button('Copy link')).toBeVisible();
+  await page.goto('/settings/links');
+  await visit('links', app.button('Revoke'));
+
+  await page.route('**/sync', spoilChanges);
+  await page.goto('/routines');
+  await visit('set-aside', app.button('Send them again'), app.toggle('Skin cycling'), /See why/);
+  await page.unroute('**/sync');
+  await visit('nothing-set-aside', app.text('Nothing is set aside'), 'Send them again');
+
+  await page.context().setOffline(true);
+  await visit('offline', app.heading("You're offline"), 'Back', tab('Settings'), /^Shared links/);
+  await page.evaluate(breakStorage, 'put');
+  await visit(
+    'write-failed',
+    page.getByRole('alert'),
+    'Back',
+    tab('Routines'),
+    app.toggle('Skin cycling'),
+  );
+  await page.context().setOffline(false);
+  await page.reload();
+  await expect(app.heading('Routines')).toBeVisible();
+
+  const otherTab = await page.context().newPage();
+  await otherTab.goto('/today');
+  await otherTab.getByRole('button', { name: 'Use here' }).click();
+  await visit('other-tab', app.button('Use here'));
+  await page.evaluate(breakStorage, 'get');
+  await visit('load-failed', app.heading("Your data couldn't be opened"), 'Use here');
+  await otherTab.close();
+
+  await world.travelTo('2027-03-20T09:00:00Z');
+  await page.goto('/today');
+  await visit('trial-ended', app.text('Your reminders have stopped'));
+  await page.goto('/routines/unknown');
+  await visit('missing', app.heading('No such routine'));
+  await app.endSession();
+  await visit('signed-out', app.button('Remove it from this device'));
+}
