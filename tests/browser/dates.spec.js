@@ -106,3 +106,43 @@ test('titles follow the month grid in a locale with another calendar', async ({ 
   const app = await world.signedIn({ locale: 'en-GB-u-ca-persian' });
   await expect(app.heading('Monday 1 March')).toBeVisible();
 });
+
+test('at midnight a picked today moves on, and a month being read stays', async ({ world }) => {
+  const app = await world.signedIn();
+  await app.tab('Calendar');
+  await app.tap(/ 2 March$/);
+  await app.tap(/ 1 March, today$/);
+  await app.tap('Next month');
+  await world.travelTo('2027-03-02T07:00:00Z');
+  await expect(app.heading('Tuesday 2 March')).toBeVisible();
+  await expect(app.text('April 2027')).toBeVisible();
+});
+
+test('a past day does not list a step that was checked, unchecked and switched off', async ({
+  world,
+}) => {
+  const app = await world.signedIn({
+    changes: [...routine('Old', ['Pill'], { startDate: '2027-03-01' }), ...routine('Skin', ['A'])],
+  });
+  await app.step('Pill').click();
+  await app.step('Pill').click();
+  await app.tab('Routines');
+  await app.toggle('Old').click();
+  await world.travelTo('2027-03-02T07:00:00Z');
+  await app.tab('Calendar');
+  await expect(app.heading('Tuesday 2 March')).toBeVisible();
+  await app.tap(/ 1 March/);
+  await expect(app.text('Yesterday')).toBeVisible();
+  await app.expectSteps(['A']);
+});
+
+test('dragging the month with a mouse turns it, and picks no day', async ({ world }) => {
+  const app = await world.signedIn();
+  await app.tab('Calendar');
+  await app.button(/ 14 March/).hover();
+  await app.page.mouse.down();
+  await app.page.mouse.move(80, (await app.button(/ 14 March/).boundingBox()).y + 22, { steps: 8 });
+  await app.page.mouse.up();
+  await expect(app.text('April 2027')).toBeVisible();
+  await expect(app.heading('Monday 1 March')).toBeVisible();
+});

@@ -55,3 +55,36 @@ test('tabs and months that were drawn ahead show the edits made since', async ({
   await expect(aprilDay).toBeVisible();
   await expect(aprilDay).not.toHaveAttribute('aria-label', /steps planned/);
 });
+
+test('Today goes back to its top on a tap of its tab, and on a new day', async ({ world }) => {
+  const app = await world.signedIn({ changes: numbered(12) });
+  await scrollTo(app, app.step('Step 12'));
+  await app.tab('Today');
+  await expect(app.heading('Monday 1 March')).toBeInViewport();
+
+  await scrollTo(app, app.step('Step 12'));
+  await app.tab('Calendar');
+  await world.travelTo('2027-03-02T07:00:00Z');
+  await expect(app.heading('Tuesday 2 March')).toBeVisible();
+  await app.tab('Today');
+  await expect(app.heading('Tuesday 2 March')).toBeInViewport();
+});
+
+test('a long day offers to skip to the evening, and the next day is whole', async ({ world }) => {
+  const morning = [...'ABCDEFG'];
+  const changes = [
+    ...routine('Early', morning),
+    ...routine('Late', ['Z'], { timeSlot: 'evening' }),
+  ];
+  const app = await world.signedIn({ changes });
+  await expect(app.button(/^Skip to/)).toBeHidden();
+  await world.travelTo('2027-03-01T21:00:00Z');
+  await app.tap(/Skip to this evening/);
+  await app.expectSteps(['Z']);
+  await app.tap(/Show earlier steps/);
+  await app.expectSteps([...morning, 'Z']);
+
+  await app.tap(/Skip to this evening/);
+  await world.travelTo('2027-03-02T21:00:00Z');
+  await app.expectSteps([...morning, 'Z']);
+});

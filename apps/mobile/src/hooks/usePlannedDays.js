@@ -17,6 +17,15 @@ function useBucketsLoaded(names) {
   return { isLoaded, error: isLoaded ? null : error, reload };
 }
 
+/** The time at which `view` became what it is. */
+function useOpenedAt(view) {
+  const store = useStore();
+  const open = () => ({ view, at: selectAccess(store.getState()).now });
+  const [opened, setOpened] = useState(open);
+  if (opened.view !== view) setOpened(open());
+  return opened.at;
+}
+
 /** A step that a past day lists only for its check stays in view when it is unchecked. */
 const withUncheckedSince = (since) => (completion) =>
   Date.parse(completion.deletedAt) >= since ? { ...completion, deletedAt: null } : completion;
@@ -26,9 +35,8 @@ const withUncheckedSince = (since) => (completion) =>
  * them to one. Today's check-offs are loaded but not watched, so a check redraws only its row.
  */
 export function usePlannedDays(from, to, routine) {
-  const store = useStore();
-  const [openedAt] = useState(() => selectAccess(store.getState()).now);
   const everything = useSelector(selectPlanInput);
+  const openedAt = useOpenedAt(`${from} ${everything.today}`);
   const erasure = useSelector(selectErasure);
   const input = useMemo(
     () => (routine ? { ...everything, routines: [routine] } : everything),

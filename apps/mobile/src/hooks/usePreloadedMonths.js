@@ -6,7 +6,7 @@ import { loadBuckets } from '../store/device/loadBuckets';
 import { pastBucketsFor } from '../store/selectors/past';
 import { selectPlanInput } from '../store/selectors/plan';
 
-const SETTLE_MS = 200;
+const SETTLE_MS = 60;
 
 /**
  * The first days of the months whose history is loaded ahead: once the screen has settled, the

@@ -16,14 +16,21 @@ const ICONS = {
 };
 const FITTED = fitting('caption', 4);
 
-const Tab = memo(function Tab({ route: { name, params }, isActive, navigation }) {
+const Tab = memo(function Tab({ route: { key, name, params }, isActive, navigation }) {
   const tone = isActive ? 'accentText' : 'muted';
+
+  function press() {
+    // The event takes a list that is already on show to its top.
+    if (isActive) navigation.emit({ type: 'tabPress', target: key });
+    else navigation.navigate(name, params);
+  }
+
   return (
     <Tappable
       role="tab"
       label={name}
       aria-selected={isActive}
-      onPress={() => navigation.navigate(name, params)}
+      onPress={press}
       style={useStyles().tab}
     >
       <Icon name={isActive ? ICONS[name] : `${ICONS[name]}-outline`} scale="lg" tone={tone} />

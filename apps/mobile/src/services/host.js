@@ -4,6 +4,7 @@ export const host = {
     onHeld();
   },
   keepOffline() {},
+  ignoreClickAfterDrag() {},
   openInPhoneApp: null,
   warnBeforeClosing: () => () => {},
 };

@@ -34,6 +34,13 @@ export const host = {
     navigator.storage?.persist?.();
   },
 
+  /** A drag with a mouse ends in a click on whatever it began on. */
+  ignoreClickAfterDrag() {
+    const ignore = (event) => event.stopPropagation();
+    window.addEventListener('click', ignore, true);
+    setTimeout(() => window.removeEventListener('click', ignore, true));
+  },
+
   openInPhoneApp: (path) => window.location.assign(`${APP_SCHEME}://${path}`),
 
   warnBeforeClosing: () => listen(window, ['beforeunload'], (event) => event.preventDefault()),

@@ -3,6 +3,11 @@ import { addDays, daysBetween } from '@selfcare/planner';
 /** Until this time it is still the evening before. */
 export const NIGHT_ENDS = '04:00';
 
+export function slotAt(time) {
+  if (time < NIGHT_ENDS || time >= '18:00') return 'evening';
+  return time < '12:00' ? 'morning' : 'afternoon';
+}
+
 const A_SUNDAY = '2023-01-01';
 
 /**

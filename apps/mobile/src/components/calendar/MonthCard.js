@@ -8,9 +8,8 @@ import { Offstage } from '../common/Offstage';
 import { PagerTitle, Swipe } from '../common/Pager';
 import { MonthGrid } from './MonthGrid';
 
-/** The month of the date `month`. Its neighbours are drawn out of sight, so a turn is instant. */
-export function MonthCard({ month, selected, onTurn, ...props }) {
-  const { from } = monthOf(month);
+/** The month that starts on `from`. Its neighbours are drawn out of sight, so a turn is instant. */
+export function MonthCard({ from, selected, onTurn, ...props }) {
   const months = [...new Set([...usePreloadedMonths(from), from])];
   const selectedMonth = monthOf(selected).from;
   return (

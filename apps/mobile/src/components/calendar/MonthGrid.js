@@ -1,12 +1,14 @@
-import { datesFrom, daysBetween, hasEntries, monthOf } from '@selfcare/planner';
+import { cyclePosition, datesFrom, daysBetween, hasEntries, monthOf } from '@selfcare/planner';
 import { PHASES } from '@selfcare/records';
 import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 // Not the package's index, which brings its agenda, timeline and lists along.
 import Calendar from 'react-native-calendars/src/calendar';
+import { useSelector } from 'react-redux';
 import { fitting, space } from '../../../styles';
 import { usePlannedDays } from '../../hooks/usePlannedDays';
 import { firstWeekday } from '../../services/firstWeekday';
+import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
 import { fullDate, weekFrom } from '../../text/dates';
 import { PHASE } from '../../text/labels';
 import { Row } from '../common/Stack';
@@ -19,6 +21,9 @@ const THEME = {
   weekVerticalMargin: 0,
   'stylesheet.calendar.main': { container: {}, monthView: {} },
 };
+
+const selectHasPhases = (state) =>
+  Boolean(cyclePosition(selectCycleSettings(state), selectToday(state)));
 
 function markingFor(date, day, { selected, today }) {
   const phase = day?.position?.phase;
@@ -73,6 +78,8 @@ function PhaseLegend() {
 export const MonthGrid = memo(function MonthGrid({ from, selected, today, onSelect }) {
   const { to } = monthOf(from);
   const { days } = usePlannedDays(from, to);
+  // While history loads, this keeps the legend's place, so that the list below does not jump.
+  const hasPhases = useSelector(selectHasPhases);
 
   const markedDates = useMemo(() => {
     const dates = datesFrom(from, daysBetween(from, to) + 1);
@@ -95,7 +102,7 @@ export const MonthGrid = memo(function MonthGrid({ from, selected, today, onSele
         theme={THEME}
       />
 
-      {days?.some(({ position }) => position) && <PhaseLegend />}
+      {(days ? days.some(({ position }) => position) : hasPhases) && <PhaseLegend />}
     </>
   );
 });

@@ -1,3 +1,4 @@
+import { useImperativeHandle, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '../../../styles';
 
@@ -5,9 +6,14 @@ const Gap = () => <View style={styles.gap} />;
 const keyOf = (item) => item.key;
 
 /** A scrolling list that draws `firstItems` at once, and the rest as they come near. */
-export function List({ header, items, renderItem, footer, firstItems, contentStyle }) {
+export function List({ ref, header, items, renderItem, footer, firstItems, contentStyle }) {
+  const scroller = useRef(null);
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => scroller.current.scrollToOffset({ offset: 0, animated: false }),
+  }));
   return (
     <FlatList
+      ref={scroller}
       data={items}
       keyExtractor={keyOf}
       renderItem={renderItem}

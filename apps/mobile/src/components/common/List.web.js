@@ -1,4 +1,4 @@
-import { memo, startTransition, useEffect, useRef, useState } from 'react';
+import { memo, startTransition, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../../styles';
 
@@ -19,12 +19,15 @@ const Item = memo(function Item({ item, renderItem }) {
   return renderItem({ item });
 });
 
-export function List({ header, items, renderItem, footer, firstItems, contentStyle }) {
+export function List({ ref, header, items, renderItem, footer, firstItems, contentStyle }) {
   const scroller = useRef(null);
   const end = useRef(null);
   const [drawn, setDrawn] = useState({ items, count: firstItems });
   const count = drawn.items === items ? drawn.count : countToKeep(drawn, items, firstItems);
   const hasMore = count < items.length;
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => scroller.current.scrollTo({ y: 0, animated: false }),
+  }));
 
   useEffect(() => {
     const draw = (more) => startTransition(() => setDrawn({ items, count: count + more }));

@@ -1,3 +1,5 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, useColors } from '../../../styles';
@@ -43,9 +45,12 @@ export function ListPage({
   floating,
   firstItems = 6,
 }) {
+  const list = useRef(null);
+  useScrollToTop(list);
   return (
     <Page>
       <List
+        ref={list}
         header={<Stack style={styles.header}>{header}</Stack>}
         items={items}
         renderItem={renderItem}

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { size, space } from '../../../styles';
+import { host } from '../../services/host';
 import { IconButton } from './Button';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -14,10 +15,10 @@ export function Swipe({ onTurn, children }) {
         .runOnJS(true)
         .activeOffsetX([-space.xl, space.xl])
         .failOffsetY([-space.lg, space.lg])
-        .onEnd(
-          ({ translationX }) =>
-            Math.abs(translationX) > size.touch && onTurn(-Math.sign(translationX)),
-        ),
+        .onEnd(({ translationX }) => {
+          host.ignoreClickAfterDrag();
+          if (Math.abs(translationX) > size.touch) onTurn(-Math.sign(translationX));
+        }),
     [onTurn],
   );
   return (

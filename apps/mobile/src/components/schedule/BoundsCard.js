@@ -24,6 +24,10 @@ export function BoundsCard({ record, errors, unbounded, onStart, onEnd, children
       />
       <DateField
         label="End date"
+        hint={
+          record.endDate < today &&
+          'An edit applies from today, so earlier days keep the steps that they had.'
+        }
         optional
         value={record.endDate}
         error={errors.endDate}

@@ -1,15 +1,13 @@
 import { useSelector } from 'react-redux';
 import { selectAccount } from '../../store/selectors/account';
 import { selectToday } from '../../store/selectors/plan';
-import { fullDate, NIGHT_ENDS } from '../../text/dates';
+import { fullDate, slotAt } from '../../text/dates';
 import { Stack } from '../common/Stack';
 import { Text } from '../common/Text';
 
 function selectGreeting(state) {
-  const { time } = state.clock;
   const { displayName } = selectAccount(state).user;
-  const part =
-    time < NIGHT_ENDS || time >= '18:00' ? 'evening' : time < '12:00' ? 'morning' : 'afternoon';
+  const part = slotAt(state.clock.time);
   return displayName ? `Good ${part}, ${displayName}` : `Good ${part}`;
 }
 

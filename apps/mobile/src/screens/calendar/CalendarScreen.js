@@ -1,4 +1,4 @@
-import { addMonths, hasEntries } from '@selfcare/planner';
+import { addDays, addMonths, hasEntries, monthOf } from '@selfcare/planner';
 import { isCalendarDate } from '@selfcare/records/validate';
 import { useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
@@ -17,31 +17,35 @@ import { describePosition } from '../../text/cycle';
 import { fullDate } from '../../text/dates';
 import { dotted } from '../../text/words';
 
-/** The month on show is the selected day's, until the person pages away from it. */
-function BrowsedMonth({ selected, today, onSelect }) {
-  const [paged, setPaged] = useState({ selected, months: 0 });
-  if (paged.selected !== selected) setPaged({ selected, months: 0 });
-  const turn = useCallback((by) => setPaged((held) => ({ ...held, months: held.months + by })), []);
+/** The month on show is the selected day's, until the person pages away or picks another day. */
+function BrowsedMonth({ picked, today, onSelect }) {
+  const selected = picked ?? today;
+  const [paged, setPaged] = useState({ picked, month: null });
+  if (paged.picked !== picked) setPaged({ picked, month: null });
+  const home = monthOf(selected).from;
+  const month = paged.month ?? home;
+  const turn = useCallback(
+    (by) =>
+      setPaged((held) => {
+        const next = addMonths(held.month ?? home, by);
+        return { ...held, month: next === home ? null : next };
+      }),
+    [home],
+  );
 
   function showToday() {
-    setPaged({ selected, months: 0 });
-    onSelect(undefined);
+    setPaged({ picked, month: null });
+    onSelect(today);
   }
 
   return (
     <>
       <TabTitle title="Calendar">
-        {(selected !== today || paged.months !== 0) && (
+        {(selected !== today || month !== home) && (
           <Chip label="Back to today" onPress={showToday} />
         )}
       </TabTitle>
-      <MonthCard
-        month={addMonths(selected, paged.months)}
-        selected={selected}
-        today={today}
-        onSelect={onSelect}
-        onTurn={turn}
-      />
+      <MonthCard from={month} selected={selected} today={today} onSelect={onSelect} onTurn={turn} />
     </>
   );
 }
@@ -49,13 +53,19 @@ function BrowsedMonth({ selected, today, onSelect }) {
 export function CalendarScreen({ navigation, route }) {
   const { open } = useRoutineActions();
   const today = useSelector(selectToday);
-  const selected = isCalendarDate(route.params?.date ?? '') ? route.params.date : today;
-  const select = useCallback((date) => navigation.setParams({ date }), [navigation]);
+  const picked = isCalendarDate(route.params?.date ?? '') ? route.params.date : undefined;
+  const selected = picked ?? today;
+  // Today is picked by picking nothing, so that the selection moves on at midnight.
+  const select = useCallback(
+    (date) => navigation.setParams({ date: date === today ? undefined : date }),
+    [navigation, today],
+  );
   const { days, error, reload } = usePlannedDays(selected, selected);
   // Drawn ahead, its rows would be redrawn by each check on Today.
   const day = useIsVisited() ? days?.[0] : undefined;
   const items = useMemo(() => (day ? dayItems(day, open) : []), [day, open]);
   const remark = dotted(
+    selected === addDays(today, -1) && 'Yesterday',
     day?.position && describePosition(day.position),
     selected > today && 'A preview of what is planned',
   );
@@ -64,7 +74,7 @@ export function CalendarScreen({ navigation, route }) {
     <ListPage
       header={
         <>
-          <BrowsedMonth selected={selected} today={today} onSelect={select} />
+          <BrowsedMonth picked={picked} today={today} onSelect={select} />
           <Stack gap="none">
             <Text variant="title" level={2}>
               {fullDate(selected, today)}

@@ -33,12 +33,17 @@ export function ProductDetailScreen({ navigation, route }) {
   }
 
   return (
-    <Screen title={product.name}>
+    <Screen
+      title={product.name}
+      footer={
+        <Button label="Edit" onPress={() => navigation.navigate('ProductEditor', { productId })} />
+      }
+    >
       <Card gap="sm">
-        {product.brand ? <Text variant="heading">{product.brand}</Text> : null}
-        <Hint>
+        <Text variant="strong">
           {dotted(CATEGORY[product.category].label, PRODUCT_STATUS[product.status].label)}
-        </Hint>
+        </Text>
+        {product.brand ? <Hint>By {product.brand}</Hint> : null}
         <Stars rating={product.rating} scale="md" />
         {product.notes ? <Text selectable>{product.notes}</Text> : null}
       </Card>
@@ -55,7 +60,7 @@ export function ProductDetailScreen({ navigation, route }) {
           />
         ))}
       </Card>
-      <Button label="Edit" onPress={() => navigation.navigate('ProductEditor', { productId })} />
+
       <Button label="Delete" tone="danger" onPress={remove} />
     </Screen>
   );

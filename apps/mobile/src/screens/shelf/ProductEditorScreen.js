@@ -12,6 +12,7 @@ import { hasErrors } from '../../forms/errors';
 import { newProduct, productErrors, tidyProduct } from '../../forms/productForm';
 import { useEdit } from '../../hooks/useEdit';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useNotice } from '../../hooks/useNotice';
 import { useServices } from '../../hooks/useServices';
 import { changedFields, hasFields } from '../../store/edits/changedFields';
 import { saveProduct } from '../../store/edits/products';
@@ -20,6 +21,7 @@ import { optionsOf, PRODUCT_STATUS } from '../../text/labels';
 
 export function ProductEditorScreen({ route }) {
   const edit = useEdit();
+  const notify = useNotice();
   const { newId } = useServices();
   const stored = useSelector((state) =>
     selectLive(state, 'product', { id: route.params?.productId }),
@@ -37,6 +39,7 @@ export function ProductEditorScreen({ route }) {
   function save() {
     if (hasErrors(productErrors(product))) return setRefusals(refusals + 1);
     if (!edit(saveProduct(tidyProduct(product), opened))) return;
+    if (!stored) notify('Added to your shelf');
     leave();
   }
 

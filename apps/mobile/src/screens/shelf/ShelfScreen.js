@@ -30,7 +30,13 @@ export function ShelfScreen({ navigation }) {
     ({ item }) => <ProductRow product={item.product} onOpen={open} />,
     [open],
   );
-  const add = () => navigation.navigate('ProductEditor');
+
+  function add() {
+    // Or the new product might be filtered out of sight.
+    setQuery('');
+    setChosen(null);
+    navigation.navigate('ProductEditor');
+  }
 
   const whenEmpty =
     products.length > 0 ? (

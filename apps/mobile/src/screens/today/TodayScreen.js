@@ -2,8 +2,10 @@ import { hasEntries } from '@selfcare/planner';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { AddButton } from '../../components/common/Button';
+import { Chip } from '../../components/common/Chips';
 import { Failure } from '../../components/common/Message';
 import { ListPage } from '../../components/common/Page';
+import { Row } from '../../components/common/Stack';
 import { PhaseChip } from '../../components/cycle/PhaseChip';
 import { dayItems, renderDayItem, slotItems } from '../../components/day/dayItems';
 import { PasswordOffer, TrialLine } from '../../components/today/AccountNotices';
@@ -14,6 +16,7 @@ import { LeftDrafts } from '../../components/today/LeftDrafts';
 import { useLastEvening } from '../../hooks/useLastEvening';
 import { usePlannedDays } from '../../hooks/usePlannedDays';
 import { useRoutineActions } from '../../hooks/useRoutineActions';
+import { useSlotSkip } from '../../hooks/useSlotSkip';
 import { selectToday } from '../../store/selectors/plan';
 import { weekdayAndDate } from '../../text/dates';
 
@@ -24,18 +27,21 @@ export function TodayScreen() {
   const { days, error, reload } = usePlannedDays(today, today);
   const day = days?.[0];
   const lastEvening = useLastEvening(today);
+  const { shown, skipTo, hasSkipped, toggle } = useSlotSkip(day);
 
   const items = useMemo(() => {
     const title = lastEvening && `Last evening, ${weekdayAndDate(lastEvening.date, today)}`;
     return [
       ...(lastEvening ? slotItems(lastEvening, 'evening', { title, onOpen: open }) : []),
-      ...(day ? dayItems(day, open) : []),
+      ...(shown ? dayItems(shown, open) : []),
     ];
-  }, [day, lastEvening, open, today]);
+  }, [lastEvening, open, shown, today]);
 
   const whenEmpty = hasSynced ? <EmptyToday onCreate={create} /> : <FirstSync />;
   return (
     <ListPage
+      // A new day starts at its top.
+      key={`${today} ${Boolean(lastEvening)}`}
       header={
         <>
           <Greeting />
@@ -43,6 +49,15 @@ export function TodayScreen() {
           <TrialLine />
           <PasswordOffer />
           <LeftDrafts />
+          {skipTo && (
+            <Row>
+              <Chip
+                icon={hasSkipped ? 'arrow-up' : 'arrow-down'}
+                label={hasSkipped ? 'Show earlier steps' : `Skip to this ${skipTo}`}
+                onPress={toggle}
+              />
+            </Row>
+          )}
         </>
       }
       items={items}
