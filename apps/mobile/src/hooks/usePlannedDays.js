@@ -1,5 +1,5 @@
 import { planDays } from '@selfcare/planner';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
 import { completionBucket } from '../store/buckets';
 import { loadBuckets } from '../store/device/loadBuckets';
@@ -30,11 +30,18 @@ function useOpenedAt(view) {
 const withUncheckedSince = (since) => (completion) =>
   Date.parse(completion.deletedAt) >= since ? { ...completion, deletedAt: null } : completion;
 
+function planFrom({ input, names, buckets, erasure }, { from, to, openedAt }) {
+  const { versions, completions } = pastInput(names, buckets, erasure);
+  const shown = from === to ? completions.map(withUncheckedSince(openedAt)) : completions;
+  return planDays({ ...input, versions, completions: shown }, from, to);
+}
+
 /**
  * The planner's `days` from `from` to `to`, or null while their history loads; `routine` narrows
  * them to one. Today's check-offs are loaded but not watched, so a check redraws only its row.
+ * With `mayLag`, for a range that never changes, they follow an edit after it has been painted.
  */
-export function usePlannedDays(from, to, routine) {
+export function usePlannedDays(from, to, { routine, mayLag } = {}) {
   const everything = useSelector(selectPlanInput);
   const openedAt = useOpenedAt(`${from} ${everything.today}`);
   const erasure = useSelector(selectErasure);
@@ -50,11 +57,15 @@ export function usePlannedDays(from, to, routine) {
     shallowEqual,
   );
 
-  const days = useMemo(() => {
-    if (!isLoaded) return null;
-    const { versions, completions } = pastInput(names, buckets, erasure);
-    const shown = from === to ? completions.map(withUncheckedSince(openedAt)) : completions;
-    return planDays({ ...input, versions, completions: shown }, from, to);
-  }, [buckets, erasure, from, input, isLoaded, names, openedAt, to]);
+  const latest = useMemo(
+    () => (isLoaded ? { input, names, buckets, erasure } : null),
+    [buckets, erasure, input, isLoaded, names],
+  );
+  const lagging = useDeferredValue(mayLag ? latest : null);
+  const source = (mayLag && lagging) || latest;
+  const days = useMemo(
+    () => source && planFrom(source, { from, to, openedAt }),
+    [from, openedAt, source, to],
+  );
   return { days, error, reload };
 }

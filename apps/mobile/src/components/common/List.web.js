@@ -5,7 +5,7 @@ import { space } from '../../../styles';
 // FlatList draws new rows within a frame of the scroll, and redraws and measures all the others.
 // This only adds to its end, in transitions, which React spreads over as many frames as they need.
 
-const ITEMS_PER_TURN = 2;
+const ITEMS_PER_TURN = 4;
 const AHEAD = '0px 0px 150% 0px';
 
 /** A list that was edited stays as long as it was; one with other items starts short again. */

@@ -1,4 +1,5 @@
 import { reminderTimeOf } from '@selfcare/planner';
+import isEqual from 'lodash/isEqual';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -19,7 +20,7 @@ const productNames = (ids, products) =>
     .filter(Boolean)
     .join(', ');
 
-/** One routine's steps in one slot of one day. */
+/** One routine's steps in one slot of one day. Each edit plans anew, so entries compare by value. */
 export const RoutineCard = memo(function RoutineCard({ entries, slot, date, phase, onOpen }) {
   const today = useSelector(selectToday);
   const products = useSelector((state) => selectBucket(state, 'product'));
@@ -54,7 +55,7 @@ export const RoutineCard = memo(function RoutineCard({ entries, slot, date, phas
       ))}
     </Card>
   );
-});
+}, isEqual);
 
 const styles = StyleSheet.create({
   card: { paddingBottom: space.md },

@@ -41,7 +41,7 @@ export function WeekGrid({ routine, steps }) {
     () => (isPreview ? { ...routine, isActive: true } : routine),
     [isPreview, routine],
   );
-  const { days, error, reload } = usePlannedDays(from, to, planned);
+  const { days, error, reload } = usePlannedDays(from, to, { routine: planned });
   if (error) return <Failure error={error} onRetry={reload} />;
   const spoken = (row) =>
     `${row.title}: ${listed(row.dates.map((date) => weekdayAndDate(date, today))) || 'no day this week'}`;
