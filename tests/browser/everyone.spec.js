@@ -56,7 +56,7 @@ for (const [name, visitAll] of Object.entries(TOURS)) {
     test(`${name}: no axe violation at WCAG 2.2 AA, ${colorScheme}`, async ({
       world,
     }, testInfo) => {
-      await visitAll(world, { colorScheme, reducedMotion: 'reduce' }, async (page, screen) => {
+      await visitAll(world, { colorScheme }, async (page, screen) => {
         await page.screenshot({ path: testInfo.outputPath(`${screen}.png`) });
         const { violations } = await new AxeBuilder({ page }).withTags(WCAG).analyze();
         const found = violations.flatMap(({ id, nodes }) =>
@@ -72,7 +72,6 @@ for (const [name, visitAll] of Object.entries(TOURS)) {
   }, testInfo) => {
     const options = {
       viewport: { width: 320, height: 640 },
-      reducedMotion: 'reduce',
       before: doubleText,
     };
     await visitAll(world, options, async (page, screen) => {
@@ -86,7 +85,7 @@ test('signing in, building a routine, checking and deleting work by keyboard alo
   world,
 }) => {
   await world.createAccount();
-  const app = await world.openBrowser();
+  const app = await world.openBrowser({ reducedMotion: 'no-preference' });
   const { keyboard } = app.page;
   async function press(control, key) {
     await control.waitFor();

@@ -33,6 +33,8 @@ async function createWorld(browser) {
         ...PHONE,
         baseURL,
         serviceWorkers: 'block',
+        // A sliding sheet can hold still for two frames, and then leave from under a click.
+        reducedMotion: 'reduce',
         ...options,
       });
       contexts.push(context);
