@@ -36,15 +36,7 @@ export function NoticeBar() {
   }
 
   return (
-    <View
-      role="status"
-      style={[
-        pageStyles.column,
-        styles.frame,
-        notice?.undo && styles.raised,
-        { marginBottom: bottom },
-      ]}
-    >
+    <View role="status" style={[pageStyles.column, styles.frame, { marginBottom: bottom }]}>
       {notice && (
         <Row style={[styles.bar, !notice.undo && styles.untouchable]}>
           <Text variant="label" tone="onInverse" style={styles.text}>
@@ -66,11 +58,11 @@ export function NoticeBar() {
 const useStyles = themed((colors) => ({
   frame: {
     position: 'absolute',
-    bottom: size.tabBar + space.lg,
+    // Clear of the add button, which it would hide, and where a tap could land on Undo.
+    bottom: size.tabBar + size.addButton + space.xl,
     pointerEvents: 'box-none',
   },
-  // Clear of the add button, so that a tap meant for it never lands on Undo.
-  raised: { bottom: size.tabBar + size.addButton + space.xl },
+
   bar: {
     paddingHorizontal: space.lg,
     borderRadius: radius.md,
