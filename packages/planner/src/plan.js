@@ -5,6 +5,8 @@ import { groupBy } from './groups.js';
 import { historyReader } from './history.js';
 import { stretchesOf } from './stretches.js';
 
+// The inner loops count, since an interpreter pays for each call of a callback.
+
 const NONE = [];
 
 export const reminderTimeOf = ({ reminderEnabled, reminderTime }) =>
@@ -43,19 +45,23 @@ function emptyGrid(cycleSettings, historyOf, { from, to }) {
     phases.push(settings?.enabled ? position?.phase : null);
     return { date, position, morning: [], afternoon: [], evening: [] };
   });
-  return { origin, days, phases };
+  const listsBySlot = Object.fromEntries(
+    TIME_SLOTS.map((slot) => [slot, days.map((day) => day[slot])]),
+  );
+  return { origin, days, phases, listsBySlot };
 }
 
 /** Strides from one due day to the next: testing each step on each day is far slower on a phone. */
-function listWhereDue({ origin, days }, stretch, { slot, pattern, entry }, isInPhase) {
+function listWhereDue({ origin, listsBySlot }, stretch, { slot, pattern, entry }, isInPhase) {
   const { every, bases } = pattern;
+  const lists = listsBySlot[slot];
   const first = Math.max(stretch.first, pattern.first);
   const end = Math.min(stretch.last, pattern.last) - origin;
-  bases.forEach((base) => {
-    for (let i = first + mod(base - first, every) - origin; i <= end; i += every) {
-      if (!isInPhase || isInPhase[i]) days[i][slot].push(entry);
+  for (let b = 0; b < bases.length; b += 1) {
+    for (let i = first + mod(bases[b] - first, every) - origin; i <= end; i += every) {
+      if (!isInPhase || isInPhase[i]) lists[i].push(entry);
     }
-  });
+  }
 }
 
 /** For each step, the day numbers of the grid's past days on which it was checked. */
@@ -64,22 +70,25 @@ function doneDaysByStep({ origin, days }, completions, today) {
     days.filter(({ date }) => date < today).map(({ date }, i) => [date, origin + i]),
   );
   const byStep = new Map();
-  completions.forEach(({ stepId, date, deletedAt }) => {
+  for (let c = 0; c < completions.length; c += 1) {
+    const { stepId, date, deletedAt } = completions[c];
     const day = dayNumbers.get(date);
-    if (deletedAt || day === undefined) return;
+    if (deletedAt || day === undefined) continue;
     const found = byStep.get(stepId);
     if (found) found.push(day);
     else byStep.set(stepId, [day]);
-  });
+  }
   return byStep;
 }
 
-function listWhereDone({ origin, days }, stretch, { slot, entry }, doneDays) {
-  doneDays.forEach((day) => {
-    if (day < stretch.first || day > stretch.last) return;
-    const entries = days[day - origin][slot];
+function listWhereDone({ origin, listsBySlot }, { first, last }, { slot, entry }, doneDays) {
+  const lists = listsBySlot[slot];
+  for (let d = 0; d < doneDays.length; d += 1) {
+    const day = doneDays[d];
+    if (day < first || day > last) continue;
+    const entries = lists[day - origin];
     if (entries[entries.length - 1] !== entry) entries.push(entry);
-  });
+  }
 }
 
 /**

@@ -3,17 +3,31 @@ import { toDayNumber } from './dates.js';
 import { differedSince } from './history.js';
 import { effectiveSlot, stepPattern } from './schedule.js';
 
-const NONE = [];
+const followsRoutine = (step) => !(step.scheduleOverride || step.startDate || step.endDate);
 
-/** A step that is off, removed or not there yet has no pattern. */
-function rowOf(routine, state, step, tags) {
-  const productIds = tags.length > 0 ? tags.map((tag) => tag.productId) : NONE;
-  const isOn = routine.isActive && isLive(routine) && isLive(state);
-  return {
-    slot: effectiveSlot(routine, step),
-    pattern: isOn ? stepPattern(routine, step) : null,
-    entry: { stepId: step.id, routineId: routine.id, routine, step, productIds },
-  };
+function productIdsOf(tags, stateOf) {
+  const ids = [];
+  for (let t = 0; t < tags.length; t += 1) {
+    if (isLive(stateOf(tags[t]))) ids.push(tags[t].productId);
+  }
+  return ids;
+}
+
+/** A step that is off, removed or not there yet has a row with no pattern. */
+function rowsOf(routine, { steps, tagsOf }, stateOf) {
+  const inherited = routine.isActive && isLive(routine) && stepPattern(routine, {});
+  const rows = steps.map((current) => {
+    const state = stateOf(current);
+    const step = state ?? current;
+    const isOn = inherited && isLive(state);
+    const productIds = productIdsOf(tagsOf(current), stateOf);
+    return {
+      slot: effectiveSlot(routine, step),
+      pattern: isOn && (followsRoutine(step) ? inherited : stepPattern(routine, step)),
+      entry: { stepId: step.id, routineId: routine.id, routine, step, productIds },
+    };
+  });
+  return rows.sort((a, b) => byPosition(a.entry.step, b.entry.step));
 }
 
 /** The history of each of a routine's records that has any in the range, by record. */
@@ -53,14 +67,9 @@ export function stretchesOf(current, historyOf, range) {
     const stateOf = (record) => (histories.has(record) ? histories.get(record).on(date) : record);
     const stood = stateOf(current.routine) ?? { ...current.routine, isActive: false };
     const routine = stood.createdAt === createdAt ? stood : { ...stood, createdAt };
-    const isTagged = (tag) => isLive(stateOf(tag));
-    const rows = current.steps.map((step) => {
-      const state = stateOf(step);
-      return rowOf(routine, state, state ?? step, current.tagsOf(step).filter(isTagged));
-    });
     return {
       routine,
-      rows: rows.sort((a, b) => byPosition(a.entry.step, b.entry.step)),
+      rows: rowsOf(routine, current, stateOf),
       first: toDayNumber(date),
       last: starts[i + 1] ? toDayNumber(starts[i + 1]) - 1 : toDayNumber(range.to),
     };
