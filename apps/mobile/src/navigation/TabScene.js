@@ -10,7 +10,7 @@ export function TabScene({ drawsAhead, children }) {
   if (isFocused && !wasShown) setWasShown(true);
 
   return (
-    <TabStage isFocused={isFocused} wasShown={wasShown}>
+    <TabStage isFocused={isFocused}>
       {(wasShown || drawsAhead) && <CrashBoundary>{children}</CrashBoundary>}
     </TabStage>
   );

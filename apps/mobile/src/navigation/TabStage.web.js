@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,12 +9,29 @@ function createHolder() {
   return holder;
 }
 
-/** A tab that is drawn ahead of its first visit stays out of the document until then. */
-export function TabStage({ isFocused, wasShown, children }) {
+const attach = (stage, holder) => holder.parentNode === stage || stage.append(holder);
+
+/** A tab that is drawn ahead stays out of the document until a finger comes down on its button. */
+export function TabStage({ isFocused, children }) {
+  const navigation = useNavigation();
+  const stage = useRef(null);
   const [holder] = useState(createHolder);
-  const [attach] = useState(() => (stage) => void stage?.append(holder));
+
+  useLayoutEffect(() => {
+    if (isFocused) attach(stage.current, holder);
+  }, [holder, isFocused]);
+  useEffect(
+    () =>
+      navigation.addListener('tabTouch', () => {
+        attach(stage.current, holder);
+        // Measuring has the browser lay it out now, before the finger lifts.
+        holder.firstChild?.getBoundingClientRect();
+      }),
+    [holder, navigation],
+  );
+
   return (
-    <View ref={wasShown ? attach : null} style={[styles.stage, !isFocused && styles.behind]}>
+    <View ref={stage} style={[styles.stage, !isFocused && styles.behind]}>
       {createPortal(children, holder)}
     </View>
   );
