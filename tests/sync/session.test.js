@@ -135,7 +135,8 @@ test.each([
   editStep(a, routine.stepIds[1], { title: 'Unsynced' });
   if (connection === 'offline') world.api.fail({ lose: 'request' });
 
-  const { user, records } = await a.dispatch(collectExport());
+  const { user, records, isOffline } = await a.dispatch(collectExport());
+  expect(isOffline).toBe(connection === 'offline');
   expect(user.email).toBe(ADA.email);
   expect(records.step.map(({ title }) => title).sort()).toEqual(['Cleanse', 'Unsynced']);
   expect(records.completion).toMatchObject([{ date: march(1) }]);

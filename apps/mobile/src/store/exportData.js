@@ -8,8 +8,8 @@ import { selectAccount } from './selectors/account.js';
 import { selectErasure } from './selectors/plan.js';
 
 /**
- * The server's export, merged with the device's records and unsynced edits. Offline it is the
- * device's alone, and has no share links or push tokens.
+ * The server's export, merged with the device's records and unsynced edits. If `isOffline`, it is
+ * the device's alone, and has no share links or push tokens.
  */
 export const collectExport =
   () =>
@@ -28,6 +28,7 @@ export const collectExport =
     );
     const byType = groupBy(changes, ({ type }) => type);
     return {
+      isOffline: !fromServer,
       format: EXPORT_FORMAT,
       exportedAt: toInstant(services.clock.now()),
       ...selectAccount(getState()),

@@ -1,17 +1,14 @@
 import { cyclePosition } from '@selfcare/planner';
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
+import { ExportRow } from '../../components/account/ExportRow';
 import { LeaveCard } from '../../components/account/LeaveCard';
 import { NameSheet } from '../../components/account/NameSheet';
 import { NotificationsOff } from '../../components/account/NotificationsOff';
 import { Card, Divider } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
 import { ListPage, TabTitle } from '../../components/common/Page';
-import { useNotice } from '../../hooks/useNotice';
 import { useReminderPermission } from '../../hooks/useReminderPermission';
-import { useTask } from '../../hooks/useTask';
-import { saveExport } from '../../services/saveFile';
-import { collectExport } from '../../store/exportData';
 import { selectAccess, selectAccount } from '../../store/selectors/account';
 import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
 import { describeAccess } from '../../text/access';
@@ -28,25 +25,6 @@ function selectCycleLine(state) {
   if (!settings?.enabled) return 'Not tracking';
   const position = cyclePosition(settings, selectToday(state));
   return position ? describePosition(position) : 'No period logged yet';
-}
-
-function ExportRow() {
-  const dispatch = useDispatch();
-  const notify = useNotice();
-  const task = useTask();
-  const exportAll = () =>
-    dispatch(collectExport())
-      .then((data) => saveExport(JSON.stringify(data)))
-      .catch((error) => notify(`The export failed. ${error.message}`));
-  return (
-    <ListRow
-      icon="download-outline"
-      title="Export my data"
-      description={task.isBusy ? 'Collecting it…' : 'Everything, as a JSON file'}
-      endIcon={null}
-      onPress={() => task.run(exportAll)}
-    />
-  );
 }
 
 export function SettingsScreen({ navigation }) {

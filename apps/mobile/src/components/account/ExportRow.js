@@ -1,0 +1,32 @@
+import { useDispatch } from 'react-redux';
+import { useNotice } from '../../hooks/useNotice';
+import { useTask } from '../../hooks/useTask';
+import { saveExport } from '../../services/saveFile';
+import { collectExport } from '../../store/exportData';
+import { ListRow } from '../common/ListRow';
+
+export function ExportRow() {
+  const dispatch = useDispatch();
+  const notify = useNotice();
+  const task = useTask();
+
+  async function exportAll() {
+    try {
+      const { isOffline, ...data } = await dispatch(collectExport());
+      await saveExport(JSON.stringify(data));
+      if (isOffline) notify("You're offline, so the file has only what is on this device.");
+    } catch (error) {
+      notify(`The export failed. ${error.message}`);
+    }
+  }
+
+  return (
+    <ListRow
+      icon="download-outline"
+      title="Export my data"
+      description={task.isBusy ? 'Collecting it…' : 'Everything, as a JSON file'}
+      endIcon={null}
+      onPress={() => task.run(exportAll)}
+    />
+  );
+}
