@@ -2,6 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
 const APP = 'apps/mobile';
+const API = 'services/api/src';
 
 /** Imports run one way: each layer lists what it must not reach. */
 const forbid = (files, group) => ({
@@ -20,6 +21,10 @@ const aboveScreens = [...server, '**/navigation/**', '!@react-navigation/*'];
 const aboveComponents = [...aboveScreens, '**/screens/**'];
 const aboveHooks = [...aboveComponents, '**/components/**'];
 const aboveStore = [...aboveHooks, '**/hooks/**'];
+const device = ['**/services/**', 'react-native*', 'expo*'];
+const abovePackages = [...server, ...app, 'react*', '@reduxjs/*', 'expo*', 'node:*'];
+const aboveControllers = [...app, '**/routes/**'];
+const aboveApiWork = [...aboveControllers, '**/controllers/**', '**/middleware/**'];
 
 export default [
   { ignores: ['**/dist/', '**/.expo/', 'test-results/', 'coverage/'] },
@@ -60,15 +65,18 @@ export default [
       ],
     },
   },
-  forbid(['packages/*/src/**'], [...server, ...app, 'react*', '@reduxjs/*', 'expo*', 'node:*']),
-  forbid(['services/api/src/**'], app),
+  forbid(['packages/*/src/**'], abovePackages),
+  forbid(['packages/records/src/**'], [...abovePackages, '@selfcare/*']),
+  forbid([`${API}/**`], app),
+  forbid([`${API}/{controllers,middleware}/**`], aboveControllers),
+  forbid([`${API}/{services,sync}/**`], aboveApiWork),
+  forbid([`${API}/db/**`], [...aboveApiWork, '../services/**', '../sync/**']),
+  forbid([`${APP}/styles/**`], ['**/src/**']),
   forbid([`${APP}/src/**`], server),
   forbid([`${APP}/src/screens/**`], aboveScreens),
   forbid([`${APP}/src/components/**`], aboveComponents),
   forbid([`${APP}/src/hooks/**`], aboveHooks),
-  forbid([`${APP}/src/store/**`], [...aboveStore, '**/services/**', 'react-native*', 'expo*']),
-  forbid(
-    [`${APP}/src/services/**`, `${APP}/src/text/**`, `${APP}/src/forms/**`],
-    [...aboveStore, '**/store/**'],
-  ),
+  forbid([`${APP}/src/store/**`], [...aboveStore, ...device]),
+  forbid([`${APP}/src/services/**`], [...aboveStore, '**/store/**']),
+  forbid([`${APP}/src/{forms,text}/**`], [...aboveStore, '**/store/**', ...device]),
 ];

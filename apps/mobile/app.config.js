@@ -8,7 +8,6 @@ const linkHosts = apiUrl.protocol === 'https:' ? [apiUrl.hostname] : [];
 export default {
   name: 'Self Care',
   slug: 'self-care-routine-planner',
-  version: '1.0.0',
   scheme: 'selfcare',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-export const DAILY = { kind: 'daily', anchorDate: '2027-03-01' };
+const DAILY = { kind: 'daily', anchorDate: '2027-03-01' };
 
 /** The changes that make a routine, with only the spec's fields. A step is a title or its fields. */
 export function routine(name, steps, fields = {}) {

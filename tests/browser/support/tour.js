@@ -3,7 +3,7 @@ import { cycle, routine, taggedProduct } from './records.js';
 
 const longest = (word, length) => word.repeat(length).slice(0, length).trim();
 
-export const LONG_NAME = longest('Extraordinarily', 60);
+const LONG_NAME = longest('Extraordinarily', 60);
 
 /** An account with something on every screen, and the longest names that are allowed. */
 export function fullAccount() {
