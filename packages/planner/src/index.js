@@ -18,8 +18,8 @@ export {
   startCorrectedByLog,
 } from './periods.js';
 export { entriesOf, hasEntries, oldestFirst, planDays, reminderTimeOf } from './plan.js';
-export { planReminders } from './reminders.js';
-export { effectiveSchedule, isDue, weekdaysOf } from './schedule.js';
+export { NIGHT_ENDS, planReminders } from './reminders.js';
+export { effectiveSchedule, effectiveSlot, isDue, weekdaysOf } from './schedule.js';
 export { startingOn } from './shift.js';
 export { applyTurn, isInTurn, readTurn, roundStart, turnLength, turnProblem } from './turns.js';
 export { nextDates, nextPlannedDate, whyNeverDue, whyNotToday } from './upcoming.js';

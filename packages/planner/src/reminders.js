@@ -8,14 +8,23 @@ import { instantOf, wallClockAt } from './wallClock.js';
 const MAX_PENDING_REMINDERS = 60;
 const DAYS_PER_PASS = 14;
 
-function remindersOn(day, checked, timeZone) {
+/** Until this time it is still the evening before. */
+export const NIGHT_ENDS = '04:00';
+
+const ringsAfterMidnight = (routine) =>
+  routine.timeSlot === 'evening' && reminderTimeOf(routine) < NIGHT_ENDS;
+
+function routinesWithOpenSteps(day, checked) {
   const open = entriesOf(day).filter(
     ({ stepId }) => !checked.has(recordKey('completion', { stepId, date: day.date })),
   );
-  const routines = [...new Set(open.map(({ routine }) => routine))];
+  return [...new Set(open.map(({ routine }) => routine))];
+}
+
+function remindersOn(date, routines, timeZone) {
   // By instant, since a change of clocks can bring two times of day together.
   const byInstant = groupBy(routines, (routine) =>
-    instantOf({ date: day.date, time: reminderTimeOf(routine) }, timeZone),
+    instantOf({ date, time: reminderTimeOf(routine) }, timeZone),
   );
   return [...byInstant].map(([at, due]) => ({ at, routines: due })).sort((a, b) => a.at - b.at);
 }
@@ -31,10 +40,14 @@ export function planReminders(input, { now, until, timeZone }) {
   const lastDate = wallClockAt(until, timeZone).date;
   const reminders = [];
 
-  let from = nextPlannedDate(plan, wallClockAt(now, timeZone).date);
+  let fromLastEvening = [];
+  let from = nextPlannedDate(plan, addDays(wallClockAt(now, timeZone).date, -1));
   while (from && from <= lastDate) {
     for (const day of planDays(plan, from, addDays(from, DAYS_PER_PASS - 1))) {
-      for (const reminder of remindersOn(day, checked, timeZone)) {
+      const open = routinesWithOpenSteps(day, checked);
+      const ringing = [...fromLastEvening, ...open.filter((each) => !ringsAfterMidnight(each))];
+      fromLastEvening = open.filter(ringsAfterMidnight);
+      for (const reminder of remindersOn(day.date, ringing, timeZone)) {
         if (reminder.at <= now || reminder.at >= until) continue;
         if (reminders.length === MAX_PENDING_REMINDERS) {
           reminders.at(-1).isLast = true;
@@ -43,7 +56,8 @@ export function planReminders(input, { now, until, timeZone }) {
         reminders.push({ ...reminder, isLast: false });
       }
     }
-    from = nextPlannedDate(plan, addDays(from, DAYS_PER_PASS));
+    from = addDays(from, DAYS_PER_PASS);
+    if (fromLastEvening.length === 0) from = nextPlannedDate(plan, from);
   }
   return reminders;
 }

@@ -30,6 +30,15 @@ test.each([
   ]);
 });
 
+test("an evening's reminder after midnight rings in the night that follows it", () => {
+  const timesIn = (timeSlot) => {
+    const routine = ringing('00:15', { timeSlot, defaultSchedule: every(13, '2027-03-01') });
+    return timesOf(withOneStepEach(routine), '2027-03-02T00:05Z', '2027-03-29');
+  };
+  expect(timesIn('evening')).toEqual(['03-02T00:15', '03-15T00:15', '03-28T00:15']);
+  expect(timesIn('morning')).toEqual(['03-14T00:15', '03-27T00:15']);
+});
+
 test('R3: only days with a step due ring', () => {
   const steps = stepsOf({ A: { scheduleOverride: onWeekdays(1, 3, 5) } });
   expect(timesOf({ routines: [ringing('08:00')], steps }, '2027-03-01', '2027-03-08')).toEqual([

@@ -1,8 +1,7 @@
-import { addDays } from '@selfcare/planner';
+import { addDays, NIGHT_ENDS } from '@selfcare/planner';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectLive } from '../store/selectors/records';
-import { NIGHT_ENDS } from '../text/dates';
 import { usePlannedDays } from './usePlannedDays';
 
 /** Until 04:00, yesterday's plan if an evening step was open. Checking the last one keeps it. */

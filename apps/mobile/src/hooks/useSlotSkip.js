@@ -1,7 +1,8 @@
+import { NIGHT_ENDS } from '@selfcare/planner';
 import { TIME_SLOTS } from '@selfcare/records';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { NIGHT_ENDS, slotAt } from '../text/dates';
+import { slotAt } from '../text/dates';
 
 const STEPS_ON_A_SCREEN = 6;
 

@@ -1,11 +1,9 @@
 import debounce from 'lodash.debounce';
 import { refreshAccount, registerForPush } from './account.js';
-import { completionBucket } from './buckets.js';
 import { retryFailedWrite } from './device/keepOutbox.js';
-import { refreshReminders } from './reminders.js';
+import { refreshReminders, selectRecentChecks } from './reminders.js';
 import { selectAccount, selectOutbox } from './selectors/account.js';
 import { selectPlanInput } from './selectors/plan.js';
-import { selectBucket } from './selectors/records.js';
 import { readClock } from './slices/clock.js';
 import { syncNow } from './sync/syncNow.js';
 
@@ -50,7 +48,7 @@ const reminderInputs = (state) => [
   state.clock.timeZone,
   selectAccount(state),
   selectPlanInput(state),
-  selectBucket(state, completionBucket(state.clock.date)),
+  ...selectRecentChecks(state),
 ];
 
 /** Keeps the clock, the sync and the reminders going. Returns the function that stops them. */

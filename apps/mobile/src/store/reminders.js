@@ -1,4 +1,4 @@
-import { planReminders } from '@selfcare/planner';
+import { addDays, planReminders } from '@selfcare/planner';
 import { reminderText } from '../text/reminderText.js';
 import { completionBucket } from './buckets.js';
 import { loadBuckets } from './device/loadBuckets.js';
@@ -7,9 +7,15 @@ import { selectPlanInput } from './selectors/plan.js';
 import { selectBucket } from './selectors/records.js';
 import { readClock } from './slices/clock.js';
 
+const recentBuckets = (today) => [addDays(today, -1), today].map(completionBucket);
+
+/** The buckets of the check-offs that can still cancel a reminder. */
+export const selectRecentChecks = (state) =>
+  recentBuckets(state.clock.date).map((name) => selectBucket(state, name));
+
 function plannedReminders(state, now) {
-  const { date, timeZone } = state.clock;
-  const completions = Object.values(selectBucket(state, completionBucket(date)));
+  const { timeZone } = state.clock;
+  const completions = selectRecentChecks(state).flatMap(Object.values);
   const until = selectAccess(state).endsAt - state.sync.checkpoint.clockOffset;
   return planReminders({ ...selectPlanInput(state), completions }, { now, until, timeZone }).map(
     (reminder) => ({ at: reminder.at, timeZone, ...reminderText(reminder) }),
@@ -21,8 +27,7 @@ export const refreshReminders =
   () =>
   async (dispatch, getState, { services }) => {
     const today = dispatch(readClock());
-    if (getState().session.status === 'ready')
-      await dispatch(loadBuckets([completionBucket(today)]));
+    if (getState().session.status === 'ready') await dispatch(loadBuckets(recentBuckets(today)));
     const state = getState();
     // While the data can't be read, the reminders that are pending are the best that there are.
     if (state.session.status === 'signedOut') await services.reminders.replace([]);

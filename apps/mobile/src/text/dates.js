@@ -1,7 +1,4 @@
-import { addDays, daysBetween } from '@selfcare/planner';
-
-/** Until this time it is still the evening before. */
-export const NIGHT_ENDS = '04:00';
+import { addDays, daysBetween, NIGHT_ENDS } from '@selfcare/planner';
 
 export function slotAt(time) {
   if (time < NIGHT_ENDS || time >= '18:00') return 'evening';

@@ -22,6 +22,16 @@ test('R4: checking every step cancels the reminder, and unchecking one brings it
   expect((await times())[0]).toBe('03-01T21:00');
 });
 
+test("last evening's checks cancel its reminder after midnight, across a restart", async () => {
+  const fields = { ...AT_NINE, reminderTime: '00:15', timeSlot: 'evening' };
+  const { stepIds } = addRoutine(device, ['A'], fields);
+  expect((await times())[0]).toBe('03-02T00:15');
+  await toggle(device, stepIds[0]);
+  device.goTo('2027-03-02T00:05Z');
+  await device.restart();
+  expect((await times())[0]).toBe('03-03T00:15');
+});
+
 test('R6: the last of 60 says to open the app', async () => {
   for (let hour = 13; hour < 19; hour += 1)
     addRoutine(device, ['A'], { ...AT_NINE, reminderTime: `${hour}:00` });

@@ -1,3 +1,4 @@
+import { effectiveSlot } from '@selfcare/planner';
 import { DEFAULT_REMINDER_TIME } from '../../forms/routineForm';
 import { useReminderPermission } from '../../hooks/useReminderPermission';
 import { useServices } from '../../hooks/useServices';
@@ -6,10 +7,12 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { DateField } from '../common/DateField';
 import { SwitchRow } from '../common/Switch';
+import { Hint } from '../common/Text';
 
-export function ReminderCard({ routine, error, onChange }) {
+export function ReminderCard({ routine, steps, error, onChange }) {
   const { reminders } = useServices();
   const { permission, request } = useReminderPermission();
+  const hasOtherSlots = steps.some((step) => effectiveSlot(routine, step) !== routine.timeSlot);
 
   function toggle(reminderEnabled) {
     const kept = error ? null : routine.reminderTime;
@@ -38,6 +41,12 @@ export function ReminderCard({ routine, error, onChange }) {
             error={error}
             onChange={(reminderTime) => onChange({ reminderTime })}
           />
+          {hasOtherSlots && (
+            <Hint>
+              It rings once a day. For steps at another time of day to ring too, give them a routine
+              of their own.
+            </Hint>
+          )}
           {permission === 'denied' && <NotificationsOff />}
           {permission === 'undetermined' && (
             <Button label="Allow notifications" tone="outline" onPress={request} />

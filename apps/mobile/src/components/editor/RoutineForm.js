@@ -152,7 +152,7 @@ export function RoutineForm({ draft }) {
 
       <SectionTitle icon="options-outline" title="Options" />
 
-      <ReminderCard routine={routine} error={reminderError} onChange={change} />
+      <ReminderCard routine={routine} steps={steps} error={reminderError} onChange={change} />
       <Card>
         <SwitchRow
           label="Active"
