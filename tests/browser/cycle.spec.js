@@ -30,6 +30,33 @@ test('C1: a late period is logged in two taps, keeps earlier days, and can be un
   await expect(app.button(/March, Menstrual phase/)).toHaveText([/^1/, /^2/, /^3/, /^4/, /^5/]);
 });
 
+test('a period that has not started yet keeps the luteal routines on Today', async ({ world }) => {
+  const changes = [
+    cycle('2027-01-31'),
+    ...routine('Before', ['Magnesium'], { cyclePhases: ['luteal'] }),
+    ...routine('During', ['Heat pad'], { cyclePhases: ['menstrual'] }),
+  ];
+  const app = await world.signedIn({ changes });
+  async function answer(name, steps) {
+    await app.tap(/Log period$/);
+    await app.tap(name);
+    await app.expectSteps(steps);
+  }
+  await answer("It hasn't started yet", ['Magnesium']);
+  await app.tap('Undo');
+  await app.expectSteps(['Heat pad']);
+  await answer("It hasn't started yet", ['Magnesium']);
+  await expect(app.button(/^Luteal · day 30/)).toBeVisible();
+  await expect
+    .poll(() => app.account.stored('cycleSettings'))
+    .toMatchObject([{ expectedStart: '2027-03-02' }]);
+
+  await world.travelTo('2027-03-03T09:00:00Z');
+  await expect(app.button(/^Menstrual · day 2 \(estimate\)/)).toBeVisible();
+  await answer('My period started today', ['Heat pad']);
+  await expect(app.button('Menstrual · day 1')).toBeVisible();
+});
+
 test('C3: a corrected start is one period', async ({ world }) => {
   await world.travelTo('2027-03-05T09:00:00Z');
   const app = await world.signedIn();

@@ -27,9 +27,16 @@ export function loggedCycles(settings) {
     .sort((a, b) => a.start.localeCompare(b.start));
 }
 
+/** The cycle that is expected after the person has said that their period is late, if any. */
+function postponedCycles(settings) {
+  const { lastPeriodStart, expectedStart } = settings ?? {};
+  if (!lastPeriodStart || !expectedStart || !awaitsPeriod(settings, expectedStart)) return [];
+  return [{ start: expectedStart, ...lengthsOf(settings) }];
+}
+
 /** Maps a day number to `{ day, phase }`, whatever the switch says; to null without a start. */
 export function positionFinder(settings) {
-  const cycles = loggedCycles(settings);
+  const cycles = [...loggedCycles(settings), ...postponedCycles(settings)];
   const starts = cycles.map(({ start }) => toDayNumber(start));
   return (dayNumber) => {
     if (cycles.length === 0) return null;
@@ -69,11 +76,19 @@ export function phaseDates(settings, today) {
   const { day } = positionFinder(settings)(toDayNumber(today));
   const datesOf = (days) =>
     days && { from: addDays(today, days.first - day), to: addDays(today, days.last - day) };
+  const usual = phaseDays(settings);
+  const luteal = { ...usual.luteal, last: Math.max(usual.luteal.last, day) };
   return Object.fromEntries(
-    Object.entries(phaseDays(settings)).map(([phase, days]) => [phase, datesOf(days)]),
+    Object.entries({ ...usual, luteal }).map(([phase, days]) => [phase, datesOf(days)]),
   );
 }
 
 /** Whether the expected start has come with nothing logged, so the phase is only a prediction. */
 export const awaitsPeriod = (settings, today) =>
   daysBetween(settings.lastPeriodStart, today) >= lengthsOf(settings).cycleLength;
+
+/** Whether an `expectedStart` of tomorrow would undo a predicted start, and keep today luteal. */
+export function mayBeLate(settings, today) {
+  const runsOn = (each) => cyclePosition(each, today)?.day > lengthsOf(each).cycleLength;
+  return !runsOn(settings) && runsOn({ ...settings, expectedStart: addDays(today, 1) });
+}

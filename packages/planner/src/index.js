@@ -4,6 +4,7 @@ export {
   DEFAULT_LENGTHS,
   lengthsOf,
   loggedCycles,
+  mayBeLate,
   phaseDates,
   phaseDays,
   phaseOfDay,

@@ -7,6 +7,7 @@ import {
   cycleSettingsFrom,
   datesFrom,
   daysBetween,
+  mayBeLate,
   phaseDates,
   phaseDays,
   startCorrectedByLastStart,
@@ -157,5 +158,36 @@ describe('several periods', () => {
       from: '2027-03-29',
       to: '2027-04-02',
     });
+  });
+});
+
+describe('a period that has not started by 30 March', () => {
+  const late = tracking('2027-03-01', { expectedStart: '2027-03-31' });
+
+  test('keeps the days until then luteal, and is expected the day after', () => {
+    expect(march(5, 29, 30, 31).map((date) => cyclePosition(late, date))).toEqual([
+      { day: 5, phase: 'menstrual' },
+      { day: 29, phase: 'luteal' },
+      { day: 30, phase: 'luteal' },
+      { day: 1, phase: 'menstrual' },
+    ]);
+    expect(phaseDates(late, '2027-03-30').luteal).toEqual({ from: '2027-03-16', to: '2027-03-30' });
+  });
+
+  test.each([
+    ['a logged start', logged('2027-03-01', '2027-03-29')],
+    ['a later logged start', logged('2027-03-01', '2027-04-04')],
+    ['a longer cycle', tracking('2027-03-01', { cycleLength: 35 })],
+  ])('gives way to %s', (_, settings) => {
+    const positions = (of) => datesFrom('2027-03-01', 90).map((date) => cyclePosition(of, date));
+    expect(positions({ ...settings, expectedStart: '2027-03-31' })).toEqual(positions(settings));
+  });
+
+  test('can be put off once a day, from the expected start and for 20 days', () => {
+    const offered = (settings) =>
+      datesFrom('2027-03-01', 55).filter((date) => mayBeLate(settings, date));
+    expect(offered(tracking('2027-03-01'))).toEqual(datesFrom('2027-03-29', 20));
+    expect(offered(late)).toEqual(datesFrom('2027-03-31', 18));
+    expect(offered(tracking(null))).toEqual([]);
   });
 });

@@ -156,6 +156,7 @@ export const RECORD_SCHEMAS = {
     fields: {
       enabled: flag('enabled'),
       lastPeriodStart: optional(date('Last period start')),
+      expectedStart: optional(date('Expected start')),
       ...lengths,
       ...history,
     },

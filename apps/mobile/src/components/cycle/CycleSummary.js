@@ -13,7 +13,7 @@ import { PhaseMark } from './PhaseMark';
 function CyclePicture({ settings, currentDay }) {
   const styles = useStyles();
   const colors = useColors();
-  const days = Array.from({ length: settings.cycleLength }, (_, i) => i + 1);
+  const days = Array.from({ length: Math.max(settings.cycleLength, currentDay) }, (_, i) => i + 1);
   return (
     <Row
       accessible
@@ -60,7 +60,7 @@ export function CycleSummary({ settings, today, onLog }) {
           </Row>
         ))}
       </Stack>
-      {awaitsPeriod(settings, today) && (
+      {awaitsPeriod(settings, today) && position.day <= settings.cycleLength && (
         <Hint>
           These dates assume that your period came when expected. Log it when it starts, and they
           will follow.

@@ -1,8 +1,9 @@
-import { addDays, startCorrectedByLog } from '@selfcare/planner';
+import { addDays, mayBeLate, startCorrectedByLog } from '@selfcare/planner';
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
+import { useNotice } from '../../hooks/useNotice';
 import { usePeriodEntry } from '../../hooks/usePeriodEntry';
-import { logPeriod } from '../../store/edits/cycle';
+import { logPeriod, postponePeriod } from '../../store/edits/cycle';
 import { selectCycleSettings } from '../../store/selectors/plan';
 import { relativeDate } from '../../text/dates';
 import { capitalized } from '../../text/words';
@@ -17,13 +18,24 @@ const DAYS_AGO = [1, 2, 3, 4, 5];
 const fill = { flexGrow: 1 };
 
 export function LogPeriodSheet({ onClose, children }) {
+  const dispatch = useDispatch();
+  const notify = useNotice();
   const { errors, save, today } = usePeriodEntry(onClose);
   const [other, setOther] = useState(undefined);
   const settings = useSelector(selectCycleSettings);
   const log = (start) => save({ start }, logPeriod(start), startCorrectedByLog(settings, start));
+
+  function postpone() {
+    notify('Today stays in the luteal phase.', dispatch(postponePeriod()));
+    onClose();
+  }
+
   return (
     <Sheet isOpen title="Log a period" onClose={onClose}>
       <Button label="My period started today" onPress={() => log(today)} />
+      {settings && mayBeLate(settings, today) && (
+        <Button label="It hasn't started yet" tone="outline" onPress={postpone} />
+      )}
       {other === undefined ? (
         <Field label="Or it started on" error={errors.start}>
           <Row gap="sm" wrap>

@@ -1,4 +1,5 @@
 import {
+  addDays,
   DEFAULT_LENGTHS,
   lengthsOf,
   loggedCycles,
@@ -13,7 +14,7 @@ import { changesDropped } from '../slices/outbox.js';
 import { changedFields, hasFields } from './changedFields.js';
 import { commit, deleted, RefusedEdit } from './commit.js';
 
-/** Sets any of `enabled`, `cycleLength` and `periodLength`. */
+/** Sets any of `enabled`, `cycleLength`, `periodLength` and `expectedStart`. */
 export const changeCycleSettings = (fields) => (dispatch, getState) => {
   const stored = selectCycleRecord(getState());
   const previous = isLive(stored) ? stored : undefined;
@@ -21,6 +22,13 @@ export const changeCycleSettings = (fields) => (dispatch, getState) => {
   const base = previous ?? { enabled: false, ...DEFAULT_LENGTHS, lastPeriodStart };
   const record = { ...base, ...fields };
   dispatch(commit([{ type: 'cycleSettings', record, previous, keepsPast: true }]));
+};
+
+/** For a period that has not come by today. Returns the thunk that undoes it. */
+export const postponePeriod = () => (dispatch, getState) => {
+  const { expectedStart = null } = selectCycleRecord(getState());
+  dispatch(changeCycleSettings({ expectedStart: addDays(dispatch(readClock()), 1) }));
+  return changeCycleSettings({ expectedStart });
 };
 
 function periodEdits(state, cycles, { remove, put }) {
