@@ -112,7 +112,7 @@ test('times a week names its days, and turns into weekdays with one tap', async 
   await app.startRoutine('Run', ['Jog']);
   await app.radio('Times a week').click();
   await app.radio('3×').click();
-  await expect(app.text(/^3 times a week: Mon, Wed and Fri$/)).toBeVisible();
+  await expect(app.text(/^3 times a week, on Mon, Wed and Fri$/)).toBeVisible();
   await expect(app.text('Next: today · Wed 3 Mar · Fri 5 Mar · Mon 8 Mar')).toBeVisible();
   await app.tap('Choose the days myself');
   await expect(app.page.getByRole('checkbox', { checked: true })).toHaveText(['Mon', 'Wed', 'Fri']);

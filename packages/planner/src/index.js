@@ -23,5 +23,5 @@ export { NIGHT_ENDS, planReminders } from './reminders.js';
 export { effectiveSchedule, effectiveSlot, isDue, weekdaysOf } from './schedule.js';
 export { startingOn } from './shift.js';
 export { applyTurn, isInTurn, readTurn, roundStart, turnLength, turnProblem } from './turns.js';
-export { nextDates, nextPlannedDate, whyNeverDue, whyNotToday } from './upcoming.js';
+export { nextDates, nextPlannedDate, nextRun, whyNeverDue, whyNotToday } from './upcoming.js';
 export { wallClockAt } from './wallClock.js';

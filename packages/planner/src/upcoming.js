@@ -1,8 +1,8 @@
 import { isLive, RANGES } from '@selfcare/records';
 import { fitsPhase, positionFinder } from './cycle.js';
-import { toDate, toDayNumber } from './dates.js';
+import { addDays, daysBetween, toDate, toDayNumber } from './dates.js';
 import { groupBy } from './groups.js';
-import { boundsOf, fitsPattern, stepPattern } from './schedule.js';
+import { boundsOf, effectiveSchedule, fitsPattern, stepPattern } from './schedule.js';
 
 // Any schedule and any cycle repeat together within this many days.
 const LONGEST_PATTERN = RANGES.intervalDays.maximum * RANGES.cycleLength.maximum;
@@ -29,6 +29,20 @@ function upcomingDays(routine, step, phaseOn, fromDay, count) {
  */
 export const nextDates = ({ routine, step = {}, cycleSettings }, from, count) =>
   upcomingDays(routine, step, phaseFinder(cycleSettings), toDayNumber(from), count).map(toDate);
+
+/**
+ * For several days on and then days off: the next due `date`, which `day` of the days on it is, and
+ * the `daysOff` that follow, unless the step ends first. Null for other schedules.
+ */
+export function nextRun({ routine, step = {} }, from) {
+  const { kind, anchorDate, intervalDays, daysOn } = effectiveSchedule(routine, step);
+  const [date] = kind === 'everyNDays' && daysOn > 1 ? nextDates({ routine, step }, from, 1) : [];
+  if (!date) return null;
+  const day = (daysBetween(anchorDate, date) % intervalDays) + 1;
+  const daysOff = { from: addDays(date, daysOn - day + 1), to: addDays(date, intervalDays - day) };
+  const resumes = boundsOf(routine, step).last > toDayNumber(daysOff.to);
+  return { date, day, daysOn, daysOff: resumes ? daysOff : null };
+}
 
 /** Why a step has no next date: `ended`, `phases`, `dates`; null if it has one. */
 export function whyNeverDue({ routine, step = {}, cycleSettings }, from) {

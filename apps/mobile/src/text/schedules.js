@@ -1,7 +1,8 @@
-import { daysBetween, isInTurn, weekdaysOf } from '@selfcare/planner';
-import { dayAndMonth, relativeDate } from './dates.js';
+import { effectiveSlot, isInTurn, nextRun, weekdaysOf } from '@selfcare/planner';
+import { PHASES, TIME_SLOTS } from '@selfcare/records';
+import { dateRange, dayAndMonth, relativeDate } from './dates.js';
 import { PHASE, SLOT } from './labels.js';
-import { dotted, listed, lowerFirst } from './words.js';
+import { capitalized, dotted, listed, lowerFirst, unbroken } from './words.js';
 
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 const TIMES = { 1: 'Once', 2: 'Twice' };
@@ -18,7 +19,7 @@ export function describeSchedule(schedule) {
   if (kind === 'daily' || (kind === 'weekdays' && weekdays.length === 7)) return 'Daily';
   if (kind === 'weekdays') return weekdayList(schedule);
   if (kind === 'timesPerWeek') {
-    return `${TIMES[timesPerWeek] ?? `${timesPerWeek} times`} a week: ${weekdayList(schedule)}`;
+    return `${TIMES[timesPerWeek] ?? `${timesPerWeek} times`} a week, on ${weekdayList(schedule)}`;
   }
   if (daysOn > 1) return `${daysOn} days on, ${intervalDays - daysOn} off`;
   return intervalDays === 2 ? 'Every other day' : `Every ${intervalDays} days`;
@@ -50,7 +51,20 @@ export const describeStep = (routine, step, today) =>
     describeBounds(step, today),
   );
 
-export const describePhases = (phases) => phases?.map((phase) => PHASE[phase].label).join(', ');
+export function describePhases({ cyclePhases }) {
+  const chosen = PHASES.filter((phase) => cyclePhases?.includes(phase));
+  return (
+    chosen.length > 0 && capitalized(`${listed(chosen)} ${chosen.length > 1 ? 'phases' : 'phase'}`)
+  );
+}
+
+/** The times of day at which a routine has steps. */
+export function describeSlots(routine, steps) {
+  const slots = TIME_SLOTS.filter((slot) =>
+    steps.some((step) => effectiveSlot(routine, step) === slot),
+  );
+  return capitalized(listed(slots) || routine.timeSlot);
+}
 
 /** The routine's schedule, unless no step follows it. */
 export const describeDays = (routine, steps) =>
@@ -58,15 +72,20 @@ export const describeDays = (routine, steps) =>
     ? 'Each step has its own days'
     : describeSchedule(routine.defaultSchedule);
 
-/** Where in a pattern of several days a copy begins, if not on its first day. */
-export function describeHeadStart({ kind, anchorDate, intervalDays, daysOn }, startDate) {
-  const daysIn =
-    kind === 'everyNDays' && daysOn > 1 && daysBetween(anchorDate, startDate) % intervalDays;
-  return daysIn > 0 && `Begins on day ${daysIn + 1} of its ${intervalDays}`;
+/** Where a pattern of days on and days off stands. Nothing for other schedules, or for a turn. */
+export function describeRun(routine, step, today) {
+  const run = !isInTurn(step) && nextRun({ routine, step }, today);
+  if (!run) return null;
+  const { date, day, daysOn, daysOff } = run;
+  return dotted(
+    `${capitalized(relativeDate(date, today))} is day ${day} of ${daysOn}`,
+    daysOff && `Days off: ${dateRange(daysOff, today)}`,
+  );
 }
 
 export const describeDates = (dates, today) =>
-  dates.length > 0 && `Next: ${dotted(...dates.map((date) => relativeDate(date, today)))}`;
+  dates.length > 0 &&
+  `Next: ${dotted(...dates.map((date) => unbroken(relativeDate(date, today))))}`;
 
 export const describeNextDate = (date, today) =>
   `${date === today ? 'Due' : 'Next due'} ${relativeDate(date, today)}`;

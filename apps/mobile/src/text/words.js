@@ -6,6 +6,8 @@ export const listed = (words) =>
 /** The parts that are there, on one line. */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
+export const unbroken = (text) => text.replaceAll(' ', '\u00a0');
+
 export const capitalized = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 export const lowerFirst = (text) => text.charAt(0).toLowerCase() + text.slice(1);

@@ -1,5 +1,12 @@
-import { dayAndMonth } from '../../src/text/dates.js';
-import { describeBounds, describeSchedule, describeStep } from '../../src/text/schedules.js';
+import { dateRange, dayAndMonth } from '../../src/text/dates.js';
+import {
+  describeBounds,
+  describePhases,
+  describeRun,
+  describeSchedule,
+  describeSlots,
+  describeStep,
+} from '../../src/text/schedules.js';
 import { march } from '../store/support/person.js';
 
 const TODAY = march(1);
@@ -13,9 +20,9 @@ test.each([
   ['Thursdays', on(4)],
   ['Wednesdays and Sundays', on(0, 3)],
   ['Mon, Sat and Sun', on(0, 1, 6)],
-  ['Once a week: Mondays', times(1)],
-  ['Twice a week: Mondays and Thursdays', times(2)],
-  ['3 times a week: Mon, Wed and Fri', times(3)],
+  ['Once a week, on Mondays', times(1)],
+  ['Twice a week, on Mondays and Thursdays', times(2)],
+  ['3 times a week, on Mon, Wed and Fri', times(3)],
   ['Every other day', every(2)],
   ['Every 4 days', every(4, 1)],
   ['21 days on, 7 off', every(28, 21)],
@@ -49,4 +56,30 @@ test("a start and an end read as a span, in the device's language", () => {
     `On ${from}`,
     null,
   ]);
+});
+
+describe('21 days on and 7 off, from 1 March', () => {
+  const pill = { defaultSchedule: { ...every(28, 21), anchorDate: TODAY } };
+  const daysOff = (from, to) => `Days off: ${dateRange({ from, to }, TODAY)}`;
+
+  test.each([
+    [10, `Today is day 10 of 21 · ${daysOff(march(22), march(28))}`],
+    [21, `Today is day 21 of 21 · ${daysOff(march(22), march(28))}`],
+    [28, `Tomorrow is day 1 of 21 · ${daysOff('2027-04-19', '2027-04-25')}`],
+  ])('says where it stands on %i March', (day, words) => {
+    expect(describeRun(pill, {}, march(day))).toBe(words);
+  });
+
+  test('names no days off if it ends before they do', () => {
+    const course = { ...pill, endDate: march(28) };
+    expect(describeRun(course, {}, TODAY)).toBe('Today is day 1 of 21');
+    expect(describeRun(course, {}, march(22))).toBeNull();
+  });
+});
+
+test("a routine names its steps' times of day and its phases, in order", () => {
+  const routine = { timeSlot: 'evening', cyclePhases: ['luteal', 'menstrual'] };
+  expect(describeSlots(routine, [])).toBe('Evening');
+  expect(describeSlots(routine, [{}, { timeSlotOverride: 'morning' }])).toBe('Morning and evening');
+  expect(describePhases(routine)).toBe('Menstrual and luteal phases');
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { phaseDays } from '@selfcare/planner';
 import { PHASES } from '@selfcare/records';
 import { useSelector } from 'react-redux';
-import { selectCycleSettings } from '../../store/selectors/plan';
+import { selectCycleSettings, selectHasPhases } from '../../store/selectors/plan';
 import { describePhaseDays } from '../../text/cycle';
 import { PHASE } from '../../text/labels';
 import { describePhases, NEVER_DUE } from '../../text/schedules';
@@ -17,7 +17,7 @@ import { Hint } from '../common/Text';
 export function PhasesCard({ value = [], neverMeets, onChange }) {
   const navigation = useNavigation();
   const settings = useSelector(selectCycleSettings);
-  const isTracking = Boolean(settings?.enabled && settings.lastPeriodStart);
+  const isTracking = useSelector(selectHasPhases);
   const days = phaseDays(settings ?? {});
   const dayless = value.filter((phase) => !days[phase]);
   const options = PHASES.map((phase) => ({
@@ -31,7 +31,10 @@ export function PhasesCard({ value = [], neverMeets, onChange }) {
       : neverMeets && NEVER_DUE.phases;
 
   return (
-    <FoldedCard title="Cycle phases" summary={describePhases(value) || 'Any phase'}>
+    <FoldedCard
+      title="Cycle phases"
+      summary={describePhases({ cyclePhases: value }) || 'Any phase'}
+    >
       <Choice
         label="Cycle phases"
         multiple

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { space } from '../../../styles';
 import { useDialog } from '../../hooks/useDialog';
+import { selectToday } from '../../store/selectors/plan';
 import { selectSteps } from '../../store/selectors/records';
-import { SLOT } from '../../text/labels';
-import { describeDays } from '../../text/schedules';
+import { describeBounds, describeDays, describePhases, describeSlots } from '../../text/schedules';
 import { dotted } from '../../text/words';
 import { IconButton } from '../common/Button';
 import { Card } from '../common/Card';
@@ -16,8 +16,15 @@ import { RoutineStatus } from './RoutineStatus';
 
 export const RoutineRow = memo(function RoutineRow({ routine, actions }) {
   const ask = useDialog();
-  const { id, name } = routine;
+  const { id, name, endDate } = routine;
+  const today = useSelector(selectToday);
   const steps = useSelector((state) => selectSteps(state, id));
+  const facts = dotted(
+    describeSlots(routine, steps),
+    describeDays(routine, steps),
+    describePhases(routine),
+    endDate >= today && describeBounds({ endDate }, today),
+  );
 
   async function offerActions() {
     const chosen = await ask({
@@ -41,7 +48,7 @@ export const RoutineRow = memo(function RoutineRow({ routine, actions }) {
     <Card flush style={styles.card}>
       <Tappable onPress={() => actions.open(id)} style={styles.text}>
         <Text variant="strong">{name}</Text>
-        <Hint>{dotted(SLOT[routine.timeSlot].label, describeDays(routine, steps))}</Hint>
+        <Hint>{facts}</Hint>
         <RoutineStatus routine={routine} steps={steps} />
       </Tappable>
       <Switch

@@ -7,7 +7,7 @@ import { readLastDone } from '../../store/device/doneDays';
 import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
 import { selectBucket } from '../../store/selectors/records';
 import { relativeDate } from '../../text/dates';
-import { describeNextDate, describeStep } from '../../text/schedules';
+import { describeNextDate, describeRun, describeStep } from '../../text/schedules';
 import { dotted } from '../../text/words';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -28,10 +28,12 @@ function Aside({ icon, children }) {
 /** A step with its effective schedule. `dates` and `products` are lines of text, if it has any. */
 export function StepSummary({ routine, step, dates, products }) {
   const today = useSelector(selectToday);
+  const run = describeRun(routine, step, today);
   return (
     <Stack gap="hair">
       <Text variant="strong">{step.title}</Text>
       <Hint>{describeStep(routine, step, today)}</Hint>
+      {run && <Hint>{run}</Hint>}
       {dates ? <Hint>{dates}</Hint> : null}
       {products ? <Aside icon="flask-outline">{products}</Aside> : null}
       {step.note ? <Aside icon="document-text-outline">{step.note}</Aside> : null}

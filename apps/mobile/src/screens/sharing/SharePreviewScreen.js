@@ -1,4 +1,4 @@
-import { effectiveSchedule, nextDates, startingOn } from '@selfcare/planner';
+import { nextDates, startingOn } from '@selfcare/planner';
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
@@ -18,20 +18,16 @@ import { host } from '../../services/host';
 import { callApi } from '../../store/account';
 import { addSharedRoutine } from '../../store/edits/routines';
 import { selectToday } from '../../store/selectors/plan';
+import { selectRoutines } from '../../store/selectors/records';
 import { CATEGORY } from '../../text/labels';
-import { describeDates, describeHeadStart } from '../../text/schedules';
-import { dotted } from '../../text/words';
+import { describeDates } from '../../text/schedules';
 
 const DATES_SHOWN = 3;
 
 function SharedRoutine({ share }) {
   const today = useSelector(selectToday);
   const { routine, steps } = startingOn(share.snapshot, today, share.sharedOn);
-  const datesOf = (step) =>
-    dotted(
-      describeHeadStart(effectiveSchedule(routine, step), today),
-      describeDates(nextDates({ routine, step }, today, DATES_SHOWN), today),
-    );
+  const datesOf = (step) => describeDates(nextDates({ routine, step }, today, DATES_SHOWN), today);
   return (
     <>
       <Card>
@@ -63,6 +59,7 @@ export function SharePreviewScreen({ navigation, route }) {
   const edit = useEdit();
   const gate = useGate();
   const notify = useNotice();
+  const isAdded = useSelector(selectRoutines).some((each) => each.sourceShareId === shareId);
   const {
     data: share,
     error,
@@ -79,7 +76,14 @@ export function SharePreviewScreen({ navigation, route }) {
   return (
     <Screen
       title="Shared routine"
-      footer={share && <Button label="Add to my routines" onPress={() => gate(add)} />}
+      footer={
+        share && (
+          <>
+            {isAdded && <Hint centered>You already have a copy of this routine.</Hint>}
+            <Button label="Add to my routines" onPress={() => gate(add)} />
+          </>
+        )
+      }
     >
       {error?.status === 404 && (
         <Message

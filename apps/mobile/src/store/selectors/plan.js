@@ -28,6 +28,11 @@ export const selectCycleSettings = createSelector(
   cycleSettingsFrom,
 );
 
+export function selectHasPhases(state) {
+  const settings = selectCycleSettings(state);
+  return Boolean(settings?.enabled && settings.lastPeriodStart);
+}
+
 // A tag outlives its product if another device added it before hearing of the deletion.
 const selectPlannedTags = createSelector(
   [selectAllTags, (state) => selectBucket(state, 'product')],
