@@ -10,10 +10,23 @@ export const tidyLine = (text) =>
 
 export const tidyParagraphs = (text) => text.normalize('NFC').replace(/\r\n?/g, '\n').trim();
 
+const isDigit = (codePoint) => /\p{Nd}/u.test(String.fromCodePoint(codePoint));
+
+// Unicode keeps each script's digits together, from 0 to 9.
+function valueOfDigit(digit) {
+  let zero = digit.codePointAt(0);
+  while (isDigit(zero - 1)) zero -= 1;
+  return (digit.codePointAt(0) - zero) % 10;
+}
+
+/** A typed number with the digits 0 to 9, whatever script its keyboard has. */
+export const tidyDigits = (text) =>
+  tidyLine(text.normalize('NFKC')).replace(/\p{Nd}/gu, valueOfDigit);
+
 const TIDY_ACCOUNT_FIELD = {
   email: (email) => tidyLine(email).toLowerCase(),
   password: (password) => password.normalize('NFKC'),
-  code: (code) => tidyLine(code.normalize('NFKC')).replace(/[ -]/g, ''),
+  code: (code) => tidyDigits(code).replace(/[ -]/g, ''),
   displayName: tidyLine,
 };
 

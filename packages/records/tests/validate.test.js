@@ -1,4 +1,4 @@
-import { tidyAccountFields, tidyParagraphs } from '../src/index.js';
+import { tidyAccountFields, tidyDigits, tidyParagraphs } from '../src/index.js';
 import { accountProblems, isCalendarDate, recordProblems } from '../src/validate.js';
 
 const id = '0b0e6a52-5c1f-4a55-9d53-0f6b1c2d3e4f';
@@ -102,6 +102,10 @@ describe('typed text', () => {
       displayName: 'Mia K',
       timezone: 7,
     });
+  });
+
+  test.each(['١٩٠', '۱۹۰', '१९०', '๑๙๐', '１９０', ' 190 '])('%s is the number 190', (typed) => {
+    expect(tidyDigits(typed)).toBe('190');
   });
 
   test('paragraphs keep their lines', () => {
