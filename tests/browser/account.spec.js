@@ -106,6 +106,8 @@ test('after the trial, offline too, the locked actions open the Paywall and the 
   const app = await world.signedIn({ changes: routine('Skin', ['A']) });
   await world.travelTo('2027-03-13T09:00:00Z');
   await expect(app.text(/2 days left in your free trial.*reminders stop/)).toBeVisible();
+  await world.travelTo('2027-03-15T07:00:00Z');
+  await expect(app.text('free trial, until today at 9:00')).toBeVisible();
   await app.openRoutine('Skin');
   await app.page.context().setOffline(true);
   await world.travelTo('2027-03-16T09:00:00Z');

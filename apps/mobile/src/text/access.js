@@ -1,13 +1,18 @@
 import { wallClockAt } from '@selfcare/planner';
 import { DAY_MS } from '@selfcare/records';
-import { dateWithYear } from './dates.js';
+import { dateWithYear, relativeDate, timeOfDay } from './dates.js';
 import { plural } from './words.js';
 
-const daysLeft = ({ endsAt, now }) => Math.max(1, Math.round((endsAt - now) / DAY_MS));
+function describeTrial({ endsAt, now }, timeZone) {
+  const days = Math.max(1, Math.round((endsAt - now) / DAY_MS));
+  const left = `${plural(days, 'day')} left in your free trial`;
+  if (days > 1) return left;
+  const { date, time } = wallClockAt(endsAt, timeZone);
+  return `${left}, until ${relativeDate(date, wallClockAt(now, timeZone).date)} at ${timeOfDay(time)}`;
+}
 
 export function describeAccess(access, timeZone) {
-  if (access.status === 'trial')
-    return `${plural(daysLeft(access), 'day')} left in your free trial`;
+  if (access.status === 'trial') return describeTrial(access, timeZone);
   const date = dateWithYear(wallClockAt(access.endsAt, timeZone).date);
   return access.status === 'active' ? `Premium until ${date}` : `Your access ended on ${date}`;
 }

@@ -31,7 +31,7 @@ export function LeftoverAccounts() {
     <Card key={user.id} gap="xs">
       <Hint>
         This device still holds the data of {masked(user.email)}. Sign in to carry on where you left
-        off.
+        off. If your password no longer works, ask for a code.
       </Hint>
       <Button label="Remove it from this device" tone="plain" onPress={() => remove(user.id)} />
       {task.error && <ErrorText>{task.error.message}</ErrorText>}

@@ -7,6 +7,7 @@ import { requestCode, signIn } from '../../store/session';
 import { Button } from '../common/Button';
 import { ErrorText } from '../common/Field';
 import { Stack } from '../common/Stack';
+import { Hint } from '../common/Text';
 import { PasswordField, TextField } from '../common/TextField';
 
 /** Each mode's method in the API client, the fields that it sends, and its button. */
@@ -19,6 +20,9 @@ const MODES = {
   },
   code: { method: 'verifyCode', fields: ['email', 'code'], action: 'Continue' },
 };
+
+const FIRST_CODE =
+  'If you already have an account, your first code signs out your other devices, ends your share links and clears your password.';
 
 export function SignInForm() {
   const dispatch = useDispatch();
@@ -81,6 +85,7 @@ export function SignInForm() {
         />
       )}
       {form.failure && <ErrorText>{form.failure}</ErrorText>}
+      {mode === 'code' && <Hint>{FIRST_CODE}</Hint>}
       <Stack gap="sm">
         <Button label={action} busy={form.isBusy} onPress={submit} />
         {mode === 'password' && (

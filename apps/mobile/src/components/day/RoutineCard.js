@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { space } from '../../../styles';
+import { selectIsLocked } from '../../store/selectors/account';
 import { selectToday } from '../../store/selectors/plan';
 import { selectBucket } from '../../store/selectors/records';
 import { timeOfDay, weekdayAndDate } from '../../text/dates';
@@ -25,7 +26,8 @@ export const RoutineCard = memo(function RoutineCard({ entries, slot, date, phas
   const today = useSelector(selectToday);
   const products = useSelector((state) => selectBucket(state, 'product'));
   const { routine } = entries[0];
-  const time = slot === routine.timeSlot && reminderTimeOf(routine);
+  const isLocked = useSelector(selectIsLocked);
+  const time = !isLocked && slot === routine.timeSlot && reminderTimeOf(routine);
   const context = date === today ? routine.name : `${routine.name}, ${weekdayAndDate(date, today)}`;
   return (
     <Card flush style={styles.card}>

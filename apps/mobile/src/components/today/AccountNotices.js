@@ -25,7 +25,7 @@ function selectAccessLine(state) {
   const isEnding = access.status === 'trial' && access.endsAt - access.now <= WARNING_DAYS * DAY_MS;
   return (
     isEnding &&
-    `${describeAccess(access)}. Then editing, sharing and reminders stop; Today and check-offs stay.`
+    `${describeAccess(access, state.clock.timeZone)}. Then editing, sharing and reminders stop; Today and check-offs stay.`
   );
 }
 

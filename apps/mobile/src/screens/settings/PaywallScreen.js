@@ -20,6 +20,8 @@ function Plans({ plans, onSubscribed }) {
   const { billing } = useServices();
   const task = useTask();
   const [planId, setPlanId] = useState(plans[0].id);
+  const isSubscribed = useSelector((state) => selectAccess(state).status === 'active');
+  const action = isSubscribed ? 'Renew with this plan' : 'Subscribe';
   const settle = (thunk, otherwise) =>
     task.run(async () => ((await dispatch(thunk)) ? onSubscribed() : notify(otherwise)));
   return (
@@ -32,7 +34,7 @@ function Plans({ plans, onSubscribed }) {
         onChange={setPlanId}
       />
       <Button
-        label={task.isBusy ? 'Waiting for the store…' : 'Subscribe'}
+        label={task.isBusy ? 'Waiting for the store…' : action}
         busy={task.isBusy}
         onPress={() => settle(purchase(planId), 'Cancelled. Nothing has changed.')}
       />
