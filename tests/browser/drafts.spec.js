@@ -50,3 +50,30 @@ test('another tab takes an edit over, and can discard it for good', async ({ wor
   await second.expectSteps(['A']);
   await expect(second.button('Continue editing')).toBeHidden();
 });
+
+test('a crash loses nothing that was typed in an editor', async ({ world }) => {
+  const app = await world.signedIn({
+    changes: routine('Skin', ['A'], { createdAt: '2027-01-01T00:00:00Z' }),
+  });
+  async function survives(label, text, crashingCard) {
+    await app.field(label).fill(text);
+    await app.crashOn(crashingCard);
+    await app.tap('Try again');
+    await expect(app.field(label)).toHaveValue(text);
+  }
+  await app.tab('Shelf');
+  await app.tap('New product');
+  await survives('Name', 'Balm', /^Category/);
+  await app.tap('Save product');
+
+  await app.tab('Today');
+  await app.startRoutine('Half done', ['B']);
+  await app.editStep('B', () => survives('Title', 'C', /^Time of day/));
+  await survives('Add a step', 'D', /^Category/);
+  await app.crashOn(/^Category/);
+  await app.tap('Go back');
+  for (const name of ['A', 'Edit', 'Back', 'Back', 'Continue editing']) await app.tap(name);
+  await app.saveRoutine();
+  await app.expectSteps(['A', 'C']);
+  await expect(app.button('Continue editing')).toBeHidden();
+});

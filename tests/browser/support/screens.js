@@ -48,6 +48,23 @@ export function screensOf(page) {
       await page.unroute('**/sync');
     },
 
+    /** Makes the app fail to draw what the button `name` unfolds. */
+    async crashOn(name) {
+      await page.evaluate(() => {
+        const { createElement } = document;
+        document.createElement = (tag) =>
+          Object.assign(createElement.call(document, tag), {
+            setAttribute(attribute, value) {
+              if (value === 'radiogroup') throw new Error('A fault.');
+              Element.prototype.setAttribute.call(this, attribute, value);
+            },
+          });
+      });
+      await app.tap(name);
+      await app.heading('Something went wrong').waitFor();
+      await page.evaluate(() => delete document.createElement);
+    },
+
     async signUp(email, name = '') {
       await app.tap('Create an account');
       await app.field('Name (optional)').fill(name);

@@ -41,6 +41,8 @@ export async function sideTour(world, app, look) {
   await visit('empty-routines', app.button('Create routine'), 'Cancel', 'Back', tab('Routines'));
   await visit('new-routine', app.button('Skin cycling'), 'Create routine');
   await visit('reminder', app.field('Reminder time'), 'Skin cycling', app.toggle('Reminder'));
+  await app.crashOn(/^Category/);
+  await visit('crash', app.button('Go back'));
 
   await page.goto('/today');
   await visit('left-draft', app.button('Continue editing'));

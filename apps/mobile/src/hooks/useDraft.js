@@ -2,11 +2,13 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useLayoutEffect } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { newRoutine } from '../forms/routineForm';
+import { isDraftEdited } from '../store/edits/changedFields';
 import { hasPast } from '../store/edits/routines';
 import { selectIsLocked } from '../store/selectors/account';
 import { selectToday } from '../store/selectors/plan';
 import { selectWholeRoutine } from '../store/selectors/records';
 import { draftClosed, draftOpened } from '../store/slices/draft';
+import { draftLeft } from '../store/slices/leftDrafts';
 import { useServices } from './useServices';
 
 const isDraftOf = (draft, routineId) =>
@@ -28,7 +30,9 @@ export function useOwnDraft(routineId) {
 
   useLayoutEffect(() => {
     const state = store.getState();
-    if (!isDraftOf(state.draft, routineId)) {
+    if (isDraftOf(state.draft, routineId)) {
+      store.dispatch(draftOpened(state.draft));
+    } else {
       const opened = draftFor(state, { routineId, isFromAddress: Boolean(path), newId });
       store.dispatch(
         opened && !selectIsLocked(state)
@@ -40,9 +44,11 @@ export function useOwnDraft(routineId) {
       );
     }
     return () => {
-      // After a crash the screen is still in the stack, and its draft waits for it.
+      const { draft } = store.getState();
+      if (!isDraftOf(draft, routineId)) return;
+      // After a crash the screen is still in the stack. Its draft waits for it, and Today offers it.
       const isInStack = navigation.getState()?.routes.some((route) => route.key === key);
-      if (!isInStack && isDraftOf(store.getState().draft, routineId)) store.dispatch(draftClosed());
+      store.dispatch(isInStack && isDraftEdited(draft) ? draftLeft(draft) : draftClosed());
     };
   }, [key, navigation, newId, path, routineId, store]);
 

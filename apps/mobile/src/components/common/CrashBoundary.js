@@ -1,10 +1,13 @@
 import { Component } from 'react';
+import { KeptStateContext } from '../../hooks/useKeptState';
 import { Button } from './Button';
 import { MessagePage } from './Message';
 
-/** Catches a fault in drawing. The store lies outside it, so edits and the open draft are kept. */
+/** Catches a fault in drawing. Edits, the open draft and what was typed lie outside what it drops. */
 export class CrashBoundary extends Component {
   state = { hasCrashed: false };
+
+  kept = new Map();
 
   static getDerivedStateFromError() {
     return { hasCrashed: true };
@@ -14,7 +17,8 @@ export class CrashBoundary extends Component {
 
   render() {
     const { children, onBack } = this.props;
-    if (!this.state.hasCrashed) return children;
+    if (!this.state.hasCrashed)
+      return <KeptStateContext value={this.kept}>{children}</KeptStateContext>;
     return (
       <MessagePage
         icon="bandage-outline"

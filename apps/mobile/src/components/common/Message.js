@@ -8,9 +8,9 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 
 /** An empty or failed state; its children say what to do next. */
-export function Message({ icon, title, text, children }) {
+export function Message({ icon, title, text, role, children }) {
   return (
-    <Card style={styles.card}>
+    <Card role={role} style={styles.card}>
       <Stack gap="sm" style={styles.centered}>
         <Icon name={icon} scale="hero" />
         <Text variant="heading" level={2} centered>
@@ -31,7 +31,7 @@ export function MessagePage(props) {
   return (
     <Page>
       <ScrollView contentContainerStyle={[pageStyles.column, pageStyles.centered]}>
-        <Message {...props} />
+        <Message role="alert" {...props} />
       </ScrollView>
     </Page>
   );

@@ -14,6 +14,7 @@ import {
   withTypedSteps,
 } from '../../forms/routineForm';
 import { useEdit } from '../../hooks/useEdit';
+import { useKeptState } from '../../hooks/useKeptState';
 import { useNotice } from '../../hooks/useNotice';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServices } from '../../hooks/useServices';
@@ -48,7 +49,7 @@ export function RoutineForm({ draft }) {
   const { newId } = useServices();
   const today = useSelector(selectToday);
   const cycleSettings = useSelector(selectCycleSettings);
-  const [entry, setEntry] = useState({ text: '' });
+  const [entry, setEntry] = useKeptState('entry', { text: '' });
   const [refusals, setRefusals] = useState(0);
   const leave = useLeaveGuard(isDraftEdited(draft) || entry.text.trim() !== '');
 

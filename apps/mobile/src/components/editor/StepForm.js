@@ -8,6 +8,7 @@ import {
   tidyStep,
   withStepStart,
 } from '../../forms/routineForm';
+import { useKeptState } from '../../hooks/useKeptState';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { changedFields, hasFields } from '../../store/edits/changedFields';
 import { selectToday } from '../../store/selectors/plan';
@@ -30,9 +31,9 @@ export function StepForm({ draft, opened }) {
   const { routine, steps } = draft;
   const dispatch = useDispatch();
   const today = useSelector(selectToday);
-  const [step, setStep] = useState(opened);
+  const [step, setStep] = useKeptState('step', opened);
   const [refusals, setRefusals] = useState(0);
-  const [productQuery, setProductQuery] = useState('');
+  const [productQuery, setProductQuery] = useKeptState('productQuery', '');
   const hasTypedProduct = productQuery.trim() !== '';
   const leave = useLeaveGuard(hasFields(changedFields(opened, step)) || hasTypedProduct);
 

@@ -12,6 +12,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { hasErrors } from '../../forms/errors';
 import { firstDayFor, routineErrors } from '../../forms/routineForm';
 import { turnErrors, withMembers, withParts } from '../../forms/turnForm';
+import { useKeptState } from '../../hooks/useKeptState';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
 import { draftChanged } from '../../store/slices/draft';
@@ -56,7 +57,7 @@ export function TurnForm({ draft }) {
   const [opened] = useState(
     () => readTurn(steps) ?? { startDate: firstDayFor(draft, today), parts: [] },
   );
-  const [turn, setTurn] = useState(opened);
+  const [turn, setTurn] = useKeptState('turn', opened);
   const [refusals, setRefusals] = useState(0);
   const leave = useLeaveGuard(turn !== opened);
 

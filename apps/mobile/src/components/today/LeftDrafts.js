@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { tidyLine } from '@selfcare/records';
 import { useDispatch, useSelector } from 'react-redux';
 import { useGate } from '../../hooks/useGate';
-import { leftDraftDiscarded } from '../../store/slices/leftDrafts';
+import { draftDiscarded } from '../../store/slices/draft';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Row } from '../common/Stack';
@@ -29,7 +29,7 @@ export function LeftDrafts() {
           grow
           label="Discard them"
           tone="plain"
-          onPress={() => dispatch(leftDraftDiscarded(id))}
+          onPress={() => dispatch(draftDiscarded(id))}
         />
       </Row>
     </Card>

@@ -11,6 +11,7 @@ import { RatingField } from '../../components/shelf/Rating';
 import { hasErrors } from '../../forms/errors';
 import { newProduct, productErrors, tidyProduct } from '../../forms/productForm';
 import { useEdit } from '../../hooks/useEdit';
+import { useKeptState } from '../../hooks/useKeptState';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useNotice } from '../../hooks/useNotice';
 import { useServices } from '../../hooks/useServices';
@@ -27,13 +28,14 @@ export function ProductEditorScreen({ route }) {
     selectLive(state, 'product', { id: route.params?.productId }),
   );
   const [opened] = useState(() => stored ?? newProduct(newId()));
-  const [product, setProduct] = useState(opened);
+  const [typed, setTyped] = useKeptState('product', {});
+  const product = { ...opened, ...typed };
   const [refusals, setRefusals] = useState(0);
   const leave = useLeaveGuard(hasFields(changedFields(opened, product)));
   const errors = refusals > 0 ? productErrors(product) : {};
   const field = (name) => ({
     value: product[name],
-    onChange: (value) => setProduct({ ...product, [name]: value }),
+    onChange: (value) => setTyped({ ...typed, [name]: value }),
   });
 
   function save() {

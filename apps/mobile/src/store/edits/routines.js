@@ -8,7 +8,7 @@ import {
   selectWholeRoutine,
 } from '../selectors/records.js';
 import { readClock } from '../slices/clock.js';
-import { leftDraftDiscarded } from '../slices/leftDrafts.js';
+import { draftDiscarded } from '../slices/draft.js';
 import { commit, deleted, RefusedEdit } from './commit.js';
 import { routineEdits } from './routineEdits.js';
 import { correctedNow, toInstant } from './stamps.js';
@@ -58,7 +58,7 @@ export const setRoutineActive = (id, isActive) => (dispatch, getState) => {
 export const deleteRoutine = (id) => (dispatch, getState) => {
   const routine = selectLive(getState(), 'routine', { id });
   if (routine) dispatch(commit([{ type: 'routine', record: deleted(routine) }]));
-  dispatch(leftDraftDiscarded(id));
+  dispatch(draftDiscarded(id));
 };
 
 const saveCopy =

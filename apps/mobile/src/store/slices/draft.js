@@ -11,7 +11,9 @@ export const draft = createSlice({
     draftOpened: (_, { payload }) => ({ original: payload, ...payload }),
     draftChanged: (state, { payload }) => state && { ...state, ...payload },
     draftClosed: () => null,
+    draftDiscarded: (state, { payload: routineId }) =>
+      state?.routine.id === routineId ? null : state,
   },
 });
 
-export const { draftOpened, draftChanged, draftClosed } = draft.actions;
+export const { draftOpened, draftChanged, draftClosed, draftDiscarded } = draft.actions;

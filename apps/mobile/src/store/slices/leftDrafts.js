@@ -1,20 +1,24 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { draftOpened } from './draft.js';
+import { draftDiscarded, draftOpened } from './draft.js';
 
-/** By routine id, the drafts that were open when the app was closed or its session ended. */
+/** By routine id, the drafts that were open when the app closed or crashed, or its session ended. */
 export const leftDrafts = createSlice({
   name: 'leftDrafts',
   initialState: {},
   reducers: {
     leftDraftsLoaded: (_, { payload }) => payload,
-    leftDraftDiscarded(state, { payload: routineId }) {
-      delete state[routineId];
+    draftLeft(state, { payload }) {
+      state[payload.routine.id] = payload;
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(draftOpened, (state, { payload }) => {
-      delete state[payload.routine.id];
-    }),
+    builder
+      .addCase(draftOpened, (state, { payload }) => {
+        delete state[payload.routine.id];
+      })
+      .addCase(draftDiscarded, (state, { payload: routineId }) => {
+        delete state[routineId];
+      }),
 });
 
-export const { leftDraftsLoaded, leftDraftDiscarded } = leftDrafts.actions;
+export const { leftDraftsLoaded, draftLeft } = leftDrafts.actions;

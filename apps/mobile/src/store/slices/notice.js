@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** The passing message at the foot of the screen: `{ text, undo }`, `undo` being a thunk. */
+/** The passing message at the top of the screen: `{ text, undo }`, `undo` being a thunk. */
 export const notice = createSlice({
   name: 'notice',
   initialState: null,
