@@ -47,6 +47,7 @@ async function addServiceWorker(folder) {
     inlineWorkboxRuntime: true,
     sourcemap: false,
     clientsClaim: true,
+    skipWaiting: true,
     cleanupOutdatedCaches: true,
   });
   for (const warning of warnings) console.error(warning);

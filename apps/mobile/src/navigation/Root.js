@@ -2,9 +2,11 @@ import { useLinkingURL } from 'expo-linking';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Page } from '../components/common/Page';
+import { useAfterFirstPaint } from '../hooks/useAfterFirstPaint';
 import { useLiveTab } from '../hooks/useLiveTab';
 import { BlockedScreen } from '../screens/auth/BlockedScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { host } from '../services/host';
 import { startApp } from '../store/session';
 import { shareIdIn, stateAfterSignIn } from './linking';
 import { SignedIn } from './SignedIn';
@@ -20,6 +22,7 @@ function usePendingShare(status) {
 /** Chooses between the planner, Welcome and the screens that say why neither can open. */
 export function Root() {
   const dispatch = useDispatch();
+  useAfterFirstPaint(host.cacheApp);
   const { blockedBy, takeOver } = useLiveTab();
   const status = useSelector((state) => state.session.status);
   const shareId = usePendingShare(status);

@@ -1,36 +1,33 @@
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useState } from 'react';
 import { Failure, Loading } from '../components/common/Message';
 import { Page, pageStyles } from '../components/common/Page';
 import { Stack } from '../components/common/Stack';
+import { useAfterFirstPaint } from '../hooks/useAfterFirstPaint';
 import { useLoaded } from '../hooks/useTask';
 import { host } from '../services/host';
 
 const OFFLINE = { code: 'offline', message: "You're offline" };
 
-const AFTER_FIRST_PAINT_MS = 150;
-
 let bundle;
 
 async function loadLateScreens() {
-  bundle = await import('./screenBundle');
+  bundle = await import('./screenBundle').catch((error) => {
+    host.restartIfOutdated();
+    throw error;
+  });
   return bundle;
 }
 
 /** Loads the rest of the app once the first screen is painted. Turns true in a transition. */
 export function useLateScreensLoaded() {
   const [isLoaded, setIsLoaded] = useState(false);
-  useEffect(() => {
-    function load() {
-      host.keepOffline();
-      loadLateScreens().then(
-        () => startTransition(() => setIsLoaded(true)),
-        // A screen that needs them tries again, and shows what went wrong.
-        () => {},
-      );
-    }
-    const timer = setTimeout(load, AFTER_FIRST_PAINT_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useAfterFirstPaint(() => {
+    loadLateScreens().then(
+      () => startTransition(() => setIsLoaded(true)),
+      // A screen that needs them tries again, and shows what went wrong.
+      () => {},
+    );
+  });
   return isLoaded;
 }
 

@@ -3,7 +3,9 @@ export const host = {
   claim({ onHeld }) {
     onHeld();
   },
-  keepOffline() {},
+  cacheApp() {},
+  restartIfOutdated() {},
+  protectStorage() {},
   ignoreClickAfterDrag() {},
   openInPhoneApp: null,
   warnBeforeClosing: () => () => {},

@@ -6,6 +6,7 @@ const LOCK = 'self-care-routine-planner';
 const PATIENCE_MS = 400;
 
 let waiting;
+let isOutdated = false;
 
 export const host = {
   /**
@@ -28,11 +29,18 @@ export const host = {
       .catch(() => wasHeld && onBlocked('elsewhere'));
   },
 
-  /** Caches the app, and asks the browser not to evict its data. It works without either. */
-  keepOffline() {
-    navigator.serviceWorker?.register('/sw.js').catch(() => {});
-    navigator.storage?.persist?.();
+  /** Keeps the app for use with no connection, and fetches a newer build for the next start. */
+  cacheApp() {
+    const { serviceWorker } = navigator;
+    serviceWorker?.register('/sw.js').catch(() => {});
+    if (serviceWorker?.controller)
+      listen(serviceWorker, ['controllerchange'], () => (isOutdated = true));
   },
+
+  /** Once a newer build has replaced this one, its other files can no longer be loaded. */
+  restartIfOutdated: () => isOutdated && window.location.reload(),
+
+  protectStorage: () => navigator.storage?.persist?.(),
 
   /** A drag with a mouse ends in a click on whatever it began on. */
   ignoreClickAfterDrag() {
