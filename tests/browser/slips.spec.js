@@ -103,7 +103,7 @@ test('a look at another kind keeps the pattern, and a share says where in it a c
   await app.tap('Share');
   await app.tap('Create link');
   await app.page.goto(await app.text(/\/s\//).innerText());
-  await expect(app.text('Today is day 15 of 21 · Days off: 8 Mar – 14 Mar')).toBeVisible();
+  await expect(app.text('Today is day 15 of 21 Days off: 8 Mar – 14 Mar')).toBeVisible();
 });
 
 test('lengthening a running turn keeps the place in its round', async ({ world }) => {

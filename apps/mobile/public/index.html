@@ -29,14 +29,22 @@
       [data-pressable]:active {
         opacity: 0.6;
       }
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid #8a5200;
+      }
+      :is(h1, h2):focus {
+        outline: none;
+      }
+      @media (forced-colors: active) {
+        #root [role$='group'] [aria-checked='true'] {
+          border: 4px solid Highlight;
+        }
       }
       @media (prefers-color-scheme: dark) {
         body {
           background-color: #2d1b0e;
         }
-        :focus-visible {
+        :where(:focus-visible) {
           outline-color: #f7ba53;
         }
       }

@@ -31,8 +31,8 @@ export function App({ services = deviceServices }) {
             <CrashBoundary>
               <DialogProvider>
                 <WriteFailure />
-                <Root />
                 <NoticeBar />
+                <Root />
               </DialogProvider>
             </CrashBoundary>
           </ThemeProvider>

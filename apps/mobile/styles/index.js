@@ -1,3 +1,4 @@
+export * from './browser';
 export * from './layout';
 export * from './theme';
 export * from './typography';

@@ -24,7 +24,9 @@ export const size = {
   progress: 4,
   numberInput: 64,
   textArea: 96,
+  word: 104,
   shortLabel: 120,
+  weekPanel: 180,
   revealMargin: 120,
 };
 

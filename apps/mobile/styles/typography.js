@@ -1,7 +1,7 @@
 import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
 import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
 import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
-import { Platform, StyleSheet } from 'react-native';
+import { PixelRatio, Platform, StyleSheet } from 'react-native';
 
 export const fontFiles = { Nunito_400Regular, Nunito_600SemiBold, Nunito_700Bold };
 
@@ -9,6 +9,10 @@ const [REGULAR, SEMIBOLD, BOLD] = Object.keys(fontFiles);
 
 // Phones scale points by the person's text size; browsers do that only for rem.
 const scalable = (points) => (Platform.OS === 'web' ? `${points / 16}rem` : points);
+
+/** A width that grows with the person's text size. */
+export const textWidth = (points) =>
+  Platform.OS === 'web' ? scalable(points) : points * PixelRatio.getFontScale();
 
 const face = (fontFamily, size, line) => ({
   fontFamily,

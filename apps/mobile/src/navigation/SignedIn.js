@@ -7,12 +7,14 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo } from 'react';
 import { useColors } from '../../styles';
-import { CrashBoundary } from '../components/common/CrashBoundary';
+import { useAfterFirstPaint } from '../hooks/useAfterFirstPaint';
 import { useDialogDismissal } from '../hooks/useDialog';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useServices } from '../hooks/useServices';
+import { host } from '../services/host';
 import { lateScreens } from './lateScreens';
 import { linking } from './linking';
+import { StackScene } from './StackScene';
 import { Tabs } from './Tabs';
 
 const { Navigator, Screen } = createNativeStackNavigator();
@@ -23,15 +25,12 @@ const SCREENS = { Tabs, ...lateScreens(Object.keys(stackPaths)) };
 // The page title ends up in the browser's history, so it names nothing personal.
 const DOCUMENT_TITLE = { enabled: false };
 
-const guarded = ({ children, navigation, route }) => (
-  <CrashBoundary onBack={route.name === 'Tabs' ? undefined : navigation.goBack}>
-    {children}
-  </CrashBoundary>
-);
+const scene = (props) => <StackScene {...props} />;
 
 export function SignedIn({ initialState }) {
   const navigation = useNavigationContainerRef();
   const { reminders } = useServices();
+  useAfterFirstPaint(host.protectStorage);
   // The browser's Back can change the screen under an open question, and a 401 can remove it.
   const dismissDialog = useDialogDismissal();
   useEffect(() => dismissDialog, [dismissDialog]);
@@ -60,7 +59,7 @@ export function SignedIn({ initialState }) {
       onStateChange={dismissDialog}
       documentTitle={DOCUMENT_TITLE}
     >
-      <Navigator screenOptions={{ headerShown: false, animation }} screenLayout={guarded}>
+      <Navigator screenOptions={{ headerShown: false, animation }} screenLayout={scene}>
         {Object.entries(SCREENS).map(([name, component]) => (
           <Screen key={name} name={name} component={component} />
         ))}

@@ -1,11 +1,12 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { fitting, radius, size, themed } from '../../styles';
 import { SyncLine } from '../components/account/SyncLine';
 import { Icon } from '../components/common/Icon';
 import { Row } from '../components/common/Stack';
 import { Tappable } from '../components/common/Tappable';
 import { Text } from '../components/common/Text';
+import { focus } from '../services/focus';
 
 const ICONS = {
   Today: 'today',
@@ -15,6 +16,12 @@ const ICONS = {
   Settings: 'settings',
 };
 const FITTED = fitting('caption', 4);
+
+// In a browser the bar comes first in the document, so that the Tab key needn't cross a long list.
+export const PLACEMENT = Platform.select({
+  web: { position: 'top', style: { order: 1 } },
+  default: { position: 'bottom' },
+});
 
 const Tab = memo(function Tab({ route: { key, name, params }, isActive, navigation }) {
   const tone = isActive ? 'accentText' : 'muted';
@@ -45,10 +52,10 @@ const Tab = memo(function Tab({ route: { key, name, params }, isActive, navigati
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
   return (
-    <View style={styles.ground}>
+    <View role="navigation" style={styles.ground}>
       <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <SyncLine />
-        <Row role="tablist" gap="none" style={styles.tabs}>
+        <Row role="tablist" gap="none" {...focus.arrowKeys()} style={styles.tabs}>
           {state.routes.map((route, index) => (
             <Tab
               key={route.key}
@@ -64,7 +71,7 @@ export function TabBar({ state, navigation, insets }) {
 }
 
 const useStyles = themed((colors) => ({
-  ground: { backgroundColor: colors.page[1] },
+  ground: { backgroundColor: colors.page[1], ...PLACEMENT.style },
   bar: {
     backgroundColor: colors.card,
     borderTopLeftRadius: radius.tabBar,

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { lateScreens, useLateScreensLoaded } from './lateScreens';
-import { TabBar } from './TabBar';
+import { PLACEMENT, TabBar } from './TabBar';
 import { TabScene } from './TabScene';
 
 const { Navigator, Screen } = createBottomTabNavigator();
@@ -9,7 +9,7 @@ const SCREENS = {
   Today: TodayScreen,
   ...lateScreens(['Calendar', 'Routines', 'Shelf', 'Settings']),
 };
-const OPTIONS = { headerShown: false, lazy: false };
+const OPTIONS = { headerShown: false, lazy: false, tabBarPosition: PLACEMENT.position };
 
 const tabBar = (props) => <TabBar {...props} />;
 

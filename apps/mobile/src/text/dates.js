@@ -1,4 +1,5 @@
-import { addDays, daysBetween, NIGHT_ENDS } from '@selfcare/planner';
+import { addDays, datesFrom, daysBetween, NIGHT_ENDS } from '@selfcare/planner';
+import once from 'lodash/once.js';
 
 export function slotAt(time) {
   if (time < NIGHT_ENDS || time >= '18:00') return 'evening';
@@ -39,8 +40,24 @@ export const weekdayAndDate = withYearIfNeeded({
 });
 export const dateWithYear = formatter({ day: 'numeric', month: 'long', year: 'numeric' });
 export const monthAndYear = formatter({ month: 'long', year: 'numeric' });
-export const shortWeekday = formatter({ weekday: 'short' });
-const longWeekday = formatter({ weekday: 'long' });
+const [longWeekday, abbreviatedWeekday, weekdayLetter] = ['long', 'short', 'narrow'].map(
+  (weekday) => formatter({ weekday }),
+);
+
+const WIDEST_IN_A_CELL = 4;
+
+/** Some languages, such as Arabic, don't shorten their weekdays, and get a letter. */
+const cellWeekday = once(() =>
+  datesFrom(A_SUNDAY, 7).every(
+    (date) => abbreviatedWeekday(date).replace('.', '').length <= WIDEST_IN_A_CELL,
+  )
+    ? abbreviatedWeekday
+    : weekdayLetter,
+);
+export const shortWeekday = (date) => cellWeekday()(date);
+
+const digits = once(() => new Intl.NumberFormat());
+export const dayOfMonth = (date) => digits().format(Number(date.slice(-2)));
 
 const hourAndMinute = formatter({ hour: 'numeric', minute: '2-digit' });
 

@@ -77,10 +77,8 @@ export function describeRun(routine, step, today) {
   const run = !isInTurn(step) && nextRun({ routine, step }, today);
   if (!run) return null;
   const { date, day, daysOn, daysOff } = run;
-  return dotted(
-    `${capitalized(relativeDate(date, today))} is day ${day} of ${daysOn}`,
-    daysOff && `Days off: ${dateRange(daysOff, today)}`,
-  );
+  const place = `${capitalized(relativeDate(date, today))} is day ${day} of ${daysOn}`;
+  return daysOff ? `${place}\nDays off: ${dateRange(daysOff, today)}` : place;
 }
 
 export const describeDates = (dates, today) =>

@@ -63,9 +63,9 @@ describe('21 days on and 7 off, from 1 March', () => {
   const daysOff = (from, to) => `Days off: ${dateRange({ from, to }, TODAY)}`;
 
   test.each([
-    [10, `Today is day 10 of 21 · ${daysOff(march(22), march(28))}`],
-    [21, `Today is day 21 of 21 · ${daysOff(march(22), march(28))}`],
-    [28, `Tomorrow is day 1 of 21 · ${daysOff('2027-04-19', '2027-04-25')}`],
+    [10, `Today is day 10 of 21\n${daysOff(march(22), march(28))}`],
+    [21, `Today is day 21 of 21\n${daysOff(march(22), march(28))}`],
+    [28, `Tomorrow is day 1 of 21\n${daysOff('2027-04-19', '2027-04-25')}`],
   ])('says where it stands on %i March', (day, words) => {
     expect(describeRun(pill, {}, march(day))).toBe(words);
   });

@@ -1,5 +1,16 @@
 import { View } from 'react-native';
-import { backgrounds, fitting, radius, size, space, stroke, themed } from '../../../styles';
+import {
+  backgrounds,
+  fitting,
+  ownColors,
+  radius,
+  size,
+  space,
+  stroke,
+  themed,
+} from '../../../styles';
+import { focus } from '../../services/focus';
+import { dayOfMonth } from '../../text/dates';
 import { PHASE } from '../../text/labels';
 import { Icon } from '../common/Icon';
 import { Tappable } from '../common/Tappable';
@@ -10,17 +21,18 @@ const FITTED = fitting('label', 4.6);
 /** react-native-calendars gives it the day, and the `marking` that MonthGrid made for it. */
 export function DayCell({ date, marking = {}, onPress }) {
   const styles = useStyles();
-  const { accessibilityLabel, isPlanned, isSelected, isToday, phase } = marking;
+  const { accessibilityLabel, isPlanned, isSelected, isTabStop, isToday, phase } = marking;
   const tone = isSelected ? 'onAccent' : 'text';
   return (
     <Tappable
       label={accessibilityLabel}
       aria-pressed={isSelected}
+      {...(!isTabStop && focus.notTabStop)}
       onPress={() => onPress(date)}
       style={[styles.cell, styles[phase], isToday && styles.today, isSelected && styles.selected]}
     >
       <Text variant="label" tone={tone} {...FITTED}>
-        {date.day}
+        {dayOfMonth(date.dateString)}
       </Text>
       <View style={styles.marks}>
         {phase && <Icon name={PHASE[phase].icon} scale="tiny" tone={isSelected ? tone : 'muted'} />}
@@ -41,9 +53,10 @@ const useStyles = themed((colors) => ({
   },
   ...backgrounds(colors.phaseTint),
   today: { borderColor: colors.accentText },
-  selected: { backgroundColor: colors.accent, borderColor: colors.onAccent },
+  selected: { ...ownColors, backgroundColor: colors.accent, borderColor: colors.onAccent },
   marks: { height: space.md, flexDirection: 'row', alignItems: 'center', gap: space.xs },
   dot: {
+    ...ownColors,
     width: size.dot,
     height: size.dot,
     borderRadius: radius.round,

@@ -1,14 +1,15 @@
-import { cyclePosition, datesFrom, daysBetween, hasEntries, monthOf } from '@selfcare/planner';
+import { datesFrom, daysBetween, hasEntries, monthOf } from '@selfcare/planner';
 import { PHASES } from '@selfcare/records';
 import { memo, useCallback, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 // Not the package's index, which brings its agenda, timeline and lists along.
 import Calendar from 'react-native-calendars/src/calendar';
 import { useSelector } from 'react-redux';
 import { fitting, space } from '../../../styles';
 import { usePlannedDays } from '../../hooks/usePlannedDays';
 import { firstWeekday } from '../../services/firstWeekday';
-import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
+import { focus } from '../../services/focus';
+import { selectHasPhases } from '../../store/selectors/plan';
 import { fullDate, weekFrom } from '../../text/dates';
 import { PHASE } from '../../text/labels';
 import { Row } from '../common/Stack';
@@ -22,10 +23,7 @@ const THEME = {
   'stylesheet.calendar.main': { container: {}, monthView: {} },
 };
 
-const selectHasPhases = (state) =>
-  Boolean(cyclePosition(selectCycleSettings(state), selectToday(state)));
-
-function markingFor(date, day, { selected, today }) {
+function markingFor(date, day, { from, selected, today }) {
   const phase = day?.position?.phase;
   const isPlanned = Boolean(day) && hasEntries(day);
   const isToday = date === today;
@@ -37,7 +35,15 @@ function markingFor(date, day, { selected, today }) {
   ]
     .filter(Boolean)
     .join(', ');
-  return { accessibilityLabel, phase, isPlanned, isToday, isSelected: date === selected };
+  const isTabStop = date === (selected ?? from);
+  return {
+    accessibilityLabel,
+    phase,
+    isPlanned,
+    isToday,
+    isTabStop,
+    isSelected: date === selected,
+  };
 }
 
 function WeekdayNames() {
@@ -84,13 +90,13 @@ export const MonthGrid = memo(function MonthGrid({ from, selected, today, onSele
   const markedDates = useMemo(() => {
     const dates = datesFrom(from, daysBetween(from, to) + 1);
     return Object.fromEntries(
-      dates.map((date, i) => [date, markingFor(date, days?.[i], { selected, today })]),
+      dates.map((date, i) => [date, markingFor(date, days?.[i], { from, selected, today })]),
     );
   }, [days, from, selected, to, today]);
   const select = useCallback(({ dateString }) => onSelect(dateString), [onSelect]);
 
   return (
-    <>
+    <View {...focus.arrowKeys({ columns: 7 })}>
       <Calendar
         current={from}
         firstDay={firstWeekday()}
@@ -103,7 +109,7 @@ export const MonthGrid = memo(function MonthGrid({ from, selected, today, onSele
       />
 
       {(days ? days.some(({ position }) => position) : hasPhases) && <PhaseLegend />}
-    </>
+    </View>
   );
 });
 

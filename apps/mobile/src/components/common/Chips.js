@@ -1,5 +1,6 @@
 import { ScrollView } from 'react-native';
 import { radius, size, space, stroke, themed } from '../../../styles';
+import { focus } from '../../services/focus';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Tappable } from './Tappable';
@@ -37,6 +38,7 @@ export function Choice({ label, options, value, onChange, multiple, layout = 'fi
     <Row
       role={multiple ? 'group' : 'radiogroup'}
       aria-label={label}
+      {...(!multiple && focus.arrowKeys())}
       gap="sm"
       wrap
       style={styles.group}

@@ -1,23 +1,27 @@
-import { createContext, useContext, useEffect, useRef } from 'react';
+import { createContext, useContext, useEffect, useId, useRef } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { radius, size, space, stroke, themed, type } from '../../../styles';
+import { FormContext } from '../../hooks/useFormScroll';
+import { focus } from '../../services/focus';
 import { Stack } from './Stack';
 import { Hint, Text } from './Text';
 
-/** A form's way to bring a message into view. It is a new function after each refused save. */
-export const RevealContext = createContext(null);
+/** The id of the hint or error under a control. */
+export const RemarkContext = createContext(undefined);
 
-export function ErrorText({ children }) {
-  const reveal = useContext(RevealContext);
+export function ErrorText({ id, children }) {
+  const reveal = useContext(FormContext)?.reveal ?? focus.bringIntoView;
   const view = useRef(null);
-  useEffect(() => reveal?.(view.current), [reveal]);
+  useEffect(() => {
+    reveal(view.current);
+  }, [reveal]);
   // On a phone the alert role alone announces nothing.
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(children);
   }, [children]);
   return (
     <View ref={view} collapsable={false}>
-      <Text role="alert" variant="label" tone="error">
+      <Text id={id} role="alert" variant="label" tone="error">
         {children}
       </Text>
     </View>
@@ -26,11 +30,12 @@ export function ErrorText({ children }) {
 
 /** A label above a control, and its hint or error below. The control names itself. */
 export function Field({ label, hint, error, children, ...props }) {
+  const id = useId();
   return (
     <Stack gap="sm" {...props}>
       {label && <Text variant="strong">{label}</Text>}
-      {children}
-      {error ? <ErrorText>{error}</ErrorText> : hint && <Hint>{hint}</Hint>}
+      <RemarkContext value={error || hint ? id : undefined}>{children}</RemarkContext>
+      {error ? <ErrorText id={id}>{error}</ErrorText> : hint && <Hint id={id}>{hint}</Hint>}
     </Stack>
   );
 }

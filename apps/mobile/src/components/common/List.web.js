@@ -1,6 +1,6 @@
 import { memo, startTransition, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { space } from '../../../styles';
+import { size, space } from '../../../styles';
 
 // FlatList draws new rows within a frame of the scroll, and redraws and measures all the others.
 // This only adds to its end, in transitions, which React spreads over as many frames as they need.
@@ -42,7 +42,7 @@ export function List({ ref, header, items, renderItem, footer, firstItems, conte
   }, [count, drawn, hasMore, items]);
 
   return (
-    <ScrollView ref={scroller} contentContainerStyle={contentStyle}>
+    <ScrollView ref={scroller} style={styles.scroller} contentContainerStyle={contentStyle}>
       {header}
       <View style={styles.items}>
         {items.slice(0, count).map((item) => (
@@ -54,4 +54,8 @@ export function List({ ref, header, items, renderItem, footer, firstItems, conte
   );
 }
 
-const styles = StyleSheet.create({ items: { gap: space.md } });
+const styles = StyleSheet.create({
+  // A control that gets the focus scrolls clear of the add button.
+  scroller: { scrollPaddingBottom: size.addButton + space.xl },
+  items: { gap: space.md },
+});

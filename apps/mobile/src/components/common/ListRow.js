@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { space } from '../../../styles';
+import { size, space, textWidth } from '../../../styles';
 import { Card } from './Card';
 import { Icon, IconDisc } from './Icon';
 import { Row, Stack } from './Stack';
@@ -21,14 +21,16 @@ export function ListRow({
   return (
     <Frame style={styles.row} {...props}>
       <Row>
-        {icon && <IconDisc name={icon} tone={tone} />}
-        <Stack gap="hair" grow>
-          <Text variant="strong" tone={tone}>
-            {title}
-          </Text>
-          {description ? <Hint>{description}</Hint> : null}
-          {children}
-        </Stack>
+        <Row grow wrap>
+          {icon && <IconDisc name={icon} tone={tone} />}
+          <Stack gap="hair" style={styles.text}>
+            <Text variant="strong" tone={tone}>
+              {title}
+            </Text>
+            {description ? <Hint>{description}</Hint> : null}
+            {children}
+          </Stack>
+        </Row>
         {props.onPress && endIcon && <Icon name={endIcon} tone="muted" />}
       </Row>
     </Frame>
@@ -56,5 +58,6 @@ export function FoldedCard({ icon, title, summary, hasError, children }) {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(size.word) },
   fields: { padding: space.lg, paddingTop: space.xs },
 });

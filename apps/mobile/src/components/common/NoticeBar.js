@@ -1,8 +1,8 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
-import { radius, size, space, themed } from '../../../styles';
+import { radius, size, space, textWidth, themed } from '../../../styles';
 import { useEdit } from '../../hooks/useEdit';
 import { noticeDismissed } from '../../store/slices/notice';
 import { pageStyles } from './Page';
@@ -18,17 +18,20 @@ export function NoticeBar() {
   const dispatch = useDispatch();
   const edit = useEdit();
   const notice = useSelector((state) => state.notice);
-  const { bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
+  const [focused, setFocused] = useState(null);
 
   useEffect(() => {
-    if (!notice) return undefined;
-    AccessibilityInfo.announceForAccessibility(notice.text);
+    if (notice) AccessibilityInfo.announceForAccessibility(notice.text);
+  }, [notice]);
+  useEffect(() => {
+    if (!notice || notice === focused) return undefined;
     const timer = setTimeout(
       () => dispatch(noticeDismissed()),
       notice.undo ? SHOWN_MS.withUndo : SHOWN_MS.plain,
     );
     return () => clearTimeout(timer);
-  }, [dispatch, notice]);
+  }, [dispatch, focused, notice]);
 
   function undo() {
     dispatch(noticeDismissed());
@@ -36,14 +39,19 @@ export function NoticeBar() {
   }
 
   return (
-    <View role="status" style={[pageStyles.column, styles.frame, { marginBottom: bottom }]}>
+    <View role="status" style={[pageStyles.column, styles.frame, { marginTop: top }]}>
       {notice && (
-        <Row style={[styles.bar, !notice.undo && styles.untouchable]}>
+        <Row wrap gap="none" style={styles.bar}>
           <Text variant="label" tone="onInverse" style={styles.text}>
             {notice.text}
           </Text>
           {notice.undo && (
-            <Tappable onPress={undo}>
+            <Tappable
+              onPress={undo}
+              onFocus={() => setFocused(notice)}
+              onBlur={() => setFocused(null)}
+              style={styles.undo}
+            >
               <Text variant="button" tone="accentOnInverse">
                 Undo
               </Text>
@@ -58,17 +66,26 @@ export function NoticeBar() {
 const useStyles = themed((colors) => ({
   frame: {
     position: 'absolute',
-    // Clear of the add button, which it would hide, and where a tap could land on Undo.
-    bottom: size.tabBar + size.addButton + space.xl,
+    // Over the title alone: anywhere else it would hide Back, a field, the add button or Save.
+    top: space.sm,
+    zIndex: 1,
+    paddingHorizontal: size.touch,
     pointerEvents: 'box-none',
   },
-
   bar: {
+    columnGap: space.md,
     paddingHorizontal: space.lg,
     borderRadius: radius.md,
     backgroundColor: colors.inverse,
     boxShadow: colors.highShadow,
+    pointerEvents: 'box-none',
   },
-  untouchable: { pointerEvents: 'none' },
-  text: { flex: 1, paddingVertical: space.md },
+  text: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: textWidth(size.word),
+    paddingVertical: space.md,
+    pointerEvents: 'none',
+  },
+  undo: { outlineColor: colors.accentOnInverse },
 }));

@@ -49,6 +49,7 @@ export function ListPage({
   useScrollToTop(list);
   return (
     <Page>
+      <View style={[pageStyles.column, styles.floating]}>{floating}</View>
       <List
         ref={list}
         header={<Stack style={styles.header}>{header}</Stack>}
@@ -58,7 +59,6 @@ export function ListPage({
         firstItems={firstItems}
         contentStyle={[pageStyles.column, styles.list]}
       />
-      <View style={[pageStyles.column, styles.floating]}>{floating}</View>
     </Page>
   );
 }
@@ -82,6 +82,8 @@ const styles = StyleSheet.create({
   floating: {
     position: 'absolute',
     bottom: 0,
+    // Above the list that follows it: it comes first for the keyboard and screen readers.
+    zIndex: 1,
     height: size.addButton + space.lg,
     pointerEvents: 'box-none',
   },

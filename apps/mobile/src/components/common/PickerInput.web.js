@@ -1,6 +1,6 @@
-import { useEffect, useRef } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import { unstable_createElement as createElement } from 'react-native-web';
-import { useInputStyles } from './Field';
+import { RemarkContext, useInputStyles } from './Field';
 
 // What the browser has for 30 February or half a date. The form's rules then name the field.
 const UNREADABLE = 'unreadable';
@@ -30,6 +30,7 @@ export function PickerInput({ mode, label, value, max = '2999-12-31', error, onC
       type={mode}
       max={mode === 'date' ? max : undefined}
       aria-label={label}
+      aria-describedby={useContext(RemarkContext)}
       aria-invalid={Boolean(error)}
       onChange={report}
       onBlur={report}

@@ -23,4 +23,7 @@ export const PressTarget = ({ style, 'aria-pressed': isChosen, onPress, ...props
   />
 );
 
+/** An area that takes a tap, and that neither the keyboard nor a screen reader stops at. */
+export const Backdrop = (props) => <Pressable aria-hidden tabIndex={-1} {...props} />;
+
 const styles = StyleSheet.create({ pressed: { opacity: opacity.pressed } });

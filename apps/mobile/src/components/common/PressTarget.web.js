@@ -24,6 +24,8 @@ export const PressTarget = ({ role, disabled, style, onPress, ...props }) => (
   />
 );
 
+export const Backdrop = ({ onPress, style }) => <View onClick={onPress} style={style} />;
+
 const styles = StyleSheet.create({
   target: { cursor: 'pointer', touchAction: 'manipulation', userSelect: 'none' },
 });

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '../../../styles';
+import { FormContext, useFormScroll } from '../../hooks/useFormScroll';
 import { IconButton } from './Button';
-import { RevealContext } from './Field';
 import { Page, pageStyles } from './Page';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -12,32 +11,11 @@ import { Text } from './Text';
 // At a large text size, a longer title that stayed in view would fill a small screen.
 const LONGEST_FIXED_TITLE = 24;
 
-/** Scrolls to the first message that asks, once for each count of refused saves. */
-function useReveal(refusals) {
-  const scroller = useRef(null);
-  const content = useRef(null);
-  const revealed = useRef(0);
-  const reveal = useCallback(
-    (view) => {
-      if (revealed.current === refusals) return;
-      revealed.current = refusals;
-      view.measureLayout(content.current, (_, y) =>
-        scroller.current?.scrollTo({ y: Math.max(0, y - size.revealMargin), animated: false }),
-      );
-    },
-    [refusals],
-  );
-  useEffect(() => {
-    revealed.current = refusals;
-  }, [refusals]);
-  return { scroller, content, reveal };
-}
-
 /** A screen above the tabs: a back chevron, a centred title, and a `footer` that stays in view. */
 export function Screen({ title, footer, refusals = 0, children }) {
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
-  const { scroller, content, reveal } = useReveal(refusals);
+  const { form, scroller, content, ...listeners } = useFormScroll(refusals);
   const titleScrolls = title.length > LONGEST_FIXED_TITLE;
   const header = (
     <Row gap="none" style={[pageStyles.column, styles.header]}>
@@ -56,14 +34,14 @@ export function Screen({ title, footer, refusals = 0, children }) {
   return (
     <Page>
       {!titleScrolls && header}
-      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" {...listeners}>
         {titleScrolls && header}
         <View
           ref={content}
           collapsable={false}
           style={[pageStyles.column, styles.content, !footer && { marginBottom: bottom }]}
         >
-          <RevealContext value={reveal}>{children}</RevealContext>
+          <FormContext value={form}>{children}</FormContext>
         </View>
       </ScrollView>
       {footer && (

@@ -1,12 +1,14 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { motion, opacity, radius, size, space, themed } from '../../../styles';
+import { FormContext } from '../../hooks/useFormScroll';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { focus } from '../../services/focus';
 import { Button } from './Button';
-import { RevealContext } from './Field';
+import { Backdrop } from './PressTarget';
 import { Text } from './Text';
 
 /** A panel that rises from the foot of the screen, with a way out at its end. */
@@ -27,9 +29,7 @@ export function Sheet({ isOpen, title, cancelLabel = 'Cancel', onClose, children
       backdropTransitionInTiming={timing}
       backdropTransitionOutTiming={1}
       backdropOpacity={opacity.backdrop}
-      customBackdrop={
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
-      }
+      customBackdrop={<Backdrop onPress={onClose} style={styles.backdrop} />}
       style={styles.modal}
     >
       {/* The library's own avoidKeyboard does nothing on Android. */}
@@ -42,10 +42,10 @@ export function Sheet({ isOpen, title, cancelLabel = 'Cancel', onClose, children
           style={styles.sheet}
           contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
         >
-          <Text variant="title" level={2} centered>
+          <Text variant="title" level={2} centered {...focus.notTabStop}>
             {title}
           </Text>
-          <RevealContext value={null}>{children}</RevealContext>
+          <FormContext value={null}>{children}</FormContext>
           <Button label={cancelLabel} tone="plain" onPress={onClose} />
         </ScrollView>
       </KeyboardAvoidingView>

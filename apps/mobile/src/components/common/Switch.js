@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, size, space, stroke, themed } from '../../../styles';
+import { ownColors, radius, size, space, stroke, themed } from '../../../styles';
 import { Row, Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { Hint, Text } from './Text';
@@ -46,6 +46,7 @@ const fixed = StyleSheet.create({ alone: { width: size.switchWidth } });
 
 const useStyles = themed((colors) => ({
   track: {
+    ...ownColors,
     width: size.switchWidth,
     height: size.switchHeight,
     padding: space.xs,

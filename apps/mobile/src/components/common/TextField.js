@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { size, space, useColors } from '../../../styles';
+import { growsWithText, size, space, useColors } from '../../../styles';
 import { IconButton } from './Button';
-import { Field, useInputStyles } from './Field';
+import { Field, RemarkContext, useInputStyles } from './Field';
 import { Icon } from './Icon';
 
 /** A bare input. `end` is a button inside its right edge. */
@@ -13,6 +13,7 @@ export function Input({ label, icon, end, error, style, onChange, value, ...prop
     <View>
       <TextInput
         aria-label={label}
+        aria-describedby={useContext(RemarkContext)}
         aria-invalid={Boolean(error)}
         value={value ?? ''}
         onChangeText={onChange}
@@ -21,6 +22,7 @@ export function Input({ label, icon, end, error, style, onChange, value, ...prop
           input.box,
           input.text,
           styles.input,
+          props.multiline && styles.growing,
           icon && styles.afterIcon,
           end && styles.beforeEnd,
           error && input.invalid,
@@ -75,6 +77,7 @@ export function PasswordField({ isNew, ...props }) {
 
 const styles = StyleSheet.create({
   input: { width: '100%', paddingVertical: space.md },
+  growing: growsWithText,
   afterIcon: { paddingLeft: size.touch },
   beforeEnd: { paddingRight: size.control },
   paragraphs: { minHeight: size.textArea, textAlignVertical: 'top' },

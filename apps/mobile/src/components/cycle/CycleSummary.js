@@ -1,6 +1,6 @@
 import { awaitsPeriod, cyclePosition, phaseDates, phaseOfDay } from '@selfcare/planner';
 import { View } from 'react-native';
-import { radius, size, space, stroke, themed, useColors } from '../../../styles';
+import { ownColors, radius, size, space, stroke, themed, useColors } from '../../../styles';
 import { describePosition } from '../../text/cycle';
 import { dateRange } from '../../text/dates';
 import { PHASE } from '../../text/labels';
@@ -72,7 +72,7 @@ export function CycleSummary({ settings, today, onLog }) {
 }
 
 const useStyles = themed((colors) => ({
-  day: { flex: 1, height: size.cycleBar, borderRadius: radius.round },
+  day: { ...ownColors, flex: 1, height: size.cycleBar, borderRadius: radius.round },
   current: {
     flex: 1.5,
     height: size.cycleBar + space.sm,

@@ -33,9 +33,6 @@ export function LogPeriodSheet({ onClose, children }) {
   return (
     <Sheet isOpen title="Log a period" onClose={onClose}>
       <Button label="My period started today" onPress={() => log(today)} />
-      {settings && mayBeLate(settings, today) && (
-        <Button label="It hasn't started yet" tone="outline" onPress={postpone} />
-      )}
       {other === undefined ? (
         <Field label="Or it started on" error={errors.start}>
           <Row gap="sm" wrap>
@@ -61,6 +58,9 @@ export function LogPeriodSheet({ onClose, children }) {
           />
           <Button label="Log this day" tone="outline" onPress={() => log(other)} />
         </>
+      )}
+      {settings && mayBeLate(settings, today) && (
+        <Button label="It hasn't started yet" tone="outline" onPress={postpone} />
       )}
       {children}
     </Sheet>

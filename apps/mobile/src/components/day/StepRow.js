@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { radius, size, space, stroke, themed, useColors } from '../../../styles';
+import { ownColors, radius, size, space, stroke, themed, useColors } from '../../../styles';
 import { useEdit } from '../../hooks/useEdit';
 import { lightTap } from '../../services/haptics';
 import { toggleDone } from '../../store/edits/completions';
@@ -67,6 +67,7 @@ const useStyles = themed((colors) => ({
   row: { paddingHorizontal: space.sm, alignItems: 'stretch' },
   target: { width: size.touch, minHeight: size.control, alignItems: 'center' },
   circle: {
+    ...ownColors,
     width: size.checkbox,
     height: size.checkbox,
     borderRadius: radius.round,

@@ -2,16 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { isInTurn } from '@selfcare/planner';
 import { useCallback, useMemo } from 'react';
 import { useStore } from 'react-redux';
-import { LINE_BREAK } from '../../forms/pastedSteps';
 import { withStepMoved } from '../../forms/routineForm';
 import { draftChanged } from '../../store/slices/draft';
-import { Button, IconButton } from '../common/Button';
+import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { Field } from '../common/Field';
-import { Input } from '../common/TextField';
 import { DraftStepRow } from './DraftStepRow';
+import { StepEntry } from './StepEntry';
 
-/** `entry` is the field for new steps: its `text` and `error`, and `change(text)` and `add(text)`. */
 export function StepsCard({ routine, steps, isTimingValid, entry }) {
   const navigation = useNavigation();
   const store = useStore();
@@ -43,34 +40,7 @@ export function StepsCard({ routine, steps, isTimingValid, entry }) {
           onMove={move}
         />
       ))}
-      <Field
-        error={entry.error}
-        hint={
-          steps.length > 0
-            ? 'Tap a step for its own schedule, note and products.'
-            : 'Press return after each step, or paste a list.'
-        }
-      >
-        {/* Multiline, because a single line would join a pasted list. Return adds the step. */}
-        <Input
-          label="Add a step"
-          placeholder="Add a step"
-          multiline
-          rows={1}
-          value={entry.text}
-          error={entry.error}
-          onChange={(text) => (LINE_BREAK.test(text) ? entry.add(text) : entry.change(text))}
-          end={
-            <IconButton
-              icon="add-circle"
-              scale="lg"
-              tone="accentText"
-              label="Add this step"
-              onPress={() => entry.add(entry.text)}
-            />
-          }
-        />
-      </Field>
+      <StepEntry entry={entry} stepCount={steps.length} />
       {steps.length > 1 && (
         <Button
           label={steps.some(isInTurn) ? 'Change the turn' : 'Take turns'}

@@ -2,10 +2,19 @@ import { addDays, datesFrom, entriesOf } from '@selfcare/planner';
 import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { fitting, radius, size, space, stroke, themed } from '../../../styles';
+import {
+  fitting,
+  ownColors,
+  radius,
+  size,
+  space,
+  stroke,
+  textWidth,
+  themed,
+} from '../../../styles';
 import { usePlannedDays } from '../../hooks/usePlannedDays';
 import { selectToday } from '../../store/selectors/plan';
-import { dateRange, shortWeekday, weekdayAndDate } from '../../text/dates';
+import { dateRange, dayOfMonth, shortWeekday, weekdayAndDate } from '../../text/dates';
 import { listed } from '../../text/words';
 import { Card } from '../common/Card';
 import { Failure } from '../common/Message';
@@ -68,7 +77,7 @@ export function WeekGrid({ routine, steps }) {
                   {shortWeekday(date)}
                 </Text>
                 <Text variant="caption" {...FITTED}>
-                  {Number(date.slice(-2))}
+                  {dayOfMonth(date)}
                 </Text>
               </View>
             ))}
@@ -84,9 +93,7 @@ export function WeekGrid({ routine, steps }) {
             style={styles.row}
           >
             <View style={styles.name}>
-              <Text variant="label" numberOfLines={3}>
-                {row.title}
-              </Text>
+              <Text variant="label">{row.title}</Text>
             </View>
             <Row gap="none" style={styles.panel}>
               {dates.map((date) => (
@@ -108,15 +115,22 @@ const centered = { alignItems: 'center', justifyContent: 'center' };
 
 const useStyles = themed((colors) => ({
   card: { overflow: 'hidden' },
-  row: { alignItems: 'stretch' },
+  // At a large text size, a name goes above its days.
+  row: { alignItems: 'stretch', flexWrap: 'wrap' },
   name: {
-    width: '32%',
+    flexGrow: 1,
+    flexBasis: textWidth(size.word),
     justifyContent: 'center',
     paddingLeft: space.lg,
     paddingRight: space.xs,
     paddingVertical: space.xs,
   },
-  panel: { flex: 1, backgroundColor: colors.panel, padding: space.xs },
+  panel: {
+    flexGrow: 3,
+    flexBasis: size.weekPanel,
+    backgroundColor: colors.panel,
+    padding: space.xs,
+  },
   panelTop: { borderTopLeftRadius: radius.card },
   cell: { flex: 1, paddingVertical: space.xs, ...centered },
   today: { backgroundColor: colors.card, borderRadius: radius.md },
@@ -131,6 +145,7 @@ const useStyles = themed((colors) => ({
   remark: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   planned: { backgroundColor: colors.card, borderColor: colors.card },
   dot: {
+    ...ownColors,
     width: size.swatch,
     height: size.swatch,
     borderRadius: radius.round,

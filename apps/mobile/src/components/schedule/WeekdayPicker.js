@@ -1,4 +1,6 @@
+import { useContext } from 'react';
 import { fitting, radius, stroke, themed } from '../../../styles';
+import { FormContext } from '../../hooks/useFormScroll';
 import { firstWeekday } from '../../services/firstWeekday';
 import { weekFrom } from '../../text/dates';
 import { Field } from '../common/Field';
@@ -10,12 +12,13 @@ const FITTED = fitting('label', 3.6);
 
 export function WeekdayPicker({ value, error, onChange }) {
   const styles = useStyles();
+  const { wasRefused } = useContext(FormContext);
   const toggle = (weekday) =>
     onChange(
       value.includes(weekday) ? value.filter((day) => day !== weekday) : [...value, weekday].sort(),
     );
   return (
-    <Field error={error}>
+    <Field hint={value.length === 0 && 'Choose one or more days.'} error={wasRefused && error}>
       <Row role="group" aria-label="Days of the week" gap="hair">
         {weekFrom(firstWeekday()).map(({ weekday, short, long }) => {
           const isChosen = value.includes(weekday);

@@ -1,4 +1,5 @@
 import { RANGES } from '@selfcare/records';
+import { focus } from '../../services/focus';
 import { plural } from '../../text/words';
 import { IconButton } from '../common/Button';
 import { Field } from '../common/Field';
@@ -22,7 +23,7 @@ export function Stars({ rating, scale = 'sm' }) {
 export function RatingField({ value, onChange }) {
   return (
     <Field label="Rating" hint={value && 'Tap the same star again to clear it.'}>
-      <Row role="radiogroup" aria-label="Rating" gap="none">
+      <Row role="radiogroup" aria-label="Rating" gap="none" {...focus.arrowKeys()}>
         {STARS.map((star) => (
           <IconButton
             key={star}

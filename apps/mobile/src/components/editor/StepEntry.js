@@ -1,0 +1,46 @@
+import { useContext, useEffect, useEffectEvent, useRef } from 'react';
+import { LINE_BREAK } from '../../forms/pastedSteps';
+import { FormContext } from '../../hooks/useFormScroll';
+import { IconButton } from '../common/Button';
+import { Field } from '../common/Field';
+import { Input } from '../common/TextField';
+
+/** The field for new steps. `entry` has its `text` and `error`, `change(text)` and `add(text)`. */
+export function StepEntry({ entry, stepCount }) {
+  const { raise } = useContext(FormContext);
+  const input = useRef(null);
+  // Each added step pushes it down.
+  const stayInView = useEffectEvent(() => input.current.isFocused() && raise(input.current));
+  useEffect(() => void stayInView(), [entry.text, stepCount]);
+
+  return (
+    <Field
+      error={entry.error}
+      hint={
+        stepCount > 0
+          ? 'Tap a step for its own schedule, note and products.'
+          : 'Press return after each step, or paste a list.'
+      }
+    >
+      {/* Multiline, because a single line would join a pasted list. Return adds the step. */}
+      <Input
+        ref={input}
+        label="Add a step"
+        placeholder="Add a step"
+        multiline
+        value={entry.text}
+        error={entry.error}
+        onChange={(text) => (LINE_BREAK.test(text) ? entry.add(text) : entry.change(text))}
+        end={
+          <IconButton
+            icon="add-circle"
+            scale="lg"
+            tone="accentText"
+            label="Add this step"
+            onPress={() => entry.add(entry.text)}
+          />
+        }
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,7 @@
+/** On a phone the system moves the focus: see the web twin. */
+export const focus = {
+  enter() {},
+  bringIntoView() {},
+  arrowKeys: () => null,
+  notTabStop: null,
+};
