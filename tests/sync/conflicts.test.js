@@ -20,6 +20,7 @@ import {
   isDone,
   march,
   newStep,
+  removeStep,
   sync,
   titlesOn,
   toggle,
@@ -69,6 +70,19 @@ test.each([
   world.wait(1);
   editRoutine(b, routine.id, {}, rearrange);
   await expectOnBoth(titles(1), expected);
+});
+
+test.each([
+  ['edit', () => editStep(a, tone, { title: 'From A' }), ['Cleanse', 'From A']],
+  ['removal', () => removeStep(a, tone), ['Cleanse']],
+])('moving a step does not undo its %s elsewhere', async (_, change, expected) => {
+  world.goTo(march(3));
+  change();
+  world.goTo(march(4));
+  editRoutine(b, routine.id, {}, (steps) => withStepMoved(steps, 1, 0));
+  world.goTo(march(6));
+  await expectOnBoth(titles(2), ['Cleanse', 'Tone']);
+  for (const day of [3, 5, 6]) await expectOnBoth(titles(day), expected);
 });
 
 test('the later edit wins, whichever is synced first', async () => {

@@ -1,6 +1,6 @@
 import { byPosition, RANGES } from '@selfcare/records';
 
-// A step syncs whole, so one that is renumbered undoes what another device did to it meanwhile.
+// A step syncs whole, so one that is renumbered competes with what another device did to it meanwhile.
 // Positions leave room between them, and only a step that was added or moved gets a new one.
 const SPACING = 65_536;
 

@@ -13,8 +13,9 @@ function recordEdits(state, type, original, edited) {
   const comesBack = type === 'routine' && !isLive(previous);
   if (!hasFields(fields) && !comesBack) return [];
   const base = isLive(previous) ? previous : { ...edited, ...previous, deletedAt: null };
+  const yields = Object.keys(fields).join() === 'position';
   // A routine that comes back was never absent from a day; a step was.
-  return [{ type, previous: comesBack ? base : previous, record: { ...base, ...fields } }];
+  return [{ type, yields, previous: comesBack ? base : previous, record: { ...base, ...fields } }];
 }
 
 function removalEdits(state, type, identity) {
