@@ -4,7 +4,12 @@ import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
 import { completionBucket } from '../store/buckets';
 import { loadBuckets } from '../store/device/loadBuckets';
 import { selectAccess } from '../store/selectors/account';
-import { pastBucketsFor, pastInput } from '../store/selectors/past';
+import {
+  pastBucketsFor,
+  pastInput,
+  undueChecksSelector,
+  versionBucketsFor,
+} from '../store/selectors/past';
 import { selectErasure, selectPlanInput } from '../store/selectors/plan';
 import { selectBucket } from '../store/selectors/records';
 import { useLoaded } from './useTask';
@@ -30,16 +35,21 @@ function useOpenedAt(view) {
 const withUncheckedSince = (since) => (completion) =>
   Date.parse(completion.deletedAt) >= since ? { ...completion, deletedAt: null } : completion;
 
-function planFrom({ input, names, buckets, erasure }, { from, to, openedAt }) {
-  const { versions, completions } = pastInput(names, buckets, erasure);
-  const shown = from === to ? completions.map(withUncheckedSince(openedAt)) : completions;
-  return planDays({ ...input, versions, completions: shown }, from, to);
+/** Only the check of a step that was not due changes a plan, so no other check replans. */
+function usePlanWithChecks(source, from, to, openedAt) {
+  const due = useMemo(() => source && planDays(source, from, to), [from, source, to]);
+  const selectChecks = useMemo(() => undueChecksSelector(due ?? [], source?.today), [due, source]);
+  const checks = useSelector(selectChecks, shallowEqual);
+  return useMemo(() => {
+    const completions = from === to ? checks.map(withUncheckedSince(openedAt)) : checks;
+    return completions.length > 0 ? planDays({ ...source, completions }, from, to) : due;
+  }, [checks, due, from, openedAt, source, to]);
 }
 
 /**
  * The planner's `days` from `from` to `to`, or null while their history loads; `routine` narrows
- * them to one. Today's check-offs are loaded but not watched, so a check redraws only its row.
- * With `mayLag`, for a range that never changes, they follow an edit after it has been painted.
+ * them to one. With `mayLag`, for a range that never changes, they follow an edit after it has
+ * been painted.
  */
 export function usePlannedDays(from, to, { routine, mayLag } = {}) {
   const everything = useSelector(selectPlanInput);
@@ -52,20 +62,17 @@ export function usePlannedDays(from, to, { routine, mayLag } = {}) {
   const names = useMemo(() => pastBucketsFor(input, from, to), [input, from, to]);
   const needed = useMemo(() => [...names, completionBucket(input.today)], [names, input.today]);
   const { isLoaded, error, reload } = useBucketsLoaded(needed);
+  const versionNames = useMemo(() => versionBucketsFor(input, from), [from, input]);
   const buckets = useSelector(
-    (state) => names.map((name) => selectBucket(state, name)),
+    (state) => versionNames.map((name) => selectBucket(state, name)),
     shallowEqual,
   );
 
   const latest = useMemo(
-    () => (isLoaded ? { input, names, buckets, erasure } : null),
-    [buckets, erasure, input, isLoaded, names],
+    () => (isLoaded ? { ...input, ...pastInput(versionNames, buckets, erasure) } : null),
+    [buckets, erasure, input, isLoaded, versionNames],
   );
   const lagging = useDeferredValue(mayLag ? latest : null);
-  const source = (mayLag && lagging) || latest;
-  const days = useMemo(
-    () => source && planFrom(source, { from, to, openedAt }),
-    [from, openedAt, source, to],
-  );
+  const days = usePlanWithChecks((mayLag && lagging) || latest, from, to, openedAt);
   return { days, error, reload };
 }

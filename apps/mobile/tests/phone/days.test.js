@@ -5,7 +5,7 @@ import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import * as texts from '../../src/components/common/Text';
 import { fullDate, monthAndYear } from '../../src/text/dates';
 import { addRoutine, march, sync } from '../store/support/person';
-import { control, heading, newPhone, openApp, tap } from './support/app';
+import { control, goToMarch, heading, newPhone, openApp, tap } from './support/app';
 
 const TODAY = march(1);
 const dayCell = (date) => new RegExp(`^${fullDate(date, TODAY)}(,|$)`);
@@ -21,9 +21,19 @@ beforeEach(async () => {
 
 test('a check redraws only its own row, and the sync that follows redraws nothing', async () => {
   const sent = jest.spyOn(phone.api, 'sync');
-  const Text = jest.spyOn(texts, 'Text');
+  const Text = jest.spyOn(texts, 'Text').mockClear();
   await tap('Tone, Skincare', 'checkbox');
   expect(sent.mock.calls[0][0].changes).toMatchObject([{ type: 'completion' }]);
+  expect(Text.mock.calls.map(([{ children }]) => children)).toEqual(['Tone']);
+});
+
+test('a check on a past day redraws only its own row too', async () => {
+  goToMarch(2);
+  await tap('Calendar', 'tab');
+  await tap(dayCell(TODAY));
+  const Text = jest.spyOn(texts, 'Text').mockClear();
+  await tap(/^Tone, /, 'checkbox');
+  expect(control(/^Tone, /, 'checkbox')).toBeChecked();
   expect(Text.mock.calls.map(([{ children }]) => children)).toEqual(['Tone']);
 });
 

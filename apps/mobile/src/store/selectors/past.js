@@ -1,9 +1,11 @@
-import { addDays, changedAfter, datesFrom, daysBetween } from '@selfcare/planner';
+import { createSelector } from '@reduxjs/toolkit';
+import { addDays, changedAfter, datesFrom, daysBetween, entriesOf } from '@selfcare/planner';
 import { isErased } from '@selfcare/records';
 import { completionBucket, typeOfBucket, versionBucket } from '../buckets.js';
+import { selectBucket } from './records.js';
 
 /** The buckets of versions that the days from `date` on are planned from. */
-function versionBucketsFor({ routines, steps, stepProducts, cycleSettings, today }, date) {
+export function versionBucketsFor({ routines, steps, stepProducts, cycleSettings, today }, date) {
   if (date >= today) return [];
   const hasChanged = (record) => changedAfter(record, date);
   const changedParts = new Set(
@@ -32,4 +34,19 @@ export function pastInput(names, buckets, erasure) {
     versions: recordsOf('version').filter((version) => !isErased('version', version, erasure)),
     completions: recordsOf('completion'),
   };
+}
+
+const undueChecksOn = (day) =>
+  createSelector(
+    (state) => selectBucket(state, completionBucket(day.date)),
+    (bucket) => {
+      const listed = new Set(entriesOf(day).map(({ stepId }) => stepId));
+      return Object.values(bucket).filter(({ stepId }) => !listed.has(stepId));
+    },
+  );
+
+/** Makes the selector of the completions before `today` whose steps these `days` do not list. */
+export function undueChecksSelector(days, today) {
+  const selectors = days.filter(({ date }) => date < today).map(undueChecksOn);
+  return (state) => selectors.flatMap((select) => select(state));
 }
