@@ -49,12 +49,14 @@ test('a period that has not started yet keeps the luteal routines on Today', asy
   await expect(app.button(/^Luteal · day 30/)).toBeVisible();
   await expect
     .poll(() => app.account.stored('cycleSettings'))
-    .toMatchObject([{ expectedStart: '2027-03-02' }]);
+    .toMatchObject([{ expectedStarts: ['2027-03-02'] }]);
 
   await world.travelTo('2027-03-03T09:00:00Z');
   await expect(app.button(/^Menstrual · day 2 \(estimate\)/)).toBeVisible();
   await answer('My period started today', ['Heat pad']);
   await expect(app.button('Menstrual · day 1')).toBeVisible();
+  await app.tab('Calendar');
+  await expect(app.button('Undo')).toBeHidden({ timeout: 2000 });
 });
 
 test('C3: a corrected start is one period', async ({ world }) => {

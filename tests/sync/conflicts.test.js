@@ -7,6 +7,7 @@ import {
   changePeriods,
   eraseCycleData,
   logPeriod,
+  setExpectedStarts,
 } from '../../apps/mobile/src/store/edits/cycle.js';
 import { deleteProduct } from '../../apps/mobile/src/store/edits/products.js';
 import { deleteRoutine, setRoutineActive } from '../../apps/mobile/src/store/edits/routines.js';
@@ -193,6 +194,14 @@ describe('cycle data', () => {
     world.wait(10);
     b.dispatch(logPeriod(march(1)));
     await expectOnBoth(cycles, [[march(1), 30]]);
+  });
+
+  test('putting a period off undoes no erasure on the other device', async () => {
+    world.wait(10);
+    a.dispatch(eraseCycleData());
+    world.wait(10);
+    b.dispatch(setExpectedStarts([march(2)]));
+    await expectOnBoth((device) => device.select(selectCycleSettings), null);
   });
 
   test('an erasure reaches the server and the other device, with its unsent edits', async () => {

@@ -4,10 +4,10 @@ export {
   DEFAULT_LENGTHS,
   lengthsOf,
   loggedCycles,
-  mayBeLate,
   phaseDates,
   phaseDays,
   phaseOfDay,
+  startsIfLate,
 } from './cycle.js';
 export { addDays, addMonths, datesFrom, daysBetween, monthOf } from './dates.js';
 export { groupBy } from './groups.js';

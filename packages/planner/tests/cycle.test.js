@@ -7,11 +7,11 @@ import {
   cycleSettingsFrom,
   datesFrom,
   daysBetween,
-  mayBeLate,
   phaseDates,
   phaseDays,
   startCorrectedByLastStart,
   startCorrectedByLog,
+  startsIfLate,
 } from '../src/index.js';
 import { anyCycles, anyLengths, SEEDED, settingsWith } from './support/arbitraries.js';
 import { march, tracking } from './support/build.js';
@@ -162,7 +162,7 @@ describe('several periods', () => {
 });
 
 describe('a period that has not started by 30 March', () => {
-  const late = tracking('2027-03-01', { expectedStart: '2027-03-31' });
+  const late = tracking('2027-03-01', { expectedStarts: ['2027-03-31'] });
 
   test('keeps the days until then luteal, and is expected the day after', () => {
     expect(march(5, 29, 30, 31).map((date) => cyclePosition(late, date))).toEqual([
@@ -180,12 +180,20 @@ describe('a period that has not started by 30 March', () => {
     ['a longer cycle', tracking('2027-03-01', { cycleLength: 35 })],
   ])('gives way to %s', (_, settings) => {
     const positions = (of) => datesFrom('2027-03-01', 90).map((date) => cyclePosition(of, date));
-    expect(positions({ ...settings, expectedStart: '2027-03-31' })).toEqual(positions(settings));
+    expect(positions({ ...settings, expectedStarts: ['2027-03-31'] })).toEqual(positions(settings));
+  });
+
+  test('stays as it is when the next is late too, and neither is logged', () => {
+    expect(startsIfLate(late, '2027-04-27')).toBeNull();
+    const twice = { ...late, expectedStarts: startsIfLate(late, '2027-04-28') };
+    expect(cyclePosition(twice, '2027-04-28')).toEqual({ day: 29, phase: 'luteal' });
+    for (const date of datesFrom('2027-03-01', 58))
+      expect(cyclePosition(twice, date)).toEqual(cyclePosition(late, date));
   });
 
   test('can be put off once a day, from the expected start and for 20 days', () => {
     const offered = (settings) =>
-      datesFrom('2027-03-01', 55).filter((date) => mayBeLate(settings, date));
+      datesFrom('2027-03-01', 55).filter((date) => startsIfLate(settings, date));
     expect(offered(tracking('2027-03-01'))).toEqual(datesFrom('2027-03-29', 20));
     expect(offered(late)).toEqual(datesFrom('2027-03-31', 18));
     expect(offered(tracking(null))).toEqual([]);

@@ -2,6 +2,7 @@ export const LIMITS = {
   requestBytes: 1_000_000,
   changesPerSync: 500,
   routines: 1000,
+  expectedStarts: 24,
   stepsPerRoutine: 200,
   products: 5000,
   routineName: 60,

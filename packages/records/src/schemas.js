@@ -156,7 +156,13 @@ export const RECORD_SCHEMAS = {
     fields: {
       enabled: flag('enabled'),
       lastPeriodStart: optional(date('Last period start')),
-      expectedStart: optional(date('Expected start')),
+      expectedStarts: {
+        title: 'Expected starts',
+        description: `a list of at most ${LIMITS.expectedStarts} dates`,
+        type: 'array',
+        maxItems: LIMITS.expectedStarts,
+        items: date('Expected start'),
+      },
       ...lengths,
       ...history,
     },

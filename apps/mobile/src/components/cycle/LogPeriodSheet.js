@@ -1,9 +1,9 @@
-import { addDays, mayBeLate, startCorrectedByLog } from '@selfcare/planner';
+import { addDays, startCorrectedByLog, startsIfLate } from '@selfcare/planner';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useNotice } from '../../hooks/useNotice';
 import { usePeriodEntry } from '../../hooks/usePeriodEntry';
-import { logPeriod, postponePeriod } from '../../store/edits/cycle';
+import { logPeriod, setExpectedStarts } from '../../store/edits/cycle';
 import { selectCycleSettings } from '../../store/selectors/plan';
 import { relativeDate } from '../../text/dates';
 import { capitalized } from '../../text/words';
@@ -23,10 +23,11 @@ export function LogPeriodSheet({ onClose, children }) {
   const { errors, save, today } = usePeriodEntry(onClose);
   const [other, setOther] = useState(undefined);
   const settings = useSelector(selectCycleSettings);
+  const postponed = settings && startsIfLate(settings, today);
   const log = (start) => save({ start }, logPeriod(start), startCorrectedByLog(settings, start));
 
   function postpone() {
-    notify('Today stays in the luteal phase.', dispatch(postponePeriod()));
+    notify('Today stays in the luteal phase.', dispatch(setExpectedStarts(postponed)));
     onClose();
   }
 
@@ -59,9 +60,7 @@ export function LogPeriodSheet({ onClose, children }) {
           <Button label="Log this day" tone="outline" onPress={() => log(other)} />
         </>
       )}
-      {settings && mayBeLate(settings, today) && (
-        <Button label="It hasn't started yet" tone="outline" onPress={postpone} />
-      )}
+      {postponed && <Button label="It hasn't started yet" tone="outline" onPress={postpone} />}
       {children}
     </Sheet>
   );

@@ -32,7 +32,7 @@ function fromToday({ type, record, previous }, today) {
 /**
  * Stamps edits and puts them in the outbox, in one write. An edit is `{ type, record }`, with:
  * - `keepsPast`, if it applies from today, and then `previous`, the record that it replaces;
- * - `yields`, if it only moves a step or repeats other records, and should lose to any other edit.
+ * - `yields`, if it is slight or repeats other records, and should lose to another device's edit.
  */
 export const commit =
   (edits) =>

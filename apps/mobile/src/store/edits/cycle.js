@@ -1,5 +1,4 @@
 import {
-  addDays,
   DEFAULT_LENGTHS,
   lengthsOf,
   loggedCycles,
@@ -14,7 +13,9 @@ import { changesDropped } from '../slices/outbox.js';
 import { changedFields, hasFields } from './changedFields.js';
 import { commit, deleted, RefusedEdit } from './commit.js';
 
-/** Sets any of `enabled`, `cycleLength`, `periodLength` and `expectedStart`. */
+const NOT_TRACKING = 'Switch cycle tracking on first.';
+
+/** Sets any of `enabled`, `cycleLength` and `periodLength`. */
 export const changeCycleSettings = (fields) => (dispatch, getState) => {
   const stored = selectCycleRecord(getState());
   const previous = isLive(stored) ? stored : undefined;
@@ -24,11 +25,14 @@ export const changeCycleSettings = (fields) => (dispatch, getState) => {
   dispatch(commit([{ type: 'cycleSettings', record, previous, keepsPast: true }]));
 };
 
-/** For a period that has not come by today. Returns the thunk that undoes it. */
-export const postponePeriod = () => (dispatch, getState) => {
-  const { expectedStart = null } = selectCycleRecord(getState());
-  dispatch(changeCycleSettings({ expectedStart: addDays(dispatch(readClock()), 1) }));
-  return changeCycleSettings({ expectedStart });
+/** Returns the thunk that undoes it. */
+export const setExpectedStarts = (expectedStarts) => (dispatch, getState) => {
+  const stored = selectCycleRecord(getState());
+  if (!isLive(stored)) throw new RefusedEdit(NOT_TRACKING);
+  dispatch(
+    commit([{ type: 'cycleSettings', record: { ...stored, expectedStarts }, yields: true }]),
+  );
+  return setExpectedStarts(stored.expectedStarts ?? []);
 };
 
 function periodEdits(state, cycles, { remove, put }) {
@@ -56,7 +60,7 @@ export const changePeriods =
     const today = dispatch(readClock());
     const state = getState();
     const settings = selectCycleSettings(state);
-    if (!settings) throw new RefusedEdit('Switch cycle tracking on first.');
+    if (!settings) throw new RefusedEdit(NOT_TRACKING);
     const before = loggedCycles(settings);
     const removed = before.find(({ start }) => start === remove);
     const cycles = before
