@@ -21,6 +21,14 @@ function routinesWithOpenSteps(day, checked) {
   return [...new Set(open.map(({ routine }) => routine))];
 }
 
+/** The routines that ring tonight for steps that yesterday, as it stood, left open. */
+function owedFrom(yesterday, input, checked) {
+  const routines = input.routines.filter((each) => each.isActive && ringsAfterMidnight(each));
+  const [day] = planDays({ ...input, routines }, yesterday, yesterday);
+  const open = new Set(routinesWithOpenSteps(day, checked).map(({ id }) => id));
+  return routines.filter(({ id }) => open.has(id));
+}
+
 function remindersOn(date, routines, timeZone) {
   // By instant, since a change of clocks can bring two times of day together.
   const byInstant = groupBy(routines, (routine) =>
@@ -34,14 +42,16 @@ function remindersOn(date, routines, timeZone) {
  * for each minute at which a routine has an open step. `isLast` marks where the limit cut them.
  */
 export function planReminders(input, { now, until, timeZone }) {
-  const { steps, cycleSettings, completions = [] } = input;
+  const { steps, cycleSettings, versions, completions = [] } = input;
   const plan = { routines: input.routines.filter(reminderTimeOf), steps, cycleSettings };
   const checked = new Set(completions.filter(isLive).map((each) => recordKey('completion', each)));
   const lastDate = wallClockAt(until, timeZone).date;
   const reminders = [];
 
-  let fromLastEvening = [];
-  let from = nextPlannedDate(plan, addDays(wallClockAt(now, timeZone).date, -1));
+  const today = wallClockAt(now, timeZone).date;
+  let fromLastEvening = owedFrom(addDays(today, -1), { ...plan, today, versions }, checked);
+  const nextFrom = (date) => (fromLastEvening.length > 0 ? date : nextPlannedDate(plan, date));
+  let from = nextFrom(today);
   while (from && from <= lastDate) {
     for (const day of planDays(plan, from, addDays(from, DAYS_PER_PASS - 1))) {
       const open = routinesWithOpenSteps(day, checked);
@@ -56,8 +66,7 @@ export function planReminders(input, { now, until, timeZone }) {
         reminders.push({ ...reminder, isLast: false });
       }
     }
-    from = addDays(from, DAYS_PER_PASS);
-    if (fromLastEvening.length === 0) from = nextPlannedDate(plan, from);
+    from = nextFrom(addDays(from, DAYS_PER_PASS));
   }
   return reminders;
 }

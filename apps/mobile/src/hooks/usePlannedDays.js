@@ -6,9 +6,9 @@ import { loadBuckets } from '../store/device/loadBuckets';
 import { selectAccess } from '../store/selectors/account';
 import {
   pastBucketsFor,
-  pastInput,
   undueChecksSelector,
   versionBucketsFor,
+  versionsIn,
 } from '../store/selectors/past';
 import { selectErasure, selectPlanInput } from '../store/selectors/plan';
 import { selectBucket } from '../store/selectors/records';
@@ -69,8 +69,8 @@ export function usePlannedDays(from, to, { routine, mayLag } = {}) {
   );
 
   const latest = useMemo(
-    () => (isLoaded ? { ...input, ...pastInput(versionNames, buckets, erasure) } : null),
-    [buckets, erasure, input, isLoaded, versionNames],
+    () => (isLoaded ? { ...input, versions: versionsIn(buckets, erasure) } : null),
+    [buckets, erasure, input, isLoaded],
   );
   const lagging = useDeferredValue(mayLag ? latest : null);
   const days = usePlanWithChecks((mayLag && lagging) || latest, from, to, openedAt);

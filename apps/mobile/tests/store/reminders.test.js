@@ -2,7 +2,7 @@ import { refreshReminders } from '../../src/store/reminders.js';
 import { selectAccess, selectIsLocked } from '../../src/store/selectors/account.js';
 import { signOut, startApp } from '../../src/store/session.js';
 import { aloneDevice } from './support/aloneDevice.js';
-import { addRoutine, toggle } from './support/person.js';
+import { addRoutine, editRoutine, newStep, sync, toggle } from './support/person.js';
 
 const AT_NINE = { reminderEnabled: true, reminderTime: '21:00' };
 
@@ -30,6 +30,19 @@ test("last evening's checks cancel its reminder after midnight, across a restart
   device.goTo('2027-03-02T00:05Z');
   await device.restart();
   expect((await times())[0]).toBe('03-03T00:15');
+});
+
+test("an edit after midnight leaves last evening's reminder as it was", async () => {
+  const fields = { ...AT_NINE, timeSlot: 'evening' };
+  const open = addRoutine(device, ['A'], { ...fields, reminderTime: '00:30' });
+  const done = addRoutine(device, ['B'], { ...fields, reminderTime: '00:45' });
+  await toggle(device, done.stepIds[0]);
+  device.goTo('2027-03-02T00:10Z');
+  editRoutine(device, open.id, { defaultSchedule: { kind: 'weekdays', weekdays: [5] } });
+  editRoutine(device, done.id, {}, (steps) => [...steps, newStep(device, 'C')]);
+  await sync(device);
+  await device.restart();
+  expect((await times()).slice(0, 2)).toEqual(['03-02T00:30', '03-03T00:45']);
 });
 
 test('R6: the last of 60 says to open the app', async () => {

@@ -1,7 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { addDays, changedAfter, datesFrom, daysBetween, entriesOf } from '@selfcare/planner';
 import { isErased } from '@selfcare/records';
-import { completionBucket, typeOfBucket, versionBucket } from '../buckets.js';
+import { completionBucket, versionBucket } from '../buckets.js';
+import { selectErasure, selectPlanInput } from './plan.js';
 import { selectBucket } from './records.js';
 
 /** The buckets of versions that the days from `date` on are planned from. */
@@ -26,14 +27,15 @@ export function pastBucketsFor(planInput, from, to) {
   return [...versionBucketsFor(planInput, from), ...pastDates.map(completionBucket)];
 }
 
-/** The planner's `versions` and `completions`, from loaded buckets and their names. */
-export function pastInput(names, buckets, erasure) {
-  const recordsOf = (type) =>
-    names.flatMap((name, i) => (typeOfBucket(name) === type ? Object.values(buckets[i]) : []));
-  return {
-    versions: recordsOf('version').filter((version) => !isErased('version', version, erasure)),
-    completions: recordsOf('completion'),
-  };
+/** The planner's `versions`, from their loaded buckets. */
+export const versionsIn = (buckets, erasure) =>
+  buckets.flatMap(Object.values).filter((version) => !isErased('version', version, erasure));
+
+/** The planner's input for the days from `date` on, once their buckets are loaded. */
+export function selectInputSince(state, date) {
+  const input = selectPlanInput(state);
+  const buckets = versionBucketsFor(input, date).map((name) => selectBucket(state, name));
+  return { ...input, versions: versionsIn(buckets, selectErasure(state)) };
 }
 
 const undueChecksOn = (day) =>

@@ -5,10 +5,13 @@ import { loadBuckets } from '../../../src/store/device/loadBuckets.js';
 import { toggleDone } from '../../../src/store/edits/completions.js';
 import { saveProduct } from '../../../src/store/edits/products.js';
 import { saveRoutine } from '../../../src/store/edits/routines.js';
-import { pastBucketsFor, pastInput } from '../../../src/store/selectors/past.js';
-import { selectErasure, selectPlanInput } from '../../../src/store/selectors/plan.js';
 import {
-  selectBucket,
+  pastBucketsFor,
+  selectInputSince,
+  undueChecksSelector,
+} from '../../../src/store/selectors/past.js';
+import { selectPlanInput } from '../../../src/store/selectors/plan.js';
+import {
   selectLive,
   selectRecord,
   selectWholeRoutine,
@@ -81,15 +84,10 @@ export async function isDone(device, stepId, date) {
 
 export async function daysShown(device, from, to) {
   device.dispatch(readClock());
-  const input = device.select(selectPlanInput);
-  const names = pastBucketsFor(input, from, to);
-  await device.dispatch(loadBuckets(names));
-  const buckets = names.map((name) => device.select(selectBucket, name));
-  return planDays(
-    { ...input, ...pastInput(names, buckets, device.select(selectErasure)) },
-    from,
-    to,
-  );
+  await device.dispatch(loadBuckets(pastBucketsFor(device.select(selectPlanInput), from, to)));
+  const input = device.select(selectInputSince, from);
+  const completions = device.select(undueChecksSelector(planDays(input, from, to), input.today));
+  return planDays({ ...input, completions }, from, to);
 }
 
 export const entriesOn = async (device, date) =>
