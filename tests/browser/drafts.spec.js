@@ -35,6 +35,11 @@ test('an edit outlasts the end of its session', async ({ world }) => {
   const app = await editing(world);
   await app.endSession();
   await app.signIn(EMAIL);
+  await app.tab('Settings');
+  await app.tap(/^Sign out/);
+  await expect(app.heading('Some changes are not saved')).toBeVisible();
+  await app.tap('Cancel');
+  await app.tab('Today');
   await app.tap('Continue editing');
   await app.saveRoutine();
   await app.expectSteps(['A', 'B']);

@@ -18,6 +18,12 @@ const UNSYNCED = {
   action: 'Sign out and lose them',
 };
 
+const UNSAVED = {
+  ...UNSYNCED,
+  title: 'Some changes are not saved',
+  message: 'Signing out would lose them. Today offers to continue them.',
+};
+
 const DELETION = {
   title: 'Delete your account?',
   message:
@@ -45,8 +51,10 @@ export function LeaveCard() {
       ]);
     }
     // That sync may have ended the session. Welcome then offers to remove the data, with a warning.
-    if (!store.getState().session.userId) return;
-    if (!hasUnsynced() || (await confirm(UNSYNCED))) await leave(signOut());
+    const { session, leftDrafts } = store.getState();
+    if (!session.userId) return;
+    const warning = hasUnsynced() ? UNSYNCED : Object.keys(leftDrafts).length > 0 && UNSAVED;
+    if (!warning || (await confirm(warning))) await leave(signOut());
   }
 
   const deleteIfSure = async () => (await confirm(DELETION)) && leave(deleteAccount());
