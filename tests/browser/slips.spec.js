@@ -29,7 +29,7 @@ test('the second half of a double tap reaches nothing that has just appeared', a
 }) => {
   const app = await world.signedIn({ changes: routine('Skin', ['A']) });
   await app.tab('Routines');
-  await app.tap('Actions for Skin');
+  await doubleTap(app, 'Actions for Skin');
   await doubleTap(app, 'Delete');
   await app.tap('Cancel');
   await openEditor(app, 'Skin');

@@ -6,12 +6,14 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo } from 'react';
+import { useDispatch } from 'react-redux';
 import { useColors } from '../../styles';
 import { useAfterFirstPaint } from '../hooks/useAfterFirstPaint';
 import { useDialogDismissal } from '../hooks/useDialog';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useServices } from '../hooks/useServices';
 import { host } from '../services/host';
+import { undoWithdrawn } from '../store/slices/notice';
 import { lateScreens } from './lateScreens';
 import { linking } from './linking';
 import { StackScene } from './StackScene';
@@ -29,6 +31,7 @@ const scene = (props) => <StackScene {...props} />;
 
 export function SignedIn({ initialState }) {
   const navigation = useNavigationContainerRef();
+  const dispatch = useDispatch();
   const { reminders } = useServices();
   useAfterFirstPaint(host.protectStorage);
   // The browser's Back can change the screen under an open question, and a 401 can remove it.
@@ -50,13 +53,19 @@ export function SignedIn({ initialState }) {
     [navigation, reminders],
   );
 
+  function leaveScreen() {
+    dismissDialog();
+    // On another screen, Undo could lie over one of its controls.
+    dispatch(undoWithdrawn());
+  }
+
   return (
     <NavigationContainer
       ref={navigation}
       linking={linking}
       initialState={initialState}
       theme={theme}
-      onStateChange={dismissDialog}
+      onStateChange={leaveScreen}
       documentTitle={DOCUMENT_TITLE}
     >
       <Navigator screenOptions={{ headerShown: false, animation }} screenLayout={scene}>

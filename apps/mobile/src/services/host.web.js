@@ -33,8 +33,11 @@ export const host = {
   cacheApp() {
     const { serviceWorker } = navigator;
     serviceWorker?.register('/sw.js').catch(() => {});
-    if (serviceWorker?.controller)
-      listen(serviceWorker, ['controllerchange'], () => (isOutdated = true));
+    let isControlled = Boolean(serviceWorker?.controller);
+    serviceWorker?.addEventListener('controllerchange', () => {
+      isOutdated = isControlled;
+      isControlled = true;
+    });
   },
 
   /** Once a newer build has replaced this one, its other files can no longer be loaded. */

@@ -23,7 +23,14 @@ export const PressTarget = ({ style, 'aria-pressed': isChosen, onPress, ...props
   />
 );
 
-/** An area that takes a tap, and that neither the keyboard nor a screen reader stops at. */
-export const Backdrop = (props) => <Pressable aria-hidden tabIndex={-1} {...props} />;
+/** An area that takes a single tap, and that neither the keyboard nor a screen reader stops at. */
+export const Backdrop = ({ onPress, style }) => (
+  <Pressable
+    aria-hidden
+    tabIndex={-1}
+    onPress={(event) => isSecondTap(event.nativeEvent) || onPress()}
+    style={style}
+  />
+);
 
 const styles = StyleSheet.create({ pressed: { opacity: opacity.pressed } });

@@ -24,7 +24,9 @@ export const PressTarget = ({ role, disabled, style, onPress, ...props }) => (
   />
 );
 
-export const Backdrop = ({ onPress, style }) => <View onClick={onPress} style={style} />;
+export const Backdrop = ({ onPress, style }) => (
+  <View onClick={({ detail }) => detail > 1 || onPress()} style={style} />
+);
 
 const styles = StyleSheet.create({
   target: { cursor: 'pointer', touchAction: 'manipulation', userSelect: 'none' },

@@ -7,7 +7,8 @@ export const notice = createSlice({
   reducers: {
     noticeShown: (_, { payload }) => payload,
     noticeDismissed: () => null,
+    undoWithdrawn: (state) => (state?.undo ? null : state),
   },
 });
 
-export const { noticeShown, noticeDismissed } = notice.actions;
+export const { noticeShown, noticeDismissed, undoWithdrawn } = notice.actions;
