@@ -10,9 +10,14 @@ import {
   setExpectedStarts,
 } from '../../apps/mobile/src/store/edits/cycle.js';
 import { deleteProduct } from '../../apps/mobile/src/store/edits/products.js';
-import { deleteRoutine, setRoutineActive } from '../../apps/mobile/src/store/edits/routines.js';
+import {
+  deleteRoutine,
+  saveRoutine,
+  setRoutineActive,
+} from '../../apps/mobile/src/store/edits/routines.js';
 import { refreshReminders } from '../../apps/mobile/src/store/reminders.js';
 import { selectCycleSettings } from '../../apps/mobile/src/store/selectors/plan.js';
+import { selectWholeRoutine } from '../../apps/mobile/src/store/selectors/records.js';
 import {
   addProduct,
   editRoutine,
@@ -84,6 +89,14 @@ test.each([
   world.goTo(march(6));
   await expectOnBoth(titles(2), ['Cleanse', 'Tone']);
   for (const day of [3, 5, 6]) await expectOnBoth(titles(day), expected);
+});
+
+test('saving a move does not bring back a step whose removal arrived meanwhile', async () => {
+  const original = b.select(selectWholeRoutine, routine.id);
+  removeStep(a, tone);
+  await sync(a, b);
+  b.dispatch(saveRoutine({ ...original, original, steps: withStepMoved(original.steps, 1, 0) }));
+  await expectOnBoth(titles(1), ['Cleanse']);
 });
 
 test('the later edit wins, whichever is synced first', async () => {

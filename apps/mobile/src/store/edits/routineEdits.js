@@ -12,10 +12,13 @@ function recordEdits(state, type, original, edited) {
   // A routine that was deleted elsewhere meanwhile comes back, or the person's work would vanish.
   const comesBack = type === 'routine' && !isLive(previous);
   if (!hasFields(fields) && !comesBack) return [];
+  const isMove = Object.keys(fields).join() === 'position';
+  if (isMove && !isLive(previous)) return [];
   const base = isLive(previous) ? previous : { ...edited, ...previous, deletedAt: null };
-  const yields = Object.keys(fields).join() === 'position';
   // A routine that comes back was never absent from a day; a step was.
-  return [{ type, yields, previous: comesBack ? base : previous, record: { ...base, ...fields } }];
+  return [
+    { type, yields: isMove, previous: comesBack ? base : previous, record: { ...base, ...fields } },
+  ];
 }
 
 function removalEdits(state, type, identity) {
