@@ -1,14 +1,7 @@
-import { addDays } from '@selfcare/planner';
-import { completionBucket, CURRENT_BUCKETS } from './buckets.js';
-import { CHECKPOINT, DRAFTS, eraseAccountDisk, openAccountDisk } from './device/accountDisk.js';
+import { eraseAccountDisk } from './device/accountDisk.js';
 import { DEVICE_FORMAT, readDirectory, saveAccountEntry } from './device/directory.js';
-import { readClock } from './slices/clock.js';
-import { bucketsArrived } from './slices/confirmed.js';
-import { leftDraftsLoaded } from './slices/leftDrafts.js';
-import { outboxLoaded } from './slices/outbox.js';
+import { readAccount } from './device/readAccount.js';
 import { accountClosed, accountOpened, accountsChanged } from './slices/session.js';
-import { checkpointReached } from './slices/sync.js';
-import { correctedOffset } from './sync/exchange.js';
 
 /** Lets go of the account, and of nothing that is stored. */
 export const closeAccount = (status) => (dispatch, _, context) => {
@@ -33,23 +26,9 @@ const sessionApi =
 const openAccount =
   ({ userId, token, timing, offersPassword }) =>
   async (dispatch, _, context) => {
-    const disk = openAccountDisk(context.services.storage, userId);
-    const today = dispatch(readClock());
-    const days = [today, addDays(today, -1)].map(completionBucket);
-    // The outbox first: what leaves it meanwhile, in a tab that is being replaced, is in the rest.
-    const outbox = await disk.loadOutbox();
-    const {
-      [CHECKPOINT]: checkpoint,
-      [DRAFTS]: drafts,
-      ...buckets
-    } = await disk.read([CHECKPOINT, DRAFTS, ...CURRENT_BUCKETS, ...days]);
-    if (timing) checkpoint.clockOffset = correctedOffset(checkpoint.clockOffset ?? 0, timing);
-
+    const { disk, actions } = await dispatch(readAccount(userId, timing));
     dispatch(closeAccount('loading'));
-    dispatch(outboxLoaded(outbox));
-    dispatch(checkpointReached(checkpoint));
-    dispatch(bucketsArrived(buckets));
-    dispatch(leftDraftsLoaded(drafts));
+    for (const action of actions) dispatch(action);
     context.account = { userId, disk, api: dispatch(sessionApi(token, disk)) };
     dispatch(accountOpened({ userId, offersPassword }));
   };
