@@ -1,5 +1,6 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { dirname } from 'node:path';
+import SqliteClient from '@photostructure/knex-sqlite';
 import knex from 'knex';
 import pg from 'pg';
 import * as createTables from '../../migrations/001_create_tables.js';
@@ -30,7 +31,7 @@ function sqliteConfig(filename) {
     done();
   };
   return {
-    client: 'better-sqlite3',
+    client: SqliteClient,
     connection: { filename },
     useNullAsDefault: true,
     pool: { min: 1, max: 1, afterCreate },

@@ -17,8 +17,8 @@ function prepareOnSqlite(client, connection, sql) {
   const statement = connection.prepare(sql);
   return (values) => {
     const bound = values.map((value) => (typeof value === 'boolean' ? Number(value) : value));
-    if (statement.reader) return statement.all(bound);
-    statement.run(bound);
+    if (statement.reader) return statement.all(...bound);
+    statement.run(...bound);
     return [];
   };
 }

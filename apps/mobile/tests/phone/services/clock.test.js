@@ -1,5 +1,8 @@
 import { clock } from '../../../src/services/clock';
 
+// Fake timers replace Intl too, with formats that ignore their prototype.
+beforeEach(() => jest.useRealTimers());
+
 test.each([
   ['Europe/Berlin', 'Europe/Berlin'],
   ['Etc/Unknown', 'UTC'],
