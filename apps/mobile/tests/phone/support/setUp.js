@@ -1,5 +1,10 @@
 // Stand-ins for the native side of each library. The app's own code is never mocked.
 import { format } from 'node:util';
+import { nativeModule as ExpoSQLite, sqlite } from './sqlite';
+
+// Where Expo's libraries look for their native halves.
+Object.assign(globalThis.expo.modules, { ExpoSQLite });
+afterAll(() => sqlite.reset());
 
 jest.mock('expo-notifications', () => require('./notifications').library);
 jest.mock('expo-linking', () => require('./links').library);
@@ -9,7 +14,10 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(async () => {}),
 }));
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ firstWeekday: 2 }] }));
-jest.mock('expo-sqlite/kv-store', () => ({}));
+// In development, expo-sqlite connects to the inspector in Expo's CLI.
+jest.mock('expo/devtools', () => ({
+  getDevToolsPluginClientAsync: async () => ({ addMessageListener() {} }),
+}));
 jest.mock('@react-native-community/datetimepicker/src/picker.android', () => ({
   date: { open: jest.fn() },
   time: { open: jest.fn() },
