@@ -4,21 +4,14 @@ import { useSelector } from 'react-redux';
 import { ExportRow } from '../../components/account/ExportRow';
 import { LeaveCard } from '../../components/account/LeaveCard';
 import { NameSheet } from '../../components/account/NameSheet';
-import { NotificationsOff } from '../../components/account/NotificationsOff';
+import { NotificationsRow } from '../../components/account/NotificationsRow';
 import { Card, Divider } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
 import { ListPage, TabTitle } from '../../components/common/Page';
-import { useReminderPermission } from '../../hooks/useReminderPermission';
 import { selectAccess, selectAccount } from '../../store/selectors/account';
 import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
 import { describeAccess } from '../../text/access';
 import { describePosition } from '../../text/cycle';
-
-const PERMISSION = {
-  granted: 'Allowed',
-  denied: 'Not allowed',
-  undetermined: 'Tap to allow reminders',
-};
 
 function selectCycleLine(state) {
   const settings = selectCycleSettings(state);
@@ -31,7 +24,6 @@ export function SettingsScreen({ navigation }) {
   const { email, displayName } = useSelector((state) => selectAccount(state).user);
   const access = useSelector((state) => describeAccess(selectAccess(state), state.clock.timeZone));
   const cycle = useSelector(selectCycleLine);
-  const { permission, request } = useReminderPermission();
   const [isNaming, setIsNaming] = useState(false);
   return (
     <ListPage
@@ -63,14 +55,7 @@ export function SettingsScreen({ navigation }) {
               onPress={() => navigation.navigate('Cycle')}
             />
             <Divider />
-            <ListRow
-              icon="notifications-outline"
-              title="Notifications"
-              description={PERMISSION[permission]}
-              onPress={permission === 'undetermined' ? request : undefined}
-            >
-              {permission === 'denied' && <NotificationsOff />}
-            </ListRow>
+            <NotificationsRow />
             <Divider />
             <ListRow
               icon="link-outline"
