@@ -1,9 +1,10 @@
 import { binOf, runNode } from './commands.js';
 import { APP_FOLDER } from './paths.js';
 
-export const runExpo = (label, args, { env, ...options } = {}) =>
-  runNode(label, [binOf('expo'), ...args], {
+export const runExpo = (label, [command, ...args], { env, ...options } = {}) =>
+  runNode(label, [binOf('expo'), command, ...args], {
     cwd: APP_FOLDER,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    // Builds need no network. Offline, `start` names no Expo account, and an iPhone refuses it.
+    env: { ...(command !== 'start' && { EXPO_OFFLINE: '1' }), EXPO_NO_TELEMETRY: '1', ...env },
     ...options,
   });
