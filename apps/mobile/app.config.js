@@ -14,12 +14,12 @@ export default {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    // Even an empty list adds an entitlement, which a free Apple account cannot sign.
+    associatedDomains:
+      linkHosts.length > 0 ? linkHosts.map((host) => `applinks:${host}`) : undefined,
   },
   android: {
     package: APP_ID,
-    // Health data stays out of the phone's cloud backup; the account is the backup.
-    allowBackup: false,
     permissions: ['SCHEDULE_EXACT_ALARM'],
     // Expo's template asks for these, and the app uses none of them.
     blockedPermissions: [
@@ -37,11 +37,15 @@ export default {
   },
   web: { name: 'Self Care Routine Planner', output: 'single', favicon: './assets/icon.png' },
   plugins: [
+    './plugins/withoutBackups.cjs',
     'expo-font',
     'expo-localization',
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     'expo-sqlite',
-    ['expo-notifications', { icon: './assets/notification.png', color: '#8A5200' }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification.png', color: '#8A5200', enableRemoteNotifications: false },
+    ],
     [
       'expo-splash-screen',
       {
