@@ -12,11 +12,11 @@ export async function sync({ server, user, body }) {
   const isKnown = cursor !== null && (await isKnownWrite(db, user, cursor.write));
 
   const { valid, rejected } = screenChanges(body.changes ?? [], now);
-  const { write, written, rejected: overQuota } = await pushChanges(db, user, valid, now);
+  const { write, rejected: overQuota } = await pushChanges(db, user, valid, now);
 
   const position = isKnown ? cursor.position : beginningAt(write);
   return {
-    ...(await pullPage(db, user.id, { position, write, written }, now)),
+    ...(await pullPage(db, user.id, { position, write }, now)),
     rejected: [...rejected, ...overQuota].sort((a, b) => a.index - b.index),
     reset: !isKnown && body.cursor != null,
     serverTime: iso(now),

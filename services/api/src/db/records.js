@@ -1,7 +1,8 @@
-import { placeholders, runPrepared } from './prepared.js';
+import chunk from 'lodash/chunk.js';
 import { toRecord } from './recordRows.js';
 
 const ROWS_PER_READ = 1000;
+const ROWS_PER_INSERT = 250; // SQLite takes 500 in one statement at most.
 const PULLED_COLUMNS = ['type', 'seq', 'pull_rank', 'body'];
 
 const recordsOf = (db, userId) => db('records').where({ user_id: userId });
@@ -13,12 +14,14 @@ const count = async (query) => (await query.count({ rows: '*' }).first()).rows;
 
 /** Resolves to a Map from name to record, of those that exist. */
 export async function findRecords(db, userId, names) {
-  const rows = await runPrepared(
-    db,
-    `select name, body from records where user_id = ? and name in (${placeholders(names.length)})`,
-    [userId, ...names],
-  );
+  const rows = await recordsOf(db, userId).whereIn('name', names).select('name', 'body');
   return new Map(rows.map((row) => [row.name, toRecord(row)]));
+}
+
+export async function saveRows(db, rows) {
+  for (const some of chunk(rows, ROWS_PER_INSERT)) {
+    await db('records').insert(some).onConflict(['user_id', 'name']).merge();
+  }
 }
 
 export const deleteRecords = (db, userId, names) =>

@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS } from '@selfcare/records';
-import { runPrepared } from './prepared.js';
 import { digest } from './digest.js';
 
 const LIFETIME_MS = 90 * DAY_MS;
@@ -19,12 +18,10 @@ export async function openSession(db, userId, now, { byCode = false } = {}) {
 
 /** Resolves to `{ session, user }`, or to null, and renews the session at most once a day. */
 export async function resumeSession(db, token, now) {
-  const [row] = await runPrepared(
-    db,
-    `select users.*, token_hash, opened_by_code_at, expires_at
-     from sessions join users on users.id = user_id where token_hash = ?`,
-    [digest(token)],
-  );
+  const row = await db('sessions')
+    .join('users', 'users.id', 'user_id')
+    .where({ token_hash: digest(token) })
+    .first('users.*', 'token_hash', 'opened_by_code_at', 'expires_at');
   if (!row || row.expires_at <= now) return null;
   const { token_hash, opened_by_code_at, expires_at, ...user } = row;
   if (expires_at < now + LIFETIME_MS - DAY_MS) {

@@ -31,7 +31,7 @@ const isEraser = ({ type, record }) => type === 'cycleErasure' || record.purged;
 /** Stores changes and deletes what they erase. `user` must have been read under its lock. */
 export async function storeChanges(trx, user, changes) {
   if (changes.length === 0) return latestWriteOf(user);
-  const { write } = await commitWrite(trx, user, changes);
+  const write = await commitWrite(trx, user, changes);
   for (const { record } of changes.filter(isEraser)) {
     if (record.purged) await purgeRoutine(trx, user.id, record.id);
     else await eraseCycleData(trx, user.id, record);
@@ -57,21 +57,10 @@ async function mergeWithinQuotas(trx, userId, changes) {
   };
 }
 
-/** Most batches only store records and race with no other. Resolves to null for the rest. */
-async function pushWithoutLock(db, user, changes) {
-  const { winners, deletedRoutineIds, rejected } = await mergeWithinQuotas(db, user.id, changes);
-  if (winners.length === 0 || deletedRoutineIds.length > 0 || winners.some(isEraser)) return null;
-  const committed = await commitWrite(db, user, winners);
-  return (
-    committed && {
-      write: committed.write,
-      written: { since: user.sync_seq, rows: committed.rows },
-      rejected,
-    }
-  );
-}
-
-async function pushWithLock(db, userId, changes, now) {
+/** Applies valid changes in one write. Resolves to the newest `write`, and what was `rejected`. */
+export async function pushChanges(db, sender, changes, now) {
+  if (changes.length === 0) return { write: latestWriteOf(sender), rejected: [] };
+  const userId = sender.id;
   const { hasErased, ...pushed } = await withUserLocked(db, userId, async (trx, user) => {
     const { winners, deletedRoutineIds, rejected } = await mergeWithinQuotas(trx, userId, changes);
     for (const id of deletedRoutineIds) await revokeShares(trx, userId, now, { routine_id: id });
@@ -80,13 +69,4 @@ async function pushWithLock(db, userId, changes, now) {
   });
   if (hasErased) await dropDeletedPages(db);
   return pushed;
-}
-
-/**
- * Applies valid changes, all in one write. Resolves to the account's newest `write`, what was
- * `rejected` and, where known, `written`: the only rows that follow write number `since`.
- */
-export async function pushChanges(db, user, changes, now) {
-  if (changes.length === 0) return { write: latestWriteOf(user), rejected: [] };
-  return (await pushWithoutLock(db, user, changes)) ?? pushWithLock(db, user.id, changes, now);
 }
