@@ -27,7 +27,7 @@ const aboveControllers = [...app, '**/routes/**'];
 const aboveApiWork = [...aboveControllers, '**/controllers/**', '**/middleware/**'];
 
 export default [
-  { ignores: ['**/dist/', '**/.expo/', 'test-results/', 'coverage/'] },
+  { ignores: ['**/dist/', '**/generated/', '**/.expo/', 'test-results/', 'coverage/'] },
   ...expo,
   {
     languageOptions: { ecmaVersion: 'latest' },

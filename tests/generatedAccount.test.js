@@ -1,5 +1,5 @@
 import { isLive, recordKey } from '@selfcare/records';
-import { recordProblems } from '@selfcare/records/validate';
+import { findProblems } from '@selfcare/validation/server';
 import { generateAccount, recordsByType } from '../bench/account.js';
 
 const today = '2027-03-01';
@@ -14,7 +14,7 @@ test("the benchmark's account has the stated size", () => {
 });
 
 test('each of its records is valid, and there only once', () => {
-  expect(changes.flatMap(({ type, record }) => recordProblems(type, record))).toEqual([]);
+  expect(changes.flatMap(({ type, record }) => findProblems(type, record))).toEqual([]);
   const keys = changes.map(({ type, record }) => `${type}/${recordKey(type, record)}`);
   expect(new Set(keys).size).toBe(changes.length);
 });

@@ -23,8 +23,7 @@ function matchesLockFile() {
   );
 }
 
-export async function installIfMissing() {
-  checkNodeVersion();
+async function installPackages() {
   const isFirst = !existsSync(join(ROOT, INSTALLED_LIST));
   if (!isFirst && matchesLockFile()) return;
   // The flags undo what NODE_ENV or an outer npm command, such as `npm pack --dry-run`, passes down.
@@ -33,4 +32,11 @@ export async function installIfMissing() {
     ...TO_STDERR,
     shell: process.platform === 'win32',
   });
+}
+
+/** Installs what is missing, and writes the app's validators, whose schemas may have changed. */
+export async function installIfMissing() {
+  checkNodeVersion();
+  await installPackages();
+  await import('../../packages/validation/build.js');
 }

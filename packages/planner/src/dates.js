@@ -14,6 +14,12 @@ export const toDayNumber = (date) => Date.parse(date) / DAY_MS;
 
 export const toDate = (dayNumber) => new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
 
+const DATE = /^(19|2\d)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+
+/** Whether text is a real day between the years 1900 and 2999. Every month has 28 days. */
+export const isCalendarDate = (text) =>
+  DATE.test(text) && (text.slice(8) <= '28' || moment.utc(text).isValid());
+
 export const addDays = (date, days) => toDate(toDayNumber(date) + days);
 
 export const daysBetween = (from, to) => toDayNumber(to) - toDayNumber(from);

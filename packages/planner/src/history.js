@@ -1,5 +1,5 @@
 import { recordKey, supersedes } from '@selfcare/records';
-import { groupBy } from './groups.js';
+import groupBy from 'lodash/groupBy.js';
 
 /** The date of the version that holds a record as it was before its first change. */
 export const FIRST_VERSION_DATE = '1900-01-01';
@@ -34,7 +34,7 @@ export const differedSince = (from) => (record) => record.addedOn > from || reco
 export function historyReader(allVersions, today) {
   const byKey = groupBy(allVersions, (version) => version.key);
   return (type, record) => {
-    const versions = (byKey.get(recordKey(type, record)) ?? []).filter(
+    const versions = (byKey[recordKey(type, record)] ?? []).filter(
       (version) => version.of === type && !version.deletedAt,
     );
     let asked = '';

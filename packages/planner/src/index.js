@@ -9,8 +9,7 @@ export {
   phaseOfDay,
   startsIfLate,
 } from './cycle.js';
-export { addDays, addMonths, datesFrom, daysBetween, monthOf } from './dates.js';
-export { groupBy } from './groups.js';
+export { addDays, addMonths, datesFrom, daysBetween, isCalendarDate, monthOf } from './dates.js';
 export { changedAfter, FIRST_VERSION_DATE } from './history.js';
 export {
   averageCycle,

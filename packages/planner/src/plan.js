@@ -1,7 +1,7 @@
 import { isLive, TIME_SLOTS } from '@selfcare/records';
+import groupBy from 'lodash/groupBy.js';
 import { fitsPhase, positionFinder } from './cycle.js';
 import { datesFrom, daysBetween, mod, toDayNumber } from './dates.js';
-import { groupBy } from './groups.js';
 import { historyReader } from './history.js';
 import { stretchesOf } from './stretches.js';
 
@@ -21,16 +21,18 @@ export const oldestFirst = (a, b) =>
 function orderedStretches({ routines, steps, stepProducts = NONE }, historyOf, range) {
   const stepsByRoutine = groupBy(steps, (step) => step.routineId);
   const tagsByStep = groupBy(stepProducts, (tag) => tag.stepId);
-  const tagsOf = (step) => tagsByStep.get(step.id) ?? NONE;
+  const tagsOf = (step) => tagsByStep[step.id] ?? NONE;
   const stretches = routines
     .filter(isLive)
     .sort(oldestFirst)
     .flatMap((routine) => {
-      const own = stepsByRoutine.get(routine.id) ?? NONE;
+      const own = stepsByRoutine[routine.id] ?? NONE;
       return stretchesOf({ routine, steps: own, tagsOf }, historyOf, range);
     });
   const byTime = groupBy(stretches, ({ routine }) => reminderTimeOf(routine) ?? '24:00');
-  return [...byTime.keys()].sort().flatMap((time) => byTime.get(time));
+  return Object.keys(byTime)
+    .sort()
+    .flatMap((time) => byTime[time]);
 }
 
 /** The days with nothing listed yet, and for each the phase that filters it. */

@@ -1,6 +1,6 @@
 import { isLive, recordKey } from '@selfcare/records';
+import groupBy from 'lodash/groupBy.js';
 import { addDays } from './dates.js';
-import { groupBy } from './groups.js';
 import { entriesOf, planDays, reminderTimeOf } from './plan.js';
 import { nextPlannedDate } from './upcoming.js';
 import { instantOf, wallClockAt } from './wallClock.js';
@@ -34,7 +34,9 @@ function remindersOn(date, routines, timeZone) {
   const byInstant = groupBy(routines, (routine) =>
     instantOf({ date, time: reminderTimeOf(routine) }, timeZone),
   );
-  return [...byInstant].map(([at, due]) => ({ at, routines: due })).sort((a, b) => a.at - b.at);
+  return Object.entries(byInstant)
+    .map(([at, due]) => ({ at: Number(at), routines: due }))
+    .sort((a, b) => a.at - b.at);
 }
 
 /**

@@ -1,7 +1,7 @@
 import { isLive, RANGES } from '@selfcare/records';
+import groupBy from 'lodash/groupBy.js';
 import { fitsPhase, positionFinder } from './cycle.js';
 import { addDays, daysBetween, toDate, toDayNumber } from './dates.js';
-import { groupBy } from './groups.js';
 import { boundsOf, effectiveSchedule, fitsPattern, stepPattern } from './schedule.js';
 
 // Any schedule and any cycle repeat together within this many days.
@@ -59,7 +59,7 @@ export function nextPlannedDate({ routines, steps, cycleSettings }, from) {
   const fromDay = toDayNumber(from);
   let earliest = Infinity;
   for (const routine of routines.filter((each) => isLive(each) && each.isActive)) {
-    for (const step of stepsByRoutine.get(routine.id) ?? []) {
+    for (const step of stepsByRoutine[routine.id] ?? []) {
       earliest = Math.min(earliest, ...upcomingDays(routine, step, phaseOn, fromDay, 1));
     }
   }

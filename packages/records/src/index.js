@@ -1,7 +1,10 @@
 export * from './access.js';
+export * from './accountFields.js';
 export * from './blueprint.js';
 export * from './choices.js';
+export * as fields from './fields.js';
 export * from './identity.js';
 export * from './limits.js';
 export * from './merge.js';
+export * from './schemas.js';
 export * from './tidy.js';

@@ -20,6 +20,7 @@ export const TOO_MANY_STEPS = `A routine can have ${LIMITS.stepsPerRoutine} step
 export const RANGES = {
   timesPerWeek: { minimum: 1, maximum: 6 },
   intervalDays: { minimum: 2, maximum: 90 },
+  daysOn: { minimum: 1, maximum: 89 },
   cycleLength: { minimum: 21, maximum: 40 },
   periodLength: { minimum: 2, maximum: 10 },
   rating: { minimum: 1, maximum: 5 },

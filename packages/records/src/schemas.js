@@ -27,9 +27,7 @@ const schedule = object(
     }),
     timesPerWeek: optional(wholeNumber('Times a week', RANGES.timesPerWeek)),
     intervalDays: optional(wholeNumber('Repeat interval', RANGES.intervalDays)),
-    daysOn: optional(
-      wholeNumber('Days on', { minimum: 1, maximum: RANGES.intervalDays.maximum - 1 }),
-    ),
+    daysOn: optional(wholeNumber('Days on', RANGES.daysOn)),
     anchorDate: optional(date('First day')),
   },
   ['kind'],
@@ -58,7 +56,10 @@ function record(title, { identity, required, fields }) {
   return {
     ...object(title, properties, [...identity, 'updatedAt']),
     if: { required: ['deletedAt'], properties: { deletedAt: { type: 'string' } } },
-    else: { required },
+    else: {
+      required,
+      properties: Object.fromEntries(required.map((name) => [name, { title: fields[name].title }])),
+    },
   };
 }
 
@@ -195,32 +196,3 @@ export const RECORD_SCHEMAS = {
 };
 
 export const RECORD_TYPES = Object.keys(RECORD_SCHEMAS);
-
-export const ACCOUNT_FIELDS = {
-  email: {
-    title: 'Email',
-    description: 'an address such as name@example.com',
-    type: 'string',
-    maxLength: LIMITS.email,
-    pattern: '^[^\\s\\p{C}@<>(),;:"]+@[^\\s\\p{C}@<>(),;:".]+(\\.[^\\s\\p{C}@<>(),;:".]+)+$',
-  },
-  password: {
-    title: 'Password',
-    description: `${RANGES.passwordLength.minimum} to ${RANGES.passwordLength.maximum} characters long`,
-    type: 'string',
-    minLength: RANGES.passwordLength.minimum,
-    maxLength: RANGES.passwordLength.maximum,
-  },
-  code: { title: 'Code', description: '6 digits', type: 'string', pattern: '^\\d{6}$' },
-  displayName: {
-    ...text('Name', LIMITS.displayName),
-    description: `one line of at most ${LIMITS.displayName} characters`,
-    pattern: '^\\P{Cc}*$',
-  },
-  timezone: {
-    title: 'Time zone',
-    description: 'a name such as Europe/Berlin',
-    type: 'string',
-    pattern: '^[\\w/+:-]{1,64}$',
-  },
-};

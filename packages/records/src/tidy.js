@@ -22,20 +22,3 @@ function valueOfDigit(digit) {
 /** A typed number with the digits 0 to 9, whatever script its keyboard has. */
 export const tidyDigits = (text) =>
   tidyLine(text.normalize('NFKC')).replace(/\p{Nd}/gu, valueOfDigit);
-
-const TIDY_ACCOUNT_FIELD = {
-  email: (email) => tidyLine(email).toLowerCase(),
-  password: (password) => password.normalize('NFKC'),
-  code: (code) => tidyDigits(code).replace(/[ -]/g, ''),
-  displayName: tidyLine,
-};
-
-export const tidyAccountFields = (fields) =>
-  Object.fromEntries(
-    Object.entries(fields).map(([name, value]) => [
-      name,
-      typeof value === 'string' && Object.hasOwn(TIDY_ACCOUNT_FIELD, name)
-        ? TIDY_ACCOUNT_FIELD[name](value)
-        : value,
-    ]),
-  );

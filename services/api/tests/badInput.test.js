@@ -1,5 +1,5 @@
-import { LIMITS } from '@selfcare/records';
-import { RECORD_SCHEMAS } from '@selfcare/records/validate';
+import { jest } from '@jest/globals';
+import { LIMITS, RECORD_SCHEMAS } from '@selfcare/records';
 import fc from 'fast-check';
 import { ENGINES } from './support/databases.js';
 import { PASSWORD } from './support/people.js';
@@ -98,6 +98,29 @@ describe.each(ENGINES)('bad input on $engine', (engine) => {
         message: expect.stringContaining(cause),
       });
     }
+  });
+
+  test.each(['email', 'password', 'displayName'])(
+    'a huge %s is refused for its length, and never normalised',
+    async (field) => {
+      const accents = `a${'\u0301'.repeat(240_000)}${'\u0316'.repeat(240_000)}`;
+      const normalize = jest.spyOn(String.prototype, 'normalize');
+      const body = { email: 'a@b.co', password: PASSWORD, [field]: accents };
+      expect(await send('POST /auth/register', body)).toMatchObject({ status: 400 });
+      const lengths = normalize.mock.contexts.map((text) => text.length);
+      normalize.mockRestore();
+      expect(Math.max(...lengths)).toBeGreaterThan(0);
+      expect(Math.max(...lengths)).toBeLessThan(100);
+    },
+  );
+
+  test('a huge list is rejected for its length, and many unknown fields for the first', async () => {
+    const unknown = Object.fromEntries(times(60_000, (index) => [`x${index}`, 0]));
+    const messageFor = async (fields) => (await mia.push(routine(fields))).rejected[0].message;
+    expect(await messageFor({ cyclePhases: times(490_000, () => 0) })).toBe(
+      'Cycle phases must be a list of different phases.',
+    );
+    expect(await messageFor(unknown)).toBe('Routine has no field "x0".');
   });
 
   test('deep nesting is rejected', async () => {

@@ -1,5 +1,6 @@
 import { tidyAccountFields } from '@selfcare/records';
-import { accountProblems } from '@selfcare/records/validate';
+import { findProblems } from '@selfcare/validation/app';
 import { byField } from './errors.js';
 
-export const accountErrors = (fields) => byField(accountProblems(tidyAccountFields(fields)));
+export const accountErrors = (fields) =>
+  byField(findProblems('account', tidyAccountFields(fields)));

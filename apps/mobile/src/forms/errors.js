@@ -1,4 +1,4 @@
-import { recordProblems } from '@selfcare/records/validate';
+import { findProblems } from '@selfcare/validation/app';
 
 const ANY_STAMP = '2000-01-01T00:00:00.000Z';
 
@@ -8,7 +8,7 @@ export const byField = (problems) =>
 
 /** What the server would say of a record that is not stamped yet, by field. */
 export const recordErrors = (type, record) =>
-  byField(recordProblems(type, { ...record, updatedAt: ANY_STAMP }));
+  byField(findProblems(type, { ...record, updatedAt: ANY_STAMP }));
 
 export const hasErrors = (errors) => Object.keys(errors).length > 0;
 

@@ -1,6 +1,5 @@
-import { isInTurn, readTurn, applyTurn, startingOn } from '@selfcare/planner';
+import { applyTurn, isCalendarDate, isInTurn, readTurn, startingOn } from '@selfcare/planner';
 import { LIMITS, tidyLine, tidyParagraphs, TOO_MANY_STEPS } from '@selfcare/records';
-import { isCalendarDate } from '@selfcare/records/validate';
 import { hasErrors, recordErrors } from './errors.js';
 import { stepTitlesIn } from './pastedSteps.js';
 

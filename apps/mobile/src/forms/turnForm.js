@@ -1,21 +1,10 @@
 import { roundStart, turnProblem } from '@selfcare/planner';
-import { RANGES } from '@selfcare/records';
-import { fields, schemaProblems } from '@selfcare/records/validate';
+import { findProblems } from '@selfcare/validation/app';
 import { byField } from './errors.js';
-
-export const PART_DAYS = { minimum: 1, maximum: RANGES.intervalDays.maximum - 1 };
-
-const TURN = fields.object('Turn', {
-  startDate: fields.date('First day'),
-  parts: {
-    type: 'array',
-    items: { type: 'object', properties: { days: fields.wholeNumber('Days', PART_DAYS) } },
-  },
-});
 
 /** By field: `startDate`, `parts.<index>.days`, or `parts` for the turn as a whole. */
 export function turnErrors(turn) {
-  const problems = schemaProblems(TURN, turn);
+  const problems = findProblems('turn', turn);
   const whole = problems.length === 0 && turnProblem(turn);
   return whole ? { parts: whole } : byField(problems);
 }

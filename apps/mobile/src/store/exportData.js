@@ -1,5 +1,5 @@
 import { EXPORT_FORMAT, isErased, RECORD_ORDER } from '@selfcare/records';
-import { groupBy } from '@selfcare/planner';
+import groupBy from 'lodash/groupBy.js';
 import { callApi } from './account.js';
 import { changesIn, toBuckets } from './buckets.js';
 import { readAllConfirmed } from './device/loadBuckets.js';
@@ -34,7 +34,7 @@ export const collectExport =
       ...selectAccount(getState()),
       ...fromServer,
       records: Object.fromEntries(
-        RECORD_ORDER.map((type) => [type, (byType.get(type) ?? []).map(({ record }) => record)]),
+        RECORD_ORDER.map((type) => [type, (byType[type] ?? []).map(({ record }) => record)]),
       ),
     };
   };

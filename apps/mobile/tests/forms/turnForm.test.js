@@ -1,4 +1,5 @@
-import { PART_DAYS, turnErrors, withMembers } from '../../src/forms/turnForm.js';
+import { RANGES } from '@selfcare/records';
+import { turnErrors, withMembers } from '../../src/forms/turnForm.js';
 
 const turnOf = (days, startDate = '2027-03-01') => ({
   startDate,
@@ -7,13 +8,13 @@ const turnOf = (days, startDate = '2027-03-01') => ({
 
 test.each([
   [[1, 1, 2], []],
-  [[1, PART_DAYS.maximum], []],
+  [[1, RANGES.daysOn.maximum], []],
   [[1, 0], ['parts.1.days']],
   [
     ['two', 1.5],
     ['parts.0.days', 'parts.1.days'],
   ],
-  [[2, PART_DAYS.maximum], ['parts']],
+  [[2, RANGES.daysOn.maximum], ['parts']],
   [[1], ['parts']],
 ])('a turn of %j days has errors in %j', (days, fields) => {
   expect(Object.keys(turnErrors(turnOf(days))).sort()).toEqual(fields);

@@ -1,6 +1,5 @@
 import { Readable } from 'node:stream';
-import { EXPORT_FORMAT } from '@selfcare/records';
-import { RECORD_TYPES } from '@selfcare/records/validate';
+import { EXPORT_FORMAT, RECORD_TYPES } from '@selfcare/records';
 import { pushTokensOf } from '../db/pushTokens.js';
 import { toOwnedRecord } from '../db/recordRows.js';
 import { readType } from '../db/records.js';

@@ -1,5 +1,5 @@
-import { blueprintOf, isLive } from '@selfcare/records';
-import { fields, schemaProblems } from '@selfcare/records/validate';
+import { blueprintOf, fields, isLive } from '@selfcare/records';
+import { schemaProblems } from '@selfcare/validation/server';
 import { nameOf } from '../db/recordRows.js';
 import { findLiveSteps, findRecords } from '../db/records.js';
 import { findLiveShare, insertShare, liveSharesOf, revokeShares } from '../db/shares.js';

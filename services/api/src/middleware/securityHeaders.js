@@ -9,7 +9,7 @@ export function securityHeaders(publicUrl) {
       useDefaults: false, // They would upgrade requests to https, which a local run lacks.
       directives: {
         defaultSrc: [SELF],
-        scriptSrc: [SELF, "'unsafe-eval'"], // ajv compiles schemas with new Function.
+        scriptSrc: [SELF],
         styleSrc: [SELF, "'unsafe-inline'"], // react-native-web writes its styles inline.
         imgSrc: [SELF, 'data:', 'blob:'],
         fontSrc: [SELF, 'data:'],

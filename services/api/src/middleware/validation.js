@@ -1,5 +1,5 @@
 import { tidyAccountFields } from '@selfcare/records';
-import { schemaProblems } from '@selfcare/records/validate';
+import { schemaProblems } from '@selfcare/validation/server';
 import { describeProblems, Refusal } from '../errors.js';
 
 export async function tidyBody(request) {

@@ -1,4 +1,4 @@
-import { ACCOUNT_FIELDS, fields } from '@selfcare/records/validate';
+import { ACCOUNT_FIELDS, fields } from '@selfcare/records';
 import * as account from '../controllers/account.controller.js';
 import { acceptReceipt, getEntitlement } from '../controllers/entitlement.controller.js';
 import { exportAccount } from '../controllers/export.controller.js';

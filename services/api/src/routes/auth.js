@@ -1,4 +1,4 @@
-import { ACCOUNT_FIELDS, fields } from '@selfcare/records/validate';
+import { ACCOUNT_FIELDS, fields } from '@selfcare/records';
 import * as auth from '../controllers/auth.controller.js';
 import { bodyOf, route } from './route.js';
 

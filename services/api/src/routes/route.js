@@ -1,4 +1,4 @@
-import { fields } from '@selfcare/records/validate';
+import { fields } from '@selfcare/records';
 
 /** A route needs a session unless it is `open`. */
 export function route(methodAndUrl, handler, { summary, body, open = false }) {

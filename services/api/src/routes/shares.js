@@ -1,4 +1,4 @@
-import { fields } from '@selfcare/records/validate';
+import { fields } from '@selfcare/records';
 import * as shares from '../controllers/shares.controller.js';
 import { bodyOf, route } from './route.js';
 

@@ -1,5 +1,5 @@
-import { MAX_STAMP_LEAD_MS, purgedTombstone, stampOf } from '@selfcare/records';
-import { RECORD_TYPES, recordProblems } from '@selfcare/records/validate';
+import { MAX_STAMP_LEAD_MS, purgedTombstone, RECORD_TYPES, stampOf } from '@selfcare/records';
+import { findProblems } from '@selfcare/validation/server';
 import { nameOf } from '../db/recordRows.js';
 import { describeProblems } from '../errors.js';
 
@@ -12,7 +12,7 @@ function screenChange(change, now) {
   if (typeof sent !== 'object' || !sent || Array.isArray(sent))
     return invalid('record must be an object.');
   const { userId, ...record } = sent;
-  const problems = recordProblems(type, record);
+  const problems = findProblems(type, record);
   if (problems.length > 0) return invalid(describeProblems(problems));
   if (stampOf(record) > now + MAX_STAMP_LEAD_MS) {
     return {

@@ -1,5 +1,5 @@
-import { groupBy } from '@selfcare/planner';
 import { TIME_SLOTS } from '@selfcare/records';
+import groupBy from 'lodash/groupBy';
 import { SLOT } from '../../text/labels';
 import { SectionTitle } from '../common/Card';
 import { RoutineCard } from './RoutineCard';
@@ -11,12 +11,10 @@ export function slotItems(
   { title = SLOT[slot].label, onOpen },
 ) {
   if (slots[slot].length === 0) return [];
-  const cards = [...groupBy(slots[slot], ({ routineId }) => routineId)].map(
-    ([routineId, entries]) => ({
-      key: `${date}/${slot}/${routineId}`,
-      card: { entries, slot, date, phase: position?.phase, onOpen },
-    }),
-  );
+  const cards = Object.entries(groupBy(slots[slot], 'routineId')).map(([routineId, entries]) => ({
+    key: `${date}/${slot}/${routineId}`,
+    card: { entries, slot, date, phase: position?.phase, onOpen },
+  }));
   return [{ key: `${date}/${slot}`, heading: { title, icon: SLOT[slot].icon } }, ...cards];
 }
 

@@ -1,6 +1,6 @@
+import { RANGES } from '@selfcare/records';
 import { Fragment } from 'react';
 import { moved } from '../../forms/routineForm';
-import { PART_DAYS } from '../../forms/turnForm';
 import { Button, IconButton } from '../common/Button';
 import { Card, Divider } from '../common/Card';
 import { NumberField } from '../common/NumberField';
@@ -40,7 +40,7 @@ export function TurnParts({ parts, errors, titleOf, onChange }) {
               <NumberField
                 label="Days"
                 name={`Days for ${name}`}
-                range={PART_DAYS}
+                range={RANGES.daysOn}
                 value={part.days}
                 error={errors[`parts.${index}.days`]}
                 onChange={(days) => replace(index, { ...part, days })}

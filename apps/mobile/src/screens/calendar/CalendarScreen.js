@@ -1,5 +1,4 @@
-import { addDays, addMonths, hasEntries, monthOf } from '@selfcare/planner';
-import { isCalendarDate } from '@selfcare/records/validate';
+import { addDays, addMonths, hasEntries, isCalendarDate, monthOf } from '@selfcare/planner';
 import { useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { MonthCard } from '../../components/calendar/MonthCard';

@@ -1,5 +1,6 @@
-import { groupBy, oldestFirst } from '@selfcare/planner';
+import { oldestFirst } from '@selfcare/planner';
 import { CATEGORIES } from '@selfcare/records';
+import groupBy from 'lodash/groupBy';
 import { useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { AddButton, Button } from '../../components/common/Button';
@@ -14,12 +15,12 @@ import { CATEGORY } from '../../text/labels';
 
 function listItems(routines, only) {
   const groups = groupBy([...routines].sort(oldestFirst), ({ category }) => category);
-  return CATEGORIES.filter(
-    (category) => groups.has(category) && (!only || category === only),
-  ).flatMap((category) => [
-    { key: category, category: CATEGORY[category] },
-    ...groups.get(category).map((routine) => ({ key: routine.id, routine })),
-  ]);
+  return CATEGORIES.filter((category) => groups[category] && (!only || category === only)).flatMap(
+    (category) => [
+      { key: category, category: CATEGORY[category] },
+      ...groups[category].map((routine) => ({ key: routine.id, routine })),
+    ],
+  );
 }
 
 export function RoutinesScreen() {

@@ -1,6 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { groupBy } from '@selfcare/planner';
 import { byPosition, isLive, recordKey } from '@selfcare/records';
+import groupBy from 'lodash/groupBy.js';
 import { bucketOf, overlay } from '../buckets.js';
 
 const NOTHING = {};
@@ -41,8 +41,9 @@ export const selectRoutines = liveOf(listOf('routine'));
 export const selectProducts = liveOf(listOf('product'));
 export const selectTags = liveOf(selectAllTags);
 
-const selectStepsByRoutine = createSelector(selectAllSteps, (steps) =>
-  groupBy(steps.filter(isLive).sort(byPosition), (step) => step.routineId),
+const selectStepsByRoutine = createSelector(
+  selectAllSteps,
+  (steps) => new Map(Object.entries(groupBy(steps.filter(isLive).sort(byPosition), 'routineId'))),
 );
 
 export const selectSteps = (state, routineId) => selectStepsByRoutine(state).get(routineId) ?? NONE;
@@ -62,7 +63,7 @@ export const selectWholeRoutine = createSelector(
       routine,
       steps: steps.map((step) => ({
         ...step,
-        productIds: (tagsByStep.get(step.id) ?? [])
+        productIds: (tagsByStep[step.id] ?? [])
           .map((tag) => tag.productId)
           .filter((id) => isLive(products[id])),
       })),

@@ -1,5 +1,5 @@
-import { groupBy } from '@selfcare/planner';
 import { MAX_STAMP_LEAD_MS, stampOf } from '@selfcare/records';
+import groupBy from 'lodash/groupBy.js';
 import { bucketOf } from '../buckets.js';
 import { saveOutbox } from '../device/keepOutbox.js';
 import { loadBuckets } from '../device/loadBuckets.js';
@@ -28,7 +28,7 @@ export const restamp =
     const confirmedOnly = { ...state, outbox: { pending: {} } };
     const byStamp = groupBy(tooFarAhead(state, serverTime), ({ record }) => stampOf(record));
     let stamp = correctedNow(state, services.clock) - 1;
-    const changes = [...byStamp]
+    const changes = Object.entries(byStamp)
       .sort(([a], [b]) => a - b)
       .flatMap(([, group]) => {
         stamp = Math.max(

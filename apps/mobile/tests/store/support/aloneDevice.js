@@ -1,5 +1,5 @@
 import { ApiError } from '@selfcare/client';
-import { recordProblems } from '@selfcare/records/validate';
+import { findProblems } from '@selfcare/validation/app';
 import { signIn } from '../../../src/store/session.js';
 import { createDevice } from './device.js';
 
@@ -21,7 +21,7 @@ function cannedApi(now) {
     savePushToken: async () => {},
     logout: async () => {},
     async sync({ changes }) {
-      const problems = changes.flatMap(({ type, record }) => recordProblems(type, record));
+      const problems = changes.flatMap(({ type, record }) => findProblems(type, record));
       if (problems.length > 0) throw new Error(JSON.stringify(problems));
       const page = { cursor: 'cursor', changes: [], hasMore: false, remaining: 0 };
       return { ...page, rejected: [], currentComplete: true, serverTime: iso() };

@@ -1,42 +1,10 @@
-// An entry of its own, so that the planner and the store don't load ajv.
-import Ajv from 'ajv';
-import moment from 'moment';
-import { object } from './fields.js';
-import { recordKey } from './identity.js';
-import { ACCOUNT_FIELDS, RECORD_SCHEMAS, RECORD_TYPES } from './schemas.js';
+import { recordKey } from '@selfcare/records';
 
-export * as fields from './fields.js';
-export { ACCOUNT_FIELDS, RECORD_SCHEMAS, RECORD_TYPES };
-
-const DATE = /^(19|2\d)\d\d-\d\d-\d\d$/;
-const INSTANT = /^(\d{4}-\d\d-\d\d)T([01]\d|2[0-3])(:[0-5]\d){2}(\.\d{1,9})?(Z|[+-]\d\d:\d\d)$/;
-
-function isRealDay(text) {
-  const [year, month, day] = text.split('-').map(Number);
-  return day >= 1 && month >= 1 && month <= 12 && day <= (day > 28 ? daysIn(year, month) : 28);
-}
-
-const daysIn = (year, month) => moment.utc([year, month - 1]).daysInMonth();
-
-export const isCalendarDate = (text) => DATE.test(text) && isRealDay(text);
-
-const isInstant = (text) =>
-  INSTANT.test(text) && isRealDay(text.slice(0, 10)) && !Number.isNaN(Date.parse(text));
-
-const ajv = new Ajv({
-  allErrors: true,
-  verbose: true,
-  strictRequired: false,
-  validateSchema: false,
-  meta: false,
-  formats: { 'calendar-date': isCalendarDate, instant: isInstant },
-});
-
-function describeError({ keyword, instancePath, params, parentSchema, data }, rootSchema) {
+function describeError({ keyword, instancePath, params, parentSchema, data }) {
   const path = instancePath.split('/').slice(1);
   if (keyword === 'required') {
     const name = params.missingProperty;
-    const { title } = (parentSchema.properties ?? rootSchema.properties)[name];
+    const { title } = parentSchema.properties[name];
     return { field: [...path, name].join('.'), message: `${title ?? name} is required.` };
   }
   if (keyword === 'additionalProperties') {
@@ -52,14 +20,11 @@ function describeError({ keyword, instancePath, params, parentSchema, data }, ro
   };
 }
 
-/** How `value` breaks a schema made from `fields`, as a list of `{ field, message }`. */
-export function schemaProblems(schema, value) {
-  const validate = ajv.compile(schema);
-  if (validate(value)) return [];
-  return validate.errors
-    .filter(({ keyword }) => keyword !== 'if')
-    .map((error) => describeError(error, schema));
-}
+/** What an ajv validator finds in a value, as a list of `{ field, message }`. */
+export const problemsFrom = (validate, value) =>
+  validate(value)
+    ? []
+    : validate.errors.filter(({ keyword }) => keyword !== 'if').map(describeError);
 
 const unless = (holds, field, message) => (holds ? [] : [{ field, message }]);
 
@@ -92,8 +57,8 @@ const boundsProblems = ({ startDate, endDate }) =>
     'End date must not be before the start date.',
   );
 
-function versionProblems({ of, key, state, updatedAt }) {
-  const inner = recordProblems(of, { updatedAt, ...state });
+function versionProblems({ of, key, state, updatedAt }, findProblems) {
+  const inner = findProblems(of, { updatedAt, ...state });
   if (inner.length > 0)
     return inner.map(({ field, message }) => ({ field: `state.${field}`, message }));
   return unless(recordKey(of, state) === key, 'key', 'key must identify the record in state.');
@@ -117,13 +82,9 @@ const RULES_ACROSS_FIELDS = {
   version: versionProblems,
 };
 
-/** All that is wrong with a record of one of the RECORD_TYPES, as `{ field, message }`. */
-export function recordProblems(type, record) {
-  const problems = schemaProblems(RECORD_SCHEMAS[type], record);
-  return problems.length > 0 ? problems : (RULES_ACROSS_FIELDS[type]?.(record) ?? []);
-}
-
-const accountSchema = object('Account', ACCOUNT_FIELDS);
-
-/** Checks whichever account fields are given; tidy them first. */
-export const accountProblems = (account) => schemaProblems(accountSchema, account);
+export const problemFinder = (validatorOf) =>
+  function findProblems(name, value) {
+    const problems = problemsFrom(validatorOf(name), value);
+    if (problems.length > 0) return problems;
+    return RULES_ACROSS_FIELDS[name]?.(value, findProblems) ?? [];
+  };

@@ -1,5 +1,6 @@
-import { tidyAccountFields, tidyDigits, tidyParagraphs } from '../src/index.js';
-import { accountProblems, isCalendarDate, recordProblems } from '../src/validate.js';
+import { isCalendarDate } from '@selfcare/planner';
+import { tidyAccountFields, tidyDigits, tidyParagraphs } from '@selfcare/records';
+import { findProblems } from '../src/app.js';
 
 const id = '0b0e6a52-5c1f-4a55-9d53-0f6b1c2d3e4f';
 const updatedAt = '2027-03-01T08:00:00.000Z';
@@ -13,21 +14,21 @@ const routine = {
   updatedAt,
 };
 
-const fieldsAtFault = (type, record) => recordProblems(type, record).map(({ field }) => field);
+const fieldsAtFault = (type, record) => findProblems(type, record).map(({ field }) => field);
 
 describe('records', () => {
   test('a live record needs its content, and a deletion only its identity', () => {
-    expect(recordProblems('routine', routine)).toEqual([]);
-    expect(recordProblems('routine', { id, updatedAt, deletedAt: updatedAt })).toEqual([]);
-    expect(recordProblems('routine', { id, updatedAt, deletedAt: null })).toContainEqual({
+    expect(findProblems('routine', routine)).toEqual([]);
+    expect(findProblems('routine', { id, updatedAt, deletedAt: updatedAt })).toEqual([]);
+    expect(findProblems('routine', { id, updatedAt, deletedAt: null })).toContainEqual({
       field: 'name',
       message: 'Name is required.',
     });
   });
 
   test('length counts characters, so an emoji is one', () => {
-    expect(recordProblems('routine', { ...routine, name: '🧴'.repeat(60) })).toEqual([]);
-    expect(recordProblems('routine', { ...routine, name: 'a'.repeat(61) })).toEqual([
+    expect(findProblems('routine', { ...routine, name: '🧴'.repeat(60) })).toEqual([]);
+    expect(findProblems('routine', { ...routine, name: 'a'.repeat(61) })).toEqual([
       { field: 'name', message: 'Name must be 1 to 60 characters long.' },
     ]);
   });
@@ -120,6 +121,8 @@ describe('typed text', () => {
       'Mia <a@b.co>',
       'a\u0000@b.co',
     ];
-    expect(emails.filter((email) => accountProblems({ email }).length === 0)).toEqual([emails[0]]);
+    expect(emails.filter((email) => findProblems('account', { email }).length === 0)).toEqual([
+      emails[0],
+    ]);
   });
 });
