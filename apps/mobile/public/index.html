@@ -26,9 +26,6 @@
       #root {
         display: flex;
       }
-      [data-pressable]:active {
-        opacity: 0.6;
-      }
       :where(:focus-visible) {
         outline: 2px solid #8a5200;
       }

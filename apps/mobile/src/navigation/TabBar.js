@@ -37,7 +37,6 @@ const Tab = memo(function Tab({ route: { key, name, params }, isActive, navigati
       role="tab"
       label={name}
       aria-selected={isActive}
-      onPointerDown={() => navigation.emit({ type: 'tabTouch', target: key })}
       onPress={press}
       style={useStyles().tab}
     >

@@ -1,17 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { CrashBoundary } from '../components/common/CrashBoundary';
-import { TabStage } from './TabStage';
+import { pageStyles } from '../components/common/Page';
 
-/** A tab is drawn when it is first shown or, sooner, in the idle time after the app has opened. */
-export function TabScene({ drawsAhead, children }) {
+/** Around each tab: a crash stays inside it. */
+export function TabScene({ children }) {
   const isFocused = useIsFocused();
-  const [wasShown, setWasShown] = useState(isFocused);
-  if (isFocused && !wasShown) setWasShown(true);
-
   return (
-    <TabStage isFocused={isFocused}>
-      {(wasShown || drawsAhead) && <CrashBoundary>{children}</CrashBoundary>}
-    </TabStage>
+    <View style={[pageStyles.fill, !isFocused && styles.behind]}>
+      <CrashBoundary>{children}</CrashBoundary>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // In a browser the navigator only covers the other tabs, so the Tab key would still reach them.
+  behind: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
+});

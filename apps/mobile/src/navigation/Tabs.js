@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useAfterFirstPaint } from '../hooks/useAfterFirstPaint';
 import { TodayScreen } from '../screens/today/TodayScreen';
-import { lateScreens, useLateScreensLoaded } from './lateScreens';
+import { lateScreens, prefetchLateScreens } from './lateScreens';
 import { PLACEMENT, TabBar } from './TabBar';
 import { TabScene } from './TabScene';
 
@@ -9,13 +10,13 @@ const SCREENS = {
   Today: TodayScreen,
   ...lateScreens(['Calendar', 'Routines', 'Shelf', 'Settings']),
 };
-const OPTIONS = { headerShown: false, lazy: false, tabBarPosition: PLACEMENT.position };
+const OPTIONS = { headerShown: false, tabBarPosition: PLACEMENT.position };
 
 const tabBar = (props) => <TabBar {...props} />;
+const scene = ({ children }) => <TabScene>{children}</TabScene>;
 
 export function Tabs() {
-  const drawsAhead = useLateScreensLoaded();
-  const scene = ({ children }) => <TabScene drawsAhead={drawsAhead}>{children}</TabScene>;
+  useAfterFirstPaint(prefetchLateScreens);
   return (
     <Navigator tabBar={tabBar} screenOptions={OPTIONS} screenLayout={scene}>
       {Object.entries(SCREENS).map(([name, component]) => (

@@ -1,8 +1,6 @@
-import { startTransition, useState } from 'react';
 import { Failure, Loading } from '../components/common/Message';
 import { Page, pageStyles } from '../components/common/Page';
 import { Stack } from '../components/common/Stack';
-import { useAfterFirstPaint } from '../hooks/useAfterFirstPaint';
 import { useLoaded } from '../hooks/useTask';
 import { host } from '../services/host';
 
@@ -18,18 +16,8 @@ async function loadLateScreens() {
   return bundle;
 }
 
-/** Loads the rest of the app once the first screen is painted. Turns true in a transition. */
-export function useLateScreensLoaded() {
-  const [isLoaded, setIsLoaded] = useState(false);
-  useAfterFirstPaint(() => {
-    loadLateScreens().then(
-      () => startTransition(() => setIsLoaded(true)),
-      // A screen that needs them tries again, and shows what went wrong.
-      () => {},
-    );
-  });
-  return isLoaded;
-}
+/** If this fails, a screen that needs the code tries again, and shows what went wrong. */
+export const prefetchLateScreens = () => loadLateScreens().catch(() => {});
 
 // Not React.lazy: that holds a screen back for 300 ms even when its code is already here.
 const lateScreen = (name) =>

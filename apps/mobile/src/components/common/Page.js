@@ -1,10 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { FlatList, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, useColors } from '../../../styles';
 import { Gradient } from './Gradient';
-import { List } from './List';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -35,8 +34,12 @@ export function TabTitle({ title, children }) {
 }
 
 const NO_ITEMS = [];
+const Gap = () => <View style={styles.gap} />;
 
-/** A tab that is one long list. Items carry a `key`; `floating` is its add button. */
+/**
+ * A tab that is one long list. Items carry a `key`; `floating` is its add button. It draws
+ * `firstItems` at once, and then the next ten screens a few items at a time.
+ */
 export function ListPage({
   header,
   items = NO_ITEMS,
@@ -50,14 +53,19 @@ export function ListPage({
   return (
     <Page>
       <View style={[pageStyles.column, styles.floating]}>{floating}</View>
-      <List
+      <FlatList
         ref={list}
-        header={<Stack style={styles.header}>{header}</Stack>}
-        items={items}
+        data={items}
         renderItem={renderItem}
-        footer={footer ? <Stack style={items.length > 0 && styles.footer}>{footer}</Stack> : null}
-        firstItems={firstItems}
-        contentStyle={[pageStyles.column, styles.list]}
+        ItemSeparatorComponent={Gap}
+        ListHeaderComponent={<Stack style={styles.header}>{header}</Stack>}
+        ListFooterComponent={
+          footer ? <Stack style={items.length > 0 && styles.footer}>{footer}</Stack> : null
+        }
+        initialNumToRender={firstItems}
+        maxToRenderPerBatch={2}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[pageStyles.column, styles.list]}
       />
     </Page>
   );
@@ -76,6 +84,7 @@ export const pageStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   list: { paddingTop: space.xl, paddingBottom: size.addButton + space.xxl },
+  gap: { height: space.md },
   title: { minHeight: size.touch, justifyContent: 'space-between' },
   footer: { marginTop: space.md },
   header: { marginBottom: space.md },

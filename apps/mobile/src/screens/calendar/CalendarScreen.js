@@ -8,7 +8,6 @@ import { ListPage, TabTitle } from '../../components/common/Page';
 import { Stack } from '../../components/common/Stack';
 import { Hint, Text } from '../../components/common/Text';
 import { dayItems, renderDayItem } from '../../components/day/dayItems';
-import { useIsVisited } from '../../hooks/useIsVisited';
 import { usePlannedDays } from '../../hooks/usePlannedDays';
 import { useRoutineActions } from '../../hooks/useRoutineActions';
 import { selectToday } from '../../store/selectors/plan';
@@ -60,8 +59,7 @@ export function CalendarScreen({ navigation, route }) {
     [navigation, today],
   );
   const { days, error, reload } = usePlannedDays(selected, selected);
-  // Drawn ahead, its rows would be redrawn by each check on Today.
-  const day = useIsVisited() ? days?.[0] : undefined;
+  const day = days?.[0];
   const items = useMemo(() => (day ? dayItems(day, open) : []), [day, open]);
   const remark = dotted(
     selected === addDays(today, -1) && 'Yesterday',
