@@ -6,13 +6,8 @@ import { endSession, endSessions, openSession } from '../db/sessions.js';
 import { revokeShares } from '../db/shares.js';
 import { findUserByEmail, insertUser, updateUser, withUserLocked } from '../db/users.js';
 import { Refusal } from '../errors.js';
-import {
-  addressOf,
-  BY_ACCOUNT,
-  BY_ADDRESS,
-  limitGuess,
-  spendAttempt,
-} from '../services/attemptLimits.js';
+import { BY_ACCOUNT, BY_ADDRESS, limitGuess, spendAttempt } from '../services/attemptLimits.js';
+import { networkOf } from '../services/network.js';
 import { accountView, iso } from './views.js';
 
 const SET_PASSWORD_MINUTES = 15;
@@ -28,7 +23,7 @@ const wrongPassword = () =>
 
 export async function register(request) {
   const { server, body } = request;
-  await spendAttempt(server, BY_ADDRESS.signUps, addressOf(request));
+  await spendAttempt(server, BY_ADDRESS.signUps, networkOf(request));
   const passwordHash = await hash(body.password);
   return server.db.transaction(async (trx) => {
     const user = await insertUser(trx, { ...body, passwordHash }, server.now());
@@ -61,7 +56,7 @@ export async function login(request) {
 export async function requestCode(request) {
   const { server } = request;
   const { email } = request.body;
-  await spendAttempt(server, BY_ADDRESS.emails, addressOf(request));
+  await spendAttempt(server, BY_ADDRESS.emails, networkOf(request));
   await spendAttempt(server, BY_ACCOUNT.emails, email);
   const code = await issueCode(server.db, email, server.now());
   try {

@@ -1,9 +1,8 @@
-import { normalizeIP } from '@fastify/rate-limit';
 import { countAttempt, deleteAttempts, uncountAttempt } from '../db/attempts.js';
 import { tooManyAttempts } from '../errors.js';
+import { networkOf } from './network.js';
 
 const QUARTER_HOUR = 15 * 60_000;
-const IPV6_NETWORK_BITS = 64;
 
 export const BY_ACCOUNT = {
   passwords: { kind: 'password', most: 10, windowMs: QUARTER_HOUR },
@@ -18,8 +17,6 @@ export const BY_ADDRESS = {
   emails: { kind: 'email', most: 100, windowMs: QUARTER_HOUR },
 };
 
-export const addressOf = (request) => normalizeIP(request.ip ?? '', IPV6_NETWORK_BITS);
-
 /** Counts an attempt in the database, where every process sees it, and refuses one too many. */
 export async function spendAttempt({ db, now }, limit, subject) {
   const { count, expires_at } = await countAttempt(db, limit, subject, now());
@@ -32,11 +29,11 @@ export async function spendAttempt({ db, now }, limit, subject) {
  */
 export async function limitGuess(request, accountLimit, guess) {
   const { server, body } = request;
-  await spendAttempt(server, BY_ADDRESS.guesses, addressOf(request));
+  await spendAttempt(server, BY_ADDRESS.guesses, networkOf(request));
   await spendAttempt(server, accountLimit, body.email);
   const outcome = await guess();
   if (outcome) {
-    await uncountAttempt(server.db, BY_ADDRESS.guesses, addressOf(request));
+    await uncountAttempt(server.db, BY_ADDRESS.guesses, networkOf(request));
     await deleteAttempts(server.db, body.email, accountLimit);
   }
   return outcome;

@@ -1,0 +1,9 @@
+import ipaddr from 'ipaddr.js';
+
+/** Where a request comes from. One IPv6 connection has a whole /64, so that counts as one address. */
+export function networkOf({ ip = '' }) {
+  // A proxy may report something else, such as "unknown".
+  if (!ipaddr.isValid(ip)) return 'unknown';
+  const address = ipaddr.process(ip);
+  return String(address.kind() === 'ipv4' ? address : address.parts.slice(0, 4));
+}
