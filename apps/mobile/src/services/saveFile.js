@@ -7,7 +7,7 @@ const exportFile = () => new File(Paths.cache, EXPORT_FILE_NAME);
 export async function saveExport(text) {
   const file = exportFile();
   file.create({ overwrite: true });
-  file.write(text);
+  await file.write(text);
   await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
 }
 
