@@ -1,13 +1,17 @@
 import { createClient } from '@selfcare/client';
 import { v4 as newId } from 'uuid';
+import { takeHourCycleFrom } from '../text/dates';
 import { appEvents } from './appEvents';
 import { createLocalBilling } from './billing';
 import { clock } from './clock';
 import { API_URL } from './config';
+import { hourCycle } from './hourCycle';
 import { createLocalPushChannel } from './pushChannel';
 import { reminders } from './reminders';
 import { sessionToken } from './sessionToken';
 import { storage } from './storage';
+
+takeHourCycleFrom(hourCycle);
 
 /** All of the device and the network that the store uses. Tests pass their own. */
 export const services = {
@@ -19,7 +23,7 @@ export const services = {
   clock,
   /** `onForeground`, `onBackground`, `onConnectionChange`: each takes a listener and returns its stop. */
   appEvents,
-  /** `replace([{ at, timeZone, title, body }])`, and what the screens need of permission. */
+  /** `replace(planned, overdue)`, two lists of `{ at, timeZone, title, body }`; and permissions. */
   reminders,
   billing: createLocalBilling({ clock }),
   pushChannel: createLocalPushChannel({ reminders }),

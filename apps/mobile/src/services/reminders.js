@@ -3,10 +3,12 @@ import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import pLimit from 'p-limit';
 import { Platform } from 'react-native';
+import { identifierOf, reminderChanges } from './reminderChanges';
 
 const CHANNEL = 'reminders';
 const { CALENDAR, DATE } = Notifications.SchedulableTriggerInputTypes;
-const inTurn = pLimit(1);
+const { HIGH, NONE } = Notifications.AndroidImportance;
+const queue = pLimit(1);
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -17,13 +19,15 @@ Notifications.setNotificationHandler({
   }),
 });
 
-// Android shows no permission prompt before a channel exists.
-const createChannel = async () =>
-  Platform.OS === 'android' &&
-  Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: 'Routine reminders',
-    importance: Notifications.AndroidImportance.HIGH,
-  });
+/**
+ * Android shows no permission prompt before a channel exists. Expo Go refuses to make one, and the
+ * library then rings on a channel of its own. Resolves to the channel as the person has set it.
+ */
+async function ensureChannel() {
+  if (Platform.OS !== 'android') return null;
+  const channel = { name: 'Routine reminders', importance: HIGH };
+  return Notifications.setNotificationChannelAsync(CHANNEL, channel).catch(() => null);
+}
 
 /** On iOS a calendar trigger follows the person into a new time zone. Android has none. */
 function triggerFor({ at, timeZone }) {
@@ -42,31 +46,36 @@ function stateOf({ status, granted, canAskAgain }) {
   return canAskAgain && !granted && !wasRefused ? 'undetermined' : 'denied';
 }
 
-const permission = async () => stateOf(await Notifications.getPermissionsAsync());
+async function permission() {
+  const state = stateOf(await Notifications.getPermissionsAsync());
+  const isChannelOff = state === 'granted' && (await ensureChannel())?.importance === NONE;
+  return isChannelOff ? 'denied' : state;
+}
 
-const identifierOf = ({ at, timeZone, title, body }) => [at, timeZone, title, body].join('|');
+function schedule(reminder) {
+  const { at, title, body } = reminder;
+  return Notifications.scheduleNotificationAsync({
+    identifier: identifierOf(reminder),
+    content: { title, body, sound: true },
+    // A time in the past would never ring. A trigger with no time rings at once.
+    trigger: at > Date.now() ? triggerFor(reminder) : { channelId: CHANNEL },
+  });
+}
 
-async function replace(planned) {
-  const wanted = planned.length > 0 && (await permission()) === 'granted' ? planned : [];
-  const wantedIds = new Set(wanted.map(identifierOf));
+async function replace(planned, overdue = []) {
+  const isWanted = planned.length + overdue.length > 0 && (await permission()) === 'granted';
   const pending = await Notifications.getAllScheduledNotificationsAsync();
-  const pendingIds = new Set(pending.map(({ identifier }) => identifier));
-  for (const identifier of pendingIds) {
-    if (!wantedIds.has(identifier))
-      await Notifications.cancelScheduledNotificationAsync(identifier);
-  }
-  if (wanted.length > 0) await createChannel();
-  for (const reminder of wanted) {
-    const identifier = identifierOf(reminder);
-    // Android drops the alarms of an app that was stopped, and still lists them.
-    if (Platform.OS === 'ios' && pendingIds.has(identifier)) continue;
-    const content = { title: reminder.title, body: reminder.body, sound: true };
-    await Notifications.scheduleNotificationAsync({
-      identifier,
-      content,
-      trigger: triggerFor(reminder),
-    });
-  }
+  const { toCancel, toSchedule } = reminderChanges(
+    pending.map(({ identifier }) => identifier),
+    isWanted ? { planned, overdue } : {},
+  );
+  // One refusal must not cost the reminders behind it.
+  const errors = [];
+  const keep = (error) => errors.push(error);
+  for (const identifier of toCancel)
+    await Notifications.cancelScheduledNotificationAsync(identifier).catch(keep);
+  for (const reminder of toSchedule) await schedule(reminder).catch(keep);
+  if (errors.length > 0) throw errors[0];
 }
 
 export const reminders = {
@@ -74,12 +83,18 @@ export const reminders = {
   /** Resolves to granted, denied or undetermined. */
   permission,
   async requestPermission() {
-    await createChannel();
+    await ensureChannel();
     wasRefused = (await Notifications.requestPermissionsAsync()).status !== 'granted';
     return wasRefused ? 'denied' : 'granted';
   },
   openSettings: () => Linking.openSettings(),
-  replace: (planned) => inTurn(() => replace(planned)),
+  /** Whether Android may delay reminders, until the person allows exact alarms. */
+  async mayBeDelayed() {
+    const { granted, canAskAgain } = await Notifications.getExactAlarmPermissionsAsync();
+    return !granted && canAskAgain;
+  },
+  openAlarmSettings: () => Notifications.requestExactAlarmPermissionsAsync(),
+  replace: (planned, overdue) => queue(() => replace(planned, overdue)),
   onOpened(listener) {
     const subscription = Notifications.addNotificationResponseReceivedListener(() => listener());
     return () => subscription.remove();

@@ -8,9 +8,14 @@ const taps = new EventTarget();
 let pending = [];
 let timer;
 
-// Safari on an iPhone has notifications only in an app on the home screen.
 const permissionNow = () =>
   ({ granted: 'granted', default: 'undetermined' })[window.Notification?.permission] ?? 'denied';
+
+function whereToAllow() {
+  // Safari on an iPhone has notifications only in an app on the Home Screen.
+  if (!window.Notification) return navigator.standalone === false ? 'homeScreen' : 'nowhere';
+  return matchMedia('(display-mode: standalone)').matches ? 'deviceSettings' : 'addressBar';
+}
 
 function show({ title, body }) {
   const options = { body, icon: '/icon-192.png' };
@@ -48,6 +53,8 @@ export const reminders = {
   },
   // A page cannot open the browser's settings.
   openSettings: null,
+  whereToAllow,
+  mayBeDelayed: async () => false,
   replace: async (planned) => ringThenWaitFor(planned),
   onOpened: (listener) => listen(taps, [OPENED], () => listener()),
 };

@@ -7,10 +7,21 @@ import { draft } from './slices/draft.js';
 import { leftDrafts } from './slices/leftDrafts.js';
 import { notice } from './slices/notice.js';
 import { outbox } from './slices/outbox.js';
+import { reminderFailure } from './slices/reminderFailure.js';
 import { accountClosed, session } from './slices/session.js';
 import { sync } from './slices/sync.js';
 
-const slices = combineSlices(clock, confirmed, draft, leftDrafts, notice, outbox, session, sync);
+const slices = combineSlices(
+  clock,
+  confirmed,
+  draft,
+  leftDrafts,
+  notice,
+  outbox,
+  reminderFailure,
+  session,
+  sync,
+);
 
 // Nothing of one person may stay in memory for the next.
 const reducer = (state, action) =>

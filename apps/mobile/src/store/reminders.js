@@ -7,6 +7,11 @@ import { selectInputSince, versionBucketsFor } from './selectors/past.js';
 import { selectPlanInput } from './selectors/plan.js';
 import { selectBucket } from './selectors/records.js';
 import { readClock } from './slices/clock.js';
+import { noticeShown } from './slices/notice.js';
+import { remindersFailed, remindersScheduled } from './slices/reminderFailure.js';
+
+// Android may delay a reminder by an hour, and by more while it saves the battery.
+const LONGEST_DELAY_MS = 3 * 60 * 60_000;
 
 const recentBuckets = (today) => [addDays(today, -1), today].map(completionBucket);
 
@@ -14,20 +19,22 @@ const recentBuckets = (today) => [addDays(today, -1), today].map(completionBucke
 export const selectRecentChecks = (state) =>
   recentBuckets(state.clock.date).map((name) => selectBucket(state, name));
 
-function plannedReminders(state, now) {
+/** The reminders with open steps, between two instants. */
+function remindersBetween(state, start, end) {
   const { date, timeZone } = state.clock;
   const input = selectInputSince(state, addDays(date, -1));
   const completions = selectRecentChecks(state).flatMap(Object.values);
-  const until = selectAccess(state).endsAt - state.sync.checkpoint.clockOffset;
-  return planReminders({ ...input, completions }, { now, until, timeZone }).map((reminder) => ({
-    at: reminder.at,
-    timeZone,
-    ...reminderText(reminder),
-  }));
+  const until = Math.min(end, selectAccess(state).endsAt - state.sync.checkpoint.clockOffset);
+  return planReminders({ ...input, completions }, { now: start, until, timeZone }).map(
+    (reminder) => ({
+      at: reminder.at,
+      timeZone,
+      ...reminderText(reminder),
+    }),
+  );
 }
 
-/** Makes the device's pending reminders those that the planner gives now; none if signed out. */
-export const refreshReminders =
+const replaceReminders =
   () =>
   async (dispatch, getState, { services }) => {
     const today = dispatch(readClock());
@@ -39,6 +46,30 @@ export const refreshReminders =
     // While the data can't be read, the reminders that are pending are the best that there are.
     if (state.session.status === 'signedOut') await services.reminders.replace([]);
     if (state.session.status === 'ready') {
-      await services.reminders.replace(plannedReminders(state, services.clock.now()));
+      const now = services.clock.now();
+      await services.reminders.replace(
+        remindersBetween(state, now, Infinity),
+        remindersBetween(state, now - LONGEST_DELAY_MS, now + 1),
+      );
     }
   };
+
+const showFailure = (error) => (dispatch, getState) => {
+  const { session, notice, reminderFailure } = getState();
+  if (session.status !== 'ready') return;
+  dispatch(remindersFailed({ message: error.message }));
+  // Said once, and not over an Undo. Settings and each routine go on showing it.
+  if (!reminderFailure && !notice?.undo)
+    dispatch(noticeShown({ text: 'Some reminders couldn’t be set. Settings says why.' }));
+};
+
+/** Makes the device's pending reminders those that the planner gives now; none if signed out. */
+export const refreshReminders = () => async (dispatch) => {
+  try {
+    await dispatch(replaceReminders());
+    dispatch(remindersScheduled());
+  } catch (error) {
+    dispatch(showFailure(error));
+    throw error;
+  }
+};

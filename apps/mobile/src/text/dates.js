@@ -1,4 +1,5 @@
 import { addDays, datesFrom, daysBetween, NIGHT_ENDS } from '@selfcare/planner';
+import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
 
 export function slotAt(time) {
@@ -59,9 +60,18 @@ export const shortWeekday = (date) => cellWeekday()(date);
 const digits = once(() => new Intl.NumberFormat());
 export const dayOfMonth = (date) => digits().format(Number(date.slice(-2)));
 
-const hourAndMinute = formatter({ hour: 'numeric', minute: '2-digit' });
+let readHourCycle = () => undefined;
 
-export const timeOfDay = (time) => hourAndMinute(`${A_SUNDAY}T${time}:00Z`);
+/** `read` gives Intl's `hourCycle` for times of day, or undefined to leave it to the locale. */
+export function takeHourCycleFrom(read) {
+  readHourCycle = read;
+}
+
+const hourAndMinute = memoize((hourCycle) =>
+  formatter({ hour: 'numeric', minute: '2-digit', hourCycle }),
+);
+
+export const timeOfDay = (time) => hourAndMinute(readHourCycle())(`${A_SUNDAY}T${time}:00Z`);
 
 const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 

@@ -1,6 +1,9 @@
+import { reminderTimeOf } from '@selfcare/planner';
+import { useSelector } from 'react-redux';
 import { useReminderPermission } from '../../hooks/useReminderPermission';
+import { selectRoutines } from '../../store/selectors/records';
 import { ListRow } from '../common/ListRow';
-import { NotificationsOff } from './NotificationsOff';
+import { ReminderObstacle } from './ReminderObstacle';
 
 const PERMISSION = {
   granted: 'Allowed',
@@ -8,8 +11,12 @@ const PERMISSION = {
   undetermined: 'Tap to allow reminders',
 };
 
+const selectHasReminders = (state) =>
+  selectRoutines(state).some((routine) => routine.isActive && reminderTimeOf(routine));
+
 export function NotificationsRow() {
-  const { permission, request } = useReminderPermission();
+  const { permission, request, mayBeDelayed } = useReminderPermission();
+  const hasReminders = useSelector(selectHasReminders);
   return (
     <ListRow
       icon="notifications-outline"
@@ -17,7 +24,7 @@ export function NotificationsRow() {
       description={PERMISSION[permission]}
       onPress={permission === 'undetermined' ? request : undefined}
     >
-      {permission === 'denied' && <NotificationsOff />}
+      <ReminderObstacle permission={permission} mayBeDelayed={hasReminders && mayBeDelayed} />
     </ListRow>
   );
 }

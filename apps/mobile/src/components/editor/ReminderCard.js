@@ -2,7 +2,7 @@ import { effectiveSlot } from '@selfcare/planner';
 import { DEFAULT_REMINDER_TIME } from '../../forms/routineForm';
 import { useReminderPermission } from '../../hooks/useReminderPermission';
 import { useServices } from '../../hooks/useServices';
-import { NotificationsOff } from '../account/NotificationsOff';
+import { ReminderObstacle } from '../account/ReminderObstacle';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { DateField } from '../common/DateField';
@@ -11,7 +11,7 @@ import { Hint } from '../common/Text';
 
 export function ReminderCard({ routine, steps, error, onChange }) {
   const { reminders } = useServices();
-  const { permission, request } = useReminderPermission();
+  const { permission, request, mayBeDelayed } = useReminderPermission();
   const hasOtherSlots = steps.some((step) => effectiveSlot(routine, step) !== routine.timeSlot);
 
   function toggle(reminderEnabled) {
@@ -47,7 +47,7 @@ export function ReminderCard({ routine, steps, error, onChange }) {
               of their own.
             </Hint>
           )}
-          {permission === 'denied' && <NotificationsOff />}
+          <ReminderObstacle permission={permission} mayBeDelayed={mayBeDelayed} />
           {permission === 'undetermined' && (
             <Button label="Allow notifications" tone="outline" onPress={request} />
           )}

@@ -8,9 +8,12 @@ import { Hint } from '../common/Text';
 /** When a routine's reminder rings, and what keeps it from ringing. */
 export function ReminderLine({ time }) {
   const isLocked = useSelector(selectIsLocked);
-  const { permission = 'granted' } = useReminderPermission();
-  const obstacle = isLocked
-    ? 'Needs Premium'
-    : permission !== 'granted' && 'Not allowed on this device';
+  const failure = useSelector((state) => state.reminderFailure);
+  const { permission = 'granted', mayBeDelayed } = useReminderPermission();
+  const obstacle =
+    (isLocked && 'Needs Premium') ||
+    (permission !== 'granted' && 'Not allowed on this device') ||
+    (failure && 'May not ring: see Settings') ||
+    (mayBeDelayed && 'May be delayed: see Settings');
   return <Hint>{dotted(`Reminder at ${timeOfDay(time)}`, obstacle)}</Hint>;
 }
