@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { signOut } from '../../src/store/session';
 import { addRoutine, sync } from '../store/support/person';
 import { control, newPhone, openApp, signIn, tap } from './support/app';
+import { openFullPhone } from './support/fullPhone';
 
 let phone;
 beforeEach(async () => (phone = await newPhone()));
@@ -41,15 +42,8 @@ test('a locked keychain offers a retry instead of signing out', async () => {
 });
 
 test('a refused change is listed with its reason, and can be sent again', async () => {
-  addRoutine(phone, ['Cleanse']);
-  await sync(phone);
-  await openApp(phone);
-  const accept = phone.api.sync;
-  const sent = jest.spyOn(phone.api, 'sync').mockImplementationOnce(async (request) => ({
-    ...(await accept(request)),
-    rejected: [{ index: 0, code: 'invalid', message: 'The date is not valid.' }],
-  }));
-  await tap('Cleanse, Skincare', 'checkbox');
+  phone = await openFullPhone();
+  await phone.makeRefusedChange();
 
   await tap(/Some changes are only on this device/);
   expect(screen.getByText('A check-off')).toBeVisible();
@@ -57,7 +51,7 @@ test('a refused change is listed with its reason, and can be sent again', async 
 
   await tap('Send them again');
   expect(screen.getByText('Nothing is set aside')).toBeVisible();
-  const [first, second] = sent.mock.calls.map(([{ changes }]) => changes);
+  const [first, second] = phone.api.sync.mock.calls.map(([{ changes }]) => changes);
   expect(first).toMatchObject([{ type: 'completion' }]);
   expect(second).toEqual(first);
 });

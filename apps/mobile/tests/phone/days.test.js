@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
-import * as Haptics from 'expo-haptics';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import * as texts from '../../src/components/common/Text';
 import { fullDate, monthAndYear } from '../../src/text/dates';
 import { addRoutine, march, sync } from '../store/support/person';
 import { control, goToMarch, heading, newPhone, openApp, tap } from './support/app';
+import { system } from './support/system';
 
 const TODAY = march(1);
 const dayCell = (date) => new RegExp(`^${fullDate(date, TODAY)}(,|$)`);
@@ -53,7 +53,7 @@ test('a future step cannot be checked, and a hint says so', async () => {
   await tap(/^Tone, Skincare/, 'checkbox');
   expect(control(/^Tone, Skincare/, 'checkbox')).not.toBeChecked();
   expect(screen.getByText(/Future steps can't be checked/)).toBeVisible();
-  expect(Haptics.impactAsync).not.toHaveBeenCalled();
+  expect(system.impacts).toEqual([]);
 });
 
 test('the Calendar turns a month at a time, and comes back to today', async () => {

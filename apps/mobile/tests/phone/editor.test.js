@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import * as Haptics from 'expo-haptics';
 import { weekFrom } from '../../src/text/dates';
 import * as scheduleText from '../../src/text/schedules';
 import { control, goToMarch, heading, newPhone, openApp, settle, tap, type } from './support/app';
 import { pick } from './support/picker';
+import { system } from './support/system';
 
 const [MONDAY, , , THURSDAY] = weekFrom(1);
 
@@ -44,7 +44,7 @@ test('a step with its own weekdays shows only on those, and is checked with a ha
   await tap('Exfoliate, Glow', 'checkbox');
   expect(control('Exfoliate, Glow', 'checkbox')).toBeChecked();
   expect(control('Cleanse, Glow', 'checkbox')).not.toBeChecked();
-  expect(Haptics.impactAsync.mock.calls).toEqual([[Haptics.ImpactFeedbackStyle.Light]]);
+  expect(system.impacts).toEqual(['light']);
 });
 
 test.each(['00:00', '23:59'])('the date picker gives its day, when it reports %s', async (time) => {

@@ -1,52 +1,50 @@
-// The screens that the other tests pass by, drawn with content as a phone would draw them.
+// Every screen, drawn with content as a phone would draw it. A new route needs a row in SCREENS.
 import { screen } from '@testing-library/react-native';
-import { changeCycleSettings, logPeriod } from '../../src/store/edits/cycle';
-import { addProduct, addRoutine, march, sync } from '../store/support/person';
-import { control, follow, heading, newPhone, openApp, tap } from './support/app';
+import { linking } from '../../src/navigation/linking';
+import { control, heading, tap } from './support/app';
+import { openFullPhone } from './support/fullPhone';
 import { pick } from './support/picker';
 
-let ids;
-beforeEach(async () => {
-  const phone = await newPhone();
-  const product = addProduct(phone, 'Serum', { brand: 'Plain', rating: 4, notes: 'Mild' });
-  const steps = [{ title: 'Apply', note: 'Two drops', productIds: [product] }, 'Rest'];
-  const routine = addRoutine(phone, steps, { cyclePhases: ['luteal'] }).id;
-  phone.dispatch(changeCycleSettings({ enabled: true }));
-  phone.dispatch(logPeriod('2027-02-13'));
-  const share = { id: '1', routineId: routine, routineName: 'Skincare', createdAt: march(1) };
-  phone.api.listShares = async () => ({ shares: [{ ...share, url: 'selfcare://s/1' }] });
-  ids = { product, routine };
-  await sync(phone);
-  await openApp(phone);
+// The route, its heading, the link that leads there, and a button to tap after that.
+const SCREENS = [
+  ['Today', 'Morning', 'today'],
+  ['Calendar', 'Calendar', 'calendar/2027-02-14'],
+  ['Routines', 'Routines', 'routines'],
+  ['RoutineDetail', 'Skincare', 'routines/:routine'],
+  ['RoutineDetail', 'No such routine', 'routines/gone'],
+  ['RoutineEditor', 'Edit routine', 'edit/routine/:routine'],
+  ['StepEditor', 'Edit step', 'edit/routine/:routine', 'Edit Apply'],
+  ['Turns', 'Take turns', 'edit/routine/:routine', 'Take turns'],
+  ['ShareRoutine', 'Share routine', 'routines/:routine/share'],
+  ['SharePreview', 'Wind down', 's/:share'],
+  ['Shelf', 'Shelf', 'shelf'],
+  ['ProductDetail', 'Serum', 'shelf/:product'],
+  ['ProductEditor', 'Edit product', 'edit/product/:product'],
+  ['Settings', 'Settings', 'settings'],
+  ['Cycle', 'Cycle', 'settings/cycle'],
+  ['Links', 'Shared links', 'settings/links'],
+  ['NewPassword', 'Set a password', 'settings/password'],
+  ['RefusedChanges', 'Changes set aside', 'settings/set-aside'],
+  ['Paywall', 'Premium', 'premium'],
+].map(([route, title, path, button]) => ({ route, title, path, button }));
+
+const routesIn = ({ screens }) =>
+  Object.entries(screens).flatMap(([name, route]) => (route.screens ? routesIn(route) : name));
+
+test('every route has a row in SCREENS', () => {
+  const opened = SCREENS.map(({ route }) => route);
+  expect(routesIn(linking.config).filter((route) => !opened.includes(route))).toEqual([]);
 });
 
-const goTo = (path) => follow(`selfcare://${path.replace(/:(\w+)/, (_, name) => ids[name])}`);
-
-test.each([
-  ['calendar/2027-02-14', 'Calendar'],
-  ['routines', 'Routines'],
-  ['routines/:routine', 'Skincare'],
-  ['routines/:routine/share', 'Share routine'],
-  ['routines/gone', 'No such routine'],
-  ['shelf', 'Shelf'],
-  ['shelf/:product', 'Serum'],
-  ['edit/product/:product', 'Edit product'],
-  ['settings', 'Settings'],
-  ['settings/cycle', 'Cycle'],
-  ['settings/links', 'Shared links'],
-  ['settings/password', 'Set a password'],
-])('the link to %s opens "%s"', async (path, title) => {
-  await goTo(path);
+test.each(SCREENS)('$route opens, and shows "$title"', async ({ title, path, button }) => {
+  const phone = await openFullPhone();
+  await phone.visit(path);
+  if (button) await tap(button);
   expect(heading(title)).toBeVisible();
 });
 
-test('the editor opens Take turns', async () => {
-  await goTo('edit/routine/:routine');
-  await tap('Take turns');
-  expect(heading('Take turns')).toBeVisible();
-});
-
 test('a period logged with the date picker moves the phase, and Undo moves it back', async () => {
+  await openFullPhone();
   await tap(/Luteal · day 17/);
   await tap('Another day');
   await pick('Period start', 'date', '2027-02-27T00:00:00Z');

@@ -1,24 +1,9 @@
 import { ApiError } from '@selfcare/client';
 import { screen } from '@testing-library/react-native';
 import { signOut } from '../../src/store/session';
-import { march } from '../store/support/person';
 import { control, follow, heading, newPhone, openApp, signIn, tap } from './support/app';
+import { SHARE } from './support/share';
 
-const SHARE = {
-  id: '6f1c2a9e-8b57-4c1d-9a43-0d2e7b5f3c18',
-  senderName: 'Grace',
-  sharedOn: march(1),
-  snapshot: {
-    routine: {
-      name: 'Wind down',
-      category: 'wellness',
-      timeSlot: 'evening',
-      defaultSchedule: { kind: 'daily', anchorDate: march(1) },
-      cyclePhases: [],
-    },
-    steps: [{ title: 'Read a few pages', position: 0 }],
-  },
-};
 const LINK = `selfcare://s/${SHARE.id}`;
 
 let phone;

@@ -1,11 +1,10 @@
-import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createLocalPushChannel } from '../../../src/services/pushChannel';
 import { reminders } from '../../../src/services/reminders';
 import { refreshReminders } from '../../../src/store/reminders';
-import { aloneDevice } from '../../store/support/aloneDevice';
+import { aloneDevice, marchNoon } from '../../store/support/aloneDevice';
 import { addRoutine } from '../../store/support/person';
-import { notifications } from '../support/notifications';
+import { nativeModules, notifications } from '../support/notifications';
 
 const pending = () => [...notifications.pending.values()];
 const pendingBodies = () => pending().map(({ content }) => content.body);
@@ -14,12 +13,13 @@ const reminder = (body) => ({ at: Date.UTC(2027, 2, 1, 20), timeZone: 'UTC', tit
 /** Android is given the instant; iOS the wall time with no zone, which travels with the person. */
 const triggerOf = (instant, [month, day, hour, minute]) =>
   Platform.select({
-    android: { type: 'date', date: Date.parse(instant), channelId: 'reminders' },
-    ios: { type: 'calendar', year: 2027, month, day, hour, minute },
+    android: { type: 'date', timestamp: Date.parse(instant), channelId: 'reminders' },
+    ios: { type: 'calendar', year: 2027, month, day, hour, minute, repeats: false },
   });
 
 async function triggersFor(routine, { now, timeZone }) {
-  const device = await aloneDevice({ now: () => Date.parse(now) });
+  jest.setSystemTime(Date.parse(now));
+  const device = await aloneDevice({ now: () => Date.now() });
   device.timeZone = timeZone;
   device.services.reminders = reminders;
   addRoutine(device, ['Cleanse'], { reminderEnabled: true, ...routine });
@@ -28,7 +28,7 @@ async function triggersFor(routine, { now, timeZone }) {
 }
 
 beforeEach(() => {
-  notifications.reset();
+  jest.setSystemTime(marchNoon(1));
   notifications.permission = 'granted';
 });
 
@@ -74,7 +74,7 @@ test('what is no longer planned is cancelled, and the latest of two quick plans 
 test('an unchanged reminder is left on iOS, and set again on Android, which may have dropped it', async () => {
   await reminders.replace([reminder('Kept')]);
   await reminders.replace([reminder('Kept')]);
-  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(
+  expect(nativeModules.ExpoNotificationScheduler.scheduleNotificationAsync).toHaveBeenCalledTimes(
     Platform.select({ ios: 1, android: 2 }),
   );
   expect(pendingBodies()).toEqual(['Kept']);
@@ -91,9 +91,25 @@ test('only Android gets a channel, and before it is asked for the permission', a
   notifications.permission = 'undetermined';
   expect(await reminders.permission()).toBe('undetermined');
   expect(await reminders.requestPermission()).toBe('granted');
-  const [asked] = Notifications.requestPermissionsAsync.mock.invocationCallOrder;
-  const channels = Notifications.setNotificationChannelAsync.mock.invocationCallOrder;
-  expect(channels.map((made) => made < asked)).toEqual(Platform.OS === 'android' ? [true] : []);
+  expect([...notifications.channels]).toEqual(Platform.OS === 'android' ? ['reminders'] : []);
+});
+
+test('in Expo Go, which refuses to make a channel, it still asks and schedules', async () => {
+  Object.assign(notifications, { isExpoGo: true, permission: 'undetermined' });
+  expect(await reminders.requestPermission()).toBe('granted');
+  await reminders.replace([reminder('Planned')]);
+  expect(pendingBodies()).toEqual(['Planned']);
+});
+
+test("switching off Android's channel counts as denying the permission", async () => {
+  notifications.isChannelOff = true;
+  expect(await reminders.permission()).toBe(Platform.select({ ios: 'granted', android: 'denied' }));
+});
+
+test('a reminder that fails is reported, and the ones behind it are scheduled', async () => {
+  notifications.fails = ({ content }) => content.body === 'First';
+  await expect(reminders.replace(['First', 'Second'].map(reminder))).rejects.toThrow('Failed');
+  expect(pendingBodies()).toEqual(['Second']);
 });
 
 describe('the local PushChannel', () => {

@@ -1,16 +1,30 @@
 import { File } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 import { forgetExport, saveExport } from '../../../src/services/saveFile';
+import { system } from '../support/system';
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+let write;
+beforeEach(() => {
+  // The library's stand-in writes at once. A phone writes on another thread.
+  write = jest.spyOn(File.prototype, 'write').mockImplementation(async function (text) {
+    await jest.advanceTimersByTimeAsync(1);
+    this.writeSync(text);
+  });
+});
 
 test('the latest export is shared as a JSON file, which stays until it is forgotten', async () => {
   await saveExport('{"first":true}');
   await saveExport('{}');
-  const [uri, { mimeType }] = shareAsync.mock.lastCall;
-  expect([await new File(uri).text(), mimeType]).toEqual(['{}', 'application/json']);
+  const { uri, text, mimeType } = system.sharedFiles.at(-1);
+  expect([text, mimeType]).toEqual(['{}', 'application/json']);
+  expect(await new File(uri).text()).toBe('{}');
 
   forgetExport();
   forgetExport();
   expect(new File(uri).exists).toBe(false);
+});
+
+test('an export that could not be written is an error, and nothing is shared', async () => {
+  write.mockRejectedValueOnce(new Error('The disk is full.'));
+  await expect(saveExport('{}')).rejects.toThrow('The disk is full.');
+  expect(system.sharedFiles).toEqual([]);
 });

@@ -1,14 +1,6 @@
-import * as SecureStore from 'expo-secure-store';
+import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } from 'expo-secure-store';
 import { sessionToken } from '../../../src/services/sessionToken';
-
-jest.mock('expo-secure-store', () => {
-  const items = new Map();
-  return {
-    getItemAsync: jest.fn(async (key) => items.get(key) ?? null),
-    setItemAsync: async (key, text) => items.set(key, text),
-    deleteItemAsync: async (key) => items.delete(key),
-  };
-});
+import { system } from '../support/system';
 
 const SESSION = { userId: 'ada', token: 'secret' };
 
@@ -20,8 +12,15 @@ test('a session is kept until it is cleared', async () => {
   expect(await sessionToken.load()).toBeNull();
 });
 
+test('a session does not move to another phone', () => {
+  expect([...system.keychain.values()]).toMatchObject([
+    { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY },
+  ]);
+});
+
 test('a locked keychain is an error, not a sign-out, and the session outlasts it', async () => {
-  SecureStore.getItemAsync.mockRejectedValueOnce(new Error('User interaction is not allowed.'));
+  system.isKeychainLocked = true;
   await expect(sessionToken.load()).rejects.toThrow('not allowed');
+  system.isKeychainLocked = false;
   expect(await sessionToken.load()).toEqual(SESSION);
 });

@@ -5,7 +5,6 @@ import { createLocalPushChannel } from '../../../src/services/pushChannel';
 import { reminders } from '../../../src/services/reminders';
 import { aloneDevice, marchNoon } from '../../store/support/aloneDevice';
 import { launchWith, receiveLink } from './links';
-import { notifications } from './notifications';
 
 // Past every debounce and animation, and short of the time for which a notice shows.
 const SETTLE = { steps: 5, ms: 300 };
@@ -26,7 +25,6 @@ export async function settle() {
 /** A phone that signed in on Monday 1 March 2027, with the app closed. Its store can seed data. */
 export function newPhone() {
   jest.setSystemTime(marchNoon(1));
-  notifications.reset();
   return aloneDevice({ now: () => Date.now() });
 }
 

@@ -1,20 +1,24 @@
-import androidDialogs from '@react-native-community/datetimepicker/src/picker.android';
+import dateDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
+import timeDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { tap } from './app';
 
 async function pickOnAndroid(field, mode, timestamp) {
-  const { open } = androidDialogs[mode];
+  const { open } = mode === 'date' ? dateDialog : timeDialog;
   open.mockResolvedValueOnce({ action: `${mode}SetAction`, timestamp });
   await tap(field);
-  const [{ value, timeZoneName }] = open.mock.lastCall;
+  const [{ value, timeZoneName, is24Hour }] = open.mock.lastCall;
+  // Without this, or a `locale` on iOS, the picker follows the phone's 24-hour switch.
+  expect(is24Hour).toBeUndefined();
   return { shown: value, timeZoneName };
 }
 
 async function pickOnIos(field, mode, timestamp) {
   await tap(field);
   const picker = screen.UNSAFE_getByProps({ mode, enabled: true });
-  const { date, timeZoneName } = picker.props;
+  const { date, timeZoneName, locale } = picker.props;
+  expect(locale).toBeUndefined();
   fireEvent(picker, 'change', { nativeEvent: { timestamp } });
   await tap(field);
   return { shown: date, timeZoneName };

@@ -1,26 +1,34 @@
 // Stand-ins for the native side of each library. The app's own code is never mocked.
 import { format } from 'node:util';
+import { nativeModules as notificationModules, notifications } from './notifications';
 import { nativeModule as ExpoSQLite, sqlite } from './sqlite';
+import { nativeModules as systemModules, system } from './system';
 
 // Where Expo's libraries look for their native halves.
-Object.assign(globalThis.expo.modules, { ExpoSQLite });
+Object.assign(globalThis.expo.modules, { ExpoSQLite }, notificationModules, systemModules);
+beforeEach(() => {
+  notifications.reset();
+  system.reset();
+});
 afterAll(() => sqlite.reset());
 
-jest.mock('expo-notifications', () => require('./notifications').library);
+// The preset poses as Expo Go. These tests are of the app as it ships.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-linking', () => require('./links').library);
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true] }));
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  impactAsync: jest.fn(async () => {}),
-}));
-jest.mock('expo-localization', () => ({ getCalendars: () => [{ firstWeekday: 2 }] }));
+jest.mock('expo-localization', () => {
+  const { system: settings } = require('./system');
+  return { getCalendars: () => [{ firstWeekday: 2, uses24hourClock: settings.uses24hourClock }] };
+});
 // In development, expo-sqlite connects to the inspector in Expo's CLI.
 jest.mock('expo/devtools', () => ({
   getDevToolsPluginClientAsync: async () => ({ addMessageListener() {} }),
 }));
-jest.mock('@react-native-community/datetimepicker/src/picker.android', () => ({
-  date: { open: jest.fn() },
-  time: { open: jest.fn() },
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
+  open: jest.fn(),
+}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({
+  open: jest.fn(),
 }));
 jest.mock('@react-native-community/datetimepicker/src/materialdatepicker.android', () => ({}));
 jest.mock('@react-native-community/datetimepicker/src/materialtimepicker.android', () => ({}));
@@ -34,11 +42,12 @@ jest.mock(
 
 // What React Native warns of in a test, it would show on a phone: so a warning fails the test.
 const warnings = [];
-beforeEach(() => {
+function collectWarnings() {
   for (const level of ['warn', 'error'])
     jest.spyOn(console, level).mockImplementation((...parts) => warnings.push(format(...parts)));
-});
+}
 
-// react-native-modal still uses it, and React Native 0.86 still has it.
-const isNews = (warning) => !warning.startsWith('InteractionManager has been deprecated');
-afterEach(() => expect(warnings.splice(0).filter(isNews)).toEqual([]));
+// Now too, because a library can warn while it is imported.
+collectWarnings();
+beforeEach(collectWarnings);
+afterEach(() => expect(warnings.splice(0)).toEqual([]));

@@ -1,0 +1,34 @@
+import { changeCycleSettings, logPeriod } from '../../../src/store/edits/cycle';
+import { addProduct, addRoutine, march, sync } from '../../store/support/person';
+import { follow, newPhone, openApp, tap } from './app';
+import { SHARE } from './share';
+
+/** Opens the app on an account that has something for every screen to draw. */
+export async function openFullPhone() {
+  const phone = await newPhone();
+  const product = addProduct(phone, 'Serum', { brand: 'Plain', rating: 4, notes: 'Mild' });
+  const steps = [{ title: 'Apply', note: 'Two drops', productIds: [product] }, 'Rest'];
+  const routine = addRoutine(phone, steps, { cyclePhases: ['luteal'] }).id;
+  phone.dispatch(changeCycleSettings({ enabled: true }));
+  for (const start of ['2027-01-16', '2027-02-13']) phone.dispatch(logPeriod(start));
+  const link = { id: '1', routineId: routine, routineName: 'Skincare', createdAt: march(1) };
+  phone.api.listShares = async () => ({ shares: [{ ...link, url: 'selfcare://s/1' }] });
+  phone.api.getShare = async () => SHARE;
+  await sync(phone);
+  await openApp(phone);
+
+  const ids = { product, routine, share: SHARE.id };
+  return Object.assign(phone, {
+    /** Follows a link, in which `:routine`, `:product` and `:share` stand for their ids. */
+    visit: (path) => follow(`selfcare://${path.replace(/:(\w+)/, (_, name) => ids[name])}`),
+
+    async makeRefusedChange() {
+      const accept = phone.api.sync;
+      jest.spyOn(phone.api, 'sync').mockImplementationOnce(async (request) => ({
+        ...(await accept(request)),
+        rejected: [{ index: 0, code: 'invalid', message: 'The date is not valid.' }],
+      }));
+      await tap(/^Rest, /, 'checkbox');
+    },
+  });
+}
