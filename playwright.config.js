@@ -1,10 +1,12 @@
 import { defineConfig } from '@playwright/test';
 
-// `npm test` builds the web app first, and passes the browser that it found in CHROME_PATH.
+// `npm run test:browser` builds the web app first, and names the browser in CHROME_PATH.
 export default defineConfig({
   testDir: 'tests/browser',
   testMatch: '*.spec.js',
   fullyParallel: true,
+  // A test waits for its page and the page for the test, so together they fill about one core.
+  workers: '100%',
   forbidOnly: true,
   // A test that needed its second try is listed as flaky.
   retries: process.env.CI ? 1 : 0,

@@ -10,9 +10,9 @@ const COMMANDS = [
   'chrome',
 ];
 
-function usualPlaces({ PATH = '', PROGRAMFILES, LOCALAPPDATA }) {
+function usualPlaces(commands, { PATH = '', PROGRAMFILES, LOCALAPPDATA }) {
   return [
-    ...COMMANDS.flatMap((name) => PATH.split(delimiter).map((folder) => join(folder, name))),
+    ...commands.flatMap((name) => PATH.split(delimiter).map((folder) => join(folder, name))),
     '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
     '/Applications/Chromium.app/Contents/MacOS/Chromium',
     ...[PROGRAMFILES, LOCALAPPDATA]
@@ -21,8 +21,11 @@ function usualPlaces({ PATH = '', PROGRAMFILES, LOCALAPPDATA }) {
   ];
 }
 
-/** Resolves to the path of Chrome or Chromium, installing Playwright's if there is none. */
-export async function findBrowser() {
+/**
+ * Resolves to the path of Chrome or Chromium, installing Playwright's if there is none. `preferred`
+ * lists commands to look for first.
+ */
+export async function findBrowser({ preferred = [] } = {}) {
   const CHROME_PATH = process.env.CHROME_PATH;
   if (CHROME_PATH) {
     if (!existsSync(CHROME_PATH))
@@ -30,7 +33,8 @@ export async function findBrowser() {
     return CHROME_PATH;
   }
   const { chromium } = await import('@playwright/test');
-  const found = [...usualPlaces(process.env), chromium.executablePath()].find(existsSync);
+  const places = usualPlaces([...preferred, ...COMMANDS], process.env);
+  const found = [...places, chromium.executablePath()].find(existsSync);
   if (found) return found;
 
   const install = [binOf('@playwright/test', 'playwright'), 'install', '--no-shell', 'chromium'];
