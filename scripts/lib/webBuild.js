@@ -8,7 +8,13 @@ import { say, TO_STDERR } from './commands.js';
 import { runExpo } from './expo.js';
 import { APP_FOLDER, ROOT, WEB_FOLDER } from './paths.js';
 
-const SOURCES = ['apps/mobile', 'packages', 'package-lock.json', 'scripts/lib/webBuild.js'];
+const SOURCES = [
+  'apps/mobile',
+  'packages',
+  'patches',
+  'package-lock.json',
+  'scripts/lib/webBuild.js',
+];
 const NOT_SOURCE = /^(\..*|node_modules|dist|tests|android|ios)$/;
 const FINGERPRINT_FILE = '.fingerprint';
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|ico)$/;
