@@ -1,10 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
+import { axeViolations } from './support/axe.js';
 import { EMAIL, expect, test } from './support/fixtures.js';
 import { routine } from './support/records.js';
 import { sideTour } from './support/sideTour.js';
 import { fullAccount, tour } from './support/tour.js';
-
-const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** Text that runs past the side of the screen or of its own control, outside a sideways scroller. */
 function overflowingText() {
@@ -58,11 +56,7 @@ for (const [name, visitAll] of Object.entries(TOURS)) {
     }, testInfo) => {
       await visitAll(world, { colorScheme }, async (page, screen) => {
         await page.screenshot({ path: testInfo.outputPath(`${screen}.png`) });
-        const { violations } = await new AxeBuilder({ page }).withTags(WCAG).analyze();
-        const found = violations.flatMap(({ id, nodes }) =>
-          nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
-        );
-        expect.soft(found, screen).toEqual([]);
+        expect.soft(await axeViolations(page), screen).toEqual([]);
       });
     });
   }
@@ -80,6 +74,13 @@ for (const [name, visitAll] of Object.entries(TOURS)) {
     });
   });
 }
+
+test('the axe check reports text with too little contrast', async ({ world }) => {
+  const app = await world.openBrowser();
+  await app.field('Email').fill(EMAIL);
+  await app.field('Email').evaluate((field) => (field.style.color = 'silver'));
+  expect(await axeViolations(app.page)).toEqual([expect.stringMatching(/^color-contrast: <input/)]);
+});
 
 test('in a high-contrast mode, what is checked or chosen looks unlike what is not', async ({
   world,
