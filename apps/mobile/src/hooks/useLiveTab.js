@@ -27,6 +27,11 @@ export function useLiveTab() {
   );
   useEffect(() => {
     claim(false);
-  }, [claim]);
+    return host.onRestored(() => {
+      // Another tab may have become the live one meanwhile, so nothing more may be written.
+      dispatch(closeAccount('loading'));
+      claim(false);
+    });
+  }, [claim, dispatch]);
   return { blockedBy, takeOver: () => claim(true) };
 }

@@ -19,6 +19,16 @@ function usePendingShare(status) {
   return url === seen.url ? undefined : shareIdIn(url);
 }
 
+/** True from Welcome until the planner that it led to closes. Reopened, it follows the address. */
+function useCameFromWelcome(status) {
+  const [seen, setSeen] = useState({ status, cameFromWelcome: false });
+  if (status !== seen.status) {
+    const isOnItsWay = seen.cameFromWelcome && seen.status !== 'ready';
+    setSeen({ status, cameFromWelcome: status === 'signedOut' || isOnItsWay });
+  }
+  return seen.cameFromWelcome;
+}
+
 /** Chooses between the planner, Welcome and the screens that say why neither can open. */
 export function Root() {
   const dispatch = useDispatch();
@@ -26,9 +36,7 @@ export function Root() {
   const { blockedBy, takeOver } = useLiveTab();
   const status = useSelector((state) => state.session.status);
   const shareId = usePendingShare(status);
-  const [cameFromWelcome, setCameFromWelcome] = useState(false);
-  if (status === 'signedOut' && !cameFromWelcome) setCameFromWelcome(true);
-  if (blockedBy && cameFromWelcome && status !== 'signedOut') setCameFromWelcome(false);
+  const cameFromWelcome = useCameFromWelcome(status);
 
   if (blockedBy) return <BlockedScreen reason={blockedBy} onContinue={takeOver} />;
   if (status === 'loading') return <Page />;

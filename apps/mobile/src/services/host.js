@@ -3,6 +3,7 @@ export const host = {
   claim({ onHeld }) {
     onHeld();
   },
+  onRestored: () => () => {},
   cacheApp() {},
   restartIfOutdated() {},
   protectStorage() {},

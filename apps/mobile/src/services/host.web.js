@@ -5,7 +5,7 @@ const LOCK = 'self-care-routine-planner';
 // After a reload, the page before this one needs a moment to let go.
 const PATIENCE_MS = 400;
 
-let waiting;
+let latestClaim;
 let isOutdated = false;
 
 export const host = {
@@ -15,19 +15,25 @@ export const host = {
    */
   claim({ steal, onHeld, onBlocked }) {
     if (!window.isSecureContext) return onBlocked('insecure');
-    waiting?.abort();
-    waiting = new AbortController();
-    const timer = setTimeout(() => onBlocked('elsewhere'), PATIENCE_MS);
-    let wasHeld = false;
+    // A new claim ends the one before it, whether that is waiting for the lock or holding it.
+    latestClaim?.abort();
+    latestClaim = new AbortController();
+    const { signal } = latestClaim;
+    const ended = new Promise((resolve) => signal.addEventListener('abort', resolve));
+    const block = () => signal.aborted || onBlocked('elsewhere');
+    const timer = setTimeout(block, PATIENCE_MS);
     navigator.locks
-      .request(LOCK, steal ? { steal } : { signal: waiting.signal }, () => {
+      .request(LOCK, steal ? { steal } : { signal }, () => {
         clearTimeout(timer);
-        wasHeld = true;
         onHeld();
-        return new Promise(() => {});
+        return ended;
       })
-      .catch(() => wasHeld && onBlocked('elsewhere'));
+      .catch(block);
   },
+
+  /** On Back, Safari brings the page back as it was left, but without its lock. Returns a stop. */
+  onRestored: (listener) =>
+    listen(window, ['pageshow'], ({ persisted }) => persisted && listener()),
 
   /** Keeps the app for use with no connection, and fetches a newer build for the next start. */
   cacheApp() {
