@@ -1,8 +1,15 @@
 import expo from 'eslint-config-expo/flat.js';
+import compat from 'eslint-plugin-compat';
+import esX from 'eslint-plugin-es-x';
 import globals from 'globals';
 
 const APP = 'apps/mobile';
 const API = 'services/api/src';
+const IN_BROWSERS = [
+  `${APP}/index.js`,
+  `${APP}/{src,styles,public}/**/*.js`,
+  'packages/*/src/**/*.js',
+];
 
 /** Imports run one way: each layer lists what it must not reach. */
 const forbid = (files, group) => ({
@@ -63,6 +70,38 @@ export default [
           message: 'Colours stand in styles/ only.',
         },
       ],
+    },
+  },
+  {
+    // Nothing that the oldest browsers in .browserslistrc lack.
+    files: IN_BROWSERS,
+    plugins: { compat, 'es-x': esX },
+    // Without types, only `aggressive` sees a new method, such as `a.union(b)`, by its name.
+    settings: { lintAllEsApis: true, 'es-x': { aggressive: true } },
+    rules: {
+      'compat/compat': 'error',
+      // The last edition of JavaScript that all of them have.
+      ...esX.configs['flat/restrict-to-es2023'].rules,
+      ...esX.configs['flat/no-new-in-esnext'].rules,
+      'no-restricted-properties': [
+        'error',
+        ...[
+          ['URL', 'parse'],
+          ['AbortSignal', 'any'],
+        ].map(([object, property]) => ({
+          object,
+          property,
+          message: 'Safari 17.0 does not have this.',
+        })),
+      ],
+      // By name alone, these cannot be told from the methods of an array, or a style called `grow`.
+      'es-x/no-resizable-and-growable-arraybuffers': ['error', { aggressive: false }],
+      ...Object.fromEntries(
+        ['every', 'filter', 'find', 'flatmap', 'foreach', 'map', 'reduce', 'some'].map((method) => [
+          `es-x/no-iterator-prototype-${method}`,
+          ['error', { aggressive: false }],
+        ]),
+      ),
     },
   },
   forbid(['packages/*/src/**'], abovePackages),
