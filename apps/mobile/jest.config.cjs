@@ -23,7 +23,8 @@ const projectFor = (platform) => ({
     '\\.[jt]sx?$': [
       'babel-jest',
       {
-        caller: { name: 'metro', bundler: 'jest', platform },
+        // As for a phone. With no engine named, Babel also rewrites classes and async functions.
+        caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
         plugins: ['@babel/plugin-transform-dynamic-import'],
       },
     ],
