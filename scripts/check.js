@@ -15,8 +15,9 @@ await main(async () => {
     NPM_SCRIPTS.map((name) => ({ name, command: `npm run --silent ${name}` })),
     { group: true, timings: true },
   );
-  await result.catch((endings) => {
-    const failed = endings.filter(({ exitCode }) => exitCode !== 0);
+  const endings = await result.catch((withFailures) => withFailures);
+  // After Ctrl+C, concurrently gives the checks that it killed an exit code of 0.
+  const failed = endings.filter(({ exitCode, killed }) => exitCode !== 0 || killed);
+  if (failed.length > 0)
     throw new Failure(`Failed: ${failed.map(({ command }) => command.name).join(', ')}`);
-  });
 });
