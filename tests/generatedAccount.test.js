@@ -1,5 +1,5 @@
 import { isLive, recordKey } from '@selfcare/records';
-import { findProblems } from '@selfcare/validation/server';
+import { changeProblems } from '@selfcare/validation/server';
 import { generateAccount, recordsByType } from '../bench/account.js';
 
 const today = '2027-03-01';
@@ -14,7 +14,7 @@ test("the benchmark's account has the stated size", () => {
 });
 
 test('each of its records is valid, and there only once', () => {
-  expect(changes.flatMap(({ type, record }) => findProblems(type, record))).toEqual([]);
+  expect(changes.flatMap(changeProblems)).toEqual([]);
   const keys = changes.map(({ type, record }) => `${type}/${recordKey(type, record)}`);
   expect(new Set(keys).size).toBe(changes.length);
 });
@@ -22,7 +22,7 @@ test('each of its records is valid, and there only once', () => {
 test('without history, it has the same routines and steps', () => {
   const fresh = recordsByType(generateAccount({ today, years: 0 }));
   const contentOf = ({ routine, step }) =>
-    [...routine, ...step].filter(isLive).map(({ updatedAt, changedOn, ...content }) => content);
+    [...routine, ...step].filter(isLive).map(({ updatedAt, ...content }) => content);
   expect(contentOf(fresh)).toEqual(contentOf(heavy));
-  expect([...fresh.version, ...fresh.completion]).toEqual([]);
+  expect([...fresh.edit, ...fresh.completion]).toEqual([]);
 });

@@ -131,8 +131,8 @@ test('out-of-range values get a message that names the field, and the draft stay
   await app.toggle('Active').scrollIntoViewIfNeeded();
   await expectRefusal('Name must be 1 to 60 characters long.');
   await app.field('Name').fill('Run');
-  await app.radio('Weekdays').click();
-  await expectRefusal('Weekdays must include at least one day.');
+  await app.radio('Chosen days').click();
+  await expectRefusal('Choose at least one day of the week.');
   await app.radio('Every few days').click();
   for (const interval of ['1', '91', '2.5', '']) {
     await app.field('Repeat interval').fill(interval);

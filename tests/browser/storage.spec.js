@@ -12,10 +12,10 @@ test('Y7: a failed load shows a retry screen, and the data is whole afterwards',
   await cutOffSync(app);
   await app.step('A').click();
   await app.page.addInitScript(() => {
-    const { get } = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.get = function failOnce(key) {
-      if (!key.endsWith('/outbox')) return get.call(this, key);
-      IDBObjectStore.prototype.get = get;
+    const { getAll } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.getAll = function failOnce(range, limit) {
+      if (!range.lower.endsWith('/outbox/')) return getAll.call(this, range, limit);
+      IDBObjectStore.prototype.getAll = getAll;
       throw new DOMException('The disk is busy.', 'UnknownError');
     };
   });

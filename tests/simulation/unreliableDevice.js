@@ -1,15 +1,14 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { startApp } from '../../apps/mobile/src/store/session.js';
 import { isWrite } from '../../apps/mobile/tests/store/support/memoryStorage.js';
-import { openDays } from './edits.js';
 
 const never = () => new Promise(() => {});
 
 /**
- * A copy of the signed-in device `model`. While `faults.areOn`, its network loses and repeats
+ * A copy of the signed-in device `template`. While `faults.areOn`, its network loses and repeats
  * requests, its storage is slow, and its process dies around storage writes. `faults` counts them.
  */
-export async function unreliableDevice({ world, model, random, faults, duringRequest }) {
+export async function unreliableDevice({ world, template, random, faults, duringRequest }) {
   let life, delayed;
   const strikes = (fault, probability) => {
     if (!faults.areOn || !random.chance(probability)) return false;
@@ -56,12 +55,11 @@ export async function unreliableDevice({ world, model, random, faults, duringReq
     device.storage.after = (method) =>
       isWrite(method) && strikes('crash after a write', 0.06) && self.end();
     await device.dispatch(startApp());
-    await openDays(device);
   }
 
   const device = world.device({ adapter, newId: random.id });
-  device.values = new Map(model.values);
-  device.keychain = model.keychain;
+  device.rows = new Map(template.rows);
+  device.keychain = template.keychain;
   await start();
 
   /** Runs `work` until its writes are done, or until a crash, after which the app starts again. */

@@ -1,12 +1,15 @@
-import { RECORD_ORDER } from '@selfcare/records';
+import { nameOf } from '@selfcare/records';
 
-/** `{ 'type/key': record }` of the confirmed records in a device's storage, read as plain text. */
-export function deviceRecords({ values }) {
-  return Object.fromEntries(
-    [...values].flatMap(([name, text]) => {
-      const type = name.split('/')[2];
-      if (!RECORD_ORDER.includes(type)) return [];
-      return Object.entries(JSON.parse(text)).map(([key, record]) => [`${type}/${key}`, record]);
-    }),
+/** `{ 'type/key': record }`, each record with its `stamps` if it has any. */
+export const byName = (changes) =>
+  Object.fromEntries(
+    changes.map(({ type, record, stamps }) => [nameOf(type, record), { ...record, stamps }]),
   );
-}
+
+/** The confirmed records in a device's storage, read as plain text. */
+export const deviceRecords = ({ rows }) =>
+  byName(
+    [...rows.values()]
+      .filter(({ key }) => key.split('/')[2] === 'record')
+      .map(({ value }) => JSON.parse(value)),
+  );

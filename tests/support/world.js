@@ -1,8 +1,9 @@
 import { createStandIn } from '@selfcare/api/stand-in';
 import { createClient } from '@selfcare/client';
-import { recordKey } from '@selfcare/records';
+import { changesInExport } from '../../apps/mobile/src/store/exportData.js';
 import { signIn } from '../../apps/mobile/src/store/session.js';
 import { createDevice } from '../../apps/mobile/tests/store/support/device.js';
+import { byName } from './deviceRecords.js';
 
 export const ADA = { email: 'ada@example.com', password: 'a long enough password' };
 export const BEA = { email: 'bea@example.com', password: 'another long password' };
@@ -10,12 +11,7 @@ export const BEA = { email: 'bea@example.com', password: 'another long password'
 const BACKED_UP = ['users', 'sessions', 'records', 'sync_marks'];
 
 /** `{ 'type/key': record }` of an export, without the server's `userId`. */
-export const recordsIn = ({ records }) =>
-  Object.fromEntries(
-    Object.entries(records).flatMap(([type, list]) =>
-      list.map(({ userId, ...record }) => [`${type}/${recordKey(type, record)}`, record]),
-    ),
-  );
+export const recordsIn = (exported) => byName(changesInExport(exported));
 
 /** The real server in this process, and devices with the real store, all on one clock. */
 export async function createWorld(serverOptions) {

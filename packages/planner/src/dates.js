@@ -4,8 +4,7 @@ import moment from 'moment';
 // Always UTC: local moments miscount from a day that has no midnight.
 const FORMAT = 'YYYY-MM-DD';
 
-/** The day number of a Sunday. */
-export const A_SUNDAY = 3;
+export const LAST_DATE = '2999-12-31';
 
 export const mod = (value, divisor) => ((value % divisor) + divisor) % divisor;
 

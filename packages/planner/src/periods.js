@@ -1,9 +1,23 @@
-import { isLive, RANGES } from '@selfcare/records';
+import { isLive, RANGES, updatedMs } from '@selfcare/records';
 import { lengthsOf, loggedCycles, SHORTEST_CYCLE } from './cycle.js';
 import { daysBetween } from './dates.js';
 
 const SAME_PERIOD_DAYS = 10;
 const CYCLES_FOR_AVERAGE = { fewest: 3, most: 6 };
+
+export const isSamePeriod = (start, other) =>
+  Math.abs(daysBetween(start, other)) < SAME_PERIOD_DAYS;
+
+/** Two devices may log one period on different days. The one that was written last counts. */
+function withoutDoubles(periods) {
+  const kept = [];
+  for (const period of [...periods].sort((a, b) => a.start.localeCompare(b.start))) {
+    const previous = kept.at(-1);
+    if (!previous || !isSamePeriod(previous.start, period.start)) kept.push(period);
+    else if (updatedMs(period) >= updatedMs(previous)) kept.splice(-1, 1, period);
+  }
+  return kept;
+}
 
 /**
  * The planner's `cycleSettings`, from the settings record and the period records. The latest
@@ -11,14 +25,12 @@ const CYCLES_FOR_AVERAGE = { fewest: 3, most: 6 };
  */
 export function cycleSettingsFrom(record, periods) {
   if (!isLive(record)) return null;
-  const cycles = periods
-    .filter(isLive)
-    .map((period) => ({ start: period.start, ...lengthsOf(period) }));
   const { lastPeriodStart: start } = record;
-  if (start && !periods.some((period) => period.start === start)) {
-    cycles.push({ start, ...lengthsOf(record) });
-  }
-  cycles.sort((a, b) => a.start.localeCompare(b.start));
+  const isOnlyInSettings = start && !periods.some((period) => period.start === start);
+  const cycles = withoutDoubles([
+    ...periods.filter(isLive),
+    ...(isOnlyInSettings ? [{ ...record, start }] : []),
+  ]).map((period) => ({ start: period.start, ...lengthsOf(period) }));
   return {
     ...record,
     ...lengthsOf(record),
@@ -32,7 +44,7 @@ export function startCorrectedByLog(settings, date) {
   const distance = (start) => Math.abs(daysBetween(start, date));
   const near = loggedCycles(settings)
     .map(({ start }) => start)
-    .filter((start) => distance(start) < SAME_PERIOD_DAYS);
+    .filter((start) => isSamePeriod(start, date));
   return near.sort((a, b) => distance(a) - distance(b))[0] ?? null;
 }
 

@@ -1,11 +1,10 @@
-import { isLive, TIME_SLOTS } from '@selfcare/records';
+import { historyOf, isLive, TIME_SLOTS } from '@selfcare/records';
 import groupBy from 'lodash/groupBy.js';
 import { fitsPhase, positionFinder } from './cycle.js';
 import { datesFrom, daysBetween, mod, toDayNumber } from './dates.js';
-import { historyReader } from './history.js';
-import { stretchesOf } from './stretches.js';
+import { stretchesIn } from './stretches.js';
 
-// The inner loops count, since an interpreter pays for each call of a callback.
+// Index loops: callbacks are slow on Hermes.
 
 const NONE = [];
 
@@ -18,17 +17,11 @@ export const oldestFirst = (a, b) =>
   Date.parse(a.createdAt) - Date.parse(b.createdAt) || compare(a.id, b.id);
 
 /** Every routine's stretches, in the order in which a day lists routines. */
-function orderedStretches({ routines, steps, stepProducts = NONE }, historyOf, range) {
-  const stepsByRoutine = groupBy(steps, (step) => step.routineId);
-  const tagsByStep = groupBy(stepProducts, (tag) => tag.stepId);
-  const tagsOf = (step) => tagsByStep[step.id] ?? NONE;
-  const stretches = routines
-    .filter(isLive)
-    .sort(oldestFirst)
-    .flatMap((routine) => {
-      const own = stepsByRoutine[routine.id] ?? NONE;
-      return stretchesOf({ routine, steps: own, tagsOf }, historyOf, range);
-    });
+function orderedStretches(input, range) {
+  const stretches = stretchesIn(
+    { ...input, routines: input.routines.filter(isLive).sort(oldestFirst) },
+    range,
+  );
   const byTime = groupBy(stretches, ({ routine }) => reminderTimeOf(routine) ?? '24:00');
   return Object.keys(byTime)
     .sort()
@@ -36,13 +29,14 @@ function orderedStretches({ routines, steps, stepProducts = NONE }, historyOf, r
 }
 
 /** The days with nothing listed yet, and for each the phase that filters it. */
-function emptyGrid(cycleSettings, historyOf, { from, to }) {
-  const settingsHistory = cycleSettings && historyOf('cycleSettings', cycleSettings);
+function emptyGrid({ cycleSettings, edits = NONE }, { from, to }) {
+  const switchings = edits.filter(({ of }) => of === 'cycleSettings');
+  const settingsOn = cycleSettings && historyOf(cycleSettings, switchings);
   const positionOn = positionFinder(cycleSettings);
   const origin = toDayNumber(from);
   const phases = [];
   const days = datesFrom(from, daysBetween(from, to) + 1).map((date, i) => {
-    const settings = settingsHistory?.on(date);
+    const settings = settingsOn?.(date);
     const position = settings?.enabled || cycleSettings?.enabled ? positionOn(origin + i) : null;
     phases.push(settings?.enabled ? position?.phase : null);
     return { date, position, morning: [], afternoon: [], evening: [] };
@@ -66,11 +60,9 @@ function listWhereDue({ origin, listsBySlot }, stretch, { slot, pattern, entry }
   }
 }
 
-/** For each step, the day numbers of the grid's past days on which it was checked. */
-function doneDaysByStep({ origin, days }, completions, today) {
-  const dayNumbers = new Map(
-    days.filter(({ date }) => date < today).map(({ date }, i) => [date, origin + i]),
-  );
+/** For each step, the day numbers of the grid's days on which it was checked. */
+function doneDaysByStep({ origin, days }, completions) {
+  const dayNumbers = new Map(days.map(({ date }, i) => [date, origin + i]));
   const byStep = new Map();
   for (let c = 0; c < completions.length; c += 1) {
     const { stepId, date, deletedAt } = completions[c];
@@ -96,27 +88,29 @@ function listWhereDone({ origin, listsBySlot }, { first, last }, { slot, entry }
 /**
  * The plan of each day from `from` to `to`, both included.
  *
- * With `today` given, earlier days are planned from `versions` and also list every step that
- * has one of `completions`; pass deleted steps and tags too, since the past still has them.
+ * Each day has the records as `edits` say that they stood, so pass deleted steps and tags too. It
+ * lists what is due, and every step that has one of `completions`, due or not. Only from `today`
+ * on does a routine that is off hide its checks.
  * A day is `{ date, position, morning, afternoon, evening }`. `position` is its `{ day, phase }`
  * if tracking is on or was on then. An entry is `{ stepId, routineId, routine, step, productIds }`.
  */
 export function planDays(input, from, to) {
-  const { cycleSettings, today = '', versions = NONE, completions = NONE } = input;
-  const range = { from, to, today };
-  const historyOf = historyReader(versions, today);
+  const { today, completions = NONE } = input;
+  const range = { from, to };
+  const yesterday = today ? toDayNumber(today) - 1 : Infinity;
 
-  const grid = emptyGrid(cycleSettings, historyOf, range);
-  const doneByStep = doneDaysByStep(grid, completions, today);
+  const grid = emptyGrid(input, range);
+  const doneByStep = doneDaysByStep(grid, completions);
 
-  for (const stretch of orderedStretches(input, historyOf, range)) {
-    const { routine, rows } = stretch;
+  for (const stretch of orderedStretches(input, range)) {
+    const { routine, rows, first, last } = stretch;
+    const showsChecks = { first, last: routine.isActive ? last : Math.min(last, yesterday) };
     const isInPhase =
       routine.cyclePhases?.length && grid.phases.map((phase) => fitsPhase(routine, phase));
     rows.forEach((row) => {
       if (row.pattern) listWhereDue(grid, stretch, row, isInPhase);
       const done = doneByStep.get(row.entry.stepId);
-      if (done) listWhereDone(grid, stretch, row, done);
+      if (done) listWhereDone(grid, showsChecks, row, done);
     });
   }
   return grid.days;

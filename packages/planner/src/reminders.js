@@ -1,4 +1,4 @@
-import { isLive, recordKey } from '@selfcare/records';
+import { historyOf, isLive, recordKey } from '@selfcare/records';
 import groupBy from 'lodash/groupBy.js';
 import { addDays } from './dates.js';
 import { entriesOf, planDays, reminderTimeOf } from './plan.js';
@@ -12,7 +12,7 @@ const DAYS_PER_PASS = 14;
 export const NIGHT_ENDS = '04:00';
 
 const ringsAfterMidnight = (routine) =>
-  routine.timeSlot === 'evening' && reminderTimeOf(routine) < NIGHT_ENDS;
+  routine.timeSlot === 'evening' && (reminderTimeOf(routine) ?? NIGHT_ENDS) < NIGHT_ENDS;
 
 function routinesWithOpenSteps(day, checked) {
   const open = entriesOf(day).filter(
@@ -21,12 +21,16 @@ function routinesWithOpenSteps(day, checked) {
   return [...new Set(open.map(({ routine }) => routine))];
 }
 
-/** The routines that ring tonight for steps that yesterday, as it stood, left open. */
-function owedFrom(yesterday, input, checked) {
-  const routines = input.routines.filter((each) => each.isActive && ringsAfterMidnight(each));
-  const [day] = planDays({ ...input, routines }, yesterday, yesterday);
+/** The routines, as they stand today, that ring tonight for steps that yesterday left open. */
+function owedFromYesterday(input, today, checked) {
+  const yesterday = addDays(today, -1);
+  const [day] = planDays(input, yesterday, yesterday);
   const open = new Set(routinesWithOpenSteps(day, checked).map(({ id }) => id));
-  return routines.filter(({ id }) => open.has(id));
+  const editsOf = ({ id }) => input.edits.filter(({ key }) => key === id);
+  return input.routines
+    .filter(({ id }) => open.has(id))
+    .map((routine) => historyOf(routine, editsOf(routine))(today))
+    .filter((routine) => routine?.isActive && ringsAfterMidnight(routine));
 }
 
 function remindersOn(date, routines, timeZone) {
@@ -44,19 +48,21 @@ function remindersOn(date, routines, timeZone) {
  * for each minute at which a routine has an open step. `isLast` marks where the limit cut them.
  */
 export function planReminders(input, { now, until, timeZone }) {
-  const { steps, cycleSettings, versions, completions = [] } = input;
-  const plan = { routines: input.routines.filter(reminderTimeOf), steps, cycleSettings };
+  const { steps, cycleSettings, edits = [], completions = [] } = input;
+  const edited = new Set(edits.map(({ key }) => key));
+  const routines = input.routines.filter((each) => reminderTimeOf(each) || edited.has(each.id));
+  const plan = { routines, steps, cycleSettings, edits };
   const checked = new Set(completions.filter(isLive).map((each) => recordKey('completion', each)));
   const lastDate = wallClockAt(until, timeZone).date;
   const reminders = [];
 
   const today = wallClockAt(now, timeZone).date;
-  let fromLastEvening = owedFrom(addDays(today, -1), { ...plan, today, versions }, checked);
+  let fromLastEvening = owedFromYesterday(plan, today, checked);
   const nextFrom = (date) => (fromLastEvening.length > 0 ? date : nextPlannedDate(plan, date));
-  let from = nextFrom(today);
+  let from = today;
   while (from && from <= lastDate) {
     for (const day of planDays(plan, from, addDays(from, DAYS_PER_PASS - 1))) {
-      const open = routinesWithOpenSteps(day, checked);
+      const open = routinesWithOpenSteps(day, checked).filter(reminderTimeOf);
       const ringing = [...fromLastEvening, ...open.filter((each) => !ringsAfterMidnight(each))];
       fromLastEvening = open.filter(ringsAfterMidnight);
       for (const reminder of remindersOn(day.date, ringing, timeZone)) {

@@ -1,5 +1,6 @@
 import { addDays, daysBetween } from './dates.js';
-import { isInTurn, readTurn } from './turns.js';
+import { withPatternsMoved } from './rounds.js';
+import { isInTurn } from './turns.js';
 
 function shifted(record, scheduleField, days) {
   const moved = { ...record };
@@ -25,36 +26,26 @@ function earliestDate({ routine, steps }, today) {
 }
 
 /**
- * A pattern that was chosen months after the start would keep the next person waiting as long, so
- * one that was running on `sharedOn` goes back by whole rounds. In a course, with its end or its
- * dated steps, a late pattern may be a stage of it, and only a turn goes back.
+ * A turn that was added in June to a routine from January would keep a copy waiting five months. So
+ * a pattern that was running on `sharedOn` goes back to the first round. In a course, which has an
+ * end or dated steps, a late pattern may be a stage of it, so there only a turn goes back.
  */
-function underWay({ routine, steps }, start, sharedOn) {
+function underWay(whole, start, sharedOn) {
+  const { routine, steps } = whole;
   const isCourse = routine.endDate || steps.some((step) => step.startDate || step.endDate);
-  const turn = readTurn(steps);
-  function earlier(schedule, began) {
-    if (schedule?.kind !== 'everyNDays' || !(began <= sharedOn)) return schedule;
-    const { anchorDate, intervalDays } = schedule;
-    const rounds = Math.max(0, Math.floor(daysBetween(start, began) / intervalDays));
-    return { ...schedule, anchorDate: addDays(anchorDate, -rounds * intervalDays) };
-  }
-  const alone = (schedule) => (isCourse ? schedule : earlier(schedule, schedule?.anchorDate));
-  return {
-    routine: { ...routine, defaultSchedule: alone(routine.defaultSchedule) },
-    steps: steps.map((step) => {
-      const { scheduleOverride: own } = step;
-      if (!own) return step;
-      return {
-        ...step,
-        scheduleOverride: isInTurn(step) ? earlier(own, turn.startDate) : alone(own),
-      };
-    }),
-  };
+  return withPatternsMoved(whole, ({ intervalDays }, began, record) => {
+    if (!(began <= sharedOn) || (isCourse && !isInTurn(record))) return 0;
+    return -intervalDays * Math.max(0, Math.floor(daysBetween(start, began) / intervalDays));
+  });
 }
+
+/** A routine's start date or, without one, its earliest date, or `today`. */
+export const startOf = (whole, today) =>
+  whole.routine.startDate ?? earliestDate(whole, today) ?? today;
 
 /** The routine and its steps with all their dates moved together, so that it starts on `date`. */
 export function startingOn(whole, date, sharedOn) {
-  const start = whole.routine.startDate ?? earliestDate(whole, date) ?? date;
+  const start = startOf(whole, date);
   const days = daysBetween(start, date);
   const { routine, steps } = underWay(whole, start, sharedOn);
   return {

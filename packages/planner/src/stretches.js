@@ -1,7 +1,9 @@
-import { byPosition, isLive } from '@selfcare/records';
+import { byPosition, historyOf, isLive, recordKey, TIME_SLOTS } from '@selfcare/records';
+import groupBy from 'lodash/groupBy.js';
 import { toDayNumber } from './dates.js';
-import { differedSince } from './history.js';
 import { effectiveSlot, stepPattern } from './schedule.js';
+
+const NONE = [];
 
 const followsRoutine = (step) => !(step.scheduleOverride || step.startDate || step.endDate);
 
@@ -15,14 +17,16 @@ function productIdsOf(tags, stateOf) {
 
 /** A step that is off, removed or not there yet has a row with no pattern. */
 function rowsOf(routine, { steps, tagsOf }, stateOf) {
-  const inherited = routine.isActive && isLive(routine) && stepPattern(routine, {});
+  const inherited = routine.isActive && stepPattern(routine, {});
   const rows = steps.map((current) => {
     const state = stateOf(current);
     const step = state ?? current;
     const isOn = inherited && isLive(state);
     const productIds = productIdsOf(tagsOf(current), stateOf);
+    const slot = effectiveSlot(routine, step);
     return {
-      slot: effectiveSlot(routine, step),
+      // A time of day from a later release must not hide the step.
+      slot: TIME_SLOTS.includes(slot) ? slot : TIME_SLOTS.at(-1),
       pattern: isOn && (followsRoutine(step) ? inherited : stepPattern(routine, step)),
       entry: { stepId: step.id, routineId: routine.id, routine, step, productIds },
     };
@@ -30,48 +34,58 @@ function rowsOf(routine, { steps, tagsOf }, stateOf) {
   return rows.sort((a, b) => byPosition(a.entry.step, b.entry.step));
 }
 
-/** The history of each of a routine's records that has any in the range, by record. */
-function historiesOf({ routine, steps, tagsOf }, historyOf, { from, today }) {
+/** The `histories` of a routine's records that differ within a range, and the days they change. */
+function changesIn({ routine, steps, tagsOf }, editsByKey, { from, to }) {
   const histories = new Map();
-  if (from >= today) return histories;
-  const differed = differedSince(from);
-  const add = (type, record) => differed(record) && histories.set(record, historyOf(type, record));
-  add('routine', routine);
-  steps.forEach((step) => {
-    add('step', step);
-    tagsOf(step).forEach((tag) => add('stepProduct', tag));
-  });
-  return histories;
-}
-
-/** The first day of the range, and those on which a routine may differ from the day before. */
-function startsOf(histories, { from, to, today }) {
   const starts = new Set([from]);
-  histories.forEach(({ dates }) => {
-    dates.forEach((date) => date > from && date <= to && date < today && starts.add(date));
-    if (today <= to) starts.add(today);
-  });
-  return [...starts].sort();
+  function add(type, record) {
+    const edits = editsByKey.get(recordKey(type, record));
+    if (!edits) return;
+    histories.set(record, historyOf(record, edits));
+    edits.forEach(({ firstDay }) => firstDay > from && firstDay <= to && starts.add(firstDay));
+  }
+  if (editsByKey.size > 0) {
+    add('routine', routine);
+    steps.forEach((step) => {
+      add('step', step);
+      tagsOf(step).forEach((tag) => add('stepProduct', tag));
+    });
+  }
+  return { histories, starts: [...starts].sort() };
 }
 
-/**
- * Cuts a range of dates into the stretches in which one routine stays the same, each as
- * `{ routine, rows, first, last }` with day numbers and one row a step, in order. `current` is
- * `{ routine, steps, tagsOf(step) }`.
- */
-export function stretchesOf(current, historyOf, range) {
-  const histories = historiesOf(current, historyOf, range);
-  const starts = startsOf(histories, range);
-  const { createdAt } = current.routine;
+function stretchesOf(current, editsByKey, range) {
+  const { histories, starts } = changesIn(current, editsByKey, range);
   return starts.map((date, i) => {
-    const stateOf = (record) => (histories.has(record) ? histories.get(record).on(date) : record);
-    const stood = stateOf(current.routine) ?? { ...current.routine, isActive: false };
-    const routine = stood.createdAt === createdAt ? stood : { ...stood, createdAt };
+    const stateOf = (record) => (histories.has(record) ? histories.get(record)(date) : record);
+    const routine = stateOf(current.routine) ?? { ...current.routine, isActive: false };
     return {
       routine,
       rows: rowsOf(routine, current, stateOf),
       first: toDayNumber(date),
       last: starts[i + 1] ? toDayNumber(starts[i + 1]) - 1 : toDayNumber(range.to),
     };
+  });
+}
+
+/** By record key, all edits of each record that was different on `from`. */
+function editsThatMatter(edits, from) {
+  const keys = new Set(edits.filter(({ firstDay }) => firstDay > from).map(({ key }) => key));
+  const mattering = edits.filter(({ key }) => keys.has(key));
+  return new Map(Object.entries(groupBy(mattering, 'key')));
+}
+
+/**
+ * Cuts a range of dates, for each routine, into the stretches in which it stays the same. Each is
+ * `{ routine, rows, first, last }`, with day numbers and one row a step, in order.
+ */
+export function stretchesIn({ routines, steps, stepProducts = NONE, edits = NONE }, range) {
+  const stepsByRoutine = groupBy(steps, 'routineId');
+  const tagsByStep = groupBy(stepProducts, 'stepId');
+  const tagsOf = (step) => tagsByStep[step.id] ?? NONE;
+  const editsByKey = editsThatMatter(edits, range.from);
+  return routines.filter(isLive).flatMap((routine) => {
+    const own = stepsByRoutine[routine.id] ?? NONE;
+    return stretchesOf({ routine, steps: own, tagsOf }, editsByKey, range);
   });
 }

@@ -29,12 +29,6 @@ export function readTurn(steps) {
   return turn;
 }
 
-/** The first day of the round that `today` lies in, or of the first if the turn has not begun. */
-export function roundStart(turn, today) {
-  const daysIn = daysBetween(turn.startDate, today);
-  return daysIn > 0 ? addDays(today, -(daysIn % turnLength(turn))) : turn.startDate;
-}
-
 /** What keeps a turn from being written, as a message, or null. */
 export function turnProblem(turn) {
   const { maximum } = RANGES.intervalDays;

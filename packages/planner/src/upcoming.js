@@ -1,8 +1,8 @@
 import { isLive, RANGES } from '@selfcare/records';
-import groupBy from 'lodash/groupBy.js';
 import { fitsPhase, positionFinder } from './cycle.js';
-import { addDays, daysBetween, toDate, toDayNumber } from './dates.js';
+import { addDays, daysBetween, LAST_DATE, toDate, toDayNumber } from './dates.js';
 import { boundsOf, effectiveSchedule, fitsPattern, stepPattern } from './schedule.js';
+import { stretchesIn } from './stretches.js';
 
 // Any schedule and any cycle repeat together within this many days.
 const LONGEST_PATTERN = RANGES.intervalDays.maximum * RANGES.cycleLength.maximum;
@@ -12,8 +12,7 @@ function phaseFinder(cycleSettings) {
   return (day) => positionOn(day)?.phase;
 }
 
-function upcomingDays(routine, step, phaseOn, fromDay, count) {
-  const pattern = stepPattern(routine, step);
+function upcomingDays(routine, pattern, phaseOn, fromDay, count) {
   const start = Math.max(fromDay, pattern.first);
   const found = [];
   for (let day = start; day <= pattern.last && found.length < count; day += 1) {
@@ -28,7 +27,13 @@ function upcomingDays(routine, step, phaseOn, fromDay, count) {
  * None means never again. Without `step`, those of a step that inherits everything.
  */
 export const nextDates = ({ routine, step = {}, cycleSettings }, from, count) =>
-  upcomingDays(routine, step, phaseFinder(cycleSettings), toDayNumber(from), count).map(toDate);
+  upcomingDays(
+    routine,
+    stepPattern(routine, step),
+    phaseFinder(cycleSettings),
+    toDayNumber(from),
+    count,
+  ).map(toDate);
 
 /**
  * For several days on and then days off: the next due `date`, which `day` of the days on it is, and
@@ -53,14 +58,13 @@ export function whyNeverDue({ routine, step = {}, cycleSettings }, from) {
 }
 
 /** The first date from `from` on with any step of a routine that is switched on, or null. */
-export function nextPlannedDate({ routines, steps, cycleSettings }, from) {
-  const stepsByRoutine = groupBy(steps.filter(isLive), (step) => step.routineId);
-  const phaseOn = phaseFinder(cycleSettings);
-  const fromDay = toDayNumber(from);
+export function nextPlannedDate(input, from) {
+  const phaseOn = phaseFinder(input.cycleSettings);
   let earliest = Infinity;
-  for (const routine of routines.filter((each) => isLive(each) && each.isActive)) {
-    for (const step of stepsByRoutine[routine.id] ?? []) {
-      earliest = Math.min(earliest, ...upcomingDays(routine, step, phaseOn, fromDay, 1));
+  for (const { routine, rows, first, last } of stretchesIn(input, { from, to: LAST_DATE })) {
+    for (const { pattern } of rows.filter((row) => row.pattern)) {
+      const inStretch = { ...pattern, last: Math.min(pattern.last, last) };
+      earliest = Math.min(earliest, ...upcomingDays(routine, inStretch, phaseOn, first, 1));
     }
   }
   return earliest === Infinity ? null : toDate(earliest);

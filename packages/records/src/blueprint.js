@@ -1,32 +1,16 @@
-const ROUTINE_FIELDS = [
-  'name',
-  'category',
-  'timeSlot',
-  'defaultSchedule',
-  'cyclePhases',
-  'startDate',
-  'endDate',
-];
-const STEP_FIELDS = [
-  'position',
-  'title',
-  'note',
-  'scheduleOverride',
-  'timeSlotOverride',
-  'takesTurns',
-  'startDate',
-  'endDate',
-];
-
-const pick = (record, names) =>
-  Object.fromEntries(
-    names.filter((name) => record[name] != null).map((name) => [name, record[name]]),
-  );
+import pickBy from 'lodash/pickBy.js';
+import { TYPES } from './types/index.js';
 
 export const byPosition = (a, b) => a.position - b.position || (a.id < b.id ? -1 : 1);
 
-/** What a share or a copy takes of a routine: no ids, products, reminders or history. */
-export const blueprintOf = (routine, steps) => ({
-  routine: pick(routine, ROUTINE_FIELDS),
-  steps: [...steps].sort(byPosition).map((step) => pick(step, STEP_FIELDS)),
+function taken(type, record, isOwn) {
+  const { shared, copied = [] } = TYPES[type];
+  const fields = isOwn ? [...shared, ...copied] : shared;
+  return pickBy(record, (value, field) => value != null && fields.includes(field));
+}
+
+/** What a share takes of a routine and its steps or, with `isOwn`, what a duplicate takes. */
+export const blueprintOf = (routine, steps, { isOwn } = {}) => ({
+  routine: taken('routine', routine, isOwn),
+  steps: [...steps].sort(byPosition).map((step) => taken('step', step, isOwn)),
 });

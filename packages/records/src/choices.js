@@ -11,6 +11,5 @@ export const CATEGORIES = [
   'other',
 ];
 export const TIME_SLOTS = ['morning', 'afternoon', 'evening'];
-export const SCHEDULE_KINDS = ['daily', 'weekdays', 'timesPerWeek', 'everyNDays'];
 export const PHASES = ['menstrual', 'follicular', 'ovulatory', 'luteal'];
 export const PRODUCT_STATUSES = ['using', 'loved', 'didnt_work', 'finished'];

@@ -1,4 +1,5 @@
 // Schema building blocks. `title` names a field in a message and `description` says what it takes.
+import { RANGES } from './limits.js';
 
 export const optional = (schema) => ({
   ...schema,
@@ -67,3 +68,26 @@ export const object = (title, properties, required = []) => ({
   required,
   additionalProperties: false,
 });
+
+/** packages/validation puts the schema here, from the kinds of schedule in packages/planner. */
+export const schedule = { isSchedule: true };
+
+export const cycleLengths = {
+  cycleLength: wholeNumber('Cycle length', RANGES.cycleLength),
+  periodLength: wholeNumber('Period length', RANGES.periodLength),
+};
+
+export const bounds = {
+  startDate: optional(date('Start date')),
+  endDate: optional(date('End date')),
+};
+
+/** A list with one problem, or none if the rule `holds`. */
+export const unless = (holds, field, message) => (holds ? [] : [{ field, message }]);
+
+export const boundsProblems = ({ startDate, endDate }) =>
+  unless(
+    !startDate || !endDate || startDate <= endDate,
+    'endDate',
+    'End date must not be before the start date.',
+  );

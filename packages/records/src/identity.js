@@ -1,23 +1,19 @@
-const KEY_OF = {
-  cycleErasure: () => 'only',
-  routine: ({ id }) => id,
-  step: ({ id }) => id,
-  product: ({ id }) => id,
-  stepProduct: ({ stepId, productId }) => `${stepId}/${productId}`,
-  period: ({ start }) => start,
-  cycleSettings: () => 'only',
-  version: ({ of, key, date }) => `${of}/${key}/${date}`,
-  completion: ({ stepId, date }) => `${stepId}/${date}`,
-};
+import { TYPES } from './types/index.js';
 
-/** The record types, each before those that refer to it. */
-export const RECORD_ORDER = Object.keys(KEY_OF);
+// A type from a later release must be identified by these, so that this one can keep its records.
+const KEY_OF_ANY_TYPE = ['id', 'stepId', 'date'];
 
 /** What identifies a record among one person's records of its type. */
-export const recordKey = (type, record) => KEY_OF[type](record);
+export const recordKey = (type, record) =>
+  (TYPES[type]?.key ?? KEY_OF_ANY_TYPE).map((field) => record[field]).join('/') || 'only';
 
-/** The routine that a record is purged with, if it names one. */
-export const routineIdOf = (type, record) =>
-  (type === 'routine' ? record.id : record.routineId) ?? null;
+/** What identifies a record among all of one person's records, such as `period/2027-03-01`. */
+export const nameOf = (type, record) => `${type}/${recordKey(type, record)}`;
 
 export const isLive = (record) => Boolean(record) && !record.deletedAt;
+
+/** The ids of the `routine` and the `step` that a record is purged with, where it names them. */
+export const ownersOf = (type, record) => TYPES[type]?.owners?.(record) ?? {};
+
+export const routineIdOf = (type, record) =>
+  type === 'routine' ? record.id : ownersOf(type, record).routine;

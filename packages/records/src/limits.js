@@ -1,6 +1,7 @@
 export const LIMITS = {
   requestBytes: 1_000_000,
   changesPerSync: 500,
+  yearsAhead: 10,
   routines: 1000,
   expectedStarts: 24,
   stepsPerRoutine: 200,
@@ -35,4 +36,4 @@ export const MAX_STAMP_LEAD_MS = 5 * 60_000;
 
 export const PURGE_AFTER_DAYS = 30;
 
-export const EXPORT_FORMAT = 1;
+export const EXPORT_FORMAT = 2;

@@ -1,41 +1,49 @@
-export const stampOf = (record) => Date.parse(record.updatedAt);
+import isEqual from 'lodash/isEqual.js';
+import { compareInstants, latestOf, stamped, stampOf, stampsOf } from './stamps.js';
+import { TYPES } from './types/index.js';
+
+const NOT_FIELDS = ['*', 'updatedAt'];
+
+/** A field with those that are only valid together with it. */
+export const groupOf = (type, field) =>
+  TYPES[type]?.together?.find((group) => group.includes(field)) ?? [field];
+
+const fieldsOf = (change) =>
+  Object.keys({ ...change.record, ...change.stamps }).filter((name) => !NOT_FIELDS.includes(name));
 
 const sortKeys = (_, value) =>
-  value?.constructor === Object
+  value && typeof value === 'object' && !Array.isArray(value)
     ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
     : value;
 
-// The server adds userId, so it must not decide a tie.
-const contentOf = (record) => JSON.stringify({ ...record, userId: undefined }, sortKeys);
+// An absent value sorts first and null second, so that a tie goes to a deletion.
+const sortable = (value) => (value === null ? ' ' : (JSON.stringify(value, sortKeys) ?? ''));
 
-/**
- * Whether `incoming` replaces `held`. The last write wins. A purge beats everything, and a tie
- * goes to a deletion, then to the greater content, so that every device picks the same record.
- */
-export function supersedes(incoming, held) {
-  if (!held) return true;
-  const lead =
-    Boolean(incoming.purged) - Boolean(held.purged) ||
-    stampOf(incoming) - stampOf(held) ||
-    Boolean(incoming.deletedAt) - Boolean(held.deletedAt);
-  if (lead !== 0) return lead > 0;
-  // Nearly every tie is one record seen twice, which needs no sorting of keys.
-  return JSON.stringify(incoming) !== JSON.stringify(held) && contentOf(incoming) > contentOf(held);
+function winnerOf(group, a, b) {
+  const lead = compareInstants(stampOf(a, group), stampOf(b, group));
+  if (lead !== 0) return lead > 0 ? a : b;
+  const contentOf = ({ record }) => group.map((field) => sortable(record[field])).join('\n');
+  return contentOf(a) >= contentOf(b) ? a : b;
 }
 
-/** All that stays of a deleted routine after its purge. */
-export const purgedTombstone = ({ id, updatedAt, deletedAt }) => ({
-  id,
-  updatedAt,
-  deletedAt,
-  purged: true,
-});
+/**
+ * Two changes of one record as one: the last write wins for each field, a tie goes to the greater
+ * content, and a purge beats everything. The result is the same in any order and any number of
+ * times. It is `held` itself if `incoming` brings nothing new.
+ */
+export function merge(held, incoming) {
+  if (!held || !incoming) return held ?? incoming;
+  if (!held.record.purged !== !incoming.record.purged) return held.record.purged ? held : incoming;
 
-export const isCycleData = (type, record) =>
-  type === 'period' ||
-  type === 'cycleSettings' ||
-  (type === 'version' && record.of === 'cycleSettings');
-
-/** Erasing cycle data leaves no tombstones, since a period's tombstone would keep its date. */
-export const isErased = (type, record, erasure) =>
-  Boolean(erasure) && isCycleData(type, record) && stampOf(record) <= stampOf(erasure);
+  const record = {};
+  const stamps = { '*': latestOf([stampsOf(held)['*'], stampsOf(incoming)['*']]) };
+  for (const field of new Set([...fieldsOf(held), ...fieldsOf(incoming)])) {
+    const group = groupOf(held.type, field);
+    const winner = winnerOf(group, held, incoming);
+    if (winner.record[field] !== undefined) record[field] = winner.record[field];
+    const stamp = stampOf(winner, group);
+    if (stamp !== stamps['*']) for (const member of group) stamps[member] = stamp;
+  }
+  const merged = stamped(held.type, record, stamps);
+  return isEqual(merged, held) ? held : merged;
+}

@@ -1,8 +1,14 @@
 import createValidators from '../generated/validators.cjs';
 import { FORMATS } from './formats.js';
-import { problemFinder } from './problems.js';
+import { problemsAcrossFields, problemsFrom } from './problems.js';
 
 const validators = createValidators(FORMATS);
 
-/** All that is wrong with a value, as `{ field, message }`. Takes the name of one of the SCHEMAS. */
-export const findProblems = problemFinder((name) => validators[name]);
+/**
+ * All that a form must mark in a value, as `{ field, message }`. Takes the name of one of the
+ * SCHEMAS. A field or a choice that is unknown here came from a later release, and is let through.
+ */
+export function findProblems(name, value) {
+  const problems = problemsFrom(validators[name], value).filter(({ isUnknown }) => !isUnknown);
+  return problems.length > 0 ? problems : problemsAcrossFields(name, value);
+}

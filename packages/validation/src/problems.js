@@ -1,4 +1,5 @@
-import { recordKey } from '@selfcare/records';
+import { KINDS } from '@selfcare/planner';
+import { isLive, TYPES } from '@selfcare/records';
 
 function describeError({ keyword, instancePath, params, parentSchema, data }) {
   const path = instancePath.split('/').slice(1);
@@ -9,7 +10,7 @@ function describeError({ keyword, instancePath, params, parentSchema, data }) {
   }
   if (keyword === 'additionalProperties') {
     const field = [...path, params.additionalProperty.slice(0, 40)].join('.');
-    return { field, message: `${parentSchema.title} has no field "${field}".` };
+    return { field, message: `${parentSchema.title} has no field "${field}".`, isUnknown: true };
   }
   return {
     field: path.join('.'),
@@ -17,74 +18,32 @@ function describeError({ keyword, instancePath, params, parentSchema, data }) {
       data === null && parentSchema.format
         ? `${parentSchema.title} is required.`
         : `${parentSchema.title} must be ${parentSchema.description}.`,
+    ...(keyword === 'enum' && { isUnknown: true }),
   };
 }
 
-/** What an ajv validator finds in a value, as a list of `{ field, message }`. */
+/**
+ * What an ajv validator finds in a value, as a list of `{ field, message }`. `isUnknown` marks a
+ * field or a choice that this release does not have, though a later one may.
+ */
 export const problemsFrom = (validate, value) =>
   validate(value)
     ? []
     : validate.errors.filter(({ keyword }) => keyword !== 'if').map(describeError);
 
-const unless = (holds, field, message) => (holds ? [] : [{ field, message }]);
+const scheduleProblems = (schedule, name) =>
+  (KINDS[schedule?.kind]?.problems?.(schedule) ?? []).map(({ field, message }) => ({
+    field: `${name}.${field}`,
+    message,
+  }));
 
-function scheduleProblems(schedule, at) {
-  const { kind, weekdays, timesPerWeek, intervalDays, daysOn, anchorDate } = schedule ?? {};
-  switch (kind) {
-    case 'weekdays':
-      return unless(weekdays?.length, `${at}.weekdays`, 'Weekdays must include at least one day.');
-    case 'timesPerWeek':
-      return unless(timesPerWeek, `${at}.timesPerWeek`, 'Times a week is required.');
-    case 'everyNDays':
-      return [
-        ...unless(intervalDays, `${at}.intervalDays`, 'Repeat interval is required.'),
-        ...unless(anchorDate, `${at}.anchorDate`, 'First day is required.'),
-        ...unless(
-          !intervalDays || (daysOn ?? 1) < intervalDays,
-          `${at}.daysOn`,
-          `Days on must be a whole number from 1 to ${intervalDays - 1}.`,
-        ),
-      ];
-    default:
-      return [];
-  }
+/** What is wrong with a record whose fields are each valid. */
+export function problemsAcrossFields(type, record) {
+  const { fields = {}, problems } = TYPES[type] ?? {};
+  return [
+    ...Object.keys(fields)
+      .filter((name) => fields[name].isSchedule)
+      .flatMap((name) => scheduleProblems(record[name], name)),
+    ...(problems && isLive(record) ? problems(record) : []),
+  ];
 }
-
-const boundsProblems = ({ startDate, endDate }) =>
-  unless(
-    !startDate || !endDate || startDate <= endDate,
-    'endDate',
-    'End date must not be before the start date.',
-  );
-
-function versionProblems({ of, key, state, updatedAt }, findProblems) {
-  const inner = findProblems(of, { updatedAt, ...state });
-  if (inner.length > 0)
-    return inner.map(({ field, message }) => ({ field: `state.${field}`, message }));
-  return unless(recordKey(of, state) === key, 'key', 'key must identify the record in state.');
-}
-
-const RULES_ACROSS_FIELDS = {
-  routine: (routine) => [
-    ...scheduleProblems(routine.defaultSchedule, 'defaultSchedule'),
-    ...boundsProblems(routine),
-    ...unless(
-      !routine.reminderEnabled || routine.reminderTime,
-      'reminderTime',
-      'Reminder time is required.',
-    ),
-    ...unless(!routine.purged || routine.deletedAt, 'purged', 'purged needs deletedAt.'),
-  ],
-  step: (step) => [
-    ...scheduleProblems(step.scheduleOverride, 'scheduleOverride'),
-    ...boundsProblems(step),
-  ],
-  version: versionProblems,
-};
-
-export const problemFinder = (validatorOf) =>
-  function findProblems(name, value) {
-    const problems = problemsFrom(validatorOf(name), value);
-    if (problems.length > 0) return problems;
-    return RULES_ACROSS_FIELDS[name]?.(value, findProblems) ?? [];
-  };

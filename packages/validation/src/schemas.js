@@ -1,16 +1,50 @@
-import { ACCOUNT_FIELDS, fields, RANGES, RECORD_SCHEMAS } from '@selfcare/records';
+import { KINDS } from '@selfcare/planner';
+import { ACCOUNT_FIELDS, fields, RANGES, TYPES } from '@selfcare/records';
+import mapValues from 'lodash/mapValues.js';
 
-const turn = fields.object('Turn', {
-  startDate: fields.date('First day'),
+const { choice, date, flag, instant, object, optional, uuid, wholeNumber } = fields;
+
+const fieldsOfKinds = Object.assign({}, ...Object.values(KINDS).map((kind) => kind.fields));
+
+const schedule = object(
+  'Schedule',
+  {
+    kind: choice('Schedule kind', Object.keys(KINDS)),
+    ...mapValues({ ...fieldsOfKinds, anchorDate: date('First day') }, optional),
+  },
+  ['kind'],
+);
+
+function schemaOf({ title, key, alwaysRequired = [], required = [], tombstone, ...type }) {
+  const properties = {
+    id: optional(uuid('id')),
+    createdAt: optional(instant('createdAt')),
+    updatedAt: instant('updatedAt'),
+    deletedAt: optional(instant('deletedAt')),
+    ...(tombstone && { purged: flag('purged') }),
+    ...mapValues(type.fields, ({ isSchedule, ...field }) =>
+      isSchedule ? { ...schedule, ...field } : field,
+    ),
+  };
+  const titles = required.map((name) => [name, { title: properties[name].title }]);
+  return {
+    ...object(title, properties, [...key, ...alwaysRequired, 'updatedAt']),
+    if: { required: ['deletedAt'], properties: { deletedAt: { type: 'string' } } },
+    else: { required, properties: Object.fromEntries(titles) },
+  };
+}
+
+const turn = object('Turn', {
+  startDate: date('First day'),
   parts: {
     type: 'array',
-    items: { type: 'object', properties: { days: fields.wholeNumber('Days', RANGES.daysOn) } },
+    items: { type: 'object', properties: { days: wholeNumber('Days', RANGES.daysOn) } },
   },
 });
 
 /** By name, the schema of each record type, and of the forms that are not records. */
 export const SCHEMAS = {
-  ...RECORD_SCHEMAS,
-  account: fields.object('Account', ACCOUNT_FIELDS),
+  ...mapValues(TYPES, schemaOf),
+  account: object('Account', ACCOUNT_FIELDS),
   turn,
 };

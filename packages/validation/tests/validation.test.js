@@ -1,6 +1,7 @@
 import { isCalendarDate } from '@selfcare/planner';
 import { tidyAccountFields, tidyDigits, tidyParagraphs } from '@selfcare/records';
 import { findProblems } from '../src/app.js';
+import { changeProblems } from '../src/server.js';
 
 const id = '0b0e6a52-5c1f-4a55-9d53-0f6b1c2d3e4f';
 const updatedAt = '2027-03-01T08:00:00.000Z';
@@ -14,7 +15,8 @@ const routine = {
   updatedAt,
 };
 
-const fieldsAtFault = (type, record) => findProblems(type, record).map(({ field }) => field);
+const fieldsAtFault = (type, record, stamps) =>
+  changeProblems({ type, record, stamps }).map(({ field }) => field);
 
 describe('records', () => {
   test('a live record needs its content, and a deletion only its identity', () => {
@@ -63,12 +65,53 @@ describe('records', () => {
     expect(fieldsAtFault('routine', { ...routine, ...fields })).toEqual([field]);
   });
 
-  test('a version holds a valid record under its own key', () => {
-    const version = { of: 'routine', key: id, date: '2027-03-01', state: routine, updatedAt };
-    expect(fieldsAtFault('version', version)).toEqual([]);
-    expect(fieldsAtFault('version', { ...version, key: 'other' })).toEqual(['key']);
-    expect(fieldsAtFault('version', { ...version, state: { ...routine, updatedAt: [] } })).toEqual([
-      'state.updatedAt',
+  test('an edit holds a valid value of a field that keeps its past', () => {
+    const edit = {
+      of: 'routine',
+      key: id,
+      field: 'name',
+      value: 'Evening',
+      editedAt: updatedAt,
+      updatedAt,
+    };
+    const atFault = (fields) => fieldsAtFault('edit', { ...edit, ...fields });
+    expect(atFault()).toEqual([]);
+    expect(atFault({ field: 'reminderEnabled', value: true })).toEqual([]);
+    expect(atFault({ field: 'cyclePhases', value: null })).toEqual([]);
+    expect(atFault({ key: 'other' })).toEqual(['id']);
+    expect(atFault({ key: `${id}/more` })).toEqual(['key']);
+    expect(atFault({ value: null })).toEqual(['name']);
+    expect(atFault({ field: 'defaultSchedule', value: { kind: 'weekdays' } })).toEqual([
+      'defaultSchedule.weekdays',
+    ]);
+    for (const fields of [{ field: 'deletedAt' }, { of: 'product' }, { of: 'constructor' }]) {
+      expect(atFault(fields)).toEqual(['field']);
+    }
+  });
+
+  test.each([
+    [{ '*': updatedAt, name: updatedAt, endDate: updatedAt }, []],
+    [{ name: updatedAt }, ['*']],
+    [{ '*': updatedAt, name: 'soon' }, ['name']],
+    [{ '*': updatedAt, colour: updatedAt }, ['colour']],
+  ])('the stamps %j have the problems %j', (stamps, fields) => {
+    expect(fieldsAtFault('routine', routine, stamps)).toEqual(fields);
+  });
+
+  test('a form marks every wrong field, but nothing that a later release may have added', () => {
+    const later = {
+      ...routine,
+      colour: 'red',
+      category: 'sleep',
+      defaultSchedule: { kind: 'lunar', moons: 2 },
+    };
+    expect(findProblems('routine', later)).toEqual([]);
+    expect(findProblems('routine', { ...later, name: '', startDate: 'x' })).toMatchObject([
+      { field: 'name' },
+      { field: 'startDate' },
+    ]);
+    expect(findProblems('routine', { ...later, reminderEnabled: true })).toMatchObject([
+      { field: 'reminderTime' },
     ]);
   });
 

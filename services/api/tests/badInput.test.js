@@ -1,5 +1,6 @@
 import { jest } from '@jest/globals';
-import { LIMITS, RECORD_SCHEMAS } from '@selfcare/records';
+import { LIMITS } from '@selfcare/records';
+import { SCHEMAS } from '@selfcare/validation/server';
 import fc from 'fast-check';
 import { ENGINES } from './support/databases.js';
 import { PASSWORD } from './support/people.js';
@@ -9,12 +10,12 @@ import {
   cycleErasure,
   cycleSettings,
   period,
+  edit,
   product,
   routine,
   step,
   tag,
   times,
-  version,
 } from './support/records.js';
 import { useApi } from './support/useApi.js';
 
@@ -126,7 +127,7 @@ describe.each(ENGINES)('bad input on $engine', (engine) => {
   test('deep nesting is rejected', async () => {
     const deep = `${'['.repeat(100_000)}${']'.repeat(100_000)}`;
     const changes = [
-      version(step(evening, { updatedAt: 'DEEP' }), '2027-03-01'),
+      edit(step(evening, { scheduleOverride: 'DEEP' }), 'scheduleOverride', '2027-03-01'),
       routine({ cyclePhases: ['DEEP', 'DEEP'] }),
     ];
     const { data } = await send(
@@ -173,14 +174,14 @@ describe.each(ENGINES)('bad input on $engine', (engine) => {
       period('2027-03-01'),
       cycleSettings(),
       cycleErasure(),
-      version(cleanse, '2027-03-01'),
+      edit(cleanse, 'title', '2027-03-01'),
     ];
     const change = fc.oneof(
       oddValue,
       ...valid.map(({ type, record }) =>
         fc.record({
           type: fc.constant(type),
-          record: spoiled(record, Object.keys(RECORD_SCHEMAS[type].properties)),
+          record: spoiled(record, Object.keys(SCHEMAS[type].properties)),
         }),
       ),
     );

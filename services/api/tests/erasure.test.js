@@ -1,6 +1,6 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { DAY_MS, purgedTombstone } from '@selfcare/records';
+import { DAY_MS, tombstoneOf } from '@selfcare/records';
 import { ENGINES } from './support/databases.js';
 import { expectRefusal, expectSameChanges } from './support/people.js';
 import {
@@ -10,11 +10,11 @@ import {
   deleted,
   edited,
   period,
+  edit,
   product,
   routine,
   step,
   tag,
-  version,
 } from './support/records.js';
 import { useApi } from './support/useApi.js';
 
@@ -26,14 +26,14 @@ const contents = [
   tag(cleanse, gel),
   completion(cleanse, '2027-03-01'),
   completion(cleanse, '2027-03-02', { routineId: evening.record.id }),
-  version(evening, '2027-03-01'),
-  version(cleanse, '2027-03-01'),
+  edit(evening, 'name', '2027-03-01'),
+  edit(cleanse, 'title', '2027-03-01'),
 ];
 const morning = routine();
 const rinse = step(morning);
 const unrelated = [gel, morning, rinse, completion(rinse, '2027-03-01')];
 const deletion = deleted(evening, 1);
-const tombstone = { type: 'routine', record: purgedTombstone(deletion.record) };
+const tombstone = tombstoneOf(deletion);
 
 describe.each(ENGINES)('on $engine', (engine) => {
   const api = useApi(engine);
@@ -100,7 +100,7 @@ describe.each(ENGINES)('on $engine', (engine) => {
     const cycleData = [
       cycleSettings(),
       period('2026-11-17'),
-      version(cycleSettings(), '2026-11-17'),
+      edit(cycleSettings(), 'enabled', '2026-11-17'),
     ];
     const newer = edited(period('2027-03-09'), 9);
     const erasure = edited(cycleErasure(), 5);

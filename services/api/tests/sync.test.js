@@ -9,13 +9,13 @@ import {
   deleted,
   edited,
   period,
+  edit,
   product,
   routine,
   step,
   tag,
   times,
   unowned,
-  version,
 } from './support/records.js';
 import { useApi } from './support/useApi.js';
 
@@ -38,7 +38,7 @@ describe.each(ENGINES)('sending changes on $engine', (engine) => {
       completion(cleanse, '2027-03-09'),
       cycleSettings(),
       period('2027-03-01'),
-      version(cleanse, '2027-03-08'),
+      edit(cleanse, 'title', '2027-03-08'),
     ];
     const reply = await mia.push(...changes);
     expect(reply).toMatchObject({
@@ -113,8 +113,8 @@ describe.each(ENGINES)('sending changes on $engine', (engine) => {
     const { rejected } = await mia.push(
       routine({ name: ' ' }),
       evening,
-      null,
-      { type: 'step' },
+      { type: 'mood', record: {} },
+      { type: 'step', record: [] },
       edited(cleanse, 301),
       edited(cleanse, 300),
     );

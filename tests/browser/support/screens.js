@@ -82,7 +82,7 @@ export function screensOf(page) {
     },
 
     async chooseWeekdays(...days) {
-      await app.radio('Weekdays').click();
+      await app.radio('Chosen days').click();
       for (const day of days) await app.checkbox(SHORT_DAYS[day]).click();
     },
 

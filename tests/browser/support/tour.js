@@ -67,7 +67,7 @@ export async function tour(app, look) {
     'Save turn',
     'Edit Cream',
     app.radio('Custom'),
-    app.radio('Weekdays'),
+    app.radio('Chosen days'),
     /^Products/,
     /^Time of day/,
   );

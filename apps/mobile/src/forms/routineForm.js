@@ -1,18 +1,32 @@
-import { applyTurn, isCalendarDate, isInTurn, readTurn, startingOn } from '@selfcare/planner';
+import {
+  applyTurn,
+  isCalendarDate,
+  isInTurn,
+  KINDS,
+  readTurn,
+  startingOn,
+  startKeepingPlace,
+} from '@selfcare/planner';
 import { LIMITS, tidyLine, tidyParagraphs, TOO_MANY_STEPS } from '@selfcare/records';
 import { hasErrors, recordErrors } from './errors.js';
 import { stepTitlesIn } from './pastedSteps.js';
 
 export const DEFAULT_REMINDER_TIME = { morning: '08:00', afternoon: '13:00', evening: '21:00' };
 
-const SCHEDULE_DEFAULTS = {
-  daily: {},
-  weekdays: { weekdays: [] },
-  timesPerWeek: { timesPerWeek: 2 },
-  everyNDays: { intervalDays: 2 },
-};
+export const newSchedule = (kind, anchorDate) => ({ kind, ...KINDS[kind].defaults, anchorDate });
 
-export const newSchedule = (kind, anchorDate) => ({ kind, ...SCHEDULE_DEFAULTS[kind], anchorDate });
+/** The fields that give the `placed` pattern another length, and the first day that suits them. */
+export function keepingPlace(placed, fields, today) {
+  const { anchorDate: start, intervalDays: length } = placed;
+  const areLengths = [length, fields.intervalDays].every(
+    (days) => Number.isInteger(days) && days > 1,
+  );
+  const moves = areLengths && length !== fields.intervalDays && isCalendarDate(start ?? '');
+  const anchorDate = moves
+    ? startKeepingPlace({ start, length }, fields.intervalDays, today)
+    : start;
+  return { ...fields, anchorDate };
+}
 
 export const newRoutine = (id, today) => ({
   id,
@@ -64,22 +78,19 @@ export function withStepMoved(steps, from, to) {
   return moved(steps, from, to).map((step, i) => (i === to ? unplaced : step));
 }
 
-/** The first day of a new pattern: the start date if that lies ahead or the routine `isFresh`. */
-export function firstDayFor({ routine, step = {}, isFresh }, today) {
+/** Where a new pattern begins: on the start date, if that lies ahead or the routine `isNew`. */
+export function firstDayFor({ routine, step = {}, isNew }, today) {
   const start = step.startDate ?? routine.startDate;
-  return isCalendarDate(start ?? '') && (isFresh || start > today) ? start : today;
+  return isCalendarDate(start ?? '') && (isNew || start > today) ? start : today;
 }
 
 /**
- * The draft's `routine` and `steps` with another start date. In a fresh routine, one with no past,
- * the patterns that began on the old start move along; `patternStart` remembers it while a date is
+ * The draft's `routine` and `steps` with another start date. Until a routine is first saved, the
+ * patterns that began on the old start move along; `patternStart` remembers it while a date is
  * half typed.
  */
-export function withStart(
-  { routine, steps, isFresh, patternStart = routine.startDate },
-  startDate,
-) {
-  if (!isFresh || !isCalendarDate(startDate ?? ''))
+export function withStart({ routine, steps, isNew, patternStart = routine.startDate }, startDate) {
+  if (!isNew || !isCalendarDate(startDate ?? ''))
     return { routine: { ...routine, startDate }, patternStart };
   const follow = (schedule) =>
     schedule?.anchorDate === patternStart ? { ...schedule, anchorDate: startDate } : schedule;
@@ -107,8 +118,8 @@ export function withStepStart(draft, step, startDate, today) {
     : started;
 }
 
-function hasDatesToMove({ routine, steps, isFresh }) {
-  const isPattern = (schedule) => !isFresh && schedule?.kind === 'everyNDays';
+function hasDatesToMove({ routine, steps }) {
+  const isPattern = (schedule) => schedule?.kind === 'everyNDays';
   const isDated = (step) => step.startDate || step.endDate || isPattern(step.scheduleOverride);
   return routine.endDate || isPattern(routine.defaultSchedule) || steps.some(isDated);
 }

@@ -1,6 +1,6 @@
-import { roundStart, turnProblem } from '@selfcare/planner';
+import { startKeepingPlace, turnLength, turnProblem } from '@selfcare/planner';
 import { findProblems } from '@selfcare/validation/app';
-import { byField } from './errors.js';
+import { byField, hasErrors } from './errors.js';
 
 /** By field: `startDate`, `parts.<index>.days`, or `parts` for the turn as a whole. */
 export function turnErrors(turn) {
@@ -16,8 +16,15 @@ export function withMembers(turn, stepIds) {
   return { ...turn, parts: [...kept, ...joining.map((stepId) => ({ stepId, days: 1 }))] };
 }
 
-/** A running turn with other parts counts from its current round, so today keeps its place. */
-export function withParts(opened, turn, parts, today) {
-  const isUnmoved = opened.parts.length > 0 && turn.startDate === opened.startDate;
-  return { parts, startDate: isUnmoved ? roundStart(opened, today) : turn.startDate };
+/**
+ * A turn with other parts, in which today keeps its place. `placed` is the turn as it was when its
+ * first day was last chosen.
+ */
+export function withParts(placed, parts, today) {
+  const { startDate } = placed;
+  if ([placed, { startDate, parts }].some((turn) => hasErrors(turnErrors(turn)))) {
+    return { startDate, parts };
+  }
+  const round = { start: startDate, length: turnLength(placed) };
+  return { startDate: startKeepingPlace(round, turnLength({ parts }), today), parts };
 }

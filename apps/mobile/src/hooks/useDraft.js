@@ -1,9 +1,9 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useLayoutEffect } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { isDraftEdited } from '../store/edits/changedFields';
 import { isDraftOf, openDraft } from '../store/edits/openDraft';
 import { selectIsLocked } from '../store/selectors/account';
+import { isDraftEdited } from '../store/selectors/draft';
 import { draftClosed } from '../store/slices/draft';
 import { draftLeft } from '../store/slices/leftDrafts';
 

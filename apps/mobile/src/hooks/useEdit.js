@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
-import { RefusedEdit } from '../store/edits/commit';
+import { NotAllowed } from '../store/edits/commit';
 import { useNotice } from './useNotice';
 
 /** Dispatches an edit and returns `{ result }`. If it is refused, says why and returns null. */
@@ -12,7 +12,7 @@ export function useEdit() {
       try {
         return { result: dispatch(thunk) };
       } catch (error) {
-        if (!(error instanceof RefusedEdit)) throw error;
+        if (!(error instanceof NotAllowed)) throw error;
         notify(error.message);
         return null;
       }

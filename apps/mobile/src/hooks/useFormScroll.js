@@ -4,25 +4,25 @@ import { size, space } from '../../styles';
 /** The `form` of the screen around a field. It is a new object after each refused save. */
 export const FormContext = createContext(null);
 
-/** Lets a form's fields scroll its screen. `refusals` counts the saves that it has refused. */
-export function useFormScroll(refusals) {
+/** Lets a form's fields scroll its screen. `failedSaves` counts the saves that its errors stopped. */
+export function useFormScroll(failedSaves) {
   const scroller = useRef(null);
   const content = useRef(null);
   const shown = useRef({ top: 0, height: Infinity });
   const revealed = useRef(0);
   useEffect(() => {
-    revealed.current = refusals;
-  }, [refusals]);
+    revealed.current = failedSaves;
+  }, [failedSaves]);
 
   const form = useMemo(() => {
     const scrollTo = (y) => scroller.current?.scrollTo({ y: Math.max(0, y), animated: false });
     return {
-      wasRefused: refusals > 0,
+      hasSaveFailed: failedSaves > 0,
 
       /** Scrolls to the first message that asks after a refusal. */
       reveal(view) {
-        if (revealed.current === refusals) return;
-        revealed.current = refusals;
+        if (revealed.current === failedSaves) return;
+        revealed.current = failedSaves;
         view.measureLayout(content.current, (_, y) => scrollTo(y - size.revealMargin));
       },
 
@@ -33,7 +33,7 @@ export function useFormScroll(refusals) {
           if (top > shown.current.top) scrollTo(top);
         }),
     };
-  }, [refusals]);
+  }, [failedSaves]);
 
   return {
     form,

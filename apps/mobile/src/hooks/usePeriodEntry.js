@@ -2,7 +2,7 @@ import { DEFAULT_LENGTHS } from '@selfcare/planner';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { hasErrors, recordErrors } from '../forms/errors';
-import { RefusedEdit } from '../store/edits/commit';
+import { NotAllowed } from '../store/edits/commit';
 import { selectToday } from '../store/selectors/plan';
 import { dayAndMonth } from '../text/dates';
 import { useNotice } from './useNotice';
@@ -29,7 +29,7 @@ export function usePeriodEntry(onSaved) {
       );
       onSaved?.();
     } catch (error) {
-      if (!(error instanceof RefusedEdit)) throw error;
+      if (!(error instanceof NotAllowed)) throw error;
       setErrors({ start: error.message });
     }
   }

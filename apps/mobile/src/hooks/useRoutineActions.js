@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { deleteRoutine, duplicateRoutine, setRoutineActive } from '../store/edits/routines';
-import { useConfirm } from './useDialog';
+import { duplicateRoutine } from '../store/edits/copies';
+import { deleteRoutine, setRoutineActive } from '../store/edits/routines';
+import { useDeletion } from './useDeletion';
 import { useEdit } from './useEdit';
 import { useNotice } from './useNotice';
 import { useGate } from './useGate';
+import { useRhythmQuestion } from './useRhythmQuestion';
 
 /** What can be done with a routine, the same from every screen. */
 export function useRoutineActions() {
@@ -12,14 +14,18 @@ export function useRoutineActions() {
   const gate = useGate();
   const edit = useEdit();
   const notify = useNotice();
-  const confirm = useConfirm();
+  const deleteWithUndo = useDeletion();
+  const withRhythm = useRhythmQuestion();
   return useMemo(
     () => ({
       create: () => gate(() => navigation.navigate('RoutineEditor')),
       open: (routineId) => navigation.navigate('RoutineDetail', { routineId }),
       edit: (routineId) => gate(() => navigation.navigate('RoutineEditor', { routineId })),
       share: (routineId) => gate(() => navigation.navigate('ShareRoutine', { routineId })),
-      setActive: (routineId, isActive) => edit(setRoutineActive(routineId, isActive)),
+      setActive(original, isActive) {
+        const draft = { ...original, original, routine: { ...original.routine, isActive } };
+        withRhythm(draft, (rhythm) => edit(setRoutineActive(draft.routine.id, isActive, rhythm)));
+      },
       duplicate: (routineId, onCopied) =>
         gate(() => {
           const copy = edit(duplicateRoutine(routineId));
@@ -27,18 +33,15 @@ export function useRoutineActions() {
           notify('Duplicated. The copy is off until you switch it on.');
           onCopied?.(copy.result);
         }),
-      async remove({ id, name }, onDeleted) {
-        const isSure = await confirm({
-          title: `Delete “${name}”?`,
-          message:
-            'It leaves every day, past ones too. To keep its history, switch it off instead.',
-          action: 'Delete routine',
-        });
-        if (!isSure) return;
-        onDeleted?.();
-        edit(deleteRoutine(id));
-      },
+      remove: ({ id, name }, leave) =>
+        deleteWithUndo({
+          what: 'routine',
+          name,
+          effect: 'It leaves every day, past ones too. To keep its history, switch it off instead.',
+          thunk: deleteRoutine(id),
+          leave,
+        }),
     }),
-    [confirm, edit, gate, navigation, notify],
+    [deleteWithUndo, edit, gate, navigation, notify, withRhythm],
   );
 }

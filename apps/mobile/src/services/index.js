@@ -9,14 +9,16 @@ import { hourCycle } from './hourCycle';
 import { createLocalPushChannel } from './pushChannel';
 import { reminders } from './reminders';
 import { sessionToken } from './sessionToken';
-import { storage } from './storage';
+import { format1Storage, storage } from './storage';
 
 takeHourCycleFrom(hourCycle);
 
 /** All of the device and the network that the store uses. Tests pass their own. */
 export const services = {
-  /** `getMany(keys)`, `setMany(pairs)`, `removeMany(keys)`, `keys()`; text values, atomic calls. */
+  /** `get(keys)`, `read(range)`, `write({ remove, put })`: see docs/storage.md. */
   storage,
+  /** `readAll()`, `leaveOnly(row)`: where release 1.0.0 kept its data. */
+  format1Storage,
   /** `load()`, `save({ userId, token })`, `clear()`. */
   sessionToken,
   /** `now()`, `timeZone()`. */

@@ -38,12 +38,12 @@ function triggerFor({ at, timeZone }) {
 }
 
 // After one refusal, Android gives the same answer as before it was ever asked.
-let wasRefused = false;
+let wasDenied = false;
 
 // On Android, `granted` can stay true while the app's notifications are switched off.
 function stateOf({ status, granted, canAskAgain }) {
   if (status === 'granted') return 'granted';
-  return canAskAgain && !granted && !wasRefused ? 'undetermined' : 'denied';
+  return canAskAgain && !granted && !wasDenied ? 'undetermined' : 'denied';
 }
 
 async function permission() {
@@ -84,8 +84,8 @@ export const reminders = {
   permission,
   async requestPermission() {
     await ensureChannel();
-    wasRefused = (await Notifications.requestPermissionsAsync()).status !== 'granted';
-    return wasRefused ? 'denied' : 'granted';
+    wasDenied = (await Notifications.requestPermissionsAsync()).status !== 'granted';
+    return wasDenied ? 'denied' : 'granted';
   },
   openSettings: () => Linking.openSettings(),
   /** Whether Android may delay reminders, until the person allows exact alarms. */

@@ -3,7 +3,7 @@ import { storage } from './storage';
 const KEY = 'session';
 
 export const sessionToken = {
-  load: async () => JSON.parse((await storage.getMany([KEY]))[0] ?? null),
-  save: (session) => storage.setMany([[KEY, JSON.stringify(session)]]),
-  clear: () => storage.removeMany([KEY]),
+  load: async () => JSON.parse((await storage.get([KEY]))[0]?.value ?? null),
+  save: (session) => storage.write({ put: [{ key: KEY, value: JSON.stringify(session) }] }),
+  clear: () => storage.write({ remove: [{ from: KEY, to: KEY }] }),
 };

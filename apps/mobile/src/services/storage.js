@@ -1,12 +1,14 @@
+// The phone's storage. The interface is described in docs/storage.md, and the web twin has it too.
 import { openDatabaseAsync } from 'expo-sqlite';
 import pLimit from 'p-limit';
 
-// The file and the table are those of expo-sqlite's kv-store. That store cannot erase: it opens a
-// new connection for each write, and `secure_delete` holds for one connection only.
+// The file, and the table `storage`, are those in which release 1.0.0 kept its data.
 const FILE = 'ExpoSQLiteStorage';
 const SET_UP = `
   PRAGMA secure_delete = ON;
   CREATE TABLE IF NOT EXISTS storage (key TEXT PRIMARY KEY NOT NULL, value TEXT);
+  CREATE TABLE IF NOT EXISTS rows (key TEXT PRIMARY KEY NOT NULL, day TEXT, value TEXT NOT NULL);
+  CREATE INDEX IF NOT EXISTS rows_by_day ON rows (day) WHERE day IS NOT NULL;
 `;
 // Below this `user_version`, the file's free space may still hold deleted values.
 const ERASED_VERSION = 2;
@@ -27,24 +29,46 @@ const queue = pLimit(1);
 let database;
 const queued = (work) => queue(async () => work((database ??= await open())));
 
-const runForEach = (sql, rows) =>
-  queued((db) =>
-    db.withTransactionAsync(async () => {
-      for (const parameters of rows) await db.runAsync(sql, parameters);
-    }),
-  );
+const select = (sql, ...parameters) => queued((db) => db.getAllAsync(sql, parameters));
 
-const readColumn = (sql, ...parameters) =>
-  queued(async (db) => (await db.getAllAsync(sql, parameters)).flatMap(Object.values));
+const inTransaction = (work) => queued((db) => db.withTransactionAsync(() => work(db)));
+
+const ORDERS = { key: 'key', day: 'day, key' };
 
 export const storage = {
-  getMany: (keys) =>
-    readColumn(
-      `SELECT storage.value FROM json_each(?) AS wanted
-       LEFT JOIN storage ON storage.key = wanted.value ORDER BY wanted.key`,
+  get: (keys) =>
+    select(
+      'SELECT key, value FROM rows WHERE key IN (SELECT value FROM json_each(?))',
       JSON.stringify(keys),
     ),
-  setMany: (pairs) => runForEach('REPLACE INTO storage (key, value) VALUES (?, ?)', pairs),
-  removeMany: (keys) => runForEach('DELETE FROM storage WHERE key = ?', keys),
-  keys: () => readColumn('SELECT key FROM storage'),
+
+  read: ({ by = 'key', from, to, limit = -1, backwards }) =>
+    select(
+      `SELECT key, value FROM rows WHERE ${by} BETWEEN ? AND ?
+       ORDER BY ${ORDERS[by]} ${backwards ? 'DESC' : ''} LIMIT ?`,
+      from,
+      to,
+      limit,
+    ),
+
+  write: ({ remove = [], put = [] }) =>
+    inTransaction(async (db) => {
+      for (const { from, to } of remove) {
+        await db.runAsync('DELETE FROM rows WHERE key BETWEEN ? AND ?', from, to);
+      }
+      await db.runAsync(
+        `REPLACE INTO rows (key, day, value)
+         SELECT value ->> 'key', value ->> 'day', value ->> 'value' FROM json_each(?)`,
+        JSON.stringify(put),
+      );
+    }),
+};
+
+export const format1Storage = {
+  readAll: () => select('SELECT key, value FROM storage'),
+  leaveOnly: ({ key, value }) =>
+    inTransaction(async (db) => {
+      await db.runAsync('DELETE FROM storage');
+      await db.runAsync('INSERT INTO storage (key, value) VALUES (?, ?)', key, value);
+    }),
 };

@@ -1,16 +1,81 @@
-import { createStore, delMany, getMany, keys, promisifyRequest } from 'idb-keyval';
+import { openDB } from 'idb';
 
-const store = createStore('self-care-routine-planner', 'data');
+const ROWS = 'rows';
+let database;
+
+function openRows() {
+  const forget = () => (database = null);
+  // Not a new version of 1.0.0's database: a tab of that release would keep it from upgrading.
+  database = openDB('self-care-routine-planner-rows', 1, {
+    upgrade: (db) => db.createObjectStore(ROWS, { keyPath: 'key' }).createIndex('day', 'day'),
+    // The browser closes the database when the site's data is cleared.
+    terminated: forget,
+    blocking() {
+      database.then((db) => db.close());
+      forget();
+    },
+  });
+  database.catch(forget);
+  return database;
+}
+
+const transaction = async (mode) => (await (database ?? openRows())).transaction(ROWS, mode);
+
+const rangeOf = ({ from, to }) => IDBKeyRange.bound(from, to);
+
+async function readBackwards(store, range, limit) {
+  const rows = [];
+  let cursor = await store.openCursor(range, 'prev');
+  while (cursor && rows.push(cursor.value) !== limit) cursor = await cursor.continue();
+  return rows;
+}
 
 export const storage = {
-  getMany: (names) => getMany(names, store),
-  setMany: (pairs) =>
-    store('readwrite', (table) => {
-      for (const [key, text] of pairs) table.put(text, key);
-      // Otherwise it commits on a later turn of the page, which a reload may never give it.
-      table.transaction.commit();
-      return promisifyRequest(table.transaction);
-    }),
-  removeMany: (names) => delMany(names, store),
-  keys: () => keys(store),
+  async get(keys) {
+    const { store } = await transaction();
+    return (await Promise.all(keys.map((key) => store.get(key)))).filter(Boolean);
+  },
+
+  async read({ by, limit, backwards, ...range }) {
+    const { store } = await transaction();
+    if (backwards) return readBackwards(store, rangeOf(range), limit);
+    return (by === 'day' ? store.index(by) : store).getAll(rangeOf(range), limit);
+  },
+
+  async write({ remove = [], put = [] }) {
+    const writing = await transaction('readwrite');
+    const { store, done } = writing;
+    const requests = [];
+    try {
+      for (const range of remove) requests.push(store.delete(rangeOf(range)));
+      for (const row of put) requests.push(store.put(row));
+      // Otherwise it commits on a later task of the page, which a reload may never give it.
+      writing.commit();
+    } catch (error) {
+      // Or the requests made so far would still be committed.
+      writing.abort();
+      requests.unshift(Promise.reject(error));
+    }
+    await Promise.all([...requests, done]);
+  },
+};
+
+async function withFormat1Store(mode, requestsOf) {
+  const db = await openDB('self-care-routine-planner', 1, {
+    upgrade: (created) => created.createObjectStore('data'),
+  });
+  const { store, done } = db.transaction('data', mode);
+  return Promise.all([...requestsOf(store), done]).finally(() => db.close());
+}
+
+export const format1Storage = {
+  async readAll() {
+    const [keys, values] = await withFormat1Store('readonly', (store) => [
+      store.getAllKeys(),
+      store.getAll(),
+    ]);
+    return keys.map((key, index) => ({ key, value: values[index] }));
+  },
+  leaveOnly: ({ key, value }) =>
+    withFormat1Store('readwrite', (store) => [store.clear(), store.put(value, key)]),
 };

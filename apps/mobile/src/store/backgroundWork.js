@@ -1,9 +1,10 @@
 import debounce from 'lodash.debounce';
 import { refreshAccount, registerForPush } from './account.js';
 import { retryFailedWrite } from './device/keepOutbox.js';
-import { refreshReminders, selectRecentChecks } from './reminders.js';
+import { refreshReminders } from './reminders.js';
 import { selectAccount, selectOutbox } from './selectors/account.js';
 import { selectPlanInput } from './selectors/plan.js';
+import { selectConfirmed, selectQueued } from './selectors/records.js';
 import { readClock } from './slices/clock.js';
 import { syncNow } from './sync/syncNow.js';
 
@@ -48,7 +49,8 @@ const reminderInputs = (state) => [
   state.clock.timeZone,
   selectAccount(state),
   selectPlanInput(state),
-  ...selectRecentChecks(state),
+  selectConfirmed(state, 'completion'),
+  selectQueued(state, 'completion'),
 ];
 
 /** Keeps the clock, the sync and the reminders going. Returns the function that stops them. */

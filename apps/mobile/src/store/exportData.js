@@ -1,40 +1,46 @@
-import { EXPORT_FORMAT, isErased, RECORD_ORDER } from '@selfcare/records';
-import groupBy from 'lodash/groupBy.js';
+import { EXPORT_FORMAT, mergeAll, nameOf, RECORD_TYPES, toInstant } from '@selfcare/records';
 import { callApi } from './account.js';
-import { changesIn, toBuckets } from './buckets.js';
-import { readAllConfirmed } from './device/loadBuckets.js';
-import { toInstant } from './edits/stamps.js';
-import { selectAccount } from './selectors/account.js';
-import { selectErasure } from './selectors/plan.js';
+import { selectAccount, selectOutboxEntries } from './selectors/account.js';
+
+/** The changes that an export holds. */
+export const changesInExport = ({ records, stamps }) =>
+  Object.entries(records).flatMap(([type, list]) =>
+    list.map(({ userId, ...record }) => {
+      const own = stamps[nameOf(type, record)];
+      return { type, record, ...(own && { stamps: own }) };
+    }),
+  );
+
+/** An export of `changes`, merged, with the fields of `summary` beside them. */
+export function exportOf(summary, changes, clock) {
+  const records = Object.fromEntries(RECORD_TYPES.map((type) => [type, []]));
+  const stamps = {};
+  for (const change of mergeAll(new Map(), changes).updated) {
+    (records[change.type] ??= []).push(change.record);
+    if (change.stamps) stamps[nameOf(change.type, change.record)] = change.stamps;
+  }
+  return { format: EXPORT_FORMAT, exportedAt: toInstant(clock.now()), ...summary, records, stamps };
+}
 
 /**
- * The server's export, merged with the device's records and unsynced edits. If `isOffline`, it is
- * the device's alone, and has no share links or push tokens.
+ * Resolves to `data`, the server's export with all that the server lacks. If the server gave none,
+ * `failure` says why, and the data is the device's alone, without share links or push tokens.
  */
 export const collectExport =
   () =>
-  async (dispatch, getState, { services, account }) => {
-    const fromServer = await dispatch(callApi('exportAccount')).catch((error) => {
-      if (error.code !== 'offline') throw error;
-    });
-    const unsynced = changesIn(getState().outbox.pending);
-    const onDevice = await readAllConfirmed(account.disk);
-    const onServer = Object.entries(fromServer?.records ?? {}).flatMap(([type, records]) =>
-      records.map((record) => ({ type, record })),
+  async (dispatch, getState, { services, account: { disk } }) => {
+    // First, since a sync may empty the outbox after the server has made its export.
+    const unsynced = selectOutboxEntries(getState()).map(({ change }) => change);
+    const isResending = Boolean(getState().sync.checkpoint.resend);
+    const { fromServer, failure } = await dispatch(callApi('exportAccount')).then(
+      (reply) => ({ fromServer: reply }),
+      (error) => ({ failure: error }),
     );
-    const erasure = selectErasure(getState());
-    const changes = changesIn(toBuckets([...onServer, ...onDevice, ...unsynced])).filter(
-      ({ type, record }) => !isErased(type, record, erasure),
-    );
-    const byType = groupBy(changes, ({ type }) => type);
-    return {
-      isOffline: !fromServer,
-      format: EXPORT_FORMAT,
-      exportedAt: toInstant(services.clock.now()),
-      ...selectAccount(getState()),
-      ...fromServer,
-      records: Object.fromEntries(
-        RECORD_ORDER.map((type) => [type, (byType[type] ?? []).map(({ record }) => record)]),
-      ),
-    };
+    const changes = [
+      ...(fromServer ? changesInExport(fromServer) : []),
+      ...(failure || isResending ? await disk.readStarting('') : []),
+      ...unsynced,
+    ];
+    const summary = { ...selectAccount(getState()), ...fromServer };
+    return { data: exportOf(summary, changes, services.clock), failure };
   };

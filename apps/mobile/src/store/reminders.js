@@ -1,11 +1,9 @@
-import { addDays, planReminders } from '@selfcare/planner';
+import { planReminders } from '@selfcare/planner';
 import { reminderText } from '../text/reminderText.js';
-import { completionBucket } from './buckets.js';
-import { loadBuckets } from './device/loadBuckets.js';
+import { loadDays, recentDays } from './device/loadDays.js';
 import { selectAccess } from './selectors/account.js';
-import { selectInputSince, versionBucketsFor } from './selectors/past.js';
 import { selectPlanInput } from './selectors/plan.js';
-import { selectBucket } from './selectors/records.js';
+import { selectAllOf } from './selectors/records.js';
 import { readClock } from './slices/clock.js';
 import { noticeShown } from './slices/notice.js';
 import { remindersFailed, remindersScheduled } from './slices/reminderFailure.js';
@@ -13,17 +11,12 @@ import { remindersFailed, remindersScheduled } from './slices/reminderFailure.js
 // Android may delay a reminder by an hour, and by more while it saves the battery.
 const LONGEST_DELAY_MS = 3 * 60 * 60_000;
 
-const recentBuckets = (today) => [addDays(today, -1), today].map(completionBucket);
-
-/** The buckets of the check-offs that can still cancel a reminder. */
-export const selectRecentChecks = (state) =>
-  recentBuckets(state.clock.date).map((name) => selectBucket(state, name));
-
 /** The reminders with open steps, between two instants. */
 function remindersBetween(state, start, end) {
   const { date, timeZone } = state.clock;
-  const input = selectInputSince(state, addDays(date, -1));
-  const completions = selectRecentChecks(state).flatMap(Object.values);
+  const input = selectPlanInput(state);
+  const { from } = recentDays(date);
+  const completions = selectAllOf(state, 'completion').filter((check) => check.date >= from);
   const until = Math.min(end, selectAccess(state).endsAt - state.sync.checkpoint.clockOffset);
   return planReminders({ ...input, completions }, { now: start, until, timeZone }).map(
     (reminder) => ({
@@ -38,10 +31,7 @@ const replaceReminders =
   () =>
   async (dispatch, getState, { services }) => {
     const today = dispatch(readClock());
-    if (getState().session.status === 'ready') {
-      const versions = versionBucketsFor(selectPlanInput(getState()), addDays(today, -1));
-      await dispatch(loadBuckets([...recentBuckets(today), ...versions]));
-    }
+    if (getState().session.status === 'ready') await dispatch(loadDays(recentDays(today)));
     const state = getState();
     // While the data can't be read, the reminders that are pending are the best that there are.
     if (state.session.status === 'signedOut') await services.reminders.replace([]);

@@ -1,6 +1,7 @@
 import { eraseAccountDisk } from './device/accountDisk.js';
 import { DEVICE_FORMAT, readDirectory, saveAccountEntry } from './device/directory.js';
 import { readAccount } from './device/readAccount.js';
+import { isDamage } from './device/rows.js';
 import { accountClosed, accountOpened, accountsChanged } from './slices/session.js';
 
 /** Lets go of the account, and of nothing that is stored. */
@@ -26,12 +27,15 @@ const sessionApi =
 const openAccount =
   ({ userId, token, timing, offersPassword }) =>
   async (dispatch, _, context) => {
-    const { disk, actions } = await dispatch(readAccount(userId, timing));
+    const onDamage = () => dispatch(closeAccount('damaged'));
+    const { disk, actions } = await dispatch(readAccount(userId, { timing, onDamage }));
     dispatch(closeAccount('loading'));
     for (const action of actions) dispatch(action);
     context.account = { userId, disk, api: dispatch(sessionApi(token, disk)) };
     dispatch(accountOpened({ userId, offersPassword }));
   };
+
+const giveUpLoading = (error) => closeAccount(isDamage(error) ? 'damaged' : 'loadFailed');
 
 /** Loads what is on the device. If that fails, nothing is written, and it can be tried again. */
 export const startApp =
@@ -39,14 +43,14 @@ export const startApp =
   async (dispatch, _, { services }) => {
     dispatch(closeAccount('loading'));
     try {
-      const { format, accounts } = await readDirectory(services.storage);
+      const { format, accounts } = await readDirectory(services);
       if (format > DEVICE_FORMAT) return dispatch(closeAccount('tooNew'));
       dispatch(accountsChanged(accounts));
       const saved = await services.sessionToken.load();
       // On iOS a token outlives a reinstall; without its account it is nobody's.
       await dispatch(accounts[saved?.userId] ? openAccount(saved) : closeAccount('signedOut'));
-    } catch {
-      dispatch(closeAccount('loadFailed'));
+    } catch (error) {
+      dispatch(giveUpLoading(error));
     }
   };
 
@@ -63,8 +67,8 @@ export const signIn =
     await dispatch(saveAccountEntry(user.id, { user, entitlement }));
     await services.sessionToken.save({ userId: user.id, token });
     const offersPassword = method === 'verifyCode' && { wasCleared: reply.passwordCleared };
-    await dispatch(openAccount({ userId: user.id, token, timing, offersPassword })).catch(() =>
-      dispatch(closeAccount('loadFailed')),
+    await dispatch(openAccount({ userId: user.id, token, timing, offersPassword })).catch((error) =>
+      dispatch(giveUpLoading(error)),
     );
   };
 

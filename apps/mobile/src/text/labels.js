@@ -26,7 +26,7 @@ export const PHASE = {
 
 export const SCHEDULE_KIND = {
   daily: { label: 'Daily' },
-  weekdays: { label: 'Weekdays' },
+  weekdays: { label: 'Chosen days' },
   timesPerWeek: { label: 'Times a week' },
   everyNDays: { label: 'Every few days' },
 };
@@ -37,6 +37,13 @@ export const PRODUCT_STATUS = {
   didnt_work: { label: "Didn't work" },
   finished: { label: 'Finished' },
 };
+
+export const NEEDS_UPDATE = 'Update the app to see this';
+
+const UNKNOWN = { label: NEEDS_UPDATE, icon: 'help-circle-outline' };
+
+/** A stored value's entry in one of the tables above. A later release may have added the value. */
+export const labelIn = (table, value) => table[value] ?? UNKNOWN;
 
 /** One of the tables above as the options of a choice. */
 export const optionsOf = (table) =>

@@ -1,8 +1,11 @@
-const PRIVATE_CATEGORIES = ['medications', 'supplements'];
+import { CATEGORIES } from '@selfcare/records';
+
+// A category from a later release may be private too.
+const OPEN_CATEGORIES = CATEGORIES.filter((each) => !['medications', 'supplements'].includes(each));
 
 // A lock screen is public: it names no step, no medicine and nothing that tells a cycle phase.
 const mayBeNamed = ({ category, cyclePhases }) =>
-  !PRIVATE_CATEGORIES.includes(category) && !cyclePhases?.length;
+  OPEN_CATEGORIES.includes(category) && !cyclePhases?.length;
 
 function bodyFor(routines) {
   const names = routines.filter(mayBeNamed).map(({ name }) => name);

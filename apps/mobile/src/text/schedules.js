@@ -1,29 +1,31 @@
-import { effectiveSlot, isInTurn, nextRun, weekdaysOf } from '@selfcare/planner';
+import { effectiveSlot, isInTurn, nextRun, spreadOverWeek } from '@selfcare/planner';
 import { PHASES, TIME_SLOTS } from '@selfcare/records';
 import { dateRange, dayAndMonth, relativeDate } from './dates.js';
-import { PHASE, SLOT } from './labels.js';
+import { NEEDS_UPDATE, PHASE, SLOT } from './labels.js';
 import { capitalized, dotted, listed, lowerFirst, unbroken } from './words.js';
 
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 const TIMES = { 1: 'Once', 2: 'Twice' };
 
-function weekdayList(schedule) {
-  const days = [...weekdaysOf(schedule)].sort((a, b) => (a || 7) - (b || 7));
+function weekdayList(weekdays) {
+  const days = [...weekdays].sort((a, b) => (a || 7) - (b || 7));
   return listed(
     days.map((day) => (days.length > 2 ? WEEKDAYS[day].slice(0, 3) : `${WEEKDAYS[day]}s`)),
   );
 }
 
-export function describeSchedule(schedule) {
-  const { kind, weekdays, timesPerWeek, intervalDays, daysOn } = schedule;
-  if (kind === 'daily' || (kind === 'weekdays' && weekdays.length === 7)) return 'Daily';
-  if (kind === 'weekdays') return weekdayList(schedule);
-  if (kind === 'timesPerWeek') {
-    return `${TIMES[timesPerWeek] ?? `${timesPerWeek} times`} a week, on ${weekdayList(schedule)}`;
-  }
-  if (daysOn > 1) return `${daysOn} days on, ${intervalDays - daysOn} off`;
-  return intervalDays === 2 ? 'Every other day' : `Every ${intervalDays} days`;
-}
+const IN_WORDS = {
+  daily: () => 'Daily',
+  weekdays: ({ weekdays }) => (weekdays.length === 7 ? 'Daily' : weekdayList(weekdays)),
+  timesPerWeek: ({ timesPerWeek: times }) =>
+    `${TIMES[times] ?? `${times} times`} a week, on ${weekdayList(spreadOverWeek(times))}`,
+  everyNDays({ intervalDays, daysOn }) {
+    if (daysOn > 1) return `${daysOn} days on, ${intervalDays - daysOn} off`;
+    return intervalDays === 2 ? 'Every other day' : `Every ${intervalDays} days`;
+  },
+};
+
+export const describeSchedule = (schedule) => IN_WORDS[schedule.kind]?.(schedule) ?? NEEDS_UPDATE;
 
 /** "From 4 March to 10 March", or null without dates. */
 export function describeBounds({ startDate, endDate }, today) {
@@ -41,7 +43,9 @@ function whoseSchedule(routine, step) {
 }
 
 const lowerFirstUnlessName = (words) =>
-  WEEKDAYS.some((day) => words.startsWith(day.slice(0, 3))) ? words : lowerFirst(words);
+  words === NEEDS_UPDATE || WEEKDAYS.some((day) => words.startsWith(day.slice(0, 3)))
+    ? words
+    : lowerFirst(words);
 
 /** A step's effective schedule, marked as inherited or its own, with its own slot and dates. */
 export const describeStep = (routine, step, today) =>

@@ -4,6 +4,7 @@ import { EXAMPLES, fromExample } from '../../src/forms/examples.js';
 import {
   firstDayFor,
   isDraftValid,
+  keepingPlace,
   newRoutine,
   newSchedule,
   withStart,
@@ -13,7 +14,7 @@ import { march } from '../store/support/person.js';
 const TODAY = march(10);
 const draftOf = (example, fields) => ({
   ...fromExample(example, { ...newRoutine(newId(), TODAY), ...fields }, { firstDay: TODAY, newId }),
-  isFresh: true,
+  isNew: true,
 });
 const skinCycling = () => draftOf(EXAMPLES.find(({ routine }) => routine.name === 'Skin cycling'));
 const startingOn = (draft, date) => ({ ...draft, ...withStart(draft, date) });
@@ -53,7 +54,7 @@ describe('another start date', () => {
   });
 
   test('leaves the patterns of a saved routine', () => {
-    const moved = startingOn({ ...skinCycling(), isFresh: false }, march(3));
+    const moved = startingOn({ ...skinCycling(), isNew: false }, march(3));
     expect(moved.routine.startDate).toBe(march(3));
     expect(anchorsOf(moved)).toEqual([10, 10, 11, 12].map(march));
   });
@@ -64,6 +65,20 @@ test.each([
   ['a saved routine that has started', false, march(3), TODAY],
   ['a saved routine that starts later', false, march(20), march(20)],
   ['a routine with no start', true, null, TODAY],
-])('the first day of a new pattern, in %s', (_, isFresh, startDate, firstDay) => {
-  expect(firstDayFor({ routine: { startDate }, isFresh }, TODAY)).toBe(firstDay);
+])('the first day of a new pattern, in %s', (_, isNew, startDate, firstDay) => {
+  expect(firstDayFor({ routine: { startDate }, isNew }, TODAY)).toBe(firstDay);
+});
+
+describe('a pattern that gets another length', () => {
+  const pill = { kind: 'everyNDays', intervalDays: 28, daysOn: 21, anchorDate: '2026-12-07' };
+
+  test.each([
+    ['keeps today as day 10 of the pack', 25, march(10), march(1)],
+    ['starts a pack today if today is past its new end', 25, march(27), march(27)],
+    ['keeps its first day if it has not begun', 25, '2026-12-01', pill.anchorDate],
+    ['has its first day again with its old length', 28, march(10), pill.anchorDate],
+    ['keeps its first day while the length is half typed', null, march(10), pill.anchorDate],
+  ])('%s', (_, intervalDays, today, anchorDate) => {
+    expect(keepingPlace(pill, { intervalDays }, today)).toEqual({ intervalDays, anchorDate });
+  });
 });

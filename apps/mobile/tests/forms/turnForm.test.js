@@ -1,5 +1,5 @@
 import { RANGES } from '@selfcare/records';
-import { turnErrors, withMembers } from '../../src/forms/turnForm.js';
+import { turnErrors, withMembers, withParts } from '../../src/forms/turnForm.js';
 
 const turnOf = (days, startDate = '2027-03-01') => ({
   startDate,
@@ -34,4 +34,11 @@ test('steps that join go last with one day, and the others and the rests stay as
     second,
     { stepId: 'new', days: 1 },
   ]);
+});
+
+test('a longer part leaves today where it is, also in a turn that was just moved by a day', () => {
+  const startFor = (days) =>
+    withParts(turnOf([1, 1, 2], '2027-03-02'), turnOf(days).parts, '2027-03-15').startDate;
+  expect(startFor([1, 1, 3])).toBe('2027-03-14');
+  expect(startFor([1, 1, ''])).toBe('2027-03-02');
 });

@@ -43,7 +43,7 @@ test('a locked keychain offers a retry instead of signing out', async () => {
 
 test('a refused change is listed with its reason, and can be sent again', async () => {
   phone = await openFullPhone();
-  await phone.makeRefusedChange();
+  await phone.makeRejectedChange();
 
   await tap(/Some changes are only on this device/);
   expect(screen.getByText('A check-off')).toBeVisible();

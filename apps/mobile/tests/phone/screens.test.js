@@ -24,7 +24,8 @@ const SCREENS = [
   ['Cycle', 'Cycle', 'settings/cycle'],
   ['Links', 'Shared links', 'settings/links'],
   ['NewPassword', 'Set a password', 'settings/password'],
-  ['RefusedChanges', 'Changes set aside', 'settings/set-aside'],
+  ['SetAside', 'Changes set aside', 'settings/set-aside'],
+  ['RecentlyDeleted', 'Recently deleted', 'settings/deleted'],
   ['Paywall', 'Premium', 'premium'],
 ].map(([route, title, path, button]) => ({ route, title, path, button }));
 

@@ -5,7 +5,7 @@ import { act, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { Provider } from 'react-redux';
 import { closeAccount } from '../../src/store/session';
-import { settle, tap, type } from './support/app';
+import { goToMarch, settle, tap, type } from './support/app';
 import { openFullPhone } from './support/fullPhone';
 
 const SOURCE = join(__dirname, '../../src');
@@ -15,7 +15,7 @@ const SHARED_PARTS = ['DialogProvider', 'useDialog'];
 
 const openSheets = () => screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible);
 const visit = (path) => (phone) => phone.visit(path);
-const refusedChange = (phone) => phone.makeRefusedChange();
+const rejectedChange = (phone) => phone.makeRejectedChange();
 
 async function endSession() {
   const { store } = screen.UNSAFE_getByType(Provider).props;
@@ -25,6 +25,7 @@ async function endSession() {
 
 // The file that opens it, its title, and the way there: a button's name, or a function.
 const SHEETS = [
+  ['AppliesFromSheet', 'Apply the changes from', [visit('edit/routine/:routine'), /^Applies from/]],
   ['CycleRows', 'Your last period', [visit('settings/cycle'), /Last period start/]],
   ['CycleScreen', 'Erase your cycle data?', [visit('settings/cycle'), 'Erase cycle data']],
   [
@@ -33,20 +34,31 @@ const SHEETS = [
     [visit('settings/cycle'), /Earlier periods/, /16.*2027/],
   ],
   ['LeaveCard', 'Delete your account?', [visit('settings'), /Delete account/]],
-  ['LeaveCard', 'Some changes are not synced', [refusedChange, visit('settings'), /Sign out/]],
+  ['LeaveCard', 'Some changes are not synced', [rejectedChange, visit('settings'), /Sign out/]],
   ['LeftoverAccounts', /Remove this data/, [endSession, 'Remove it from this device']],
   ['LengthsSheet', 'Your usual lengths', [visit('settings/cycle'), /Period length/]],
   ['LogPeriodSheet', 'Log a period', [visit('settings/cycle'), 'My period started']],
   ['NameSheet', 'Your name', [visit('settings'), /Display name/]],
-  ['ProductDetailScreen', 'Delete “Serum”?', [visit('shelf/:product'), 'Delete']],
   [
-    'RefusedChangesScreen',
+    'SetAsideScreen',
     'Discard these changes?',
-    [refusedChange, visit('settings/set-aside'), 'Discard them'],
+    [rejectedChange, visit('settings/set-aside'), 'Discard them'],
   ],
   ['RoutineRow', 'Skincare', [visit('routines'), 'Actions for Skincare']],
   ['useLeaveGuard', 'Discard your changes?', ['New routine', () => type('Name', 'Glow'), 'Back']],
-  ['useRoutineActions', 'Delete “Skincare”?', [visit('routines/:routine'), 'Delete']],
+  ['useDeletion', 'Delete “Skincare”?', [visit('routines/:routine'), 'Delete']],
+  [
+    'useRhythmQuestion',
+    'Where should the copy start?',
+    [
+      visit('edit/routine/:routine'),
+      () => tap('Every few days', 'radio'),
+      'Save routine',
+      () => goToMarch(2),
+      'Duplicate',
+      () => tap('Active', 'switch'),
+    ],
+  ],
 ];
 
 test('every place in the source that opens a sheet has a row in SHEETS', () => {

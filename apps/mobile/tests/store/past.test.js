@@ -3,7 +3,8 @@ import { PHASES, TIME_SLOTS } from '@selfcare/records';
 import { createRandom } from '../../../../tests/support/random.js';
 import { changeCycleSettings, logPeriod } from '../../src/store/edits/cycle.js';
 import { deleteProduct } from '../../src/store/edits/products.js';
-import { duplicateRoutine, setRoutineActive } from '../../src/store/edits/routines.js';
+import { duplicateRoutine } from '../../src/store/edits/copies.js';
+import { setRoutineActive } from '../../src/store/edits/routines.js';
 import { selectToday } from '../../src/store/selectors/plan.js';
 import { selectProducts, selectRoutines, selectSteps } from '../../src/store/selectors/records.js';
 import { aloneDevice } from './support/aloneDevice.js';
@@ -147,7 +148,7 @@ const asSeen = (day) =>
     name: routine.name,
     id: step.id,
     title: step.title,
-    productIds,
+    productIds: [...productIds].sort(),
   }));
 
 test.each(Array.from({ length: 25 }, (_, i) => i + 1))(

@@ -1,10 +1,11 @@
 import { applyTurn, readTurn } from '@selfcare/planner';
 import { LIMITS } from '@selfcare/records';
-import { commit, RefusedEdit } from '../../src/store/edits/commit.js';
+import { commit, create, NotAllowed } from '../../src/store/edits/commit.js';
+import { duplicateRoutine } from '../../src/store/edits/copies.js';
 import { deleteProduct, saveProduct } from '../../src/store/edits/products.js';
 import {
   deleteRoutine,
-  duplicateRoutine,
+  restoreRoutine,
   saveRoutine,
   setRoutineActive,
 } from '../../src/store/edits/routines.js';
@@ -33,14 +34,18 @@ import {
 
 let device;
 const whole = (id) => device.select(selectWholeRoutine, id);
-const waiting = () => device.select(selectOutbox).waiting;
+const waiting = () =>
+  device
+    .select(selectOutbox)
+    .waiting.map(({ change }) => change)
+    .filter(({ type }) => type !== 'edit');
 const copyOf = (id) => whole(device.dispatch(duplicateRoutine(id)));
 
 beforeEach(async () => (device = await aloneDevice()));
 
 describe('a duplicate', () => {
   test('is off, and has the steps and tags but no completions', async () => {
-    const productIds = [addProduct(device, 'Serum'), addProduct(device, 'Cream')];
+    const productIds = [addProduct(device, 'Cream'), addProduct(device, 'Serum')];
     const { id, stepIds } = addRoutine(device, ['A', { title: 'B', productIds }, 'C']);
     await toggle(device, stepIds[0]);
     const { routine, steps } = copyOf(id);
@@ -56,16 +61,54 @@ describe('a duplicate', () => {
     expect(whole(id).steps.map((step) => step.id)).toEqual(stepIds);
   });
 
-  test('keeps a turn, and adds nothing to the past when it is switched on', async () => {
+  test.each([
+    ['at its first step', false, ['B', 'A']],
+    ['in step with the original', true, ['B', 'B']],
+  ])('starts a turn %s, and adds nothing to the past', async (_, keepsRhythm, titles) => {
     const { id, stepIds } = addRoutine(device, ['A', 'B']);
     const parts = stepIds.map((stepId) => ({ stepId, days: 2 }));
     editRoutine(device, id, {}, (steps) => applyTurn(steps, { startDate: march(1), parts }));
-    device.goTo(7);
+    device.goTo(6);
     const { routine, steps } = copyOf(id);
-    device.dispatch(setRoutineActive(routine.id, true));
+    device.goTo(7);
+    device.dispatch(setRoutineActive(routine.id, true, { keepsRhythm }));
     expect(readTurn(steps).parts).toEqual(steps.map((step) => ({ stepId: step.id, days: 2 })));
     expect(await titlesOn(device, march(6))).toEqual(['A']);
-    expect(await titlesOn(device, march(7))).toEqual(['B', 'B']);
+    expect(await titlesOn(device, march(7))).toEqual(titles);
+  });
+
+  test('of an ended taper starts with its first dose on the day that it is switched on', async () => {
+    const dose = (title, first) => ({ title, startDate: march(first), endDate: march(first + 1) });
+    const { id } = addRoutine(device, [dose('20 mg', 1), dose('10 mg', 3)], { endDate: march(4) });
+    device.goTo(10);
+    const copyId = copyOf(id).routine.id;
+    device.goTo(12);
+    editRoutine(device, copyId, { name: 'Second course' });
+    device.goTo(13);
+    device.dispatch(setRoutineActive(copyId, true));
+    await sync(device);
+    expect(await plannedInMarch(device, 20)).toEqual([1, 2, 3, 4, 13, 14, 15, 16]);
+    expect(await titlesOn(device, march(14))).toEqual(['20 mg']);
+
+    device.goTo(14);
+    device.dispatch(setRoutineActive(copyId, false));
+    device.goTo(16);
+    device.dispatch(setRoutineActive(copyId, true));
+    expect(await plannedInMarch(device, 20)).toEqual([1, 2, 3, 4, 13, 16]);
+  });
+
+  test('keeps named weekdays, and a start date that the person chose', async () => {
+    const { id } = addRoutine(device, ['Mask'], {
+      defaultSchedule: { kind: 'weekdays', weekdays: [0] },
+      isActive: false,
+    });
+    device.goTo(3);
+    const { routine } = copyOf(id);
+    expect(routine.startDate).toBe(march(3));
+    editRoutine(device, routine.id, { startDate: march(10) });
+    device.goTo(5);
+    device.dispatch(setRoutineActive(routine.id, true));
+    expect(await plannedInMarch(device, 21)).toEqual([14, 21]);
   });
 
   test.each([
@@ -103,7 +146,7 @@ describe('saving', () => {
     });
   });
 
-  test('brings back a routine that was deleted behind an open editor, as edited', async () => {
+  test('keeps its edit inside a routine that was deleted behind the editor', async () => {
     const { id } = addRoutine(device, ['A']);
     device.goTo(4);
     const original = whole(id);
@@ -113,6 +156,8 @@ describe('saving', () => {
       saveRoutine({ original, ...original, routine: { ...original.routine, isActive: false } }),
     );
     await sync(device);
+    expect(await plannedInMarch(device, 5)).toEqual([]);
+    device.dispatch(restoreRoutine(id));
     expect(await plannedInMarch(device, 5)).toEqual([1, 2, 3]);
   });
 
@@ -120,8 +165,8 @@ describe('saving', () => {
     const { id } = addRoutine(device, ['A']);
     device.dispatch(deleteRoutine(id));
     await sync(device);
-    expect(() => device.dispatch(setRoutineActive(id, true))).toThrow(RefusedEdit);
-    expect(() => copyOf(id)).toThrow(RefusedEdit);
+    expect(() => device.dispatch(setRoutineActive(id, true))).toThrow(NotAllowed);
+    expect(() => copyOf(id)).toThrow(NotAllowed);
     device.dispatch(deleteRoutine(id));
     expect(waiting()).toEqual([]);
   });
@@ -130,7 +175,7 @@ describe('saving', () => {
 describe('limits', () => {
   function fill(type, count, id) {
     const model = device.select(selectRecord, type, { id });
-    const copy = () => ({ type, record: { ...model, id: device.services.newId() } });
+    const copy = () => create(type, { ...model, id: device.services.newId() });
     device.dispatch(commit(Array.from({ length: count - 1 }, copy)));
   }
 
@@ -139,10 +184,9 @@ describe('limits', () => {
     fill('routine', LIMITS.routines, id);
     expect(() => addRoutine(device, [])).toThrow('1000 routines');
     editRoutine(device, id, { name: 'Still editable' });
-    const original = whole(id);
     device.dispatch(deleteRoutine(id));
     addRoutine(device, []);
-    expect(() => device.dispatch(saveRoutine({ original, ...original }))).toThrow('1000 routines');
+    expect(() => device.dispatch(restoreRoutine(id))).toThrow('1000 routines');
   });
 
   test('steps', () => {
@@ -158,7 +202,7 @@ describe('limits', () => {
 });
 
 describe('products', () => {
-  test('a deleted product is untagged from today, and only its name stays for the past', async () => {
+  test('a deleted product is untagged from today, and earlier days still show it', async () => {
     const id = addProduct(device, 'Serum', { rating: 4, notes: 'Stings a little' });
     const routine = addRoutine(device, [{ title: 'A', productIds: [id] }]);
     expect(device.select(selectProductUses, id)).toMatchObject([{ step: { title: 'A' } }]);
@@ -172,7 +216,6 @@ describe('products', () => {
     expect((await entriesOn(device, march(3)))[0].productIds).toEqual([]);
     expect((await entriesOn(device, march(2)))[0].productIds).toEqual([id]);
     expect(device.select(selectRecord, 'product', { id }).name).toBe('Serum');
-    expect(device.storedText()).not.toMatch('Stings');
   });
 
   test('a rating can be cleared', () => {

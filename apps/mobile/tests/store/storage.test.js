@@ -1,6 +1,5 @@
 import { jest } from '@jest/globals';
 import { saveOutbox } from '../../src/store/device/keepOutbox.js';
-import { selectHasUnsynced } from '../../src/store/selectors/account.js';
 import { startApp } from '../../src/store/session.js';
 import { syncNow } from '../../src/store/sync/syncNow.js';
 import { aloneDevice } from './support/aloneDevice.js';
@@ -12,6 +11,9 @@ const status = () => device.state().session.status;
 const fail = (when) => {
   device.storage.before = (...call) => when(...call) && Promise.reject(new Error('Disk error'));
 };
+
+const rowWith = (part) => [...device.rows.values()].find(({ key }) => key.includes(part));
+const damage = (part, value) => device.rows.set(rowWith(part).key, { ...rowWith(part), value });
 
 async function expectDataWhole() {
   expect(status()).toBe('ready');
@@ -35,7 +37,7 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-describe('Y7: a load', () => {
+describe('a load', () => {
   beforeEach(() => device.boot());
 
   async function expectStartToEndIn(expected) {
@@ -46,10 +48,10 @@ describe('Y7: a load', () => {
     expect(device.storage.writes).toEqual([]);
   }
 
-  test.each(['device', 'user/ada/outbox', 'user/ada/step'])(
+  test.each(['device', 'user/ada/outbox/', 'user/ada/record/step/'])(
     'that fails at %s writes nothing, and can be tried again',
     async (key) => {
-      fail((method, keys) => method === 'getMany' && keys.includes(key));
+      fail((method, asked) => (method === 'get' ? asked.includes(key) : asked.from === key));
       await expectStartToEndIn('loadFailed');
       fail(() => false);
       await device.dispatch(startApp());
@@ -58,16 +60,16 @@ describe('Y7: a load', () => {
   );
 
   test.each(
-    ['device', 'user/ada/outbox', 'user/ada/checkpoint', 'user/ada/routine'].flatMap((key) =>
+    ['device', '/outbox/', '/checkpoint', '/record/routine/'].flatMap((key) =>
       ['{"pen', 'null', '[]', '7'].map((text) => [key, text]),
     ),
   )('that finds %s to be %s writes nothing', async (key, text) => {
-    device.values.set(key, text);
-    await expectStartToEndIn('loadFailed');
+    damage(key, text);
+    await expectStartToEndIn('damaged');
   });
 
   test('that finds a newer format leaves it untouched', async () => {
-    device.values.set('device', '{"format":2,"people":[]}');
+    damage('device', '{"format":3,"people":[]}');
     await expectStartToEndIn('tooNew');
   });
 
@@ -90,20 +92,20 @@ describe('Y7: a load', () => {
   });
 
   test('after a reinstall ignores the token that outlived it', async () => {
-    device.values.clear();
+    device.rows.clear();
     await expectStartToEndIn('signedOut');
   });
 });
 
-test('a damaged day is never written over, and its edits stay in the outbox', async () => {
-  const key = `user/ada/completion/${march(1)}`;
-  device.values.set(key, '{"cut');
+test('a damaged row of a day long ago is noticed when it is read, and not written over', async () => {
+  await sync(device);
+  damage('/record/completion/', '{"cut');
   device.goTo(9);
   await device.restart();
+  expect(status()).toBe('ready');
   await expect(openDay(device, march(1))).rejects.toThrow();
-  expect(await device.dispatch(syncNow())).toBe(false);
-  expect(device.values.get(key)).toBe('{"cut');
-  expect(device.select(selectHasUnsynced)).toBe(true);
+  expect(status()).toBe('damaged');
+  expect(device.storedText()).toMatch('{"cut');
 });
 
 test('a failed write is shown until a retry succeeds, and nothing is lost', async () => {
@@ -119,14 +121,16 @@ test('a failed write is shown until a retry succeeds, and nothing is lost', asyn
   expect(await titlesOn(device, march(1))).toEqual(['Cleanse', 'Floss']);
 });
 
-test('a sync writes the records, then the cursor, then the outbox', async () => {
-  device.values.delete('user/ada/checkpoint');
+test('a sync writes the records with the cursor, and only then the outbox', async () => {
+  device.rows.delete('user/ada/checkpoint');
   await device.restart();
   await sync(device);
   await device.storage.settled();
-  expect(device.storage.writes.map(([[key]]) => key)).toEqual(
-    [`completion/${march(1)}`, 'checkpoint', 'outbox'].map((name) => `user/ada/${name}`),
-  );
+  const check = `completion/${stepId}/${march(1)}`;
+  expect(device.storage.writes).toMatchObject([
+    { remove: [], put: [{ key: `user/ada/record/${check}` }, { key: 'user/ada/checkpoint' }] },
+    { remove: [{ from: `user/ada/outbox/${check}` }], put: [] },
+  ]);
 });
 
 test('a sync that cannot write its records keeps the outbox', async () => {
@@ -148,11 +152,11 @@ test('an edit that was stamped again is stored before it is sent', async () => {
     .mockImplementationOnce(async (request) => ({ ...(await accept(request)), rejected }))
     .mockImplementationOnce((request) => {
       sentStamp = request.changes[0].record.updatedAt;
-      storedThen = device.values.get('user/ada/outbox');
+      storedThen = device.storedText();
       return accept(request);
     });
   device.storage.before = () => new Promise(setImmediate);
   await sync(device);
-  expect(sentStamp).toBe('2027-03-01T12:00:00.000Z');
+  expect(sentStamp).toBe('2027-03-01T12:00:00.001Z');
   expect(storedThen).not.toMatch('2027-03-01T13:00');
 });

@@ -1,6 +1,9 @@
-import { readLastDone } from '../../src/store/device/doneDays.js';
-import { RefusedEdit } from '../../src/store/edits/commit.js';
+import { datesFrom } from '@selfcare/planner';
+import { LIMITS } from '@selfcare/records';
+import { readLastDone } from '../../src/store/device/lastDone.js';
+import { commit, create, NotAllowed } from '../../src/store/edits/commit.js';
 import { toggleDone } from '../../src/store/edits/completions.js';
+import { saveProduct } from '../../src/store/edits/products.js';
 import { selectToday } from '../../src/store/selectors/plan.js';
 import { readClock } from '../../src/store/slices/clock.js';
 import { aloneDevice } from './support/aloneDevice.js';
@@ -47,18 +50,52 @@ test.each([
   ['2027-02-01', 'This day is still loading.'],
 ])('a check on %s is refused: %s', (date, message) => {
   const check = () => device.dispatch(toggleDone({ stepId: first, routineId, date }));
-  expect(check).toThrow(RefusedEdit);
+  expect(check).toThrow(NotAllowed);
   expect(check).toThrow(message);
 });
 
-test('a check-off is one small write, of the outbox alone', async () => {
+describe('what a tap writes', () => {
+  async function writtenBy(tap) {
+    await device.storage.settled();
+    device.storage.writes.length = 0;
+    await tap();
+    await device.storage.settled();
+    expect(device.storage.writes).toMatchObject([{ remove: [], put: [{}] }]);
+    return JSON.stringify(device.storage.writes).length;
+  }
+
+  test('is one small row for a check, after 80 days offline too', async () => {
+    device.goTo(81);
+    for (const date of datesFrom(march(1), 80)) await toggle(device, first, date);
+    await device.restart();
+    expect(await writtenBy(() => toggle(device, first))).toBeLessThan(1000);
+  });
+
+  test('is one small row for a rating, on a full shelf too', async () => {
+    const product = () => ({
+      id: device.services.newId(),
+      name: 'Serum',
+      category: 'other',
+      status: 'using',
+    });
+    const shelf = Array.from({ length: LIMITS.products }, product);
+    device.dispatch(commit(shelf.map((record) => create('product', record))));
+    const rate = () => device.dispatch(saveProduct({ id: shelf[0].id, rating: 4 }));
+    expect(await writtenBy(rate)).toBeLessThan(1000);
+  });
+});
+
+test('after a journey west, a check of the day to come shows, but is not the last done', async () => {
+  device.timeZone = 'Asia/Tokyo';
+  device.goTo('2027-03-11T08:00+09:00');
+  for (const date of [march(9), march(11)]) await toggle(device, first, date);
   await sync(device);
-  await device.storage.settled();
-  device.storage.writes.length = 0;
-  await toggle(device, first);
-  await device.storage.settled();
-  expect(device.storage.writes).toEqual([[['user/ada/outbox', expect.any(String)]]]);
-  expect(device.storage.writes[0][0][1].length).toBeLessThan(1000);
+  device.timeZone = 'America/Los_Angeles';
+  await device.restart();
+  expect(device.select(selectToday)).toBe(march(10));
+  expect(await isDone(device, first, march(11))).toBe(true);
+  await expect(toggle(device, first, march(11))).rejects.toThrow(NotAllowed);
+  expect(await device.dispatch(readLastDone([first]))).toEqual({ [first]: march(9) });
 });
 
 test('"last done" follows checks and unchecks, synced or not', async () => {

@@ -1,8 +1,8 @@
 import { Readable } from 'node:stream';
 import { EXPORT_FORMAT, RECORD_TYPES } from '@selfcare/records';
 import { pushTokensOf } from '../db/pushTokens.js';
-import { toOwnedRecord } from '../db/recordRows.js';
-import { readType } from '../db/records.js';
+import { toOwnedChange } from '../db/recordRows.js';
+import { readStamps, readType } from '../db/records.js';
 import { sharesOf } from '../db/shares.js';
 import { accountView, iso } from './views.js';
 
@@ -14,18 +14,26 @@ const shareView = (share) => ({
   revokedAt: iso(share.revoked_at),
 });
 
+/** The items of a JSON list or object, with commas between them, from pages of rows. */
+async function* itemsText(pages, toText) {
+  let separator = '';
+  for await (const rows of pages) {
+    yield separator + rows.map(toText).join(',');
+    separator = ',';
+  }
+}
+
 /** The reply's JSON, envelope included, in pieces: years of history never sit in memory whole. */
 async function* exportText(db, userId, summary) {
+  const recordText = (row) => JSON.stringify(toOwnedChange(row, userId).record);
   yield `{"success":true,"data":${JSON.stringify(summary).slice(0, -1)},"records":{`;
   for (const [index, type] of RECORD_TYPES.entries()) {
     yield `${index > 0 ? ',' : ''}"${type}":[`;
-    let separator = '';
-    for await (const rows of readType(db, userId, type)) {
-      yield separator + JSON.stringify(rows.map((row) => toOwnedRecord(row, userId))).slice(1, -1);
-      separator = ',';
-    }
+    yield* itemsText(readType(db, userId, type), recordText);
     yield ']';
   }
+  yield '},"stamps":{';
+  yield* itemsText(readStamps(db, userId), ({ name, stamps }) => `"${name}":${stamps}`);
   yield '}}}';
 }
 

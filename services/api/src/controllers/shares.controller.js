@@ -1,7 +1,6 @@
 import { blueprintOf, fields, isLive } from '@selfcare/records';
 import { schemaProblems } from '@selfcare/validation/server';
-import { nameOf } from '../db/recordRows.js';
-import { findLiveSteps, findRecords } from '../db/records.js';
+import { findLiveSteps, findRecord } from '../db/records.js';
 import { findLiveShare, insertShare, liveSharesOf, revokeShares } from '../db/shares.js';
 import { withUserLocked } from '../db/users.js';
 import { notFound, Refusal } from '../errors.js';
@@ -38,9 +37,7 @@ export async function createShare(request) {
   }
   // Under the lock, so that a deletion that syncs at the same moment cannot miss this link.
   const id = await withUserLocked(server.db, user.id, async (trx) => {
-    const [routine] = (
-      await findRecords(trx, user.id, [nameOf('routine', { id: routineId })])
-    ).values();
+    const routine = await findRecord(trx, user.id, 'routine', { id: routineId });
     if (!isLive(routine)) throw notFound('This routine is deleted, or has not synced yet.');
     const snapshot = blueprintOf(routine, await findLiveSteps(trx, user.id, routineId));
     const sharedOn = dateIn(user.timezone, server.now());

@@ -1,24 +1,28 @@
-import { isKnownWrite } from '../db/writes.js';
+import { standingOf } from '../db/writes.js';
 import { decodeCursor } from '../sync/cursor.js';
 import { beginningAt, pullPage } from '../sync/pull.js';
 import { pushChanges } from '../sync/push.js';
-import { screenChanges } from '../sync/screen.js';
+import { validateChanges } from '../sync/validateChanges.js';
 import { iso } from './views.js';
 
 export async function sync({ server, user, body }) {
   const { db } = server;
   const now = server.now();
   const cursor = decodeCursor(body.cursor);
-  const isKnown = cursor !== null && (await isKnownWrite(db, user, cursor.write));
+  const standing = cursor ? await standingOf(db, user, cursor) : 'unknown';
+  const reset = standing === 'unknown' && body.cursor != null;
 
-  const { valid, rejected } = screenChanges(body.changes ?? [], now);
-  const { write, rejected: overQuota } = await pushChanges(db, user, valid, now);
+  const { valid, rejected: invalid } = validateChanges(body.changes ?? [], now);
+  // After a restore, a record that the server lacks was lost and not deleted.
+  const sent = reset ? valid.map((each) => ({ ...each, onlyIfKnown: false })) : valid;
+  const { write, rejected } = await pushChanges(db, user, sent, now);
 
-  const position = isKnown ? cursor.position : beginningAt(write);
+  const position = standing === 'known' ? cursor.position : beginningAt(write);
   return {
     ...(await pullPage(db, user.id, { position, write }, now)),
-    rejected: [...rejected, ...overQuota].sort((a, b) => a.index - b.index),
-    reset: !isKnown && body.cursor != null,
+    rejected: [...invalid, ...rejected].sort((a, b) => a.index - b.index),
+    reset,
+    afresh: standing === 'stale',
     serverTime: iso(now),
   };
 }

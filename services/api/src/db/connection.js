@@ -4,10 +4,11 @@ import SqliteClient from '@photostructure/knex-sqlite';
 import knex from 'knex';
 import pg from 'pg';
 import * as createTables from '../../migrations/001_create_tables.js';
+import * as edits from '../../migrations/002_edits.js';
 
 export const IN_MEMORY = ':memory:';
 
-const MIGRATIONS = { '001_create_tables': createTables };
+const MIGRATIONS = { '001_create_tables': createTables, '002_edits': edits };
 const MIGRATION_LOCK = 7_351_902;
 
 // Every bigint here is a counter or an instant, well inside what a number holds.

@@ -1,47 +1,59 @@
-// A record is stored as the JSON that came. The other columns are derived from it, for look-ups.
-import { DAY_MS, isLive, PURGE_AFTER_DAYS, recordKey, routineIdOf } from '@selfcare/records';
+// A record is stored as JSON, with its stamps beside it. The other columns are for look-ups.
+import { DAY_MS, isLive, nameOf, ownersOf, PURGE_AFTER_DAYS, TYPES } from '@selfcare/records';
 
+export const FIRST_RANK = -1_000_001;
 const CURRENT_RANK = -1_000_000;
-const VERSION_RANK = 1_000_000;
-
-export const FIRST_RANK = CURRENT_RANK;
-
-export const nameOf = (type, record) => `${type}/${recordKey(type, record)}`;
 
 /** The routine that a record goes with or, if it names none, its step. */
-export function parentIdOf(type, record) {
-  if (type === 'routine') return null;
-  if (type !== 'version') return routineIdOf(type, record) ?? record.stepId ?? null;
-  return record.routineId ?? routineIdOf(record.of, record.state) ?? record.state.stepId ?? null;
+export function parentIdOf({ type, record }) {
+  const { routine, step } = ownersOf(type, record);
+  return routine ?? step ?? null;
 }
 
 export const rankOfDay = (instant) => -Math.floor(instant / DAY_MS);
 
-/** A first pull runs in this order: current records, completions from the newest back, versions. */
-function pullRankOf(type, record) {
-  if (type === 'completion') return rankOfDay(Date.parse(record.date));
-  return type === 'version' ? VERSION_RANK : CURRENT_RANK;
+/**
+ * A first pull brings edits first, since a record may hold a dose that starts only tomorrow. Then
+ * come the current records, and then those of each day, from the newest back.
+ */
+function pullRankOf({ type, record }) {
+  if (type === 'edit') return FIRST_RANK;
+  const { day } = TYPES[type];
+  return day ? rankOfDay(Date.parse(record[day])) : CURRENT_RANK;
 }
 
-export const purgeTimeOf = (type, record) =>
-  type === 'routine' && record.deletedAt && !record.purged
-    ? Date.parse(record.deletedAt) + PURGE_AFTER_DAYS * DAY_MS
-    : null;
+/** When the purge should look at a record that is written `now`, over the row `held`. */
+function purgeTimeOf({ type, record }, held, now) {
+  if (record.purged) return now;
+  if (isLive(record) && type !== 'edit') return null;
+  const isSameDeletion = held && toRecord(held).deletedAt === record.deletedAt;
+  return (isSameDeletion && held.purge_at) || now + PURGE_AFTER_DAYS * DAY_MS + 1;
+}
 
-export const toRow = (userId, seq, { type, record }) => ({
-  user_id: userId,
-  name: nameOf(type, record),
-  type,
-  seq,
-  pull_rank: pullRankOf(type, record),
-  parent_id: parentIdOf(type, record),
-  is_live: isLive(record),
-  purge_at: purgeTimeOf(type, record),
+/** A change's row, but for the `user_id` and `seq` that its write gives it. */
+export const toRow = (change, held, now) => ({
+  name: nameOf(change.type, change.record),
+  type: change.type,
+  pull_rank: pullRankOf(change),
+  parent_id: parentIdOf(change),
+  is_live: isLive(change.record),
+  purge_at: purgeTimeOf(change, held, now),
   // JSON escapes NUL and lone surrogates, which PostgreSQL's text cannot hold.
-  body: JSON.stringify(record),
+  body: JSON.stringify(change.record),
+  stamps: JSON.stringify(change.stamps) ?? null,
 });
 
 export const toRecord = (row) => JSON.parse(row.body);
 
-/** A record as it leaves the server. */
-export const toOwnedRecord = (row, userId) => Object.assign(toRecord(row), { userId });
+export const toChange = (row) => ({
+  type: row.type,
+  record: toRecord(row),
+  ...(row.stamps && { stamps: JSON.parse(row.stamps) }),
+});
+
+/** A change as it leaves the server. */
+export function toOwnedChange(row, userId) {
+  const change = toChange(row);
+  change.record.userId = userId;
+  return change;
+}

@@ -1,9 +1,10 @@
+import { nameOf } from '@selfcare/records';
 import chunk from 'lodash/chunk.js';
 import { toRecord } from './recordRows.js';
 
 const ROWS_PER_READ = 1000;
-const ROWS_PER_INSERT = 250; // SQLite takes 500 in one statement at most.
-const PULLED_COLUMNS = ['type', 'seq', 'pull_rank', 'body'];
+const ROWS_PER_WRITE = 250; // SQLite inserts 500 in one statement at most.
+const PULLED_COLUMNS = ['type', 'seq', 'pull_rank', 'body', 'stamps'];
 
 const recordsOf = (db, userId) => db('records').where({ user_id: userId });
 
@@ -12,20 +13,44 @@ const childrenOf = (db, userId, parentId, type) =>
 
 const count = async (query) => (await query.count({ rows: '*' }).first()).rows;
 
-/** Resolves to a Map from name to record, of those that exist. */
-export async function findRecords(db, userId, names) {
-  const rows = await recordsOf(db, userId).whereIn('name', names).select('name', 'body');
-  return new Map(rows.map((row) => [row.name, toRecord(row)]));
+// Names are ASCII, and "~" sorts after all that they contain.
+const starting = (db, userId, prefix) =>
+  recordsOf(db, userId).whereBetween('name', [prefix, `${prefix}~`]);
+
+export const findRows = (db, userId, names) => recordsOf(db, userId).whereIn('name', names);
+
+export const findRowsStarting = (db, userId, prefix) => starting(db, userId, prefix).select();
+
+export async function findRecord(db, userId, type, identity) {
+  const [row] = await findRows(db, userId, [nameOf(type, identity)]);
+  return row && toRecord(row);
 }
 
-export async function saveRows(db, rows) {
-  for (const some of chunk(rows, ROWS_PER_INSERT)) {
+/** The names and types of a few of the rows that have this `prefix`, or this `parentId`. */
+export const findSomeRows = (db, userId, { prefix, parentId }) =>
+  (prefix ? starting(db, userId, prefix) : recordsOf(db, userId).where({ parent_id: parentId }))
+    .limit(ROWS_PER_READ)
+    .select('name', 'type');
+
+export const hasLiveRowStarting = async (db, userId, prefix) =>
+  Boolean(await starting(db, userId, prefix).where({ is_live: true }).first('name'));
+
+export const isProductTagged = async (db, userId, productId) =>
+  Boolean(
+    await starting(db, userId, 'stepProduct/')
+      .where('name', 'like', `%/${productId}`)
+      .first('name'),
+  );
+
+export async function saveRows(db, userId, rows, removed) {
+  for (const some of chunk(removed, ROWS_PER_WRITE)) {
+    const names = some.map(({ name }) => name);
+    await findRows(db, userId, names).delete();
+  }
+  for (const some of chunk(rows, ROWS_PER_WRITE)) {
     await db('records').insert(some).onConflict(['user_id', 'name']).merge();
   }
 }
-
-export const deleteRecords = (db, userId, names) =>
-  recordsOf(db, userId).whereIn('name', names).delete();
 
 export const countLive = (db, userId, type, parentId) =>
   count(childrenOf(db, userId, parentId, type).where({ is_live: true }));
@@ -35,29 +60,30 @@ export async function findLiveSteps(db, userId, routineId) {
   return (await steps.select('body')).map(toRecord);
 }
 
-/** Deletes what names the routine, and what names only one of its steps. */
-export async function deleteRoutineContents(db, userId, routineId) {
-  const steps = await childrenOf(db, userId, routineId, 'step').select('body');
-  for (const parentId of [...steps.map((step) => toRecord(step).id), routineId]) {
-    await recordsOf(db, userId).where({ parent_id: parentId }).delete();
-  }
-}
+export const findStepIds = async (db, userId, routineId) =>
+  (await childrenOf(db, userId, routineId, 'step').pluck('name')).map((name) => name.split('/')[1]);
 
-/** Yields the rows of one type in pages, so that a long history never sits in memory whole. */
-export async function* readType(db, userId, type) {
-  let after = `${type}/`;
+/** Yields a query's rows in pages, so that a long history never sits in memory whole. */
+async function* inPages(query, prefix) {
+  let after = prefix;
   for (;;) {
-    const rows = await recordsOf(db, userId)
+    const rows = await query
+      .clone()
       .where('name', '>', after)
-      .where('name', '<', `${type}0`) // "0" is the character after "/".
+      .where('name', '<', `${prefix}~`)
       .orderBy('name')
-      .limit(ROWS_PER_READ)
-      .select('name', 'body');
+      .limit(ROWS_PER_READ);
     if (rows.length > 0) yield rows;
     if (rows.length < ROWS_PER_READ) return;
     after = rows.at(-1).name;
   }
 }
+
+export const readType = (db, userId, type) =>
+  inPages(recordsOf(db, userId).select('name', 'type', 'body'), `${type}/`);
+
+export const readStamps = (db, userId) =>
+  inPages(recordsOf(db, userId).whereNotNull('stamps').select('name', 'stamps'), '');
 
 // "+ 0" keeps the database on the index of the order and off the one of `seq`.
 const backlogOf = (db, userId, { backlog, since }) =>
@@ -90,5 +116,12 @@ export const countFrom = async (db, userId, position, upTo) =>
   (position.backlog ? await count(backlogOf(db, userId, position)) : 0) +
   (await count(writtenSince(db, userId, position, upTo)));
 
-export const findRoutinesToPurge = (db, now) =>
-  db('records').where('purge_at', '<', now).select('user_id', 'name');
+export const findRowsToPurge = (db, now) =>
+  db('records')
+    .where('purge_at', '<=', now)
+    .orderBy('purge_at')
+    .limit(ROWS_PER_READ)
+    .select('user_id', 'name');
+
+export const markPurged = (db, userId, name) =>
+  recordsOf(db, userId).where({ name }).update({ purge_at: null });

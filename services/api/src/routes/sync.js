@@ -6,7 +6,7 @@ import { bodyOf, route } from './route.js';
 const cursor = { title: 'cursor', description: 'null at first, then the one in the last reply' };
 const changes = {
   title: 'changes',
-  description: `a list of at most ${LIMITS.changesPerSync} changes, each { type, record }`,
+  description: `a list of at most ${LIMITS.changesPerSync} changes, each { type, record, stamps? }`,
   type: 'array',
   maxItems: LIMITS.changesPerSync,
   items: {},

@@ -1,11 +1,11 @@
 import { DAY_MS } from '@selfcare/records';
-import { FIRST_RANK, rankOfDay, toOwnedRecord } from '../db/recordRows.js';
+import { FIRST_RANK, rankOfDay, toOwnedChange } from '../db/recordRows.js';
 import { countFrom, readFrom } from '../db/records.js';
 import { encodeCursor } from './cursor.js';
 
 const PAGE_RECORDS = 2000;
 const PAGE_BYTES = 1_000_000;
-const WRAPPING_BYTES = 85; // {"type":…,"record":…} and userId
+const WRAPPING_BYTES = 95; // {"type":…,"record":…,"stamps":…} and userId
 
 // Seven days, and one more because the device's date may be behind the server's.
 const CURRENT_MS = 8 * DAY_MS;
@@ -19,7 +19,7 @@ export const beginningAt = (write) => ({
 function fillPage(rows) {
   let bytes = 0;
   const end = rows.findIndex((row, index) => {
-    bytes += Buffer.byteLength(row.body) + WRAPPING_BYTES;
+    bytes += Buffer.byteLength(row.body) + (row.stamps?.length ?? 0) + WRAPPING_BYTES;
     return index === PAGE_RECORDS || bytes > PAGE_BYTES;
   });
   return end === -1 ? rows : rows.slice(0, end);
@@ -42,7 +42,7 @@ export async function pullPage(db, userId, { position, write }, now) {
 
   return {
     cursor: encodeCursor(write, { ...next, remaining }),
-    changes: page.map((row) => ({ type: row.type, record: toOwnedRecord(row, userId) })),
+    changes: page.map((row) => toOwnedChange(row, userId)),
     hasMore: Boolean(nextRow),
     remaining,
     currentComplete: !next.backlog || next.backlog.rank > rankOfDay(now - CURRENT_MS),

@@ -1,24 +1,128 @@
-import { purgedTombstone } from '@selfcare/records';
-import { purgeTimeOf } from '../db/recordRows.js';
-import { findRecords, findRoutinesToPurge } from '../db/records.js';
+// Thirty days after the server learns of a deletion or an edit, whatever no day shows is erased.
+import { setImmediate as letOthersIn } from 'node:timers/promises';
+import {
+  changesToEdit,
+  hiddenEdits,
+  historyOf,
+  isLive,
+  nameOf,
+  prefixesPurgedWith,
+  recordKey,
+  THE_START,
+  toInstant,
+  tombstoneOf,
+  TYPES,
+  updatedMs,
+} from '@selfcare/records';
+import { toChange, toRecord, toRow } from '../db/recordRows.js';
+import {
+  findRows,
+  findRowsStarting,
+  findRowsToPurge,
+  findSomeRows,
+  findStepIds,
+  hasLiveRowStarting,
+  isProductTagged,
+  markPurged,
+} from '../db/records.js';
+import { sharesOf } from '../db/shares.js';
 import { withUserLocked } from '../db/users.js';
+import { commitWrite, noteForgotten } from '../db/writes.js';
 import { Refusal } from '../errors.js';
-import { storeChanges } from './push.js';
 
-const purge = (db, { user_id: userId, name }, now) =>
-  withUserLocked(db, userId, async (trx, user) => {
-    // Read under the lock: a device may have revived it, or another process purged it.
-    const routine = (await findRecords(trx, userId, [name])).get(name);
-    if ((purgeTimeOf('routine', routine) ?? now) >= now) return;
-    await storeChanges(trx, user, [{ type: 'routine', record: purgedTombstone(routine) }]);
-  });
+/** A few rows at a time, so that years of checks hold up nobody else's request. */
+async function removeAll(db, userId, which) {
+  const removeSome = async (trx, user) => {
+    const removed = await findSomeRows(trx, userId, which);
+    await commitWrite(trx, user, { removed });
+  };
+  while ((await findSomeRows(db, userId, which)).length > 0) {
+    await withUserLocked(db, userId, removeSome);
+    await letOthersIn();
+  }
+  await letOthersIn();
+}
+
+/** Erases what belonged to a purged record. If this is cut short, the next purge finishes it. */
+export async function purgeContents(db, userId, { type, record }) {
+  const stepIds = await findStepIds(db, userId, record.id);
+  for (const prefix of prefixesPurgedWith(record, stepIds)) await removeAll(db, userId, { prefix });
+  // Such as the checks of a step that never arrived.
+  await removeAll(db, userId, { parentId: record.id });
+  await sharesOf(db, userId).where({ routine_id: record.id }).delete();
+  await markPurged(db, userId, nameOf(type, record));
+}
+
+/** Whether some day shows a deleted step or tag: it was there then, or it was checked. */
+async function isStillShown(trx, userId, { type, record }) {
+  if (!TYPES[type].history?.includes('deletedAt')) return false;
+  const key = recordKey(type, record);
+  const edits = (await findRowsStarting(trx, userId, `edit/${key}/${type}/`)).map(toRecord);
+  const stateOn = historyOf(record, edits);
+  const wasThere = edits.some(({ firstDay }) => isLive(stateOn(firstDay ?? THE_START)));
+  return wasThere || hasLiveRowStarting(trx, userId, `completion/${key}/`);
+}
+
+async function removeHiddenEdits(trx, user, { key, of, field }, now) {
+  const rows = await findRowsStarting(trx, user.id, `edit/${key}/${of}/${field}/`);
+  const old = rows.filter((row) => row.purge_at <= now).map((row) => ({ ...toRecord(row), row }));
+  await commitWrite(trx, user, { removed: hiddenEdits(old).map(({ row }) => row) });
+}
+
+/** Settings that still name a removed period would bring it back once its tombstone is gone. */
+async function settingsWithout({ start }, trx, userId) {
+  const [settings] = (await findRows(trx, userId, [nameOf('cycleSettings', {})])).map(toChange);
+  if (settings?.record.lastPeriodStart !== start) return [];
+  const at = toInstant(updatedMs(settings.record) + 1);
+  return changesToEdit(settings, { lastPeriodStart: null }, { at });
+}
+
+async function forget(trx, user, row, now) {
+  const changes = row.type === 'period' ? await settingsWithout(toRecord(row), trx, user.id) : [];
+  const rows = changes.map((change) => toRow(change, null, now));
+  await commitWrite(trx, user, { rows, removed: [row] });
+  await noteForgotten(trx, user, row.seq);
+}
+
+async function leaveTombstone(trx, user, change, now) {
+  const tombstone = tombstoneOf(change);
+  const { type, record } = tombstone;
+  if (type === 'product' && !(await isProductTagged(trx, user.id, record.id))) delete record.name;
+  await commitWrite(trx, user, { rows: [toRow(tombstone, null, now)] });
+  return tombstone;
+}
+
+/** Resolves to the record's tombstone, if it has one afterwards. */
+async function purgeRecord(trx, user, name, now) {
+  // Read under the lock: a device may have restored it, or another process purged it.
+  const [row] = await findRows(trx, user.id, [name]);
+  if (!((row?.purge_at ?? Infinity) <= now)) return null;
+  const change = toChange(row);
+  if (change.record.purged) return change;
+
+  if (row.type === 'edit' && row.is_live) await removeHiddenEdits(trx, user, change.record, now);
+  else if (!(await isStillShown(trx, user.id, change))) {
+    if (TYPES[row.type].tombstone) return leaveTombstone(trx, user, change, now);
+    await forget(trx, user, row, now);
+  }
+  await markPurged(trx, user.id, name);
+  return null;
+}
+
+async function purge(db, { user_id: userId, name }, now) {
+  const tombstone = await withUserLocked(db, userId, (trx, user) =>
+    purgeRecord(trx, user, name, now),
+  );
+  if (tombstone) await purgeContents(db, userId, tombstone);
+  await letOthersIn();
+}
 
 function ignoreDeletedAccount(error) {
   if (!(error instanceof Refusal)) throw error;
 }
 
 export async function purgeRecords(db, now) {
-  for (const routine of await findRoutinesToPurge(db, now)) {
-    await purge(db, routine, now).catch(ignoreDeletedAccount);
+  for (let due; (due = await findRowsToPurge(db, now)).length > 0;) {
+    for (const row of due) await purge(db, row, now).catch(ignoreDeletedAccount);
   }
 }

@@ -1,72 +1,95 @@
-import { isErased, isLive } from '@selfcare/records';
+import {
+  CYCLE_DATA_PREFIXES,
+  merge,
+  mergeAll,
+  nameOf,
+  namesToConsult,
+  purgedOwnerOf,
+} from '@selfcare/records';
+import uniq from 'lodash/uniq.js';
 import { dropDeletedPages } from '../db/connection.js';
-import { toRecord } from '../db/recordRows.js';
-import { deleteRecords, deleteRoutineContents, findRecords, readType } from '../db/records.js';
-import { revokeShares, sharesOf } from '../db/shares.js';
+import { toChange, toRow } from '../db/recordRows.js';
+import { findRows, findRowsStarting } from '../db/records.js';
+import { revokeShares } from '../db/shares.js';
 import { withUserLocked } from '../db/users.js';
 import { commitWrite, latestWriteOf } from '../db/writes.js';
-import { mergeChanges, namesToConsult } from './merge.js';
+import { purgeContents } from './purge.js';
 import { findOverQuota } from './quotas.js';
 
-async function eraseCycleData(trx, userId, erasure) {
-  for (const type of ['cycleSettings', 'period', 'version']) {
-    for await (const rows of readType(trx, userId, type)) {
-      const erased = rows.filter((row) => isErased(type, toRecord(row), erasure));
-      await deleteRecords(
-        trx,
-        userId,
-        erased.map(({ name }) => name),
-      );
+const GONE = { code: 'gone', message: 'This was deleted long ago, and cannot be edited.' };
+
+const named = (change) => [nameOf(change.type, change.record), change];
+
+/** By name, the stored rows that these changes bear on. An erasure bears on all cycle data. */
+async function rowsToConsult(trx, userId, changes) {
+  const rows = await findRows(trx, userId, namesToConsult(changes));
+  const prefixes = changes.some(({ type }) => type === 'cycleErasure') ? CYCLE_DATA_PREFIXES : [];
+  for (const prefix of prefixes) rows.push(await findRowsStarting(trx, userId, prefix));
+  return new Map(rows.flat().map((row) => [row.name, row]));
+}
+
+/** Resolves to the `changes` that are taken, what they do to `held`, and what is `rejected`. */
+async function mergeWithinLimits(trx, user, sent, held) {
+  const isGone = ({ name, onlyIfKnown }) => onlyIfKnown && !held.has(name);
+  const rejections = new Map(sent.filter(isGone).map(({ name }) => [name, GONE]));
+  const taken = () => sent.filter(({ name }) => !rejections.has(name)).map(({ change }) => change);
+
+  const merged = mergeAll(held, taken());
+  const overQuota = await findOverQuota(trx, user, merged.updated, held);
+  for (const [name, message] of overQuota) rejections.set(name, { code: 'limit_reached', message });
+  return {
+    changes: taken(),
+    ...(overQuota.size > 0 ? mergeAll(held, taken()) : merged),
+    rejected: sent
+      .filter(({ name }) => rejections.has(name))
+      .map(({ index, name }) => ({ index, ...rejections.get(name) })),
+  };
+}
+
+/** A device that still edits what was purged gets the tombstone again, wherever its cursor is. */
+function tombstonesToRepeat(changes, latest) {
+  const tombstoneFor = (change) => {
+    const own = latest.get(nameOf(change.type, change.record));
+    return own?.record.purged ? own : (purgedOwnerOf(change, latest) ?? []);
+  };
+  return changes.filter(({ record }) => !record.purged).flatMap(tombstoneFor);
+}
+
+async function endLinksOfDeleted(trx, userId, changes, held, now) {
+  for (const [name, change] of changes.filter(({ type }) => type === 'routine').map(named)) {
+    const before = held.get(name);
+    if (before && !before.record.deletedAt && merge(before, change).record.deletedAt) {
+      await revokeShares(trx, userId, now, { routine_id: change.record.id });
     }
   }
 }
 
-async function purgeRoutine(trx, userId, routineId) {
-  await deleteRoutineContents(trx, userId, routineId);
-  await sharesOf(trx, userId).where({ routine_id: routineId }).delete();
-}
+async function pushUnderLock(trx, user, sent, now) {
+  const all = sent.map(({ change }) => change);
+  const stored = await rowsToConsult(trx, user.id, all);
+  const held = new Map([...stored].map(([name, row]) => [name, toChange(row)]));
+  const { changes, updated, erased, rejected } = await mergeWithinLimits(trx, user, sent, held);
+  await endLinksOfDeleted(trx, user.id, changes, held, now);
 
-const isEraser = ({ type, record }) => type === 'cycleErasure' || record.purged;
-
-/** Stores changes and deletes what they erase. `user` must have been read under its lock. */
-export async function storeChanges(trx, user, changes) {
-  if (changes.length === 0) return latestWriteOf(user);
-  const write = await commitWrite(trx, user, changes);
-  for (const { record } of changes.filter(isEraser)) {
-    if (record.purged) await purgeRoutine(trx, user.id, record.id);
-    else await eraseCycleData(trx, user.id, record);
-  }
-  return write;
-}
-
-async function mergeWithinQuotas(trx, userId, changes) {
-  const held = await findRecords(trx, userId, namesToConsult(changes));
-  const merged = mergeChanges(changes, held);
-  const overQuota = await findOverQuota(trx, userId, merged.winners, held);
-  if (overQuota.size === 0) return { ...merged, rejected: [] };
-
-  const isRefused = ({ name, record }) => overQuota.has(name) && isLive(record);
-  return {
-    ...mergeChanges(
-      changes.filter((change) => !isRefused(change)),
-      held,
-    ),
-    rejected: changes
-      .filter(isRefused)
-      .map(({ index, name }) => ({ index, code: 'limit_reached', message: overQuota.get(name) })),
-  };
+  const repeated = tombstonesToRepeat(changes, new Map([...held, ...updated.map(named)]));
+  const rows = uniq([...updated, ...repeated])
+    .map(named)
+    .map(([name, change]) => toRow(change, stored.get(name), now));
+  const write = await commitWrite(trx, user, {
+    rows,
+    added: rows.filter(({ name }) => !stored.has(name)),
+    removed: erased.map(named).map(([name]) => stored.get(name)),
+  });
+  return { write, rejected, erased, tombstones: updated.filter(({ record }) => record.purged) };
 }
 
 /** Applies valid changes in one write. Resolves to the newest `write`, and what was `rejected`. */
-export async function pushChanges(db, sender, changes, now) {
-  if (changes.length === 0) return { write: latestWriteOf(sender), rejected: [] };
-  const userId = sender.id;
-  const { hasErased, ...pushed } = await withUserLocked(db, userId, async (trx, user) => {
-    const { winners, deletedRoutineIds, rejected } = await mergeWithinQuotas(trx, userId, changes);
-    for (const id of deletedRoutineIds) await revokeShares(trx, userId, now, { routine_id: id });
-    const write = await storeChanges(trx, user, winners);
-    return { write, rejected, hasErased: winners.some(isEraser) };
-  });
-  if (hasErased) await dropDeletedPages(db);
+export async function pushChanges(db, sender, sent, now) {
+  if (sent.length === 0) return { write: latestWriteOf(sender), rejected: [] };
+  const { erased, tombstones, ...pushed } = await withUserLocked(db, sender.id, (trx, user) =>
+    pushUnderLock(trx, user, sent, now),
+  );
+  for (const tombstone of tombstones) await purgeContents(db, sender.id, tombstone);
+  if (erased.length + tombstones.length > 0) await dropDeletedPages(db);
   return pushed;
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createClient } from '@selfcare/client';
-import { LIMITS } from '@selfcare/records';
+import { LIMITS, nameOf } from '@selfcare/records';
+import sortBy from 'lodash/sortBy.js';
 import { unowned } from './records.js';
 
 export const PASSWORD = 'correct horse battery';
@@ -57,6 +58,7 @@ export const expectRefusal = (call, status, code) =>
   expect(call).rejects.toMatchObject({ status, code });
 
 export function expectSameChanges(actual, expected) {
-  const sorted = (changes) => changes.map((change) => JSON.stringify(change)).sort();
+  const sorted = (changes) =>
+    sortBy(changes, [({ type, record }) => nameOf(type, record), 'record.updatedAt']);
   expect(sorted(actual)).toEqual(sorted(expected));
 }

@@ -49,8 +49,18 @@ export const cycleSettings = (fields) => change('cycleSettings', { enabled: true
 
 export const cycleErasure = (fields) => change('cycleErasure', fields);
 
-export const version = ({ type, record }, date) =>
-  change('version', { of: type, key: record.id ?? 'only', date, state: record });
+/** A value that a field of a routine, a step or the cycle settings had from `firstDay`. */
+export const edit = ({ type, record }, field, firstDay, fields) =>
+  change('edit', {
+    of: type,
+    key: record.id ?? 'only',
+    field,
+    value: record[field],
+    firstDay,
+    editedAt: record.updatedAt,
+    updatedAt: record.updatedAt,
+    ...fields,
+  });
 
 export const edited = ({ type, record }, seconds, fields) =>
   change(type, { ...record, ...fields, updatedAt: at(seconds) });
@@ -63,4 +73,13 @@ export const daysAgo = (days) => at(-days * 86_400).slice(0, 10);
 
 /** Pulled changes as they were sent. */
 export const unowned = (changes) =>
-  changes.map(({ type, record: { userId, ...record } }) => ({ type, record }));
+  changes.map(({ type, record: { userId, ...record }, stamps }) => ({ type, record, stamps }));
+
+/** A change in which only these fields are newer. */
+export const withFields = (original, seconds, fields) => ({
+  ...edited(original, seconds, fields),
+  stamps: {
+    '*': original.record.updatedAt,
+    ...Object.fromEntries(Object.keys(fields).map((field) => [field, at(seconds)])),
+  },
+});

@@ -12,9 +12,10 @@ export function ExportRow() {
 
   async function exportAll() {
     try {
-      const { isOffline, ...data } = await dispatch(collectExport());
+      const { data, failure } = await dispatch(collectExport());
       await saveExport(JSON.stringify(data));
-      if (isOffline) notify("You're offline, so the file has only what is on this device.");
+      const cause = failure?.code === 'offline' ? "You're offline" : 'The server had a fault';
+      if (failure) notify(`${cause}, so the file has only what is on this device.`);
     } catch (error) {
       notify(`The export failed. ${error.message}`);
     }

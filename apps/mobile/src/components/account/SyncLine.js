@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { size, space, themed } from '../../../styles';
-import { selectHasUnsynced } from '../../store/selectors/account';
+import { selectHasUnsynced, selectOutbox } from '../../store/selectors/account';
 import { Tappable } from '../common/Tappable';
 import { Text } from '../common/Text';
 
@@ -55,10 +55,10 @@ function Progress() {
 export function SyncLine() {
   const navigation = useNavigation();
   const trouble = useSelector(selectTrouble);
-  const hasRefused = useSelector((state) => Object.keys(state.outbox.refused).length > 0);
-  if (hasRefused) {
+  const hasRejected = useSelector((state) => selectOutbox(state).rejected.length > 0);
+  if (hasRejected) {
     return (
-      <Tappable onPress={() => navigation.navigate('RefusedChanges')}>
+      <Tappable onPress={() => navigation.navigate('SetAside')}>
         <Line>Some changes are only on this device. See why</Line>
       </Tappable>
     );

@@ -7,11 +7,11 @@ import { PagerTitle, Swipe } from '../common/Pager';
 import { MonthGrid } from './MonthGrid';
 
 /** The month that starts on `from`, with buttons and a swipe that lead to its neighbours. */
-export function MonthCard({ from, selected, onTurn, ...props }) {
+export function MonthCard({ from, selected, onPage, ...props }) {
   return (
     <Card flush style={styles.card}>
-      <PagerTitle title={monthAndYear(from)} unit="month" onTurn={onTurn} />
-      <Swipe onTurn={onTurn}>
+      <PagerTitle title={monthAndYear(from)} unit="month" onPage={onPage} />
+      <Swipe onPage={onPage}>
         <MonthGrid
           key={from}
           from={from}

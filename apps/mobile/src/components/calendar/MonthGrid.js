@@ -83,7 +83,7 @@ function PhaseLegend() {
 /** The month that starts on `from`. */
 export const MonthGrid = memo(function MonthGrid({ from, selected, today, onSelect }) {
   const { to } = monthOf(from);
-  const { days } = usePlannedDays(from, to, { mayLag: true });
+  const { days } = usePlannedDays(from, to);
   // While history loads, this keeps the legend's place, so that the list below does not jump.
   const hasPhases = useSelector(selectHasPhases);
 

@@ -1,10 +1,14 @@
-import { CATEGORY, optionsOf } from '../../text/labels';
+import { CATEGORY, optionsOf, labelIn } from '../../text/labels';
 import { Choice } from './Chips';
 import { FoldedCard } from './ListRow';
 
 export function CategoryCard({ value, onChange }) {
   return (
-    <FoldedCard icon={CATEGORY[value].icon} title="Category" summary={CATEGORY[value].label}>
+    <FoldedCard
+      icon={labelIn(CATEGORY, value).icon}
+      title="Category"
+      summary={labelIn(CATEGORY, value).label}
+    >
       <Choice
         label="Category"
         layout="pairs"

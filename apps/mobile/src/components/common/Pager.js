@@ -7,8 +7,8 @@ import { IconButton } from './Button';
 import { Row } from './Stack';
 import { Text } from './Text';
 
-/** Turns a page on a sideways swipe: `onTurn` gets -1 or 1. */
-export function Swipe({ onTurn, children }) {
+/** Changes the page on a sideways swipe: `onPage` gets -1 or 1. */
+export function Swipe({ onPage, children }) {
   const swipe = useMemo(
     () =>
       Gesture.Pan()
@@ -17,9 +17,9 @@ export function Swipe({ onTurn, children }) {
         .failOffsetY([-space.lg, space.lg])
         .onEnd(({ translationX }) => {
           host.ignoreClickAfterDrag();
-          if (Math.abs(translationX) > size.touch) onTurn(-Math.sign(translationX));
+          if (Math.abs(translationX) > size.touch) onPage(-Math.sign(translationX));
         }),
-    [onTurn],
+    [onPage],
   );
   return (
     <GestureHandlerRootView style={styles.swipe}>
@@ -31,14 +31,14 @@ export function Swipe({ onTurn, children }) {
 }
 
 /** The same by buttons. `unit` is what one page is, such as "month". */
-export function PagerTitle({ title, unit, onTurn }) {
+export function PagerTitle({ title, unit, onPage }) {
   return (
     <Row gap="none">
       <IconButton
         icon="chevron-back"
         tone="accentText"
         label={`Previous ${unit}`}
-        onPress={() => onTurn(-1)}
+        onPress={() => onPage(-1)}
       />
       <View aria-live="polite" style={styles.title}>
         <Text variant="heading" centered>
@@ -49,7 +49,7 @@ export function PagerTitle({ title, unit, onTurn }) {
         icon="chevron-forward"
         tone="accentText"
         label={`Next ${unit}`}
-        onPress={() => onTurn(1)}
+        onPress={() => onPage(1)}
       />
     </Row>
   );

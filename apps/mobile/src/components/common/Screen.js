@@ -12,10 +12,10 @@ import { Text } from './Text';
 const LONGEST_FIXED_TITLE = 24;
 
 /** A screen above the tabs: a back chevron, a centred title, and a `footer` that stays in view. */
-export function Screen({ title, footer, refusals = 0, children }) {
+export function Screen({ title, footer, failedSaves = 0, children }) {
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
-  const { form, scroller, content, ...listeners } = useFormScroll(refusals);
+  const { form, scroller, content, ...listeners } = useFormScroll(failedSaves);
   const titleScrolls = title.length > LONGEST_FIXED_TITLE;
   const header = (
     <Row gap="none" style={[pageStyles.column, styles.header]}>

@@ -6,9 +6,9 @@ import { useSelector } from 'react-redux';
 import { space } from '../../../styles';
 import { selectIsLocked } from '../../store/selectors/account';
 import { selectToday } from '../../store/selectors/plan';
-import { selectBucket } from '../../store/selectors/records';
+import { selectByKey } from '../../store/selectors/records';
 import { timeOfDay, weekdayAndDate } from '../../text/dates';
-import { CATEGORY, PHASE } from '../../text/labels';
+import { CATEGORY, PHASE, labelIn } from '../../text/labels';
 import { Badge, Card } from '../common/Card';
 import { IconDisc } from '../common/Icon';
 import { Row } from '../common/Stack';
@@ -24,7 +24,7 @@ const productNames = (ids, products) =>
 /** One routine's steps in one slot of one day. Each edit plans anew, so entries compare by value. */
 export const RoutineCard = memo(function RoutineCard({ entries, slot, date, phase, onOpen }) {
   const today = useSelector(selectToday);
-  const products = useSelector((state) => selectBucket(state, 'product'));
+  const products = useSelector((state) => selectByKey(state, 'product'));
   const { routine } = entries[0];
   const isLocked = useSelector(selectIsLocked);
   const time = !isLocked && slot === routine.timeSlot && reminderTimeOf(routine);
@@ -32,7 +32,7 @@ export const RoutineCard = memo(function RoutineCard({ entries, slot, date, phas
   return (
     <Card flush style={styles.card}>
       <Row style={styles.header}>
-        <IconDisc name={CATEGORY[routine.category].icon} small />
+        <IconDisc name={labelIn(CATEGORY, routine.category).icon} small />
         <Row gap="xs" wrap grow>
           <Text variant="label" tone="muted" level={3} style={styles.name}>
             {routine.name}

@@ -20,9 +20,7 @@ export const StepRow = memo(function StepRow(props) {
   const colors = useColors();
   const edit = useEdit();
   const [showsNote, setShowsNote] = useState(false);
-  const isDone = useSelector(
-    (state) => !isFuture && Boolean(selectLive(state, 'completion', { stepId, date })),
-  );
+  const isDone = useSelector((state) => Boolean(selectLive(state, 'completion', { stepId, date })));
 
   function toggle() {
     if (edit(toggleDone({ stepId, routineId, date }))) lightTap();

@@ -6,7 +6,7 @@ import { useEdit } from '../../hooks/useEdit';
 import { useProductSearch } from '../../hooks/useProductSearch';
 import { useServices } from '../../hooks/useServices';
 import { saveProduct } from '../../store/edits/products';
-import { selectBucket } from '../../store/selectors/records';
+import { selectByKey } from '../../store/selectors/records';
 import { folded } from '../../text/search';
 import { Button } from '../common/Button';
 import { Choice } from '../common/Chips';
@@ -19,7 +19,7 @@ const MOST_OFFERED = 8;
 export function ProductsCard({ productIds, category, query, isUnfinished, onQuery, onChange }) {
   const edit = useEdit();
   const { newId } = useServices();
-  const shelf = useSelector((state) => selectBucket(state, 'product'));
+  const shelf = useSelector((state) => selectByKey(state, 'product'));
 
   const [error, setError] = useState(null);
   const matches = useProductSearch(query);

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { whyNeverDue } from '@selfcare/planner';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { errorsWithin } from '../../forms/errors';
+import { isWaitingCopy } from '../../forms/copies';
+import { errorsWithin, hasErrors } from '../../forms/errors';
 import { fromExample } from '../../forms/examples';
 import {
   datesMovedAlong,
@@ -15,11 +16,11 @@ import {
 } from '../../forms/routineForm';
 import { useEdit } from '../../hooks/useEdit';
 import { useKeptState } from '../../hooks/useKeptState';
-import { useNotice } from '../../hooks/useNotice';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useRhythmQuestion } from '../../hooks/useRhythmQuestion';
 import { useServices } from '../../hooks/useServices';
-import { hasFields, isDraftEdited } from '../../store/edits/changedFields';
-import { saveRoutine } from '../../store/edits/routines';
+import { restoreRoutine, saveRoutine } from '../../store/edits/routines';
+import { isDraftEdited } from '../../store/selectors/draft';
 import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
 import { selectLive } from '../../store/selectors/records';
 import { draftChanged } from '../../store/slices/draft';
@@ -31,10 +32,12 @@ import { Choice } from '../common/Chips';
 import { Field } from '../common/Field';
 import { Screen } from '../common/Screen';
 import { SwitchRow } from '../common/Switch';
+import { Hint } from '../common/Text';
 import { TextField } from '../common/TextField';
 import { BoundsCard } from '../schedule/BoundsCard';
 import { SchedulePicker } from '../schedule/SchedulePicker';
 import { SchedulePreview } from '../schedule/SchedulePreview';
+import { AppliesFrom } from './AppliesFrom';
 import { ExamplePicker } from './ExamplePicker';
 import { PhasesCard } from './PhasesCard';
 import { ReminderCard } from './ReminderCard';
@@ -45,19 +48,19 @@ export function RoutineForm({ draft }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const edit = useEdit();
-  const notify = useNotice();
+  const withRhythm = useRhythmQuestion();
   const { newId } = useServices();
   const today = useSelector(selectToday);
   const cycleSettings = useSelector(selectCycleSettings);
   const [entry, setEntry] = useKeptState('entry', { text: '' });
-  const [refusals, setRefusals] = useState(0);
+  const [failedSaves, setFailedSaves] = useState(0);
   const leave = useLeaveGuard(isDraftEdited(draft) || entry.text.trim() !== '');
 
   const errors = routineErrors(routine);
   const { name: nameError, reminderTime: reminderError, ...timingErrors } = errors;
-  const isTimingValid = !hasFields(timingErrors);
+  const isTimingValid = !hasErrors(timingErrors);
   const movedAlong = datesMovedAlong(draft);
-  const isStored = useSelector((state) => Boolean(selectLive(state, 'routine', routine)));
+  const isDeleted = useSelector((state) => !isNew && !selectLive(state, 'routine', routine));
   const firstDay = firstDayFor(draft, today);
   const change = (fields) => dispatch(draftChanged({ routine: { ...routine, ...fields } }));
 
@@ -70,25 +73,32 @@ export function RoutineForm({ draft }) {
 
   function save() {
     const edited = { ...draft, routine: tidyRoutine(routine), steps: addSteps(entry.text) };
-    if (!edited.steps || !isDraftValid(edited)) return setRefusals(refusals + 1);
-    if (!edit(saveRoutine(edited))) return;
-    if (!isNew && !isStored)
-      notify('This routine was deleted on another device. Saving brought it back.');
-    leave(() => navigation.popTo('RoutineDetail', { routineId: routine.id }));
+    if (!edited.steps || !isDraftValid(edited)) return setFailedSaves(failedSaves + 1);
+    withRhythm(edited, (rhythm) => {
+      if (isDeleted && !edit(restoreRoutine(routine.id))) return;
+      if (!edit(saveRoutine({ ...edited, ...rhythm }))) return;
+      leave(() => navigation.popTo('RoutineDetail', { routineId: routine.id }));
+    });
   }
 
   return (
     <Screen
       title={isNew ? 'New routine' : 'Edit routine'}
-      refusals={refusals}
-      footer={<Button label="Save routine" onPress={save} />}
+      failedSaves={failedSaves}
+      footer={
+        <>
+          {isDeleted && <Hint centered>This routine was deleted on another device.</Hint>}
+          {!isNew && !isWaitingCopy(draft.original.routine) && <AppliesFrom draft={draft} />}
+          <Button label={isDeleted ? 'Restore and save' : 'Save routine'} onPress={save} />
+        </>
+      }
     >
       <Card>
         <TextField
           label="Name"
           placeholder="Evening skincare"
           value={routine.name}
-          error={(refusals > 0 || routine.name.trim() !== '') && nameError}
+          error={(failedSaves > 0 || routine.name.trim() !== '') && nameError}
           onChange={(name) => change({ name })}
         />
         {isNew && steps.length === 0 && (
@@ -123,6 +133,7 @@ export function RoutineForm({ draft }) {
         <Field label="How often" gap="md">
           <SchedulePicker
             schedule={routine.defaultSchedule}
+            saved={draft.original.routine.defaultSchedule}
             errors={errorsWithin(errors, 'defaultSchedule')}
             firstDay={firstDay}
             onChange={(defaultSchedule) => change({ defaultSchedule })}

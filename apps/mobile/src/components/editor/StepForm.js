@@ -1,3 +1,5 @@
+import { changedFields } from '@selfcare/records';
+import isEmpty from 'lodash/isEmpty';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { errorsWithin, hasErrors } from '../../forms/errors';
@@ -10,7 +12,6 @@ import {
 } from '../../forms/routineForm';
 import { useKeptState } from '../../hooks/useKeptState';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { changedFields, hasFields } from '../../store/edits/changedFields';
 import { selectToday } from '../../store/selectors/plan';
 import { draftChanged } from '../../store/slices/draft';
 import { SLOT, SLOT_OPTIONS } from '../../text/labels';
@@ -32,10 +33,10 @@ export function StepForm({ draft, opened }) {
   const dispatch = useDispatch();
   const today = useSelector(selectToday);
   const [step, setStep] = useKeptState('step', opened);
-  const [refusals, setRefusals] = useState(0);
+  const [failedSaves, setFailedSaves] = useState(0);
   const [productQuery, setProductQuery] = useKeptState('productQuery', '');
   const hasTypedProduct = productQuery.trim() !== '';
-  const leave = useLeaveGuard(hasFields(changedFields(opened, step)) || hasTypedProduct);
+  const leave = useLeaveGuard(!isEmpty(changedFields(opened, step)) || hasTypedProduct);
 
   const errors = stepErrors(routine.id, step);
   const { title, note, ...ownTimingErrors } = errors;
@@ -48,14 +49,14 @@ export function StepForm({ draft, opened }) {
   }
 
   function save() {
-    if (hasErrors(errors) || hasTypedProduct) return setRefusals(refusals + 1);
+    if (hasErrors(errors) || hasTypedProduct) return setFailedSaves(failedSaves + 1);
     finish(steps.map((each) => (each.id === step.id ? tidyStep(step) : each)));
   }
 
   return (
     <Screen
       title="Edit step"
-      refusals={refusals}
+      failedSaves={failedSaves}
       footer={<Button label="Save step" onPress={save} />}
     >
       <Card>
@@ -70,6 +71,7 @@ export function StepForm({ draft, opened }) {
       <StepScheduleCard
         routine={routine}
         step={step}
+        saved={draft.original.steps.find(({ id }) => id === step.id)?.scheduleOverride}
         errors={errorsWithin(errors, 'scheduleOverride')}
         hasPreview={!hasErrors({ ...ownTimingErrors, ...routineTimingErrors })}
         firstDay={firstDayFor({ ...draft, step }, today)}
@@ -97,7 +99,7 @@ export function StepForm({ draft, opened }) {
       <ProductsCard
         query={productQuery}
         onQuery={setProductQuery}
-        isUnfinished={refusals > 0 && hasTypedProduct}
+        isUnfinished={failedSaves > 0 && hasTypedProduct}
         productIds={step.productIds}
         category={routine.category}
         onChange={(productIds) => change({ productIds })}

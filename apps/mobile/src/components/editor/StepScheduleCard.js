@@ -11,7 +11,7 @@ const SOURCES = [
   { value: true, label: 'Custom' },
 ];
 
-export function StepScheduleCard({ routine, step, errors, hasPreview, firstDay, onChange }) {
+export function StepScheduleCard({ routine, step, hasPreview, onChange, ...picker }) {
   const { scheduleOverride } = step;
   const [lastOwn, setLastOwn] = useState(routine.defaultSchedule);
 
@@ -39,12 +39,7 @@ export function StepScheduleCard({ routine, step, errors, hasPreview, firstDay, 
           {scheduleOverride && (
             <>
               <Divider />
-              <SchedulePicker
-                schedule={scheduleOverride}
-                errors={errors}
-                firstDay={firstDay}
-                onChange={onChange}
-              />
+              <SchedulePicker schedule={scheduleOverride} {...picker} onChange={onChange} />
             </>
           )}
         </>

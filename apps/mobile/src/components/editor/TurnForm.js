@@ -58,33 +58,43 @@ export function TurnForm({ draft }) {
     () => readTurn(steps) ?? { startDate: firstDayFor(draft, today), parts: [] },
   );
   const [turn, setTurn] = useKeptState('turn', opened);
-  const [refusals, setRefusals] = useState(0);
+  const [placed, setPlaced] = useKeptState('placedTurn', opened);
+  const [failedSaves, setFailedSaves] = useState(0);
   const leave = useLeaveGuard(turn !== opened);
 
   const errors = turnErrors(turn);
   const { startDate, endDate } = routineErrors(routine);
   const memberIds = turn.parts.map(({ stepId }) => stepId).filter(Boolean);
-  const setParts = (parts) => setTurn(withParts(opened, turn, parts, today));
-  const shift = (days) => setTurn({ ...turn, startDate: addDays(turn.startDate, days) });
+  const isRunning = draft.original.steps.some(isInTurn);
+  const setParts = (parts) =>
+    setTurn(isRunning ? withParts(placed, parts, today) : { ...turn, parts });
+
+  function place(date) {
+    const moved = { ...turn, startDate: date };
+    setTurn(moved);
+    setPlaced(moved);
+  }
+
+  const shift = (days) => place(addDays(turn.startDate, days));
 
   function finish(chosen) {
     dispatch(draftChanged({ steps: applyTurn(steps, chosen) }));
     leave();
   }
 
-  const save = () => (hasErrors(errors) ? setRefusals(refusals + 1) : finish(turn));
+  const save = () => (hasErrors(errors) ? setFailedSaves(failedSaves + 1) : finish(turn));
 
   return (
     <Screen
       title="Take turns"
-      refusals={refusals}
+      failedSaves={failedSaves}
       footer={<Button label="Save turn" onPress={save} />}
     >
       <Card>
         <Field
           label="Which steps take turns?"
           hint="Tap them in order. Each gets days of its own, and the other steps stay as they are."
-          error={refusals > 0 && errors.parts}
+          error={failedSaves > 0 && errors.parts}
         >
           <Choice
             label="Steps that take turns"
@@ -118,7 +128,7 @@ export function TurnForm({ draft }) {
               label="First day"
               value={turn.startDate}
               error={errors.startDate}
-              onChange={(date) => setTurn({ ...turn, startDate: date })}
+              onChange={place}
             />
             <Row gap="sm" wrap>
               <Button

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { selectHasPhases, selectToday } from '../../store/selectors/plan';
-import { CATEGORY } from '../../text/labels';
+import { CATEGORY, labelIn } from '../../text/labels';
 import { describeBounds, describeDays, describePhases, describeSlots } from '../../text/schedules';
 import { dotted } from '../../text/words';
 import { Stack } from '../common/Stack';
@@ -14,7 +14,7 @@ export function RoutineFacts({ routine, steps, children }) {
   return (
     <Stack gap="hair" grow>
       <Text variant="strong">
-        {dotted(CATEGORY[routine.category].label, describeSlots(routine, steps))}
+        {dotted(labelIn(CATEGORY, routine.category).label, describeSlots(routine, steps))}
       </Text>
       <Hint>{describeDays(routine, steps)}</Hint>
       {limits ? <Hint>{limits}</Hint> : null}

@@ -54,7 +54,7 @@ export const RoutineRow = memo(function RoutineRow({ routine, actions }) {
       <Switch
         label={name}
         value={routine.isActive}
-        onChange={(isOn) => actions.setActive(id, isOn)}
+        onChange={(isOn) => actions.setActive({ routine, steps }, isOn)}
       />
       <IconButton icon="ellipsis-vertical" label={`Actions for ${name}`} onPress={offerActions} />
     </Card>

@@ -1,19 +1,30 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { whyNotToday } from '@selfcare/planner';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
+import { isWaitingCopy } from '../../forms/copies';
+import { selectPlanInput } from '../../store/selectors/plan';
 import { describeAbsence } from '../../text/schedules';
 import { Text } from '../common/Text';
 
-/** Why a routine is not on Today. Nothing if it is. */
+function statusOf(routine, steps, { cycleSettings, edits, today }) {
+  if (isWaitingCopy(routine)) return 'Switched off. It starts when you switch it on.';
+  if (edits.some(({ routineId, firstDay }) => routineId === routine.id && firstDay > today)) {
+    return 'Your latest changes apply from tomorrow';
+  }
+  const absence = whyNotToday({ routine, steps, cycleSettings }, today);
+  if (!routine.isActive && absence?.reason !== 'ended') return 'Switched off';
+  return absence && describeAbsence(absence, today);
+}
+
+/** Why Today does not show a routine as it stands here. Nothing if it does. */
 export function RoutineStatus({ routine, steps }) {
-  const cycleSettings = useSelector(selectCycleSettings);
-  const today = useSelector(selectToday);
-  const status = useMemo(() => {
-    const absence = whyNotToday({ routine, steps, cycleSettings }, today);
-    if (!routine.isActive && absence?.reason !== 'ended') return 'Switched off';
-    return absence && describeAbsence(absence, today);
-  }, [cycleSettings, routine, steps, today]);
+  const status = useSelector(
+    useMemo(
+      () => createSelector(selectPlanInput, (input) => statusOf(routine, steps, input)),
+      [routine, steps],
+    ),
+  );
   if (!status) return null;
   return (
     <Text variant="label" tone="accentText">

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { addDays, nextDates } from '@selfcare/planner';
+import { addDays, nextPlannedDate } from '@selfcare/planner';
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useLoaded } from '../../hooks/useTask';
-import { readLastDone } from '../../store/device/doneDays';
-import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
-import { selectBucket } from '../../store/selectors/records';
+import { readLastDone } from '../../store/device/lastDone';
+import { selectPlanInput, selectToday } from '../../store/selectors/plan';
+import { selectByKey } from '../../store/selectors/records';
 import { relativeDate } from '../../text/dates';
 import { describeNextDate, describeRun, describeStep } from '../../text/schedules';
 import { dotted } from '../../text/words';
@@ -43,9 +43,8 @@ export function StepSummary({ routine, step, dates, products }) {
 
 export function StepDetails({ routine, steps }) {
   const dispatch = useDispatch();
-  const today = useSelector(selectToday);
-  const cycleSettings = useSelector(selectCycleSettings);
-  const shelf = useSelector((state) => selectBucket(state, 'product'));
+  const { today, cycleSettings, edits } = useSelector(selectPlanInput);
+  const shelf = useSelector((state) => selectByKey(state, 'product'));
   const read = useCallback(
     () => dispatch(readLastDone(steps.map(({ id }) => id))),
     [dispatch, steps],
@@ -55,7 +54,10 @@ export function StepDetails({ routine, steps }) {
   function datesOf(step) {
     const last = lastDone?.[step.id];
     const from = last === today ? addDays(today, 1) : today;
-    const [next] = nextDates({ routine, step, cycleSettings }, from, 1);
+    const next = nextPlannedDate(
+      { routines: [routine], steps: [step], cycleSettings, edits },
+      from,
+    );
     return dotted(
       routine.isActive && (next ? describeNextDate(next, today) : 'Not due again'),
       last && `Last done ${relativeDate(last, today)}`,

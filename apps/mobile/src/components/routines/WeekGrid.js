@@ -12,6 +12,7 @@ import {
   textWidth,
   themed,
 } from '../../../styles';
+import { isWaitingCopy } from '../../forms/copies';
 import { usePlannedDays } from '../../hooks/usePlannedDays';
 import { selectToday } from '../../store/selectors/plan';
 import { dateRange, dayOfMonth, shortWeekday, weekdayAndDate } from '../../text/dates';
@@ -42,15 +43,19 @@ export function WeekGrid({ routine, steps }) {
   const styles = useStyles();
   const today = useSelector(selectToday);
   const [week, setWeek] = useState(0);
-  const turn = useCallback((by) => setWeek((shown) => shown + by), []);
+  const page = useCallback((by) => setWeek((shown) => shown + by), []);
   const dates = datesFrom(addDays(today, week * WEEK), WEEK);
   const [from, to] = [dates[0], dates.at(-1)];
   const isPreview = !routine.isActive && week >= 0;
   const planned = useMemo(
-    () => (isPreview ? { ...routine, isActive: true } : routine),
-    [isPreview, routine],
+    () => ({
+      routines: [isPreview ? { ...routine, isActive: true } : routine],
+      // Its steps have been moved to the dates that they would have today.
+      ...(isWaitingCopy(routine) && { steps }),
+    }),
+    [isPreview, routine, steps],
   );
-  const { days, error, reload } = usePlannedDays(from, to, { routine: planned });
+  const { days, error, reload } = usePlannedDays(from, to, planned);
   if (error) return <Failure error={error} onRetry={reload} />;
   const spoken = (row) =>
     `${row.title}: ${listed(row.dates.map((date) => weekdayAndDate(date, today))) || 'no day this week'}`;
@@ -60,14 +65,14 @@ export function WeekGrid({ routine, steps }) {
       <PagerTitle
         title={week === 0 ? 'Next 7 days' : dateRange({ from, to }, today)}
         unit="week"
-        onTurn={turn}
+        onPage={page}
       />
       {isPreview && (
         <Hint centered style={styles.remark}>
           As it would be if switched on
         </Hint>
       )}
-      <Swipe onTurn={turn}>
+      <Swipe onPage={page}>
         <Row aria-hidden gap="none" style={styles.row}>
           <View style={styles.name} />
           <Row gap="none" style={[styles.panel, styles.panelTop]}>

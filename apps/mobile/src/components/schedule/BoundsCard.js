@@ -26,7 +26,7 @@ export function BoundsCard({ record, errors, unbounded, onStart, onEnd, children
         label="End date"
         hint={
           record.endDate < today &&
-          'An edit applies from today, so earlier days keep the steps that they had.'
+          'Past days keep their steps, unless you apply this change from an earlier day.'
         }
         optional
         value={record.endDate}

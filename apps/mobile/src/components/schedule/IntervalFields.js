@@ -1,5 +1,8 @@
 import { RANGES } from '@selfcare/records';
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { keepingPlace } from '../../forms/routineForm';
+import { selectToday } from '../../store/selectors/plan';
 import { DateField } from '../common/DateField';
 import { NumberField } from '../common/NumberField';
 import { SwitchRow } from '../common/Switch';
@@ -49,10 +52,22 @@ function RunFields({ schedule, onChange }) {
   );
 }
 
-export function IntervalFields({ schedule, errors, onChange }) {
+/** `isRunning` says that this pattern is saved, so that today must keep its place in it. */
+export function IntervalFields({ schedule, errors, isRunning, onChange }) {
+  const today = useSelector(selectToday);
+  // The pattern as it was when its first day was last chosen.
+  const [placed, setPlaced] = useState(schedule);
   const [hasRuns, setHasRuns] = useState(schedule.daysOn > 1);
 
   const [lastDaysOn, setLastDaysOn] = useState(null);
+
+  const changeLength = (fields) =>
+    onChange(isRunning ? keepingPlace(placed, fields, today) : fields);
+
+  function place(anchorDate) {
+    setPlaced({ ...schedule, anchorDate });
+    onChange({ anchorDate });
+  }
 
   function switchRuns(isOn) {
     setHasRuns(isOn);
@@ -62,7 +77,7 @@ export function IntervalFields({ schedule, errors, onChange }) {
       maximum,
       Math.max(minimum, Number(schedule.intervalDays) || minimum),
     );
-    onChange({
+    changeLength({
       daysOn: isOn && isRun(lastDaysOn) && lastDaysOn < intervalDays ? lastDaysOn : null,
       intervalDays,
     });
@@ -71,7 +86,7 @@ export function IntervalFields({ schedule, errors, onChange }) {
   return (
     <>
       {hasRuns ? (
-        <RunFields schedule={schedule} onChange={onChange} />
+        <RunFields schedule={schedule} onChange={changeLength} />
       ) : (
         <NumberField
           label="Repeat interval"
@@ -79,7 +94,7 @@ export function IntervalFields({ schedule, errors, onChange }) {
           range={RANGES.intervalDays}
           value={schedule.intervalDays}
           error={errors.intervalDays}
-          onChange={(intervalDays) => onChange({ intervalDays })}
+          onChange={(intervalDays) => changeLength({ intervalDays })}
         />
       )}
       <SwitchRow
@@ -92,7 +107,7 @@ export function IntervalFields({ schedule, errors, onChange }) {
         label="First day"
         value={schedule.anchorDate}
         error={errors.anchorDate}
-        onChange={(anchorDate) => onChange({ anchorDate })}
+        onChange={place}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { weekdaysOf } from '@selfcare/planner';
+import { spreadOverWeek } from '@selfcare/planner';
 import { RANGES } from '@selfcare/records';
 import { useState } from 'react';
 import { newSchedule } from '../../forms/routineForm';
@@ -13,8 +13,8 @@ const TIMES = Array.from({ length: RANGES.timesPerWeek.maximum }, (_, i) => ({
   label: `${i + 1}×`,
 }));
 
-/** For routines and steps alike. `firstDay` is where a new pattern begins. */
-export function SchedulePicker({ schedule, errors, firstDay, onChange }) {
+/** For routines and steps alike. `saved` is the stored schedule; a new pattern begins on `firstDay`. */
+export function SchedulePicker({ schedule, saved, errors, firstDay, onChange }) {
   const change = (fields) => onChange({ ...schedule, ...fields });
   // A look at another kind must not wipe a pattern that took work to enter.
   const [setAside, putAside] = useState({});
@@ -53,13 +53,21 @@ export function SchedulePicker({ schedule, errors, firstDay, onChange }) {
             label="Choose the days myself"
             tone="plain"
             onPress={() =>
-              onChange({ ...newSchedule('weekdays', firstDay), weekdays: weekdaysOf(schedule) })
+              onChange({
+                ...newSchedule('weekdays', firstDay),
+                weekdays: spreadOverWeek(schedule.timesPerWeek),
+              })
             }
           />
         </>
       )}
       {schedule.kind === 'everyNDays' && (
-        <IntervalFields schedule={schedule} errors={errors} onChange={change} />
+        <IntervalFields
+          schedule={schedule}
+          errors={errors}
+          isRunning={saved?.kind === schedule.kind}
+          onChange={change}
+        />
       )}
     </>
   );

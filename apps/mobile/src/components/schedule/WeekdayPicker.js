@@ -12,13 +12,13 @@ const FITTED = fitting('label', 3.6);
 
 export function WeekdayPicker({ value, error, onChange }) {
   const styles = useStyles();
-  const { wasRefused } = useContext(FormContext);
+  const { hasSaveFailed } = useContext(FormContext);
   const toggle = (weekday) =>
     onChange(
       value.includes(weekday) ? value.filter((day) => day !== weekday) : [...value, weekday].sort(),
     );
   return (
-    <Field hint={value.length === 0 && 'Choose one or more days.'} error={wasRefused && error}>
+    <Field hint={value.length === 0 && 'Choose one or more days.'} error={hasSaveFailed && error}>
       <Row role="group" aria-label="Days of the week" gap="hair">
         {weekFrom(firstWeekday()).map(({ weekday, short, long }) => {
           const isChosen = value.includes(weekday);

@@ -1,6 +1,7 @@
 import { addDays, addMonths, hasEntries, isCalendarDate, monthOf } from '@selfcare/planner';
 import { useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { OnceArrived } from '../../components/account/OnceArrived';
 import { MonthCard } from '../../components/calendar/MonthCard';
 import { Chip } from '../../components/common/Chips';
 import { Failure, Message } from '../../components/common/Message';
@@ -22,7 +23,7 @@ function BrowsedMonth({ picked, today, onSelect }) {
   if (paged.picked !== picked) setPaged({ picked, month: null });
   const home = monthOf(selected).from;
   const month = paged.month ?? home;
-  const turn = useCallback(
+  const page = useCallback(
     (by) =>
       setPaged((held) => {
         const next = addMonths(held.month ?? home, by);
@@ -43,7 +44,7 @@ function BrowsedMonth({ picked, today, onSelect }) {
           <Chip label="Back to today" onPress={showToday} />
         )}
       </TabTitle>
-      <MonthCard from={month} selected={selected} today={today} onSelect={onSelect} onTurn={turn} />
+      <MonthCard from={month} selected={selected} today={today} onSelect={onSelect} onPage={page} />
     </>
   );
 }
@@ -88,7 +89,11 @@ export function CalendarScreen({ navigation, route }) {
           <Failure error={error} onRetry={reload} />
         ) : (
           day &&
-          !hasEntries(day) && <Message icon="cafe-outline" title="Nothing planned on this day" />
+          !hasEntries(day) && (
+            <OnceArrived>
+              <Message icon="cafe-outline" title="Nothing planned on this day" />
+            </OnceArrived>
+          )
         )
       }
     />

@@ -10,6 +10,7 @@ import { CycleSummary } from '../../components/cycle/CycleSummary';
 import { LastStartForm } from '../../components/cycle/LastStartForm';
 import { LogPeriodSheet } from '../../components/cycle/LogPeriodSheet';
 import { useConfirm } from '../../hooks/useDialog';
+import { useEdit } from '../../hooks/useEdit';
 import { useNotice } from '../../hooks/useNotice';
 import { changeCycleSettings, eraseCycleData } from '../../store/edits/cycle';
 import { selectCycleSettings, selectPeriods, selectToday } from '../../store/selectors/plan';
@@ -23,6 +24,7 @@ const ERASURE = {
 
 export function CycleScreen() {
   const dispatch = useDispatch();
+  const edit = useEdit();
   const confirm = useConfirm();
   const notify = useNotice();
   const settings = useSelector(selectCycleSettings);
@@ -45,7 +47,7 @@ export function CycleScreen() {
           label="Track my cycle"
           description={!isOn && 'Show routines only in the phases you choose'}
           value={isOn}
-          onChange={(enabled) => dispatch(changeCycleSettings({ enabled }))}
+          onChange={(enabled) => edit(changeCycleSettings({ enabled }))}
         />
       </Card>
       {isOn && settings.lastPeriodStart && (

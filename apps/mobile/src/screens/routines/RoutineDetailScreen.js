@@ -37,7 +37,7 @@ export function RoutineDetailScreen({ navigation, route }) {
           <Switch
             label="Active"
             value={routine.isActive}
-            onChange={(isOn) => actions.setActive(routineId, isOn)}
+            onChange={(isOn) => actions.setActive(whole, isOn)}
           />
         </Row>
       </Card>

@@ -3,6 +3,7 @@ import { CATEGORIES } from '@selfcare/records';
 import groupBy from 'lodash/groupBy';
 import { useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { OnceArrived } from '../../components/account/OnceArrived';
 import { AddButton, Button } from '../../components/common/Button';
 import { SectionTitle } from '../../components/common/Card';
 import { CategoryFilter, categoryInUse } from '../../components/common/CategoryFilter';
@@ -11,16 +12,17 @@ import { ListPage, TabTitle } from '../../components/common/Page';
 import { RoutineRow } from '../../components/routines/RoutineRow';
 import { useRoutineActions } from '../../hooks/useRoutineActions';
 import { selectRoutines } from '../../store/selectors/records';
-import { CATEGORY } from '../../text/labels';
+import { CATEGORY, labelIn } from '../../text/labels';
 
 function listItems(routines, only) {
   const groups = groupBy([...routines].sort(oldestFirst), ({ category }) => category);
-  return CATEGORIES.filter((category) => groups[category] && (!only || category === only)).flatMap(
-    (category) => [
-      { key: category, category: CATEGORY[category] },
+  const categories = [...new Set([...CATEGORIES, ...Object.keys(groups)])];
+  return categories
+    .filter((category) => groups[category] && (!only || category === only))
+    .flatMap((category) => [
+      { key: category, category: labelIn(CATEGORY, category) },
       ...groups[category].map((routine) => ({ key: routine.id, routine })),
-    ],
-  );
+    ]);
 }
 
 export function RoutinesScreen() {
@@ -51,13 +53,15 @@ export function RoutinesScreen() {
       renderItem={renderItem}
       footer={
         routines.length === 0 && (
-          <Message
-            icon="list-outline"
-            title="No routines yet"
-            text="Write your own, or start from an example."
-          >
-            <Button label="Create routine" onPress={actions.create} />
-          </Message>
+          <OnceArrived>
+            <Message
+              icon="list-outline"
+              title="No routines yet"
+              text="Write your own, or start from an example."
+            >
+              <Button label="Create routine" onPress={actions.create} />
+            </Message>
+          </OnceArrived>
         )
       }
       floating={<AddButton label="New routine" onPress={actions.create} />}

@@ -64,6 +64,13 @@ export function SettingsScreen({ navigation }) {
               onPress={() => navigation.navigate('Links')}
             />
             <Divider />
+            <ListRow
+              icon="trash-outline"
+              title="Recently deleted"
+              description="Restore a routine or a product"
+              onPress={() => navigation.navigate('RecentlyDeleted')}
+            />
+            <Divider />
             <ExportRow />
           </Card>
           <LeaveCard />

@@ -16,10 +16,10 @@ import { useGate } from '../../hooks/useGate';
 import { useLoaded } from '../../hooks/useTask';
 import { host } from '../../services/host';
 import { callApi } from '../../store/account';
-import { addSharedRoutine } from '../../store/edits/routines';
+import { addSharedRoutine } from '../../store/edits/copies';
 import { selectToday } from '../../store/selectors/plan';
 import { selectRoutines } from '../../store/selectors/records';
-import { CATEGORY } from '../../text/labels';
+import { CATEGORY, labelIn } from '../../text/labels';
 import { describeDates } from '../../text/schedules';
 
 const DATES_SHOWN = 3;
@@ -38,7 +38,7 @@ function SharedRoutine({ share }) {
           </Text>
         </Stack>
         <Row>
-          <IconDisc name={CATEGORY[routine.category].icon} />
+          <IconDisc name={labelIn(CATEGORY, routine.category).icon} />
           <RoutineFacts routine={routine} steps={steps} />
         </Row>
       </Card>

@@ -6,31 +6,27 @@ import { Missing } from '../../components/common/Missing';
 import { Screen } from '../../components/common/Screen';
 import { Hint, Text } from '../../components/common/Text';
 import { Stars } from '../../components/shelf/Rating';
-import { useConfirm } from '../../hooks/useDialog';
-import { useEdit } from '../../hooks/useEdit';
+import { useDeletion } from '../../hooks/useDeletion';
 import { deleteProduct } from '../../store/edits/products';
 import { selectLive, selectProductUses } from '../../store/selectors/records';
-import { CATEGORY, PRODUCT_STATUS } from '../../text/labels';
+import { CATEGORY, PRODUCT_STATUS, labelIn } from '../../text/labels';
 import { dotted } from '../../text/words';
 
 export function ProductDetailScreen({ navigation, route }) {
   const { productId } = route.params;
-  const edit = useEdit();
-  const confirm = useConfirm();
+  const deleteWithUndo = useDeletion();
   const product = useSelector((state) => selectLive(state, 'product', { id: productId }));
   const uses = useSelector((state) => selectProductUses(state, productId));
   if (!product) return <Missing what="product" />;
 
-  async function remove() {
-    const question = {
-      title: `Delete “${product.name}”?`,
-      message: 'It is also untagged from your steps.',
-      action: 'Delete product',
-    };
-    if (!(await confirm(question))) return;
-    navigation.goBack();
-    edit(deleteProduct(productId));
-  }
+  const remove = () =>
+    deleteWithUndo({
+      what: 'product',
+      name: product.name,
+      effect: 'It is also untagged from your steps.',
+      thunk: deleteProduct(productId),
+      leave: navigation.goBack,
+    });
 
   return (
     <Screen
@@ -41,7 +37,10 @@ export function ProductDetailScreen({ navigation, route }) {
     >
       <Card gap="sm">
         <Text variant="strong">
-          {dotted(CATEGORY[product.category].label, PRODUCT_STATUS[product.status].label)}
+          {dotted(
+            labelIn(CATEGORY, product.category).label,
+            labelIn(PRODUCT_STATUS, product.status).label,
+          )}
         </Text>
         {product.brand ? <Hint>By {product.brand}</Hint> : null}
         <Stars rating={product.rating} scale="md" />
@@ -53,7 +52,7 @@ export function ProductDetailScreen({ navigation, route }) {
         {uses.map(({ routine, step }) => (
           <ListRow
             key={step.id}
-            icon={CATEGORY[routine.category].icon}
+            icon={labelIn(CATEGORY, routine.category).icon}
             title={step.title}
             description={routine.name}
             onPress={() => navigation.navigate('RoutineDetail', { routineId: routine.id })}

@@ -1,3 +1,5 @@
+import { changedFields } from '@selfcare/records';
+import isEmpty from 'lodash/isEmpty';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
@@ -6,6 +8,7 @@ import { CategoryCard } from '../../components/common/CategoryCard';
 import { Choice } from '../../components/common/Chips';
 import { Field } from '../../components/common/Field';
 import { Screen } from '../../components/common/Screen';
+import { Hint } from '../../components/common/Text';
 import { TextField } from '../../components/common/TextField';
 import { RatingField } from '../../components/shelf/Rating';
 import { hasErrors } from '../../forms/errors';
@@ -15,8 +18,7 @@ import { useKeptState } from '../../hooks/useKeptState';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useNotice } from '../../hooks/useNotice';
 import { useServices } from '../../hooks/useServices';
-import { changedFields, hasFields } from '../../store/edits/changedFields';
-import { saveProduct } from '../../store/edits/products';
+import { restoreProduct, saveProduct } from '../../store/edits/products';
 import { selectLive } from '../../store/selectors/records';
 import { optionsOf, PRODUCT_STATUS } from '../../text/labels';
 
@@ -28,28 +30,36 @@ export function ProductEditorScreen({ route }) {
     selectLive(state, 'product', { id: route.params?.productId }),
   );
   const [opened] = useState(() => stored ?? newProduct(newId()));
+  const [isNew] = useState(!stored);
+  const isDeleted = !isNew && !stored;
   const [typed, setTyped] = useKeptState('product', {});
   const product = { ...opened, ...typed };
-  const [refusals, setRefusals] = useState(0);
-  const leave = useLeaveGuard(hasFields(changedFields(opened, product)));
-  const errors = refusals > 0 ? productErrors(product) : {};
+  const [failedSaves, setFailedSaves] = useState(0);
+  const leave = useLeaveGuard(!isEmpty(changedFields(opened, product)));
+  const errors = failedSaves > 0 ? productErrors(product) : {};
   const field = (name) => ({
     value: product[name],
     onChange: (value) => setTyped({ ...typed, [name]: value }),
   });
 
   function save() {
-    if (hasErrors(productErrors(product))) return setRefusals(refusals + 1);
+    if (hasErrors(productErrors(product))) return setFailedSaves(failedSaves + 1);
+    if (isDeleted && !edit(restoreProduct(product.id))) return;
     if (!edit(saveProduct(tidyProduct(product), opened))) return;
-    if (!stored) notify('Added to your shelf');
+    if (isNew) notify('Added to your shelf');
     leave();
   }
 
   return (
     <Screen
-      title={stored ? 'Edit product' : 'New product'}
-      refusals={refusals}
-      footer={<Button label="Save product" onPress={save} />}
+      title={isNew ? 'New product' : 'Edit product'}
+      failedSaves={failedSaves}
+      footer={
+        <>
+          {isDeleted && <Hint centered>This product was deleted on another device.</Hint>}
+          <Button label={isDeleted ? 'Restore and save' : 'Save product'} onPress={save} />
+        </>
+      }
     >
       <Card>
         <TextField label="Name" error={errors.name} {...field('name')} />

@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { OnceArrived } from '../../components/account/OnceArrived';
 import { AddButton, Button } from '../../components/common/Button';
 import { CategoryFilter, categoryInUse } from '../../components/common/CategoryFilter';
 import { Message } from '../../components/common/Message';
@@ -76,7 +77,7 @@ export function ShelfScreen({ navigation }) {
       }
       items={items}
       renderItem={renderItem}
-      footer={items.length === 0 && whenEmpty}
+      footer={items.length === 0 && <OnceArrived what="products">{whenEmpty}</OnceArrived>}
       floating={<AddButton label="New product" onPress={add} />}
     />
   );

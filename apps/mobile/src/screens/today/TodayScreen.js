@@ -1,6 +1,7 @@
 import { hasEntries } from '@selfcare/planner';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
+import { OnceArrived } from '../../components/account/OnceArrived';
 import { AddButton } from '../../components/common/Button';
 import { Chip } from '../../components/common/Chips';
 import { Failure } from '../../components/common/Message';
@@ -9,8 +10,8 @@ import { Row } from '../../components/common/Stack';
 import { PhaseChip } from '../../components/cycle/PhaseChip';
 import { dayItems, renderDayItem, slotItems } from '../../components/day/dayItems';
 import { PasswordOffer, TrialLine } from '../../components/today/AccountNotices';
+import { DataNotices } from '../../components/today/DataNotices';
 import { EmptyToday } from '../../components/today/EmptyToday';
-import { FirstSync } from '../../components/today/FirstSync';
 import { Greeting } from '../../components/today/Greeting';
 import { LeftDrafts } from '../../components/today/LeftDrafts';
 import { useLastEvening } from '../../hooks/useLastEvening';
@@ -23,7 +24,6 @@ import { weekdayAndDate } from '../../text/dates';
 export function TodayScreen() {
   const { create, open } = useRoutineActions();
   const today = useSelector(selectToday);
-  const hasSynced = useSelector((state) => state.sync.checkpoint.hasCurrent);
   const { days, error, reload } = usePlannedDays(today, today);
   const day = days?.[0];
   const lastEvening = useLastEvening(today);
@@ -37,7 +37,11 @@ export function TodayScreen() {
     ];
   }, [lastEvening, open, shown, today]);
 
-  const whenEmpty = hasSynced ? <EmptyToday onCreate={create} /> : <FirstSync />;
+  const whenEmpty = (
+    <OnceArrived>
+      <EmptyToday onCreate={create} />
+    </OnceArrived>
+  );
   return (
     <ListPage
       // A new day starts at its top.
@@ -48,6 +52,7 @@ export function TodayScreen() {
           <PhaseChip />
           <TrialLine />
           <PasswordOffer />
+          <DataNotices />
           <LeftDrafts />
           {skipTo && (
             <Row>

@@ -1,26 +1,37 @@
+import { nameOf, TYPES } from '@selfcare/records';
 import pLimit from 'p-limit';
-import { createPersistoid, getStoredState } from 'redux-persist';
-import { storedObject } from './storedShape.js';
+import { createOutboxKeeper } from './outboxRows.js';
+import { isDamage, readValue, rowOf, startingWith, storedChange, valueIn } from './rows.js';
 
 export const CHECKPOINT = 'checkpoint';
 export const DRAFTS = 'drafts';
-const OUTBOX = 'outbox';
+export const DELETED_ELSEWHERE = 'deletedElsewhere';
+export const RECORDS = 'record/';
+export const OUTBOX = 'outbox/';
 
-const prefixOf = (userId) => `user/${userId}/`;
+export const prefixOf = (userId) => `user/${userId}/`;
 
-async function keysOf(storage, userId) {
-  return (await storage.keys()).filter((key) => key.startsWith(prefixOf(userId)));
+export const eraseAccountDisk = (storage, userId) =>
+  storage.write({ remove: [startingWith(prefixOf(userId))] });
+
+const dayKey = (userId, type, date) => `${prefixOf(userId)}${type}/${date}`;
+
+export function recordRow(userId, change) {
+  const { type, record } = change;
+  const date = record[TYPES[type]?.day];
+  return {
+    ...rowOf(prefixOf(userId) + RECORDS + nameOf(type, record), change),
+    ...(date && { day: dayKey(userId, type, date) }),
+  };
 }
 
-export const eraseAccountDisk = async (storage, userId) =>
-  storage.removeMany(await keysOf(storage, userId));
-
 /**
- * One person's keys on the device, as JSON values. Once it is closed, every call fails, so work
- * that was under way can touch neither the device nor the next person's store.
+ * One person's rows on the device. Once it is closed, every call fails, so work that was under way
+ * can touch neither the device nor the next person's store. `onDamage` hears of an unreadable row.
  */
-export function openAccountDisk(storage, userId) {
-  const keyPrefix = prefixOf(userId);
+export function openAccountDisk(storage, userId, onDamage) {
+  const prefix = prefixOf(userId);
+  const keyOf = (name) => prefix + RECORDS + name;
   let isOpen = true;
 
   async function whileOpen(work) {
@@ -29,63 +40,53 @@ export function openAccountDisk(storage, userId) {
     return result;
   }
 
-  // Not persistReducer: that writes its initial state over stored data that it failed to read.
-  let failedWrites = 0;
-  const outboxConfig = {
-    key: OUTBOX,
-    keyPrefix,
-    storage: {
-      getItem: async (key) => (await storage.getMany([key]))[0],
-      setItem: (key, text) => whileOpen(() => storage.setMany([[key, text]])),
-    },
-    writeFailHandler: () => (failedWrites += 1),
-  };
-  const outboxWriter = createPersistoid(outboxConfig);
+  const reading = (work) =>
+    whileOpen(work).catch((error) => {
+      if (isOpen && isDamage(error)) onDamage();
+      throw error;
+    });
+
+  const changesIn = (readRows) =>
+    reading(async () => (await readRows()).map((row) => storedChange(valueIn(row))));
+
+  const readBetween = ({ from, to, ...options }) =>
+    changesIn(() => storage.read({ from: keyOf(from), to: keyOf(to), ...options }));
 
   return {
     isOpen: () => isOpen,
     close: () => (isOpen = false),
     whileOpen,
 
-    /** Runs reads and rewrites of buckets one at a time, so that none sees half of another. */
-    inTurn: pLimit(1),
+    /** Runs loads and merges one at a time, so that none sees half of another. */
+    oneAtATime: pLimit(1),
 
-    names: () =>
-      whileOpen(async () =>
-        (await keysOf(storage, userId)).map((key) => key.slice(keyPrefix.length)),
+    readValue: (name) => reading(() => readValue(storage, prefix + name)),
+
+    /** The records with these names, of those that there are. */
+    readNamed: (names) => changesIn(() => storage.get(names.map(keyOf))),
+
+    /** The records whose names lie `from` one `to` another; also takes `limit` and `backwards`. */
+    readBetween,
+
+    readStarting: (start) => readBetween(startingWith(start)),
+
+    readDays: (type, from, to) =>
+      changesIn(() =>
+        storage.read({ by: 'day', from: dayKey(userId, type, from), to: dayKey(userId, type, to) }),
       ),
 
-    /** `{ [name]: value }`, with `{}` for a name that was never written. */
-    read: (names) =>
-      whileOpen(async () => {
-        const texts = await storage.getMany(names.map((name) => keyPrefix + name));
-        return Object.fromEntries(
-          names.map((name, i) => [name, storedObject(JSON.parse(texts[i] ?? '{}'))]),
-        );
-      }),
-
-    /** Writes `{ [name]: value }` in one transaction. */
-    write: (values) =>
+    /** In one transaction: removes the records whose names start with `gone`, and stores the rest. */
+    write: ({ gone = [], changes = [], values = {} }) =>
       whileOpen(() =>
-        storage.setMany(
-          Object.entries(values).map(([name, value]) => [keyPrefix + name, JSON.stringify(value)]),
-        ),
+        storage.write({
+          remove: gone.map((start) => startingWith(keyOf(start))),
+          put: [
+            ...changes.map((change) => recordRow(userId, change)),
+            ...Object.entries(values).map(([name, value]) => rowOf(prefix + name, value)),
+          ],
+        }),
       ),
 
-    async loadOutbox() {
-      const stored = await whileOpen(() => getStoredState(outboxConfig));
-      return (
-        stored && { pending: storedObject(stored.pending), refused: storedObject(stored.refused) }
-      );
-    },
-
-    /** Resolves to whether the write succeeded. */
-    async saveOutbox({ pending, refused }) {
-      const failedBefore = failedWrites;
-      // A new `pending`, or redux-persist would skip a second try at the same state.
-      outboxWriter.update({ pending: { ...pending }, refused });
-      await outboxWriter.flush();
-      return failedWrites === failedBefore;
-    },
+    outbox: createOutboxKeeper(prefix + OUTBOX, (work) => whileOpen(() => work(storage))),
   };
 }

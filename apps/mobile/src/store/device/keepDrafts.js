@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { isDraftEdited } from '../edits/changedFields.js';
+import { isDraftEdited } from '../selectors/draft.js';
 import { DRAFTS } from './accountDisk.js';
 
 const selectEditedDraft = createSelector(
@@ -17,7 +17,7 @@ export const keepDrafts = (context) => (store) => (next) => (action) => {
   if (context.account && hasChanged) {
     const drafts = { ...after.leftDrafts, ...(draft && { [draft.routine.id]: draft }) };
     // The editor still has the draft, and saving it reports a full disk.
-    context.account.disk.write({ [DRAFTS]: drafts }).catch(() => {});
+    context.account.disk.write({ values: { [DRAFTS]: drafts } }).catch(() => {});
   }
   return result;
 };

@@ -4,7 +4,7 @@ import { writeEnded } from '../slices/sync.js';
 export const saveOutbox =
   () =>
   async (dispatch, getState, { account }) => {
-    const saved = await account.disk.saveOutbox(getState().outbox);
+    const saved = await account.disk.outbox.save(getState().outbox);
     if (account.disk.isOpen() && saved === getState().sync.writeFailed) {
       dispatch(writeEnded({ failed: !saved }));
     }

@@ -1,32 +1,50 @@
-import { addDays } from '@selfcare/planner';
-import { completionBucket, CURRENT_BUCKETS } from '../buckets.js';
+import { CURRENT_TYPES, RECORD_TYPES } from '@selfcare/records';
+import partition from 'lodash/partition.js';
+import { serverClockFrom } from '../serverClock.js';
 import { readClock } from '../slices/clock.js';
-import { bucketsArrived } from '../slices/confirmed.js';
+import { confirmed, recordsLoaded } from '../slices/confirmed.js';
 import { leftDraftsLoaded } from '../slices/leftDrafts.js';
 import { outboxLoaded } from '../slices/outbox.js';
-import { checkpointReached } from '../slices/sync.js';
-import { correctedOffset } from '../sync/exchange.js';
-import { CHECKPOINT, DRAFTS, openAccountDisk } from './accountDisk.js';
+import { checkpointReached, deletedElsewhereChanged } from '../slices/sync.js';
+import { CHECKPOINT, DELETED_ELSEWHERE, DRAFTS, openAccountDisk } from './accountDisk.js';
+import { readForDays, recentDays } from './loadDays.js';
+
+const readTypes = async (disk, types) =>
+  (await Promise.all(types.map((type) => disk.readStarting(`${type}/`)))).flat();
+
+/** Resolves to the checkpoint, once the types that an earlier release only kept are rightly filed. */
+async function fileNewTypes(disk) {
+  const stored = await disk.readValue(CHECKPOINT);
+  const [known, unknownTypes] = partition(stored?.unknownTypes, (type) =>
+    RECORD_TYPES.includes(type),
+  );
+  const checkpoint = { ...stored, unknownTypes };
+  if (known.length > 0) {
+    const [gone, changes] = [known.map((type) => `${type}/`), await readTypes(disk, known)];
+    await disk.write({ gone, changes, values: { [CHECKPOINT]: checkpoint } });
+  }
+  return checkpoint;
+}
 
 /** Reads what the app opens with. Resolves to the person's `disk`, and `actions` that load it all. */
 export const readAccount =
-  (userId, timing) =>
+  (userId, { timing, onDamage }) =>
   async (dispatch, _, { services }) => {
-    const disk = openAccountDisk(services.storage, userId);
-    const today = dispatch(readClock());
-    const days = [today, addDays(today, -1)].map(completionBucket);
+    const disk = openAccountDisk(services.storage, userId, onDamage);
+    const range = recentDays(dispatch(readClock()));
     // The outbox first: what leaves it meanwhile, in a tab that is being replaced, is in the rest.
-    const outbox = await disk.loadOutbox();
-    const {
-      [CHECKPOINT]: checkpoint,
-      [DRAFTS]: drafts,
-      ...buckets
-    } = await disk.read([CHECKPOINT, DRAFTS, ...CURRENT_BUCKETS, ...days]);
-    if (timing) checkpoint.clockOffset = correctedOffset(checkpoint.clockOffset ?? 0, timing);
+    const [outbox, checkpoint] = await Promise.all([disk.outbox.load(), fileNewTypes(disk)]);
+    const [drafts = {}, deletedElsewhere, current, recent] = await Promise.all([
+      disk.readValue(DRAFTS),
+      disk.readValue(DELETED_ELSEWHERE),
+      readTypes(disk, CURRENT_TYPES),
+      readForDays(disk, { outbox, confirmed: confirmed.getInitialState() }, range),
+    ]);
     const actions = [
       outboxLoaded(outbox),
-      checkpointReached(checkpoint),
-      bucketsArrived(buckets),
+      checkpointReached({ ...checkpoint, ...(timing && serverClockFrom(checkpoint, timing)) }),
+      deletedElsewhereChanged(deletedElsewhere?.routineIds ?? []),
+      recordsLoaded({ changes: [...current, ...recent], range }),
       leftDraftsLoaded(drafts),
     ];
     return { disk, actions };

@@ -1,49 +1,105 @@
-import { FIRST_VERSION_DATE } from '@selfcare/planner';
-import { recordKey, routineIdOf } from '@selfcare/records';
+import { daysBetween } from '@selfcare/planner';
+import {
+  changesToBackdate,
+  changesToCreate,
+  changesToEdit,
+  isLive,
+  routineIdOf,
+  toInstant,
+  updatedMs,
+} from '@selfcare/records';
+import mapValues from 'lodash/mapValues.js';
+import { dayAndMonth } from '../../text/dates.js';
+import { selectAllOf, selectChange } from '../selectors/records.js';
+import { serverNow } from '../serverClock.js';
 import { readClock } from '../slices/clock.js';
 import { changesQueued } from '../slices/outbox.js';
-import { correctedNow, lowestWinningStamp, stamped } from './stamps.js';
 
-/** An edit that the app turns down; its message is for the person. */
-export class RefusedEdit extends Error {}
+/** Something that the app does not let the person do; its message says why. */
+export class NotAllowed extends Error {}
 
-/** Marks a record as deleted. `commit` puts in the time. */
-export const deleted = (record) => ({ ...record, deletedAt: true });
+/** Time zones can put a device this many days from the server. Any further, its date is wrong. */
+export const DATE_TOLERANCE_DAYS = 2;
 
-function versionOf(type, record, date) {
-  const { updatedAt, changedOn, ...fields } = record;
-  // Only the switch has a past of its own. Corrected dates and lengths reach back.
-  const state = type === 'cycleSettings' ? { enabled: Boolean(fields.enabled) } : fields;
-  const routineId = routineIdOf(type, record);
-  const key = recordKey(type, record);
-  return { type: 'version', record: { of: type, key, routineId, date, state, updatedAt } };
+/** As a field's value, this stands for the time of the write. */
+export const NOW = Symbol('now');
+
+const withTime = (values, { at }) => mapValues(values, (value) => (value === NOW ? at : value));
+
+// The writes that `commit` takes. With a `firstDay`, the days before it stay as they were.
+
+export const create = (type, record, firstDay) => ({
+  type,
+  identity: record,
+  firstDay,
+  toChanges: (_, timing) => changesToCreate(type, withTime(record, timing), timing),
+});
+
+export const update = (type, identity, values, firstDay) => ({
+  type,
+  identity,
+  firstDay,
+  toChanges: (held, timing) => changesToEdit(held, withTime(values, timing), timing),
+});
+
+export const remove = (type, identity, firstDay) =>
+  update(type, identity, { deletedAt: NOW }, firstDay);
+
+/** Changes the day from which a record has been there. */
+export const backdate = (type, identity, firstDay) => ({
+  type,
+  identity,
+  firstDay,
+  toChanges: changesToBackdate,
+});
+
+/** Whether the routine, or without one any record, has a day that the device has yet to reach. */
+function hasLaterDays(state, routineId) {
+  const { serverDate } = state.sync.checkpoint;
+  const isLater = (date) =>
+    date <= serverDate && daysBetween(state.clock.date, date) > DATE_TOLERANCE_DAYS;
+  return Object.entries({ routine: 'startDate', edit: 'firstDay', completion: 'date' }).some(
+    ([type, field]) =>
+      selectAllOf(state, type)
+        .filter((record) => !routineId || routineIdOf(type, record) === routineId)
+        .some((record) => isLive(record) && isLater(record[field])),
+  );
 }
 
-/** The change, with the versions that keep earlier days as they were. */
-function fromToday({ type, record, previous }, today) {
-  if (!previous) return [{ type, record: { ...record, addedOn: today } }];
-  return [
-    { type, record: { ...record, changedOn: today } },
-    ...(previous.changedOn ? [] : [versionOf(type, previous, FIRST_VERSION_DATE)]),
-    versionOf(type, record, today),
-  ];
+/** An edit "from today" on a device that is a year behind would rewrite that year. */
+function checkDeviceDate(state, writes) {
+  const [today, { serverDate }] = [state.clock.date, state.sync.checkpoint];
+  if (daysBetween(today, serverDate) <= DATE_TOLERANCE_DAYS) return;
+  const rewritesDays = ({ type, identity, firstDay }) =>
+    firstDay && hasLaterDays(state, routineIdOf(type, identity));
+  if (writes.some(rewritesDays)) {
+    throw new NotAllowed(
+      `This device says that today is ${dayAndMonth(today, serverDate)}, which has passed. Correct its date, then try again.`,
+    );
+  }
 }
 
 /**
- * Stamps edits and puts them in the outbox, in one write. An edit is `{ type, record }`, with:
- * - `keepsPast`, if it applies from today, and then `previous`, the record that it replaces;
- * - `yields`, if it is slight or repeats other records, and should lose to another device's edit.
+ * Puts writes in the outbox, all with one stamp: the time now or, if that is later, just after the
+ * last write of their records and of the records in `after`.
  */
 export const commit =
-  (edits) =>
+  (writes, { after = [] } = {}) =>
   (dispatch, getState, { services }) => {
-    const today = dispatch(readClock());
+    dispatch(readClock());
     const state = getState();
-    const now = correctedNow(state, services.clock);
-    const changes = edits.flatMap(({ type, keepsPast, previous, yields, ...edit }) => {
-      const lowest = lowestWinningStamp(state, { type, record: edit.record });
-      const record = stamped(edit.record, yields ? lowest : Math.max(now, lowest));
-      return keepsPast ? fromToday({ type, record, previous }, today) : [{ type, record }];
-    });
+    checkDeviceDate(state, writes);
+    const held = writes.map(
+      (write) => write.held ?? selectChange(state, write.type, write.identity),
+    );
+    const stamp = [...held.map((change) => change?.record), ...after]
+      .filter(Boolean)
+      .reduce(
+        (ms, record) => Math.max(ms, updatedMs(record) + 1),
+        serverNow(state, services.clock),
+      );
+    const changes = writes.flatMap(({ toChanges, firstDay }, index) =>
+      toChanges(held[index], { at: toInstant(stamp), firstDay }),
+    );
     if (changes.length > 0) dispatch(changesQueued(changes));
   };

@@ -1,53 +1,75 @@
 import {
   DEFAULT_LENGTHS,
+  isSamePeriod,
   lengthsOf,
   loggedCycles,
   startCorrectedByLastStart,
   startCorrectedByLog,
 } from '@selfcare/planner';
-import { isCycleData, isLive } from '@selfcare/records';
-import { changesIn } from '../buckets.js';
-import { selectCycleRecord, selectCycleSettings, selectPeriods } from '../selectors/plan.js';
+import { blankCycleSettings, changedFields, isLive, updatedMs } from '@selfcare/records';
+import isEmpty from 'lodash/isEmpty.js';
+import {
+  selectCycleChange,
+  selectCycleSettings,
+  selectErasure,
+  selectPeriods,
+} from '../selectors/plan.js';
 import { readClock } from '../slices/clock.js';
-import { changesDropped } from '../slices/outbox.js';
-import { changedFields, hasFields } from './changedFields.js';
-import { commit, deleted, RefusedEdit } from './commit.js';
+import { applyErasure } from '../sync/applyErasure.js';
+import { commit, create, NotAllowed, NOW, update } from './commit.js';
 
 const NOT_TRACKING = 'Switch cycle tracking on first.';
 
+/** The settings as they stand. With none yet, defaults that lose to what any other device has set. */
+function heldSettings(state) {
+  const stored = selectCycleChange(state);
+  if (isLive(stored?.record)) return stored;
+  const before = [stored?.record, selectErasure(state)].filter(Boolean);
+  const { type, record } = blankCycleSettings(Math.max(0, ...before.map(updatedMs)));
+  return { type, record: { ...record, ...DEFAULT_LENGTHS } };
+}
+
+function settingsWrites(state, fields) {
+  const held = heldSettings(state);
+  const values = changedFields(held.record, fields);
+  const firstDay = 'enabled' in values ? state.clock.date : undefined;
+  return isEmpty(values) ? [] : [{ ...update('cycleSettings', {}, values, firstDay), held }];
+}
+
 /** Sets any of `enabled`, `cycleLength` and `periodLength`. */
 export const changeCycleSettings = (fields) => (dispatch, getState) => {
-  const stored = selectCycleRecord(getState());
-  const previous = isLive(stored) ? stored : undefined;
-  const lastPeriodStart = selectCycleSettings(getState())?.lastPeriodStart ?? null;
-  const base = previous ?? { enabled: false, ...DEFAULT_LENGTHS, lastPeriodStart };
-  const record = { ...base, ...fields };
-  dispatch(commit([{ type: 'cycleSettings', record, previous, keepsPast: true }]));
+  dispatch(readClock());
+  dispatch(commit(settingsWrites(getState(), fields)));
 };
 
 /** Returns the thunk that undoes it. */
 export const setExpectedStarts = (expectedStarts) => (dispatch, getState) => {
-  const stored = selectCycleRecord(getState());
-  if (!isLive(stored)) throw new RefusedEdit(NOT_TRACKING);
-  dispatch(
-    commit([{ type: 'cycleSettings', record: { ...stored, expectedStarts }, yields: true }]),
-  );
-  return setExpectedStarts(stored.expectedStarts ?? []);
+  const settings = selectCycleSettings(getState());
+  if (!settings) throw new NotAllowed(NOT_TRACKING);
+  dispatch(changeCycleSettings({ expectedStarts }));
+  return setExpectedStarts(settings.expectedStarts ?? []);
 };
 
-function periodEdits(state, cycles, { remove, put }) {
+function periodWrites(state, cycles, remove) {
   const stored = new Map(
     selectPeriods(state)
       .filter(isLive)
       .map((period) => [period.start, period]),
   );
   // This also fixes the lengths of a cycle that has just ended, which were the settings' till now.
-  const isStale = (cycle) => hasFields(changedFields(stored.get(cycle.start) ?? {}, cycle));
-  const isGone = remove && !cycles.some(({ start }) => start === remove);
+  const writesFor = (cycle) => {
+    if (!stored.has(cycle.start)) return create('period', cycle);
+    const values = changedFields(stored.get(cycle.start), cycle);
+    return isEmpty(values) ? [] : update('period', cycle, values);
+  };
+  // Another device may have logged the same period on a day nearby. That one goes too.
+  const gone = (remove ? [...new Set([remove, ...stored.keys()])] : [])
+    .filter((start) => isSamePeriod(start, remove))
+    .filter((start) => !cycles.some((cycle) => cycle.start === start));
   return [
-    ...cycles.filter(isStale).map((record) => ({ record, yields: record.start !== put?.start })),
-    ...(isGone ? [{ record: deleted({ start: remove }) }] : []),
-  ].map((edit) => ({ type: 'period', ...edit }));
+    ...cycles.flatMap(writesFor),
+    ...gone.map((start) => create('period', { start, deletedAt: NOW })),
+  ];
 }
 
 /**
@@ -60,31 +82,30 @@ export const changePeriods =
     const today = dispatch(readClock());
     const state = getState();
     const settings = selectCycleSettings(state);
-    if (!settings) throw new RefusedEdit(NOT_TRACKING);
+    if (!settings) throw new NotAllowed(NOT_TRACKING);
     const before = loggedCycles(settings);
     const removed = before.find(({ start }) => start === remove);
     const cycles = before
       .filter((cycle) => cycle !== removed)
       .map((cycle) => backTo.find(({ start }) => start === cycle.start) ?? cycle);
     if (put) {
-      if (put.start > today) throw new RefusedEdit('Period start must be today or an earlier day.');
-      if (cycles.some(({ start }) => start === put.start)) {
-        throw new RefusedEdit('A period that starts on that day is already logged.');
+      if (put.start > today) throw new NotAllowed('Period start must be today or an earlier day.');
+      if (cycles.some(({ start }) => isSamePeriod(start, put.start))) {
+        throw new NotAllowed('A period that starts on or near that day is already logged.');
       }
       cycles.push({ ...lengthsOf(removed ?? settings), ...put });
     }
 
-    const record = selectCycleRecord(state);
     const lastPeriodStart =
       cycles
         .map(({ start }) => start)
         .sort()
         .at(-1) ?? null;
-    const edits = periodEdits(state, cycles, { remove, put });
-    if (lastPeriodStart !== record.lastPeriodStart) {
-      edits.push({ type: 'cycleSettings', record: { ...record, lastPeriodStart }, yields: true });
-    }
-    dispatch(commit(edits));
+    const writes = [
+      ...periodWrites(state, cycles, remove),
+      ...settingsWrites(state, { lastPeriodStart }),
+    ];
+    dispatch(commit(writes, { after: [selectErasure(state), ...selectPeriods(state)] }));
     return changePeriods({ remove: put?.start, put: removed, backTo: before });
   };
 
@@ -98,7 +119,8 @@ export const logPeriod = enterStart(startCorrectedByLog);
 export const setLastPeriodStart = enterStart(startCorrectedByLastStart);
 
 export const eraseCycleData = () => (dispatch, getState) => {
-  dispatch(commit([{ type: 'cycleErasure', record: {} }]));
-  const unsent = changesIn(getState().outbox.pending);
-  dispatch(changesDropped(unsent.filter(({ type, record }) => isCycleData(type, record))));
+  const after = [selectCycleChange(getState())?.record, ...selectPeriods(getState())];
+  dispatch(commit([create('cycleErasure', {})], { after }));
+  // If the device's storage fails now, the next sync does it.
+  return dispatch(applyErasure()).catch(() => {});
 };

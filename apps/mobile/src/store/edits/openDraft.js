@@ -1,11 +1,10 @@
 import { newRoutine, withStart } from '../../forms/routineForm.js';
 import { selectIsLocked } from '../selectors/account.js';
+import { isDraftEdited } from '../selectors/draft.js';
 import { selectToday } from '../selectors/plan.js';
 import { selectWholeRoutine } from '../selectors/records.js';
 import { draftClosed, draftOpened } from '../slices/draft.js';
 import { draftLeft } from '../slices/leftDrafts.js';
-import { isDraftEdited } from './changedFields.js';
-import { hasPast } from './routines.js';
 
 export const isDraftOf = (draft, routineId) =>
   Boolean(draft) && (routineId ? draft.routine.id === routineId : draft.isNew);
@@ -20,11 +19,10 @@ function draftFor(state, { routineId, resumesNew, newId }) {
 /** A new routine that was left on an earlier day starts today, unless its start was chosen. */
 function asOf(today, draft) {
   const { original = draft, routine, isNew } = draft;
-  if (!isNew) return { ...draft, isFresh: !hasPast(original.routine, today) };
-  const fresh = { ...draft, isFresh: true };
-  if (routine.startDate === today || routine.startDate !== original.routine.startDate) return fresh;
+  const hasOwnStart = routine.startDate !== original.routine.startDate;
+  if (!isNew || hasOwnStart || routine.startDate === today) return draft;
   const restarted = { ...original, routine: { ...original.routine, startDate: today } };
-  return { ...fresh, ...withStart(fresh, today), original: restarted };
+  return { ...draft, ...withStart(draft, today), original: restarted };
 }
 
 /**

@@ -1,7 +1,7 @@
 import { byPosition, RANGES } from '@selfcare/records';
 
-// A step syncs whole, so one that is renumbered competes with what another device did to it meanwhile.
-// Positions leave room between them, and only a step that was added or moved gets a new one.
+// Positions leave room between them, so only a step that was added or moved gets a new one, and
+// another device's move of a different step stays.
 const SPACING = 65_536;
 
 /** Positions for `steps` around those that stay, or null if there is no room between them. */

@@ -1,7 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { accessAt } from '@selfcare/records';
-import { addressOf, changesIn } from '../buckets.js';
-import { refusalKey } from '../slices/outbox.js';
+import { accessAt, RECORD_TYPES } from '@selfcare/records';
+import { tableOf } from '../tables.js';
 
 /** The signed-in person's `{ user, entitlement }`. */
 export const selectAccount = ({ session }) => session.accounts[session.userId];
@@ -15,21 +14,28 @@ export function selectAccess(state) {
 
 export const selectIsLocked = (state) => selectAccess(state).status === 'expired';
 
-/** The outbox as `{ waiting, refused }`: changes to send, and `{ change, message }` set aside. */
-export const selectOutbox = createSelector(
+/** An account on this device with the same email, which the server must have lost. */
+export function selectLostUser(state) {
+  const { id, email } = selectAccount(state).user;
+  const users = Object.values(state.session.accounts).map(({ user }) => user);
+  return users.find((user) => user.email === email && user.id !== id);
+}
+
+/** The outbox's entries, in the order in which they are sent. */
+export const selectOutboxEntries = createSelector(
   (state) => state.outbox,
-  ({ pending, refused }) => {
-    const entries = changesIn(pending).map((change) => ({
-      change,
-      message: refused[refusalKey(addressOf(change))],
-    }));
-    return {
-      waiting: entries.filter(({ message }) => !message).map(({ change }) => change),
-      refused: entries.filter(({ message }) => message),
-    };
-  },
+  (tables) =>
+    [...new Set([...RECORD_TYPES, ...Object.keys(tables)])].flatMap((type) =>
+      Object.values(tableOf(tables, type)),
+    ),
 );
 
+/** The entries that are `waiting` to be sent, and those that the server has `rejected`. */
+export const selectOutbox = createSelector(selectOutboxEntries, (entries) => ({
+  waiting: entries.filter(({ rejection }) => !rejection),
+  rejected: entries.filter(({ rejection }) => rejection),
+}));
+
 /** Whether the server may lack something: an edit, or what it lost in a restore. */
-export const selectHasUnsynced = ({ outbox, sync }) =>
-  Object.keys(outbox.pending).length > 0 || Boolean(sync.checkpoint.resend);
+export const selectHasUnsynced = (state) =>
+  selectOutboxEntries(state).length > 0 || Boolean(state.sync.checkpoint.resend);

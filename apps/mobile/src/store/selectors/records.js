@@ -1,49 +1,68 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { byPosition, isLive, recordKey } from '@selfcare/records';
+import { byPosition, isLive, merge, recordKey } from '@selfcare/records';
 import groupBy from 'lodash/groupBy.js';
-import { bucketOf, overlay } from '../buckets.js';
+import sortBy from 'lodash/sortBy.js';
+import { asOfToday } from '../../forms/copies.js';
+import { itemIn, tableOf } from '../tables.js';
 
-const NOTHING = {};
 const NONE = [];
-const overlayOnce = weakMapMemoize(overlay);
+const mergeOnce = weakMapMemoize(merge);
+const valuesOf = weakMapMemoize((table) => Object.values(table));
+const changesOf = weakMapMemoize((table) => Object.values(table).map(({ change }) => change));
 
-/** A bucket as the screens show it: the confirmed records with the outbox laid over them. */
-export function selectBucket({ confirmed, outbox }, name) {
-  const base = confirmed[name] ?? NOTHING;
-  return outbox.pending[name] ? overlayOnce(base, outbox.pending[name]) : base;
-}
+/** The loaded changes of a type that the server has. */
+export const selectConfirmed = (state, type) => valuesOf(tableOf(state.confirmed.tables, type));
 
-/** The record, live or deleted, that has the identifying fields of `identity`. */
-export function selectRecord(state, type, identity) {
-  const bucket = selectBucket(state, bucketOf(type, identity));
-  const key = recordKey(type, identity);
-  // An id from a web address can be any word, such as "constructor".
-  return Object.hasOwn(bucket, key) ? bucket[key] : undefined;
-}
+/** The changes of a type in the outbox. */
+export const selectQueued = (state, type) => changesOf(tableOf(state.outbox, type));
+
+/** `{ [key]: record }` as the screens show it: confirmed changes, with queued ones merged in. */
+export const overlaid = weakMapMemoize((confirmed, queued) => {
+  const changes = new Map();
+  for (const change of [...confirmed, ...queued]) {
+    const key = recordKey(change.type, change.record);
+    changes.set(key, changes.has(key) ? mergeOnce(changes.get(key), change) : change);
+  }
+  return Object.fromEntries([...changes].map(([key, { record }]) => [key, record]));
+});
+
+export const selectByKey = (state, type) =>
+  overlaid(selectConfirmed(state, type), selectQueued(state, type));
+
+/** The loaded records of a type, deleted ones too. */
+export const selectAllOf = (state, type) => valuesOf(selectByKey(state, type));
+
+/** The change, live or deleted, whose record has the identifying fields of `identity`. */
+export const selectChange = ({ confirmed, outbox }, type, identity) =>
+  mergeOnce(itemIn(confirmed.tables, type, identity), itemIn(outbox, type, identity)?.change);
+
+export const selectRecord = (state, type, identity) => selectChange(state, type, identity)?.record;
 
 export function selectLive(state, type, identity) {
   const record = selectRecord(state, type, identity);
   return isLive(record) ? record : null;
 }
 
-const listOf = (type) =>
+const liveOf = (type) =>
   createSelector(
-    (state) => selectBucket(state, type),
-    (bucket) => Object.values(bucket),
+    (state) => selectAllOf(state, type),
+    (records) => records.filter(isLive),
   );
 
-const liveOf = (selectAll) => createSelector(selectAll, (records) => records.filter(isLive));
+export const selectRoutines = liveOf('routine');
+export const selectProducts = liveOf('product');
 
-export const selectAllSteps = listOf('step');
-export const selectAllTags = listOf('stepProduct');
-export const selectAllPeriods = listOf('period');
-export const selectRoutines = liveOf(listOf('routine'));
-export const selectProducts = liveOf(listOf('product'));
-export const selectTags = liveOf(selectAllTags);
+/** In the order of their products' names, which is the same on every device. */
+export const selectAllTags = createSelector(
+  [(state) => selectAllOf(state, 'stepProduct'), (state) => selectByKey(state, 'product')],
+  (tags, products) => sortBy(tags, ({ productId }) => products[productId]?.name?.toLowerCase()),
+);
+
+export const selectTags = createSelector(selectAllTags, (tags) => tags.filter(isLive));
 
 const selectStepsByRoutine = createSelector(
-  selectAllSteps,
-  (steps) => new Map(Object.entries(groupBy(steps.filter(isLive).sort(byPosition), 'routineId'))),
+  liveOf('step'),
+  (steps) => new Map(Object.entries(groupBy([...steps].sort(byPosition), 'routineId'))),
 );
 
 export const selectSteps = (state, routineId) => selectStepsByRoutine(state).get(routineId) ?? NONE;
@@ -56,10 +75,12 @@ export const selectWholeRoutine = createSelector(
     (state, id) => selectLive(state, 'routine', { id }),
     selectSteps,
     selectTagsByStep,
-    (state) => selectBucket(state, 'product'),
+    (state) => selectByKey(state, 'product'),
+    (state) => state.clock.date,
   ],
-  (routine, steps, tagsByStep, products) =>
-    routine && {
+  (routine, steps, tagsByStep, products, today) =>
+    routine &&
+    asOfToday(today, {
       routine,
       steps: steps.map((step) => ({
         ...step,
@@ -67,15 +88,15 @@ export const selectWholeRoutine = createSelector(
           .map((tag) => tag.productId)
           .filter((id) => isLive(products[id])),
       })),
-    },
+    }),
 );
 
 /** The live steps that use a product, as `{ routine, step }`. */
 export const selectProductUses = createSelector(
   [
     selectTags,
-    (state) => selectBucket(state, 'step'),
-    (state) => selectBucket(state, 'routine'),
+    (state) => selectByKey(state, 'step'),
+    (state) => selectByKey(state, 'routine'),
     (_, productId) => productId,
   ],
   (tags, steps, routines, productId) =>

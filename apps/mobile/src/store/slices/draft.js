@@ -3,6 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 /**
  * The routine being edited, shared by the editor's screens: `{ original, routine, steps }`, where
  * each step carries its `productIds` and `original` is `{ routine, steps }` as the editor opened.
+ * It has `appliesFrom` once the person has chosen from when the changes apply.
  */
 export const draft = createSlice({
   name: 'draft',

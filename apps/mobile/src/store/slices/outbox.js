@@ -1,53 +1,39 @@
-import { createSlice } from '@reduxjs/toolkit';
-import { addressOf } from '../buckets.js';
+import { createSlice, original } from '@reduxjs/toolkit';
+import { merge, TYPES } from '@selfcare/records';
+import { withItems } from '../tables.js';
 
-export const refusalKey = ({ bucket, key }) => `${bucket}/${key}`;
+// An edit of some fields must not bring back a record that the server erased long ago.
+const editsKnownRecord = ({ type, stamps }) => Boolean(stamps) && TYPES[type]?.key.length > 0;
 
-const isStillPending = (state, change) => {
-  const { bucket, key } = addressOf(change);
-  return state.pending[bucket]?.[key]?.updatedAt === change.record.updatedAt;
-};
+const queued = (tables, changes, isEdit = () => false) =>
+  withItems(tables, changes, (entry, change) => ({
+    change: merge(entry?.change, change),
+    onlyIfKnown: (entry?.onlyIfKnown ?? true) && isEdit(change),
+  }));
 
-function queue(state, change) {
-  const address = addressOf(change);
-  state.pending[address.bucket] ??= {};
-  state.pending[address.bucket][address.key] = change.record;
-  delete state.refused[refusalKey(address)];
-}
+// An entry that was edited again meanwhile has another change, and stays.
+const without = (tables, changes) =>
+  withItems(tables, changes, (entry, change) => (entry?.change === change ? undefined : entry));
 
 /**
- * `pending` holds the buckets of edits that the server has not taken. `refused` marks those that
- * it turned down, with its message: they stay on the screens, but are not sent again unasked.
+ * Tables of what the server has not taken, as `{ change, onlyIfKnown, rejection? }`. `rejection` is
+ * the server's reason for turning one down: it stays on the screens, but is not sent again unasked.
  */
 export const outbox = createSlice({
   name: 'outbox',
-  initialState: { pending: {}, refused: {} },
+  initialState: {},
   reducers: {
-    outboxLoaded: (state, { payload }) => payload ?? state,
-    changesQueued(state, { payload: changes }) {
-      for (const change of changes) queue(state, change);
-    },
-    // An entry that was edited again meanwhile has another stamp, and stays.
-    changesDropped(state, { payload: changes }) {
-      for (const change of changes.filter((each) => isStillPending(state, each))) {
-        const address = addressOf(change);
-        delete state.pending[address.bucket][address.key];
-        delete state.refused[refusalKey(address)];
-      }
-      for (const [name, bucket] of Object.entries(state.pending)) {
-        if (Object.keys(bucket).length === 0) delete state.pending[name];
-      }
-    },
-    changesRefused(state, { payload: refusals }) {
-      for (const { change, message } of refusals) {
-        if (isStillPending(state, change)) state.refused[refusalKey(addressOf(change))] = message;
-      }
-    },
-    refusalsCleared(state) {
-      state.refused = {};
+    outboxLoaded: (_, { payload }) => payload,
+    changesQueued: (state, { payload }) => queued(original(state), payload, editsKnownRecord),
+    changesReplaced: (state, { payload: { dropped = [], added = [] } }) =>
+      queued(without(original(state), dropped), added),
+    changesRejected(state, { payload: rejections }) {
+      const messages = new Map(rejections.map(({ change, message }) => [change, message]));
+      return withItems(original(state), messages.keys(), (entry, change) =>
+        entry?.change === change ? { ...entry, rejection: messages.get(change) } : entry,
+      );
     },
   },
 });
 
-export const { outboxLoaded, changesQueued, changesDropped, changesRefused, refusalsCleared } =
-  outbox.actions;
+export const { outboxLoaded, changesQueued, changesReplaced, changesRejected } = outbox.actions;

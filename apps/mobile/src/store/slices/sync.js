@@ -3,8 +3,16 @@ import { createSlice } from '@reduxjs/toolkit';
 export const sync = createSlice({
   name: 'sync',
   initialState: {
-    // Kept on the device. `resend` is what a full exchange has yet to upload.
-    checkpoint: { cursor: null, clockOffset: 0, hasCurrent: false, resend: null },
+    // Kept on the device: see docs/storage.md.
+    checkpoint: {
+      cursor: null,
+      clockOffset: 0,
+      serverDate: '1970-01-01',
+      hasCurrent: false,
+      resend: null,
+      unknownTypes: [],
+    },
+    deletedElsewhere: [],
     failure: null,
     download: null,
     writeFailed: false,
@@ -12,6 +20,9 @@ export const sync = createSlice({
   reducers: {
     checkpointReached(state, { payload }) {
       Object.assign(state.checkpoint, payload);
+    },
+    deletedElsewhereChanged(state, { payload }) {
+      state.deletedElsewhere = payload;
     },
     pageReceived(state, { payload: { count, remaining } }) {
       state.failure = null;
@@ -27,4 +38,5 @@ export const sync = createSlice({
   },
 });
 
-export const { checkpointReached, pageReceived, syncFailed, writeEnded } = sync.actions;
+export const { checkpointReached, deletedElsewhereChanged, pageReceived, syncFailed, writeEnded } =
+  sync.actions;

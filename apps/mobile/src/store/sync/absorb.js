@@ -1,65 +1,100 @@
-import { isErased, routineIdOf } from '@selfcare/records';
-import { overlay, toBuckets, typeOfBucket, versionBucket } from '../buckets.js';
-import { doneDaysAfter } from '../device/doneDays.js';
-import { storedBucketNames } from '../device/loadBuckets.js';
-import { bucketsArrived } from '../slices/confirmed.js';
+import {
+  CYCLE_DATA_PREFIXES,
+  mergeAll,
+  nameOf,
+  namesToConsult,
+  prefixesPurgedWith,
+  purgedOwnerOf,
+  RECORD_TYPES,
+  TYPES,
+} from '@selfcare/records';
+import { readHistories } from '../device/loadDays.js';
+import { selectAreDaysLoaded, selectFirstLoadedDay } from '../selectors/days.js';
+import { selectConfirmed } from '../selectors/records.js';
+import { recordsLoaded } from '../slices/confirmed.js';
 
-const CYCLE_BUCKETS = ['period', 'cycleSettings', versionBucket(null)];
+const named = (change) => [nameOf(change.type, change.record), change];
 
-const merged = (confirmed, incoming, name) => overlay(confirmed[name], incoming[name] ?? {});
+const allConfirmed = (state) => RECORD_TYPES.flatMap((type) => selectConfirmed(state, type));
 
-/** What purges and the erasure of cycle data take away, and the buckets that may hold some. */
-async function removalsIn(disk, confirmed, incoming) {
-  const routines = merged(confirmed, incoming, 'routine');
-  const [erasure] = Object.values(merged(confirmed, incoming, 'cycleErasure'));
-  // Only a routine or a step that arrives can leave a step under a purged routine.
-  const steps =
-    incoming.routine || incoming.step ? Object.values(merged(confirmed, incoming, 'step')) : [];
-  const stepIds = new Set(
-    steps.filter((step) => routines[step.routineId]?.purged).map(({ id }) => id),
-  );
-  const hasPurge = Object.values(incoming.routine ?? {}).some(
-    ({ id, purged }) => purged && confirmed.routine[id] && !confirmed.routine[id].purged,
-  );
+/** Resolves to a Map, by name, of the stored records that these changes bear on. */
+async function readHeld(disk, changes) {
+  const isErasing = changes.some(({ type }) => type === 'cycleErasure');
+  const held = await Promise.all([
+    disk.readNamed(namesToConsult(changes)),
+    ...(isErasing ? CYCLE_DATA_PREFIXES.map(disk.readStarting) : []),
+  ]);
+  return new Map(held.flat().map(named));
+}
+
+/** What goes with the tombstones in `updated`: the starts of names, and the changes in memory. */
+function purgedBy(updated, state) {
+  const tombstones = new Map(updated.filter(({ record }) => record.purged).map(named));
+  if (tombstones.size === 0) return { gone: [], removed: [] };
+  const steps = selectConfirmed(state, 'step');
+  const stepIdsOf = ({ id }) =>
+    steps.filter(({ record }) => record.routineId === id).map(({ record }) => record.id);
+  const owners = new Map([...steps.map(named), ...tombstones]);
   return {
-    buckets: [
-      ...(hasPurge || stepIds.size > 0 ? await storedBucketNames(disk) : []),
-      ...(incoming.cycleErasure ? CYCLE_BUCKETS : []),
-    ],
-    covers: (type, record) =>
-      isErased(type, record, erasure) ||
-      (type !== 'routine' &&
-        (routines[routineIdOf(type, record)]?.purged || stepIds.has(record.stepId))),
+    gone: [...tombstones.values()].flatMap(({ record }) =>
+      prefixesPurgedWith(record, stepIdsOf(record)),
+    ),
+    removed: allConfirmed(state).filter((change) => purgedOwnerOf(change, owners)),
   };
 }
 
-function without(bucket, isRemoved) {
-  const kept = Object.entries(bucket).filter(([, record]) => !isRemoved(record));
-  return kept.length === Object.keys(bucket).length ? bucket : Object.fromEntries(kept);
+async function mergeIntoStored(disk, state, changes) {
+  const { updated, erased } = mergeAll(await readHeld(disk, changes), changes);
+  const { gone, removed } = purgedBy(updated, state);
+  return {
+    updated,
+    gone: [...gone, ...erased.map(({ type, record }) => nameOf(type, record))],
+    removed: [...removed, ...erased],
+  };
 }
 
-/** Merges changes that the server has into the confirmed records: on the device, then in memory. */
+const replaceStored = (state, changes) => ({
+  updated: mergeAll(new Map(), changes).updated,
+  gone: [''],
+  removed: allConfirmed(state),
+});
+
+/** Resolves to what memory needs now that `updated` are stored: see slices/confirmed.js. */
+async function neededInMemory(disk, state, updated) {
+  const withHistory = new Set(selectConfirmed(state, 'edit').map(({ record }) => record.key));
+  const isNeeded = ({ type, record }) => {
+    if (type === 'edit') return withHistory.has(record.key);
+    const date = record[TYPES[type]?.day];
+    return date ? selectAreDaysLoaded(state, { from: date, to: date }) : Boolean(TYPES[type]);
+  };
+  const loadedFrom = selectFirstLoadedDay(state);
+  const edits = updated.filter(
+    ({ type, record }) => type === 'edit' && record.firstDay > loadedFrom,
+  );
+  return [...updated.filter(isNeeded), ...(await readHistories(disk, state, edits))];
+}
+
+/**
+ * Merges changes into the confirmed records: on the device, in one transaction with `values`, and
+ * then in memory. With `replacesAll`, nothing that was there before stays. With `isUnconfirmed`,
+ * the changes have their effect on other records, but are not stored themselves.
+ */
 export const absorb =
-  (changes) =>
+  (changes, { values, replacesAll, isUnconfirmed } = {}) =>
   (dispatch, getState, { account: { disk } }) =>
-    disk.inTurn(async () => {
-      const incoming = toBuckets(changes);
-      const { confirmed } = await disk.whileOpen(getState);
-      const removals = await removalsIn(disk, confirmed, incoming);
-      const names = [...new Set([...Object.keys(incoming), ...removals.buckets])];
-      const held = { ...confirmed, ...(await disk.read(names.filter((name) => !confirmed[name]))) };
-
-      const changed = {};
-      for (const name of names) {
-        const type = typeOfBucket(name);
-        const bucket = without(merged(held, incoming, name), (record) =>
-          removals.covers(type, record),
-        );
-        if (bucket !== held[name]) changed[name] = bucket;
+    disk.oneAtATime(async () => {
+      const state = await disk.whileOpen(getState);
+      const { gone, removed, ...merged } = replacesAll
+        ? replaceStored(state, changes)
+        : await mergeIntoStored(disk, state, changes);
+      const updated = merged.updated.filter(
+        ({ type }) => !isUnconfirmed || type !== 'cycleErasure',
+      );
+      if (values || updated.length + gone.length > 0) {
+        await disk.write({ gone, changes: updated, values });
       }
-      if (Object.keys(changed).length === 0) return;
-
-      await disk.write({ ...changed, ...(await doneDaysAfter(disk, held, changed)) });
-      const loaded = Object.entries(changed).filter(([name]) => confirmed[name]);
-      if (loaded.length > 0) dispatch(bucketsArrived(Object.fromEntries(loaded)));
+      if (updated.length + removed.length === 0) return;
+      dispatch(
+        recordsLoaded({ changes: await neededInMemory(disk, getState(), updated), removed }),
+      );
     });

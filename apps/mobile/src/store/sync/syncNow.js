@@ -1,12 +1,25 @@
+import { mendFirstDays } from '../edits/wrongDates.js';
+import { selectOutbox } from '../selectors/account.js';
 import { syncFailed } from '../slices/sync.js';
+import { applyErasure } from './applyErasure.js';
 import { exchange } from './exchange.js';
+
+/** Resolves to whether more is left to send or to pull. */
+const syncOnce =
+  () =>
+  async (dispatch, getState, { account: { disk } }) => {
+    await dispatch(applyErasure());
+    const hasMore = await disk.whileOpen(() => dispatch(exchange()));
+    dispatch(mendFirstDays());
+    return hasMore || selectOutbox(getState()).waiting.length > 0;
+  };
 
 async function exchangeAll(dispatch, account) {
   try {
     // What is asked for during a request may have come too late for it, so another follows.
     while (account.wantsSync) {
       account.wantsSync = false;
-      if (await account.disk.whileOpen(() => dispatch(exchange()))) account.wantsSync = true;
+      if (await account.disk.whileOpen(() => dispatch(syncOnce()))) account.wantsSync = true;
     }
     return true;
   } catch (error) {

@@ -1,4 +1,5 @@
 import { SQLiteStorage } from 'expo-sqlite/kv-store';
+import { describeStorage } from '../../store/support/storageSuite';
 import { sqlite } from '../support/sqlite';
 
 const SECRET = 'Levothyroxine 75';
@@ -9,6 +10,7 @@ function startApp() {
   sqlite.stopApp();
   let service;
   jest.isolateModules(() => (service = require('../../../src/services/storage')));
+  ({ format1Storage } = service);
   return service.storage;
 }
 
@@ -18,44 +20,40 @@ function failWhen(isFailing) {
   };
 }
 
-let storage;
+const EVERYTHING = { from: '', to: '~' };
+
+let storage, format1Storage;
+const put = (values) =>
+  storage.write({ put: Object.entries(values).map(([key, value]) => ({ key, value })) });
+const keys = async () => (await storage.read(EVERYTHING)).map(({ key }) => key);
+
 beforeEach(() => {
   sqlite.reset();
   storage = startApp();
 });
 
-test('calls run one at a time, in the order in which they were made', async () => {
-  const [, read, , keys] = await Promise.all([
-    storage.setMany(Object.entries({ a: '1', b: '2' })),
-    storage.getMany(['b', 'missing', 'a']),
-    storage.removeMany(['a']),
-    storage.keys(),
-  ]);
-  expect(read).toEqual(['2', null, '1']);
-  expect(keys).toEqual(['b']);
+describeStorage(() => storage);
+
+test('rows outlast a restart', async () => {
+  await put({ a: LONG_SECRET });
+  expect(await startApp().get(['a'])).toEqual([{ key: 'a', value: LONG_SECRET }]);
 });
 
-test('any text comes back as it was, after a restart', async () => {
-  const pairs = ['007', `"'; --`, 'Crème 🧴', LONG_SECRET].map((text) => [text, text]);
-  await storage.setMany(pairs);
-  const keys = pairs.map(([key]) => key);
-  expect(await startApp().getMany(keys)).toEqual(keys);
-});
-
-test('a write that fails halfway stores nothing, and the calls behind it go on', async () => {
-  failWhen((_, [key]) => key === 'b');
-  const failed = storage.setMany(Object.entries({ a: '1', b: '2' }));
-  const next = storage.setMany([['c', '3']]);
+test('a write that fails halfway changes nothing, and the calls behind it go on', async () => {
+  await put({ a: '1' });
+  failWhen((_, [rows]) => rows?.includes('"b"'));
+  const failed = storage.write({ remove: [EVERYTHING], put: [{ key: 'b', value: '2' }] });
+  const next = put({ c: '3' });
   await expect(failed).rejects.toThrow('The disk is full.');
   await next;
-  expect(await storage.keys()).toEqual(['c']);
+  expect(await keys()).toEqual(['a', 'c']);
 });
 
 test('a database that failed to open is opened by the next call', async () => {
   failWhen(() => true);
-  await expect(storage.keys()).rejects.toThrow('The disk is full.');
+  await expect(keys()).rejects.toThrow('The disk is full.');
   failWhen(() => false);
-  expect(await storage.keys()).toEqual([]);
+  expect(await keys()).toEqual([]);
 });
 
 describe.each([
@@ -63,18 +61,18 @@ describe.each([
   ['long', LONG_SECRET],
 ])('a %s value leaves the bytes of the file and its journal', (_, value) => {
   beforeEach(async () => {
-    await storage.setMany(Object.entries({ before: '1', secret: value, after: '2' }));
+    await put({ before: '1', secret: value, after: '2' });
     expect(sqlite.holds(SECRET)).toBe(true);
     storage = startApp();
   });
 
   test('when it is removed', async () => {
-    await storage.removeMany(['secret']);
+    await storage.write({ remove: [{ from: 'secret', to: 'secret' }] });
     expect(sqlite.holds(SECRET)).toBe(false);
   });
 
   test('when it is replaced', async () => {
-    await storage.setMany([['secret', '']]);
+    await put({ secret: '' });
     expect(sqlite.holds(SECRET)).toBe(false);
   });
 });
@@ -89,15 +87,21 @@ describe('a database that 1.0.0 wrote through kv-store', () => {
   });
 
   test('opens whole, and loses the traces of what was deleted then', async () => {
-    expect(await storage.getMany(['kept', 'secret'])).toEqual(['Cleanse', null]);
+    expect(await format1Storage.readAll()).toEqual([{ key: 'kept', value: 'Cleanse' }]);
     expect(sqlite.holds(SECRET)).toBe(false);
+  });
+
+  test('leaves no trace once its data has been moved', async () => {
+    await format1Storage.leaveOnly({ key: 'device', value: '{}' });
+    expect(await format1Storage.readAll()).toEqual([{ key: 'device', value: '{}' }]);
+    expect(sqlite.holds('Cleanse')).toBe(false);
   });
 
   test('opens on a full disk too, and loses the traces at a later start', async () => {
     failWhen((sql) => sql.includes('VACUUM'));
-    expect(await storage.keys()).toEqual(['kept']);
+    expect(await format1Storage.readAll()).toHaveLength(1);
     failWhen(() => false);
-    await startApp().keys();
+    await startApp().get([]);
     expect(sqlite.holds(SECRET)).toBe(false);
   });
 });

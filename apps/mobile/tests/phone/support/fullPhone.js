@@ -22,7 +22,7 @@ export async function openFullPhone() {
     /** Follows a link, in which `:routine`, `:product` and `:share` stand for their ids. */
     visit: (path) => follow(`selfcare://${path.replace(/:(\w+)/, (_, name) => ids[name])}`),
 
-    async makeRefusedChange() {
+    async makeRejectedChange() {
       const accept = phone.api.sync;
       jest.spyOn(phone.api, 'sync').mockImplementationOnce(async (request) => ({
         ...(await accept(request)),

@@ -1,5 +1,5 @@
 import { ApiError } from '@selfcare/client';
-import { findProblems } from '@selfcare/validation/app';
+import { changeProblems } from '@selfcare/validation/server';
 import { signIn } from '../../../src/store/session.js';
 import { createDevice } from './device.js';
 
@@ -21,7 +21,7 @@ function cannedApi(now) {
     savePushToken: async () => {},
     logout: async () => {},
     async sync({ changes }) {
-      const problems = changes.flatMap(({ type, record }) => findProblems(type, record));
+      const problems = changes.flatMap(changeProblems);
       if (problems.length > 0) throw new Error(JSON.stringify(problems));
       const page = { cursor: 'cursor', changes: [], hasMore: false, remaining: 0 };
       return { ...page, rejected: [], currentComplete: true, serverTime: iso() };

@@ -13,12 +13,13 @@ function createEvent() {
 }
 
 /**
- * The real store on stand-ins for a phone. `values`, `keychain` and `reminders` outlast a
+ * The real store on stand-ins for a phone. `rows`, `oldValues`, `keychain` and `reminders` outlast a
  * `restart()`; `skewMs` and `timeZone` set its clock apart from `now()`.
  */
 export function createDevice({ now, createApi, newId = randomUUID }) {
   const device = {
-    values: new Map(),
+    rows: new Map(),
+    oldValues: new Map(),
     keychain: null,
     reminders: [],
     skewMs: 0,
@@ -27,13 +28,18 @@ export function createDevice({ now, createApi, newId = randomUUID }) {
     dispatch: (action) => device.store.dispatch(action),
     select: (selector, ...args) => selector(device.store.getState(), ...args),
     state: () => device.store.getState(),
-    storedText: () => [...device.values].join('\n'),
+    storedText: () =>
+      [...device.rows.values()]
+        .flatMap(Object.values)
+        .concat([...device.oldValues])
+        .join('\n'),
 
     /** A new process that has loaded nothing yet. */
     boot() {
-      device.storage = createMemoryStorage(device.values);
+      device.storage = createMemoryStorage(device.rows, device.oldValues);
       device.services = {
         storage: device.storage,
+        format1Storage: device.storage,
         sessionToken: {
           load: async () => device.keychain,
           save: async (session) => (device.keychain = session),

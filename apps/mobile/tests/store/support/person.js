@@ -1,16 +1,10 @@
 // What a person does and sees, through the thunks and selectors that the screens use.
-import { entriesOf, planDays } from '@selfcare/planner';
-import { completionBucket } from '../../../src/store/buckets.js';
-import { loadBuckets } from '../../../src/store/device/loadBuckets.js';
+import { entriesOf } from '@selfcare/planner';
+import { loadDays } from '../../../src/store/device/loadDays.js';
 import { toggleDone } from '../../../src/store/edits/completions.js';
 import { saveProduct } from '../../../src/store/edits/products.js';
 import { saveRoutine } from '../../../src/store/edits/routines.js';
-import {
-  pastBucketsFor,
-  selectInputSince,
-  undueChecksSelector,
-} from '../../../src/store/selectors/past.js';
-import { selectPlanInput } from '../../../src/store/selectors/plan.js';
+import { plannedDaysSelector } from '../../../src/store/selectors/days.js';
 import {
   selectLive,
   selectRecord,
@@ -45,22 +39,24 @@ export function addRoutine(device, steps, fields) {
   return { id: device.dispatch(saveRoutine(draft)), stepIds: draft.steps.map(({ id }) => id) };
 }
 
-/** Opens the editor, and saves with `fields` changed and the steps that `editSteps` returns. */
-export function editRoutine(device, id, fields, editSteps = (steps) => steps) {
+/** Opens the editor, and saves other `fields`, the steps of `editSteps`, and any `appliesFrom`. */
+export function editRoutine(device, id, { appliesFrom, ...fields }, editSteps = (steps) => steps) {
   const original = device.select(selectWholeRoutine, id);
   const routine = { ...original.routine, ...fields };
-  device.dispatch(saveRoutine({ original, routine, steps: editSteps(original.steps) }));
+  device.dispatch(
+    saveRoutine({ original, routine, steps: editSteps(original.steps), appliesFrom }),
+  );
 }
 
 const routineOfStep = (device, id) => device.select(selectRecord, 'step', { id }).routineId;
 
-export const editStep = (device, stepId, fields) =>
-  editRoutine(device, routineOfStep(device, stepId), {}, (steps) =>
+export const editStep = (device, stepId, { appliesFrom, ...fields }) =>
+  editRoutine(device, routineOfStep(device, stepId), { appliesFrom }, (steps) =>
     steps.map((step) => (step.id === stepId ? { ...step, ...fields } : step)),
   );
 
-export const removeStep = (device, stepId) =>
-  editRoutine(device, routineOfStep(device, stepId), {}, (steps) =>
+export const removeStep = (device, stepId, appliesFrom) =>
+  editRoutine(device, routineOfStep(device, stepId), { appliesFrom }, (steps) =>
     steps.filter(({ id }) => id !== stepId),
   );
 
@@ -70,7 +66,7 @@ export function addProduct(device, name, fields) {
   return id;
 }
 
-export const openDay = (device, date) => device.dispatch(loadBuckets([completionBucket(date)]));
+export const openDay = (device, date) => device.dispatch(loadDays({ from: date, to: date }));
 
 export async function toggle(device, stepId, date = device.dispatch(readClock())) {
   await openDay(device, date);
@@ -84,10 +80,8 @@ export async function isDone(device, stepId, date) {
 
 export async function daysShown(device, from, to) {
   device.dispatch(readClock());
-  await device.dispatch(loadBuckets(pastBucketsFor(device.select(selectPlanInput), from, to)));
-  const input = device.select(selectInputSince, from);
-  const completions = device.select(undueChecksSelector(planDays(input, from, to), input.today));
-  return planDays({ ...input, completions }, from, to);
+  await device.dispatch(loadDays({ from, to }));
+  return device.select(plannedDaysSelector({ from, to }));
 }
 
 export const entriesOn = async (device, date) =>

@@ -1,0 +1,68 @@
+// From which day a draft's changes apply. A draft's `appliesFrom` is the person's choice: 'today',
+// 'tomorrow', 'start', or a date.
+import {
+  addDays,
+  daysBetween,
+  isCalendarDate,
+  patternStartOf,
+  startKeepingPlace,
+  withPatternsMoved,
+} from '@selfcare/planner';
+import { changedFields, THE_START } from '@selfcare/records';
+import isEmpty from 'lodash/isEmpty.js';
+
+export const firstDayOf = (appliesFrom, today) =>
+  ({ today, tomorrow: addDays(today, 1), start: THE_START })[appliesFrom] ?? appliesFrom;
+
+/** The stored steps that a draft removes or changes. A move, or one more product, is no change. */
+export const alteredSteps = ({ original, steps }) =>
+  original.steps.filter((before) => {
+    const after = steps.find(({ id }) => id === before.id);
+    if (!after) return true;
+    const { productIds, ...fields } = after;
+    return (
+      !isEmpty(changedFields(before, fields)) ||
+      before.productIds.some((id) => !productIds.includes(id))
+    );
+  });
+
+/**
+ * The first day of the dates and schedules in a draft. A moved start date takes them back with it,
+ * to the earlier of where it was and where it is.
+ */
+export function firstDayOfDates({ original, routine, steps }, firstDay) {
+  const originals = [original.routine, ...original.steps];
+  const reaches = [routine, ...steps].flatMap((record) => {
+    const before = originals.find(({ id }) => id === record.id);
+    if (!before) return record.startDate ?? [];
+    const [was, is] = [before, record].map(({ startDate }) => startDate ?? THE_START);
+    return was === is ? [] : [was, is];
+  });
+  return [firstDay, ...reaches.filter(isCalendarDate)].sort()[0];
+}
+
+/**
+ * A pattern of another length begins with today's round, so that today keeps its place. If the
+ * change applies from an earlier day, the pattern goes back by whole rounds to cover that day.
+ */
+export function withPatternsReachingBack(draft, firstDay, today) {
+  const { original, routine } = draft;
+  function patternBefore({ id }) {
+    const step = original.steps.find((each) => each.id === id);
+    const schedule = id === routine.id ? original.routine.defaultSchedule : step?.scheduleOverride;
+    if (schedule?.kind !== 'everyNDays') return null;
+    const start = step ? patternStartOf(step, original.steps) : schedule.anchorDate;
+    return { start, length: schedule.intervalDays };
+  }
+  const moved = withPatternsMoved(draft, ({ intervalDays }, start, record) => {
+    const before = patternBefore(record);
+    const keptPlace =
+      before?.length !== intervalDays &&
+      before &&
+      start === startKeepingPlace(before, intervalDays, today);
+    if (!keptPlace) return 0;
+    const uncovered = Math.min(daysBetween(firstDay, start), daysBetween(before.start, start));
+    return -intervalDays * Math.max(0, Math.ceil(uncovered / intervalDays));
+  });
+  return { ...draft, ...moved };
+}

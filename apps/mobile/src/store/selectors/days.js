@@ -1,0 +1,60 @@
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { entriesOf, LAST_DATE, planDays } from '@selfcare/planner';
+import groupBy from 'lodash/groupBy.js';
+import isEqual from 'lodash/isEqual.js';
+import { selectPlanInput } from './plan.js';
+import { overlaid, selectConfirmed, selectQueued } from './records.js';
+
+const NONE = [];
+
+export const selectAreDaysLoaded = (state, { from, to }) =>
+  state.confirmed.ranges.some((range) => range.from <= from && range.to >= to);
+
+export const selectFirstLoadedDay = (state) =>
+  state.confirmed.ranges.reduce((first, { from }) => (from < first ? from : first), LAST_DATE);
+
+// Grouped apart, so that a tap, which changes only the outbox, goes through no history.
+const byDate = weakMapMemoize((changes) => groupBy(changes, 'record.date'));
+
+const undueOn = weakMapMemoize((day, confirmed, queued) => {
+  const listed = new Set(entriesOf(day).map(({ stepId }) => stepId));
+  return Object.values(overlaid(confirmed, queued)).filter(({ stepId }) => !listed.has(stepId));
+});
+
+const undueChecksOn = (days, confirmed, queued) =>
+  days.flatMap((day) =>
+    undueOn(day, byDate(confirmed)[day.date] ?? NONE, byDate(queued)[day.date] ?? NONE),
+  );
+
+/**
+ * Makes the selector of the planned days in a range, which is null until they are loaded. `instead`
+ * replaces parts of the planner's input. A step that is listed only for its check stays in view if
+ * it was unchecked after `viewedSince` (ms), so that a slip of the finger can be put right.
+ */
+export function plannedDaysSelector({ from, to }, { instead, viewedSince } = {}) {
+  const selectInput = createSelector(selectPlanInput, (input) => ({
+    ...input,
+    ...instead,
+  }));
+  const selectDue = createSelector(selectInput, (input) => planDays(input, from, to));
+  // Only the check of a step that was not due changes a plan, so no other check plans again.
+  const selectUndueChecks = createSelector(
+    [
+      selectDue,
+      (state) => selectConfirmed(state, 'completion'),
+      (state) => selectQueued(state, 'completion'),
+    ],
+    undueChecksOn,
+    { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: isEqual } },
+  );
+  const keptInView = (check) =>
+    Date.parse(check.deletedAt) >= viewedSince ? { ...check, deletedAt: null } : check;
+  const selectDays = createSelector(
+    [selectInput, selectDue, selectUndueChecks],
+    (input, due, checks) =>
+      checks.length > 0
+        ? planDays({ ...input, completions: checks.map(keptInView) }, from, to)
+        : due,
+  );
+  return (state) => (selectAreDaysLoaded(state, { from, to }) ? selectDays(state) : null);
+}

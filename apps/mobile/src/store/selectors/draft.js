@@ -1,0 +1,30 @@
+import { wallClockAt } from '@selfcare/planner';
+import { changedFields } from '@selfcare/records';
+import isEmpty from 'lodash/isEmpty.js';
+import { alteredSteps, firstDayOf } from '../../forms/appliesFrom.js';
+import { isWaitingCopy } from '../../forms/copies.js';
+import { selectLive } from './records.js';
+
+export const isDraftEdited = ({ original, routine, steps }) =>
+  !isEmpty(changedFields(original.routine, routine)) ||
+  !isEmpty(changedFields(original, { steps }));
+
+/** A step that the draft changes or removes although it is checked today, if there is one. */
+export const selectAlteredCheckedStep = (state, draft) =>
+  alteredSteps(draft).find(({ id }) =>
+    selectLive(state, 'completion', { stepId: id, date: state.clock.date }),
+  );
+
+/** The person's choice for the draft of a stored routine or, until they make one, the default. */
+export function selectAppliesFrom(state, draft) {
+  const { routine } = draft.original;
+  if (isWaitingCopy(routine)) return 'start';
+  if (draft.appliesFrom) return draft.appliesFrom;
+  if (selectAlteredCheckedStep(state, draft)) return 'tomorrow';
+  const { date: today, timeZone } = state.clock;
+  const madeOn = routine.createdAt && wallClockAt(Date.parse(routine.createdAt), timeZone).date;
+  return madeOn === today ? 'start' : 'today';
+}
+
+export const selectFirstDay = (state, draft) =>
+  firstDayOf(selectAppliesFrom(state, draft), state.clock.date);

@@ -1,0 +1,1 @@
+export const daily = { pattern: () => ({ every: 1, bases: [0] }) };

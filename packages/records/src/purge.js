@@ -1,0 +1,24 @@
+import pick from 'lodash/pick.js';
+import { RECORD_TYPES, TYPES } from './types/index.js';
+
+/** All that stays of a deleted record after its purge. It beats any later change. */
+export const tombstoneOf = ({ type, record }) => ({
+  type,
+  record: { ...pick(record, [...TYPES[type].tombstone, 'updatedAt', 'deletedAt']), purged: true },
+});
+
+const OWNED_TYPES = RECORD_TYPES.filter((type) => type !== 'step' && TYPES[type].owners);
+
+const ownedBy = (id) => OWNED_TYPES.map((type) => `${type}/${id}/`);
+
+/** How the names start of all that goes with a purged record. `stepIds` are a routine's steps. */
+export const prefixesPurgedWith = ({ id }, stepIds) => [
+  ...ownedBy(id),
+  ...stepIds.flatMap((stepId) => [...ownedBy(stepId), `step/${stepId}`]),
+];
+
+/** Whether a deleted record still has all that it needs to be live again. */
+export const isRestorable = (type, record) =>
+  Boolean(record?.deletedAt) &&
+  !record.purged &&
+  TYPES[type].required.every((field) => record[field] != null);

@@ -1,0 +1,72 @@
+import { CATEGORIES, PHASES, TIME_SLOTS } from '../choices.js';
+import {
+  bounds,
+  boundsProblems,
+  choice,
+  date,
+  flag,
+  optional,
+  requiredText,
+  schedule,
+  unless,
+  uuid,
+} from '../fields.js';
+import { LIMITS } from '../limits.js';
+
+const shared = [
+  'name',
+  'category',
+  'timeSlot',
+  'defaultSchedule',
+  'cyclePhases',
+  'startDate',
+  'endDate',
+];
+const copied = ['reminderEnabled', 'reminderTime'];
+
+export const routine = {
+  title: 'Routine',
+  fields: {
+    id: uuid('id'),
+    name: requiredText('Name', LIMITS.routineName),
+    category: choice('Category', CATEGORIES),
+    timeSlot: choice('Time of day', TIME_SLOTS),
+    defaultSchedule: schedule,
+    isActive: flag('isActive'),
+    reminderEnabled: flag('reminderEnabled'),
+    reminderTime: optional({
+      title: 'Reminder time',
+      description: 'a time from 00:00 to 23:59',
+      type: 'string',
+      pattern: '^([01]\\d|2[0-3]):[0-5]\\d$',
+    }),
+    cyclePhases: {
+      title: 'Cycle phases',
+      description: 'a list of different phases',
+      type: 'array',
+      maxItems: PHASES.length,
+      uniqueItems: true,
+      items: choice('Cycle phase', PHASES),
+    },
+    sourceShareId: optional(uuid('sourceShareId')),
+    // Only on a copy that has never been on: the day on which its original started.
+    originalStart: optional(date('originalStart')),
+    ...bounds,
+  },
+  limit: { most: 5000, things: 'routines' },
+  key: ['id'],
+  required: ['name', 'category', 'timeSlot', 'defaultSchedule', 'isActive'],
+  problems: (record) => [
+    ...boundsProblems(record),
+    ...unless(
+      !record.reminderEnabled || record.reminderTime,
+      'reminderTime',
+      'Reminder time is required.',
+    ),
+  ],
+  together: [Object.keys(bounds)],
+  history: [...shared, ...copied, 'isActive'],
+  tombstone: ['id'],
+  shared,
+  copied,
+};

@@ -1,0 +1,50 @@
+import { TIME_SLOTS } from '../choices.js';
+import {
+  bounds,
+  boundsProblems,
+  choice,
+  flag,
+  optional,
+  requiredText,
+  schedule,
+  text,
+  uuid,
+  wholeNumber,
+} from '../fields.js';
+import { LIMITS, RANGES } from '../limits.js';
+
+const shared = [
+  'position',
+  'title',
+  'note',
+  'scheduleOverride',
+  'timeSlotOverride',
+  'takesTurns',
+  'startDate',
+  'endDate',
+];
+
+export const step = {
+  title: 'Step',
+  fields: {
+    id: uuid('id'),
+    routineId: uuid('routineId'),
+    position: wholeNumber('position', RANGES.position),
+    title: requiredText('Title', LIMITS.stepTitle),
+    note: optional(text('Note', LIMITS.stepNote)),
+    scheduleOverride: optional(schedule),
+    timeSlotOverride: optional(choice('Time of day', TIME_SLOTS)),
+    takesTurns: flag('takesTurns'),
+    ...bounds,
+  },
+  limit: { most: 25_000, things: 'steps' },
+  key: ['id'],
+  alwaysRequired: ['routineId'],
+  required: ['position', 'title'],
+  problems: boundsProblems,
+  together: [Object.keys(bounds)],
+  history: [...shared, 'deletedAt'],
+  owners: ({ routineId }) => ({ routine: routineId }),
+  tombstone: ['id', 'routineId'],
+  shared,
+};

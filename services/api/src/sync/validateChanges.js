@@ -1,0 +1,59 @@
+import {
+  DAY_MS,
+  LIMITS,
+  MAX_STAMP_LEAD_MS,
+  merge,
+  nameOf,
+  tombstoneOf,
+  TYPES,
+  updatedMs,
+} from '@selfcare/records';
+import { changeProblems } from '@selfcare/validation/server';
+import { describeProblems } from '../errors.js';
+
+const invalid = (message) => ({ code: 'invalid_record', message });
+
+/** A pulled record has `userId`, and may be sent back as it is. */
+function withoutUserId(sent) {
+  if (sent?.record?.userId === undefined) return sent;
+  const { userId, ...record } = sent.record;
+  return { ...sent, record };
+}
+
+function validateChange(sent, now) {
+  const problems = changeProblems(sent);
+  if (problems.length > 0) return invalid(describeProblems(problems));
+  const { type, record, stamps, onlyIfKnown } = sent;
+  // Merging a change with itself makes its `updatedAt` and its `stamps` agree.
+  const change = stamps ? merge({ type, record, stamps }, sent) : { type, record };
+  if (updatedMs(change.record) > now + MAX_STAMP_LEAD_MS) {
+    return {
+      code: 'clock_ahead',
+      message: `updatedAt is over ${MAX_STAMP_LEAD_MS / 60_000} minutes ahead of the server's clock.`,
+    };
+  }
+  const { day } = TYPES[type];
+  if (Date.parse(record[day]) > now + LIMITS.yearsAhead * 366 * DAY_MS) {
+    return invalid(`${day} must be at most ${LIMITS.yearsAhead} years ahead.`);
+  }
+  return {
+    name: nameOf(type, record),
+    change: record.purged ? tombstoneOf(change) : change,
+    onlyIfKnown: onlyIfKnown === true,
+  };
+}
+
+/**
+ * Parts a request's changes into `valid`, as `{ index, name, change, onlyIfKnown }`, and `rejected`,
+ * as `{ index, code, message }`.
+ */
+export function validateChanges(changes, now) {
+  const results = changes.map((sent, index) => ({
+    index,
+    ...validateChange(withoutUserId(sent), now),
+  }));
+  return {
+    valid: results.filter(({ code }) => !code),
+    rejected: results.filter(({ code }) => code),
+  };
+}
