@@ -17,6 +17,8 @@ Settings are environment variables:
   DATA_DIR      Folder of the SQLite database (your user's data folder)
   DATABASE_URL  A PostgreSQL URL, to use instead of SQLite
   PUBLIC_URL    The address that people open, for share links
+  PRIVACY_URL   Your own privacy policy (the app's page at /privacy)
+  TERMS_URL     Your terms of use, which the app then links to
   SMTP_URL      Mail server for sign-in codes; needed once others can reach the server
   MAIL_FROM     Sender of those emails (no-reply@ the public host)
   BILLING       "local" accepts no-charge receipts on a server that others can reach

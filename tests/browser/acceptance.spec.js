@@ -137,6 +137,7 @@ test('8. Sharing', async ({ world }) => {
     permissions,
   });
   const friend = await world.openBrowser({ path: await shareLink(owner, 'Glow') });
+  await friend.tap('Add to my routines');
   await friend.signUp('bo@example.com');
 
   await expect(friend.text('Shared by Ana')).toBeVisible();

@@ -63,6 +63,7 @@ export function createClient({
     listShares: () => call('get', '/shares'),
     getShare: (id) => call('get', shareUrl(id)),
     revokeShare: (id) => call('delete', shareUrl(id)),
+    getLegalLinks: () => call('get', '/legal'),
     getEntitlement: () => call('get', '/entitlement'),
     submitReceipt: (receipt) => call('post', '/entitlement/receipt', receipt),
     savePushToken: (pushToken) => call('post', '/push-token', pushToken),

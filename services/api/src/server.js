@@ -24,6 +24,7 @@ export async function buildServer({
   stores = LOCAL_STORES, // {} makes purchases unavailable.
   webFolder, // The web app's export, if it is to be served.
   publicUrl, // Share links start with it, or else with the address that was called.
+  legalLinks = { privacyUrl: null, termsUrl: null },
   trustProxy = false,
   corsOrigins = [],
   log, // { level, stream? }
@@ -37,7 +38,15 @@ export async function buildServer({
   });
   const db = await openDatabase(database);
   server.addHook('onClose', () => db.destroy());
-  const shared = { db, now, mailer, stores, publicUrl, runUpkeep: () => runUpkeep(db, now()) };
+  const shared = {
+    db,
+    now,
+    mailer,
+    stores,
+    publicUrl,
+    legalLinks,
+    runUpkeep: () => runUpkeep(db, now()),
+  };
   for (const [name, value] of Object.entries(shared)) server.decorate(name, value);
 
   acceptEmptyJson(server);

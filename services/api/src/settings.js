@@ -10,16 +10,19 @@ export class StartError extends Error {}
 const LOOPBACK = /^(localhost|::1|127(\.\d{1,3}){3})$/;
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info'];
 
-function isOrigin(text) {
-  const url = URL.parse(text);
-  return /^https?:$/.test(url?.protocol) && url.href === `${url.origin}/`;
-}
+const isWebAddress = (text) => /^https?:$/.test(URL.parse(text)?.protocol);
+
+const originOf = (text) => new URL(text).origin;
+
+const isOrigin = (text) => isWebAddress(text) && new URL(text).href === `${originOf(text)}/`;
 
 const listIn = (text) => text.split(',').map((item) => item.trim());
 
 const RULES = {
   PORT: [(text) => /^\d+$/.test(text) && Number(text) <= 65_535, 'a number from 0 to 65535'],
   PUBLIC_URL: [isOrigin, 'an address without a path, such as https://planner.example.com'],
+  PRIVACY_URL: [isWebAddress, 'a web address, such as https://example.com/privacy'],
+  TERMS_URL: [isWebAddress, 'a web address, such as https://example.com/terms'],
   DATABASE_URL: [isPostgresUrl, 'a URL that starts with postgres://'],
   SMTP_URL: [
     (text) => /^smtps?:$/.test(URL.parse(text)?.protocol),
@@ -39,8 +42,6 @@ const RULES = {
   ],
   LOG_LEVEL: [(text) => LOG_LEVELS.includes(text), `one of ${LOG_LEVELS.join(', ')}`],
 };
-
-const originOf = (text) => new URL(text).origin;
 
 /**
  * Turns environment variables into `host`, `port` and the options of buildServer. `forPhone` makes
@@ -65,6 +66,7 @@ export function readSettings(env, { forPhone = false } = {}) {
     host,
     port: Number(env.PORT || 3000),
     publicUrl,
+    legalLinks: { privacyUrl: env.PRIVACY_URL || null, termsUrl: env.TERMS_URL || null },
     database: env.DATABASE_URL || join(resolve(dataFolder), 'planner.sqlite'),
     mailer: env.SMTP_URL ? smtpMailer(env.SMTP_URL, sender) : terminalMailer,
     stores: isLocalRun || env.BILLING === 'local' ? LOCAL_STORES : {},

@@ -32,6 +32,7 @@ describe('routes', () => {
     }
     expect(open).toEqual([
       'get /health',
+      'get /legal',
       'post /auth/register',
       'post /auth/login',
       'post /auth/code/request',

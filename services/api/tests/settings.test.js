@@ -31,10 +31,20 @@ describe('settings', () => {
     expect(Object.keys(readSettings(env, options).stores)).toEqual(stores);
   });
 
+  test('give the app the links that the host has set', async () => {
+    const { legalLinks } = readSettings({ TERMS_URL: 'https://example.com/terms' });
+    const standIn = await createStandIn({ legalLinks });
+    const links = await deviceOn({ adapter: standIn.adapter }).getLegalLinks();
+    await standIn.close();
+    expect(links).toEqual({ privacyUrl: null, termsUrl: 'https://example.com/terms' });
+  });
+
   test.each(
     Object.entries({
       PORT: '70000',
       PUBLIC_URL: 'https://example.com/app',
+      PRIVACY_URL: 'javascript:alert(1)',
+      TERMS_URL: 'terms',
       DATABASE_URL: 'mysql://x',
       SMTP_URL: 'mail',
       BILLING: 'yes',

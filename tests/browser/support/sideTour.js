@@ -22,8 +22,9 @@ export async function sideTour(world, app, look) {
   const { visit, tab } = visitor(app, look);
   page.on('dialog', (dialog) => dialog.accept());
 
-  await page.goto('/s/unknown');
-  await visit('welcome-shared', app.text('Someone shared'));
+  await visit('privacy', app.heading('Who can see it'), 'Privacy policy');
+  await page.goto('/s/unknown/add');
+  await visit('welcome-shared', app.text('To add this routine'));
   await app.field('Email').fill(EMAIL);
   await visit('code', app.field('Code'), /Get a code/);
   await app.field('Code').fill(world.codeFor(EMAIL));

@@ -1,8 +1,12 @@
 import * as Linking from 'expo-linking';
 import { API_URL, APP_SCHEME } from '../services/config';
 
+const prefixes = [Linking.createURL('/'), `${APP_SCHEME}://`, ...(API_URL ? [API_URL] : [])];
+
+const FOR_ANYONE = { SharePreview: 's/:shareId', Privacy: 'privacy' };
+
 export const linking = {
-  prefixes: [Linking.createURL('/'), `${APP_SCHEME}://`, ...(API_URL ? [API_URL] : [])],
+  prefixes,
   config: {
     initialRouteName: 'Tabs',
     screens: {
@@ -22,18 +26,27 @@ export const linking = {
       ShareRoutine: 'routines/:routineId/share',
       ProductDetail: 'shelf/:productId',
       ProductEditor: 'edit/product/:productId?',
-      SharePreview: 's/:shareId',
       Cycle: 'settings/cycle',
       Links: 'settings/links',
       NewPassword: 'settings/password',
       SetAside: 'settings/set-aside',
       RecentlyDeleted: 'settings/deleted',
       Paywall: 'premium',
+      ...FOR_ANYONE,
     },
   },
 };
 
-export const shareIdIn = (url) => url?.match(/\/s\/([^/?#]+)/)?.[1];
+export const signedOutLinking = {
+  prefixes,
+  config: {
+    initialRouteName: 'Welcome',
+    screens: { Welcome: '', SignUpToAdd: 's/:shareId/add', ...FOR_ANYONE },
+  },
+};
+
+/** Where signing out leads, whatever link once opened the app. */
+export const STATE_AFTER_SIGN_OUT = { routes: [{ name: 'Welcome' }] };
 
 /** Where signing in leads: to Today, with the Share Preview above it if a link brought the person. */
 export const stateAfterSignIn = (shareId) => ({

@@ -8,6 +8,7 @@ export { RoutinesScreen as Routines } from '../screens/routines/RoutinesScreen';
 export { StepEditorScreen as StepEditor } from '../screens/routines/StepEditorScreen';
 export { TurnsScreen as Turns } from '../screens/routines/TurnsScreen';
 export { PaywallScreen as Paywall } from '../screens/settings/PaywallScreen';
+export { PrivacyScreen as Privacy } from '../screens/settings/PrivacyScreen';
 export { RecentlyDeletedScreen as RecentlyDeleted } from '../screens/settings/RecentlyDeletedScreen';
 export { SetAsideScreen as SetAside } from '../screens/settings/SetAsideScreen';
 export { SettingsScreen as Settings } from '../screens/settings/SettingsScreen';

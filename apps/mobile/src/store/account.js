@@ -8,6 +8,12 @@ export const callApi =
   (_, __, { account: { api, disk } }) =>
     disk.whileOpen(() => api[method](...args));
 
+/** Calls a route that needs no session. */
+export const callOpenApi =
+  (method, ...args) =>
+  async (_, __, { services }) =>
+    services.createApi({})[method](...args);
+
 const keep =
   (fields) =>
   (dispatch, getState, { account }) =>

@@ -27,6 +27,7 @@ const SCREENS = [
   ['SetAside', 'Changes set aside', 'settings/set-aside'],
   ['RecentlyDeleted', 'Recently deleted', 'settings/deleted'],
   ['Paywall', 'Premium', 'premium'],
+  ['Privacy', 'What the server keeps', 'privacy'],
 ].map(([route, title, path, button]) => ({ route, title, path, button }));
 
 const routesIn = ({ screens }) =>

@@ -1,6 +1,8 @@
 import { ApiError } from '@selfcare/client';
 import { screen } from '@testing-library/react-native';
+import { changeCycleSettings, logPeriod } from '../../src/store/edits/cycle';
 import { signOut } from '../../src/store/session';
+import { march, sync } from '../store/support/person';
 import { control, follow, heading, newPhone, openApp, signIn, tap } from './support/app';
 import { SHARE } from './support/share';
 
@@ -15,12 +17,13 @@ beforeEach(async () => {
   };
 });
 
-test('a link received on Welcome leads to Share Preview, whose copy is switched off', async () => {
+test('a link shows its preview before sign-in, and Add leads there and back to a copy that is off', async () => {
   await phone.dispatch(signOut());
   await openApp(phone);
   await follow(LINK);
-  expect(screen.getByText(/Someone shared a routine with you/)).toBeVisible();
+  expect(screen.getByText('Read a few pages')).toBeVisible();
 
+  await tap('Add to my routines');
   await signIn();
   expect(screen.getByText('Shared by Grace')).toBeVisible();
   await tap('Add to my routines');
@@ -39,4 +42,18 @@ test('a revoked link, received while the app is open, says that the routine has 
   await openApp(phone);
   await follow('selfcare://s/revoked');
   expect(heading('This routine is no longer available.')).toBeVisible();
+});
+
+test("a routine for one phase previews the days that the viewer's own cycle gives its copy", async () => {
+  const routine = { ...SHARE.snapshot.routine, cyclePhases: ['luteal'] };
+  phone.api.getShare = async () => ({ ...SHARE, snapshot: { ...SHARE.snapshot, routine } });
+  phone.dispatch(changeCycleSettings({ enabled: true }));
+  phone.dispatch(logPeriod(march(1)));
+  await sync(phone);
+  await openApp(phone, { link: LINK });
+  expect(screen.getByText(/^Next: Tue,.Mar.16.*Wed,.Mar.17.*Thu,.Mar.18$/)).toBeVisible();
+
+  await tap('Add to my routines');
+  await tap('Active', 'switch');
+  expect(screen.getByText(/^Next due Tue,.Mar.16/)).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import { checkHealth } from '../controllers/health.controller.js';
+import { getLegalLinks } from '../controllers/legal.controller.js';
 import { requireSession } from '../middleware/requireSession.js';
 import { tidyBody, validatorFor } from '../middleware/validation.js';
 import { accountRoutes } from './account.js';
@@ -11,6 +12,10 @@ import { syncRoutes } from './sync.js';
 
 const ROUTES = [
   route('GET /health', checkHealth, { summary: 'Answer 200 once ready', open: true }),
+  route('GET /legal', getLegalLinks, {
+    summary: "Read the host's privacy and terms links",
+    open: true,
+  }),
   ...authRoutes,
   ...accountRoutes,
   ...syncRoutes,

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { useDispatch, useStore } from 'react-redux';
 import { useConfirm } from '../../hooks/useDialog';
 import { useNotice } from '../../hooks/useNotice';
@@ -11,10 +12,12 @@ import { ListRow } from '../common/ListRow';
 
 const LAST_SYNC_MS = 3000;
 
+// A browser may keep deleted data in its own files, so there the app speaks only for itself.
+const HERE = Platform.OS === 'web' ? 'this app' : 'this device';
+
 const UNSYNCED = {
   title: 'Some changes are not synced',
-  message:
-    'Signing out removes your data from this device, and those changes would be lost. Reconnect first, or export your data.',
+  message: `Signing out removes your data from ${HERE}, and those changes would be lost. Reconnect first, or export your data.`,
   action: 'Sign out and lose them',
 };
 
@@ -64,7 +67,7 @@ export function LeaveCard() {
       <ListRow
         icon="log-out-outline"
         title="Sign out"
-        description="Removes your data from this device"
+        description={`Removes your data from ${HERE}`}
         endIcon={null}
         onPress={() => task.run(signOutIfSafe)}
       />
@@ -73,7 +76,7 @@ export function LeaveCard() {
         icon="trash-outline"
         tone="error"
         title="Delete account"
-        description="Removes it from the server and this device"
+        description={`Removes it from the server and ${HERE}`}
         endIcon={null}
         onPress={() => task.run(deleteIfSure)}
       />

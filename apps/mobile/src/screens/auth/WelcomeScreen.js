@@ -4,12 +4,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import logo from '../../../assets/logo.png';
 import { size, space } from '../../../styles';
 import { LeftoverAccounts } from '../../components/account/LeftoverAccounts';
+import { LegalLinks } from '../../components/account/LegalLinks';
 import { SignInForm } from '../../components/account/SignInForm';
 import { Page, pageStyles } from '../../components/common/Page';
 import { Stack } from '../../components/common/Stack';
 import { Hint, Text } from '../../components/common/Text';
 
-export function WelcomeScreen({ hasSharedRoutine }) {
+export function WelcomeScreen({ route }) {
+  const hasSharedRoutine = route.name === 'SignUpToAdd';
   const { bottom } = useSafeAreaInsets();
   return (
     <Page>
@@ -28,7 +30,7 @@ export function WelcomeScreen({ hasSharedRoutine }) {
           </Text>
           <Text tone="muted" centered>
             {hasSharedRoutine
-              ? 'Someone shared a routine with you. You will see it right after this.'
+              ? 'To add this routine, sign in or create an account.'
               : 'Your routines, on the right days.\nNo streaks, no scores.'}
           </Text>
         </Stack>
@@ -36,6 +38,7 @@ export function WelcomeScreen({ hasSharedRoutine }) {
         <SignInForm />
         <Hint centered>Free for {TRIAL_DAYS} days, with no payment card.</Hint>
         <LeftoverAccounts />
+        <LegalLinks />
       </ScrollView>
     </Page>
   );

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { LegalLinks } from '../../components/account/LegalLinks';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Choice } from '../../components/common/Chips';
@@ -94,6 +95,7 @@ export function PaywallScreen({ navigation }) {
             text="This server is not connected to a store."
           />
         ))}
+      <LegalLinks />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { ExportRow } from '../../components/account/ExportRow';
 import { LeaveCard } from '../../components/account/LeaveCard';
+import { LegalLinks } from '../../components/account/LegalLinks';
 import { NameSheet } from '../../components/account/NameSheet';
 import { NotificationsRow } from '../../components/account/NotificationsRow';
 import { Card, Divider } from '../../components/common/Card';
@@ -74,6 +75,7 @@ export function SettingsScreen({ navigation }) {
             <ExportRow />
           </Card>
           <LeaveCard />
+          <LegalLinks />
           {isNaming && <NameSheet displayName={displayName} onClose={() => setIsNaming(false)} />}
         </>
       }

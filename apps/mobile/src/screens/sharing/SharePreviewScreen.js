@@ -1,4 +1,4 @@
-import { nextDates, startingOn } from '@selfcare/planner';
+import { nextDates } from '@selfcare/planner';
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
@@ -10,14 +10,15 @@ import { Row, Stack } from '../../components/common/Stack';
 import { Hint, Text } from '../../components/common/Text';
 import { RoutineFacts } from '../../components/routines/RoutineFacts';
 import { StepSummary } from '../../components/routines/StepDetails';
+import { copyOf } from '../../forms/copies';
 import { useEdit } from '../../hooks/useEdit';
 import { useNotice } from '../../hooks/useNotice';
 import { useGate } from '../../hooks/useGate';
 import { useLoaded } from '../../hooks/useTask';
 import { host } from '../../services/host';
-import { callApi } from '../../store/account';
+import { callOpenApi } from '../../store/account';
 import { addSharedRoutine } from '../../store/edits/copies';
-import { selectToday } from '../../store/selectors/plan';
+import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
 import { selectRoutines } from '../../store/selectors/records';
 import { CATEGORY, labelIn } from '../../text/labels';
 import { describeDates } from '../../text/schedules';
@@ -26,8 +27,10 @@ const DATES_SHOWN = 3;
 
 function SharedRoutine({ share }) {
   const today = useSelector(selectToday);
-  const { routine, steps } = startingOn(share.snapshot, today, share.sharedOn);
-  const datesOf = (step) => describeDates(nextDates({ routine, step }, today, DATES_SHOWN), today);
+  const cycleSettings = useSelector(selectCycleSettings);
+  const { routine, steps } = copyOf(share.snapshot, today, share.sharedOn);
+  const datesOf = (step) =>
+    describeDates(nextDates({ routine, step, cycleSettings }, today, DATES_SHOWN), today);
   return (
     <>
       <Card>
@@ -59,12 +62,13 @@ export function SharePreviewScreen({ navigation, route }) {
   const edit = useEdit();
   const gate = useGate();
   const notify = useNotice();
+  const isSignedIn = useSelector((state) => Boolean(state.session.userId));
   const isAdded = useSelector(selectRoutines).some((each) => each.sourceShareId === shareId);
   const {
     data: share,
     error,
     reload,
-  } = useLoaded(useCallback(() => dispatch(callApi('getShare', shareId)), [dispatch, shareId]));
+  } = useLoaded(useCallback(() => dispatch(callOpenApi('getShare', shareId)), [dispatch, shareId]));
 
   function add() {
     const copy = edit(addSharedRoutine(share));
@@ -80,7 +84,12 @@ export function SharePreviewScreen({ navigation, route }) {
         share && (
           <>
             {isAdded && <Hint centered>You already have a copy of this routine.</Hint>}
-            <Button label="Add to my routines" onPress={() => gate(add)} />
+            <Button
+              label="Add to my routines"
+              onPress={() =>
+                isSignedIn ? gate(add) : navigation.navigate('SignUpToAdd', { shareId })
+              }
+            />
           </>
         )
       }

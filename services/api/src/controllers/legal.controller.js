@@ -1,0 +1,1 @@
+export const getLegalLinks = async ({ server }) => server.legalLinks;
