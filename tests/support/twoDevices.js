@@ -22,3 +22,10 @@ export async function expectInStep(world, ...devices) {
     expect(deviceRecords(device)).toEqual(onServer);
   }
 }
+
+/** Syncs both devices, and expects `look(device)` to give the same on each. */
+export async function expectOnBoth({ world, a, b }, look, expected) {
+  await sync(a, b, a);
+  await expectInStep(world, a, b);
+  expect([await look(a), await look(b)]).toEqual([expected, expected]);
+}

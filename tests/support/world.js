@@ -2,10 +2,10 @@ import { createStandIn } from '@selfcare/api/stand-in';
 import { createClient } from '@selfcare/client';
 import { changesInExport } from '../../apps/mobile/src/store/exportData.js';
 import { signIn } from '../../apps/mobile/src/store/session.js';
-import { createDevice } from '../../apps/mobile/tests/store/support/device.js';
+import { ADA, createDevice } from '../../apps/mobile/tests/store/support/device.js';
 import { byName } from './deviceRecords.js';
 
-export const ADA = { email: 'ada@example.com', password: 'a long enough password' };
+export { ADA };
 export const BEA = { email: 'bea@example.com', password: 'another long password' };
 
 const BACKED_UP = ['users', 'sessions', 'records', 'sync_marks'];
@@ -14,10 +14,10 @@ const BACKED_UP = ['users', 'sessions', 'records', 'sync_marks'];
 export const recordsIn = (exported) => byName(changesInExport(exported));
 
 /** The real server in this process, and devices with the real store, all on one clock. */
-export async function createWorld(serverOptions) {
+export async function createWorld(serverOptions, start = '2027-03-01T12:00Z') {
   const now = () => world.time;
   const world = {
-    time: Date.parse('2027-03-01T12:00Z'),
+    time: Date.parse(start),
     goTo: (date) => (world.time = Date.parse(`${date}T12:00Z`)),
     wait: (minutes) => (world.time += minutes * 60_000),
 

@@ -30,7 +30,7 @@ beforeEach(async () => {
 test('a step with its own weekdays shows only on those, and is checked with a haptic', async () => {
   await tap('Edit Exfoliate');
   await tap('Custom', 'radio');
-  await tap('Weekdays', 'radio');
+  await tap('Chosen days', 'radio');
   await tap(MONDAY.long, 'checkbox');
   await tap(THURSDAY.long, 'checkbox');
   await tap('Save step');

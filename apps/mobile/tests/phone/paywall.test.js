@@ -3,19 +3,19 @@ import { OFFLINE } from '../store/support/aloneDevice';
 import { control, goToMarch, heading, newPhone, openApp, settle, tap } from './support/app';
 
 const RECEIPT = { store: 'local', planId: 'yearly', purchasedAt: '2027-03-16T12:00:00.000Z' };
-const PREMIUM = { status: 'active', productId: 'yearly', expiresAt: '2028-03-15T12:00:00.000Z' };
 
 let phone;
 
 /** Taps New routine on the day after the trial has ended. */
 async function openPaywall({ billing, purchasesAvailable = true, isOffline } = {}) {
   phone = await newPhone();
-  const { user, entitlement } = await phone.api.getAccount();
+  const { getAccount } = phone.api;
   phone.api.getAccount = async () => {
     if (isOffline) throw OFFLINE;
+    const { user, entitlement } = await getAccount();
     return { user, entitlement: { ...entitlement, purchasesAvailable } };
   };
-  phone.api.submitReceipt = jest.fn(async () => ({ ...PREMIUM, purchasesAvailable }));
+  jest.spyOn(phone.api, 'submitReceipt');
   goToMarch(16);
   await openApp(phone, { billing });
   await tap('New routine');

@@ -5,8 +5,10 @@ import { commit, create, NotAllowed } from '../../src/store/edits/commit.js';
 import { toggleDone } from '../../src/store/edits/completions.js';
 import { saveProduct } from '../../src/store/edits/products.js';
 import { selectToday } from '../../src/store/selectors/plan.js';
+import { signIn } from '../../src/store/session.js';
 import { readClock } from '../../src/store/slices/clock.js';
 import { aloneDevice } from './support/aloneDevice.js';
+import { ADA } from './support/device.js';
 import { addRoutine, isDone, march, sync, toggle } from './support/person.js';
 
 let device, routineId, first, second;
@@ -80,6 +82,7 @@ describe('what a tap writes', () => {
     });
     const shelf = Array.from({ length: LIMITS.products }, product);
     device.dispatch(commit(shelf.map((record) => create('product', record))));
+    await sync(device);
     const rate = () => device.dispatch(saveProduct({ id: shelf[0].id, rating: 4 }));
     expect(await writtenBy(rate)).toBeLessThan(1000);
   });
@@ -116,6 +119,7 @@ test('"last done" follows checks and unchecks, synced or not', async () => {
 
 test('"last done" is found years back, and behind later months that were unchecked', async () => {
   device.goTo('2029-06-15T12:00Z');
+  await device.dispatch(signIn('login', ADA));
   const later = ['2027-11', '2028-01', '2028-02', '2028-05', '2028-09', '2029-02', '2029-06'].map(
     (month) => `${month}-01`,
   );

@@ -4,6 +4,7 @@ import { createLocalBilling } from '../../../src/services/billing';
 import { createLocalPushChannel } from '../../../src/services/pushChannel';
 import { reminders } from '../../../src/services/reminders';
 import { aloneDevice, marchNoon } from '../../store/support/aloneDevice';
+import { ADA } from '../../store/support/device';
 import { launchWith, receiveLink } from './links';
 
 // Past every debounce and animation, and short of the time for which a notice shows.
@@ -59,8 +60,8 @@ export async function tap(name, role) {
 
 export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
-export async function signIn() {
-  type('Email', 'ada@example.com');
-  type('Password', 'a long enough password');
+export async function signIn(password = ADA.password) {
+  type('Email', ADA.email);
+  type('Password', password);
   await tap('Sign in');
 }

@@ -1,5 +1,6 @@
+import { shareRoutine } from '../../../src/store/account';
 import { changeCycleSettings, logPeriod } from '../../../src/store/edits/cycle';
-import { addProduct, addRoutine, march, sync } from '../../store/support/person';
+import { addProduct, addRoutine } from '../../store/support/person';
 import { follow, newPhone, openApp, tap } from './app';
 import { SHARE } from './share';
 
@@ -11,10 +12,8 @@ export async function openFullPhone() {
   const routine = addRoutine(phone, steps, { cyclePhases: ['luteal'] }).id;
   phone.dispatch(changeCycleSettings({ enabled: true }));
   for (const start of ['2027-01-16', '2027-02-13']) phone.dispatch(logPeriod(start));
-  const link = { id: '1', routineId: routine, routineName: 'Skincare', createdAt: march(1) };
-  phone.api.listShares = async () => ({ shares: [{ ...link, url: 'selfcare://s/1' }] });
   phone.api.getShare = async () => SHARE;
-  await sync(phone);
+  await phone.dispatch(shareRoutine(routine));
   await openApp(phone);
 
   const ids = { product, routine, share: SHARE.id };

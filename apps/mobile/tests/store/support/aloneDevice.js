@@ -1,41 +1,60 @@
-import { ApiError } from '@selfcare/client';
-import { changeProblems } from '@selfcare/validation/server';
+import { resolve } from 'node:path';
+import { MessageChannel, receiveMessageOnPort, Worker } from 'node:worker_threads';
+import { ApiError, createClient } from '@selfcare/client';
 import { signIn } from '../../../src/store/session.js';
-import { createDevice } from './device.js';
+import { ADA, createDevice } from './device.js';
 
 export const OFFLINE = new ApiError({ status: 0, code: 'offline', message: "You're offline" });
 
 /** Noon UTC on a day of March 2027, whose first is a Monday. */
 export const marchNoon = (day) => Date.UTC(2027, 2, day, 12);
 
-/** Canned replies for one device alone: it takes each valid change, and has none to give. */
-function cannedApi(now) {
-  const iso = () => new Date(now()).toISOString();
-  const account = {
-    user: { id: 'ada', email: 'ada@example.com', timezone: 'UTC', trialStartedAt: iso() },
-    entitlement: { status: 'trial', productId: null },
-  };
-  return {
-    login: async () => ({ token: 'secret', ...account, serverTime: iso() }),
-    getAccount: async () => account,
-    savePushToken: async () => {},
-    logout: async () => {},
-    async sync({ changes }) {
-      const problems = changes.flatMap(changeProblems);
-      if (problems.length > 0) throw new Error(JSON.stringify(problems));
-      const page = { cursor: 'cursor', changes: [], hasMore: false, remaining: 0 };
-      return { ...page, rejected: [], currentComplete: true, serverTime: iso() };
-    },
-  };
+const PATIENCE_MS = 30_000;
+
+// The real server runs in a thread, and a call blocks until it has answered. So its replies take no
+// time, which lets a test use fake timers, and React Native's Jest never has to load its code.
+const { port1: toServer, port2: port } = new MessageChannel();
+const hasAnswered = new Int32Array(new SharedArrayBuffer(4));
+const thread = new Worker(resolve('apps/mobile/tests/store/support/serverThread.js'), {
+  workerData: { port, hasAnswered },
+  transferList: [port],
+});
+afterAll(() => thread.terminate());
+
+function askServer(question) {
+  Atomics.store(hasAnswered, 0, 0);
+  toServer.postMessage(question);
+  if (Atomics.wait(hasAnswered, 0, 0, PATIENCE_MS) === 'timed-out') {
+    throw new Error("The server's thread gave no answer.");
+  }
+  return receiveMessageOnPort(toServer).message;
 }
 
-/** A device that signed in on 1 March. `goTo` sets the time, unless `now` is given. */
+function clientOf(now, getToken) {
+  async function adapter(config) {
+    const { method, url, headers, data: payload } = config;
+    const request = { method, url, headers: { ...headers.toJSON() }, payload };
+    return { ...askServer({ now: now(), request }), config };
+  }
+  return createClient({ adapter, getToken });
+}
+
+/**
+ * A device that signed up on 1 March, alone on a real server. A test can spy on its `api`. `goTo`
+ * sets the time, unless `now` is given.
+ */
 export async function aloneDevice({ now: givenNow, newId } = {}) {
   let time = marchNoon(1);
   const now = givenNow ?? (() => time);
-  const api = cannedApi(now);
-  const device = createDevice({ now, newId, createApi: () => api });
-  await device.dispatch(signIn('login', {}));
+  askServer({ now: now() });
+  let token;
+  const api = clientOf(now, () => token);
+  function createApi(session) {
+    token = session.token ?? token;
+    return api;
+  }
+  const device = createDevice({ now, newId, createApi });
+  await device.dispatch(signIn('register', ADA));
   return Object.assign(device, {
     api,
     goTo: (when) => (time = typeof when === 'number' ? marchNoon(when) : Date.parse(when)),

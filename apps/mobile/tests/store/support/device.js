@@ -3,6 +3,8 @@ import { createAppStore } from '../../../src/store/createAppStore.js';
 import { startApp } from '../../../src/store/session.js';
 import { createMemoryStorage } from './memoryStorage.js';
 
+export const ADA = { email: 'ada@example.com', password: 'a long enough password' };
+
 function createEvent() {
   const listeners = new Set();
   const listen = (listener) => {

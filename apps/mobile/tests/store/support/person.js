@@ -103,3 +103,11 @@ export async function sync(...devices) {
     throw new Error(`The sync failed: ${device.state().sync.failure}.`);
   }
 }
+
+/** The titles that each day lists, one line a day, such as "Cleanse, Tone". */
+export const linesFrom = async (device, from, to) =>
+  (await daysShown(device, from, to)).map((day) =>
+    entriesOf(day)
+      .map(({ step }) => step.title)
+      .join(', '),
+  );
