@@ -1,16 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { EMAIL, expect, test } from './support/fixtures.js';
 import { routine } from './support/records.js';
+import { storedText } from './support/storage.js';
 
-const storedText = (app) =>
-  app.page.evaluate(async () => {
-    const done = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await done(indexedDB.open('self-care-routine-planner'));
-    return (await done(database.transaction('data').objectStore('data').getAll())).join();
-  });
-
-const NOTHING_STORED = '{"format":1,"accounts":{}}';
+const NOTHING_STORED = '{"format":2,"accounts":{}}';
 
 test('a wrong password and a bad address are named, and the address may be in any case', async ({
   world,

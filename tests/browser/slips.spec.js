@@ -8,11 +8,6 @@ const every = (intervalDays, anchorDate, daysOn) => ({
   daysOn,
 });
 
-async function openEditor(app, name) {
-  await app.openRoutine(name);
-  await app.tap('Edit');
-}
-
 async function doubleTap(app, name) {
   await app.button(name).click({ trial: true });
   const { x, y, width, height } = await app.button(name).boundingBox();
@@ -32,7 +27,7 @@ test('the second half of a double tap reaches nothing that has just appeared', a
   await doubleTap(app, 'Actions for Skin');
   await doubleTap(app, 'Delete');
   await app.tap('Cancel');
-  await openEditor(app, 'Skin');
+  await app.openEditor('Skin');
   await app.tap('Edit A');
   await doubleTap(app, 'Save step');
   await app.tap('Save routine');
@@ -74,13 +69,16 @@ test('a finished taper says so, and its copy starts today or moves as a whole', 
   await app.expectDay('2027-03-10', ['10 mg']);
 });
 
-test('an earlier start fills in the earlier days of an every-few-days routine', async ({
+test('an earlier start adds days to an every-few-days routine once its first day moves too', async ({
   world,
 }) => {
   const fields = { startDate: '2027-02-26', defaultSchedule: every(2, '2027-02-26') };
   const app = await world.signedIn({ changes: routine('Peel', ['A'], fields) });
-  await openEditor(app, 'Peel');
+  await app.openEditor('Peel');
   await app.setDates('2027-02-21');
+  await expect(app.field('First day')).toHaveValue('2027-02-26');
+  await app.field('First day').fill('2027-02-22');
+  await expect(app.text('The new dates also change 8 past days')).toBeVisible();
   await app.saveRoutine();
   await app.expectDay('2027-02-22', ['A']);
   await expect(app.button(/steps planned/)).toHaveText(['22', '24', '26', '28']);
@@ -92,7 +90,7 @@ test('a look at another kind keeps the pattern, and a share says where in it a c
 }) => {
   const fields = { startDate: '2027-03-01', defaultSchedule: every(28, '2027-02-15', 21) };
   const app = await world.signedIn({ changes: routine('Pill', ['A'], fields) });
-  await openEditor(app, 'Pill');
+  await app.openEditor('Pill');
   await app.radio('Daily').click();
   await app.radio('Every few days').click();
   await app.toggle('Days on, days off').click();
@@ -113,7 +111,7 @@ test('lengthening a running turn keeps the place in its round', async ({ world }
     scheduleOverride: every(4, `2027-02-${19 + i}`),
   }));
   const app = await world.signedIn({ changes: routine('Night', steps) });
-  await openEditor(app, 'Night');
+  await app.openEditor('Night');
   await app.tap('Change the turn');
   await expect(app.text('Today: rest')).toBeVisible();
   await app.tap('Increase days for Recovery');
@@ -124,7 +122,7 @@ test("a step's pattern begins on its start, and a typed product is not dropped",
   world,
 }) => {
   const app = await world.signedIn({ changes: routine('Skin', ['Acid']) });
-  await openEditor(app, 'Skin');
+  await app.openEditor('Skin');
   await app.editStep('Acid', async () => {
     await app.radio('Custom').click();
     await app.radio('Every few days').click();

@@ -30,22 +30,17 @@ import {
   titlesOn,
   toggle,
 } from '../../apps/mobile/tests/store/support/person.js';
-import { expectInStep, twoDevices } from '../support/twoDevices.js';
+import { expectInStep, expectOnBoth, twoDevices } from '../support/twoDevices.js';
 
-let world, a, b, routine, cleanse, tone;
+let both, world, a, b, routine, cleanse, tone;
 
 beforeEach(async () => {
-  ({ world, a, b, routine } = await twoDevices());
+  both = await twoDevices();
+  ({ world, a, b, routine } = both);
   [cleanse, tone] = routine.stepIds;
 });
 
 afterEach(() => world.api.close());
-
-async function expectOnBoth(look, expected) {
-  await sync(a, b, a);
-  await expectInStep(world, a, b);
-  expect([await look(a), await look(b)]).toEqual([expected, expected]);
-}
 
 const titles = (day) => (device) => titlesOn(device, march(day));
 
@@ -53,17 +48,17 @@ test('Y1: a step checked on two phones is one completion, and one uncheck ends i
   const done = (device) => isDone(device, cleanse, march(1));
   await toggle(a, cleanse);
   await toggle(b, cleanse);
-  await expectOnBoth(done, true);
+  await expectOnBoth(both, done, true);
   const names = Object.keys(await world.serverRecords(a));
   expect(names.filter((name) => name.startsWith('completion/'))).toHaveLength(1);
   await toggle(b, cleanse);
-  await expectOnBoth(done, false);
+  await expectOnBoth(both, done, false);
 });
 
 test('Y3: edits to two steps of one routine both survive', async () => {
   editStep(a, cleanse, { title: 'From A' });
   editStep(b, tone, { title: 'From B' });
-  await expectOnBoth(titles(1), ['From A', 'From B']);
+  await expectOnBoth(both, titles(1), ['From A', 'From B']);
 });
 
 test.each([
@@ -74,7 +69,7 @@ test.each([
   editStep(a, cleanse, { title: 'From A' });
   world.wait(1);
   editRoutine(b, routine.id, {}, rearrange);
-  await expectOnBoth(titles(1), expected);
+  await expectOnBoth(both, titles(1), expected);
 });
 
 test.each([
@@ -86,9 +81,9 @@ test.each([
   world.goTo(march(4));
   editRoutine(b, routine.id, {}, (steps) => withStepMoved(steps, 1, 0));
   world.goTo(march(6));
-  await expectOnBoth(titles(2), ['Cleanse', 'Tone']);
-  await expectOnBoth(titles(3), expected);
-  for (const day of [4, 6]) await expectOnBoth(titles(day), [...expected].reverse());
+  await expectOnBoth(both, titles(2), ['Cleanse', 'Tone']);
+  await expectOnBoth(both, titles(3), expected);
+  for (const day of [4, 6]) await expectOnBoth(both, titles(day), [...expected].reverse());
 });
 
 test('saving a move does not bring back a step whose removal arrived meanwhile', async () => {
@@ -96,14 +91,14 @@ test('saving a move does not bring back a step whose removal arrived meanwhile',
   removeStep(a, tone);
   await sync(a, b);
   b.dispatch(saveRoutine({ ...original, original, steps: withStepMoved(original.steps, 1, 0) }));
-  await expectOnBoth(titles(1), ['Cleanse']);
+  await expectOnBoth(both, titles(1), ['Cleanse']);
 });
 
 test('the later edit wins, whichever is synced first', async () => {
   editStep(b, cleanse, { title: 'Earlier' });
   world.wait(1);
   editStep(a, cleanse, { title: 'Later' });
-  await expectOnBoth(titles(1), ['Later', 'Tone']);
+  await expectOnBoth(both, titles(1), ['Later', 'Tone']);
 });
 
 test('Y5: a purged routine stays deleted, and its content leaves every device', async () => {
@@ -121,7 +116,7 @@ test('Y5: a purged routine stays deleted, and its content leaves every device', 
   editRoutine(c, routine.id, { name: 'Newer edit' });
   await toggle(c, tone);
   await sync(c);
-  await expectOnBoth(titles(1), []);
+  await expectOnBoth(both, titles(1), []);
   await expectInStep(world, c);
   expect(Object.values(await world.serverRecords(a))).toMatchObject([{ purged: true }]);
   for (const device of [a, b, c]) {
@@ -138,9 +133,9 @@ test('Y8: edits from two devices merge in the past as they do today', async () =
   world.goTo(march(20));
   editStep(b, tone, { title: 'From B' });
   world.goTo(march(25));
-  await expectOnBoth(titles(14), ['Cleanse', 'Tone']);
-  await expectOnBoth(titles(17), ['From A', 'Tone']);
-  await expectOnBoth(titles(21), ['From A', 'From B']);
+  await expectOnBoth(both, titles(14), ['Cleanse', 'Tone']);
+  await expectOnBoth(both, titles(17), ['From A', 'Tone']);
+  await expectOnBoth(both, titles(21), ['From A', 'From B']);
 });
 
 test('a product deleted on one device does not show where the other tagged it', async () => {
@@ -148,7 +143,7 @@ test('a product deleted on one device does not show where the other tagged it', 
   await sync(a, b);
   a.dispatch(deleteProduct(id));
   editStep(b, cleanse, { productIds: [id] });
-  await expectOnBoth(async (device) => (await entriesOn(device, march(1)))[0].productIds, []);
+  await expectOnBoth(both, async (device) => (await entriesOn(device, march(1)))[0].productIds, []);
 });
 
 test('R5: a routine switched off on another phone has nothing pending after a sync', async () => {
@@ -181,7 +176,7 @@ describe('cycle data', () => {
     await sync(a);
     world.wait(10);
     b.dispatch(changeCycleSettings({ cycleLength: 30 }));
-    await expectOnBoth(cycles, [
+    await expectOnBoth(both, cycles, [
       ['2027-02-01', 28],
       [march(1), 30],
     ]);
@@ -192,7 +187,7 @@ describe('cycle data', () => {
     a.dispatch(changePeriods({ remove: '2027-02-01' }));
     world.wait(10);
     b.dispatch(logPeriod(march(1)));
-    await expectOnBoth(cycles, [[march(1), 30]]);
+    await expectOnBoth(both, cycles, [[march(1), 30]]);
   });
 
   test('putting a period off undoes no erasure on the other device', async () => {
@@ -200,7 +195,7 @@ describe('cycle data', () => {
     a.dispatch(eraseCycleData());
     world.wait(10);
     b.dispatch(setExpectedStarts([march(2)]));
-    await expectOnBoth((device) => device.select(selectCycleSettings), null);
+    await expectOnBoth(both, (device) => device.select(selectCycleSettings), null);
   });
 
   test('an erasure reaches the server and the other device, with its unsent edits', async () => {
@@ -208,7 +203,7 @@ describe('cycle data', () => {
     b.dispatch(changeCycleSettings({ cycleLength: 30 }));
     world.wait(10);
     a.dispatch(eraseCycleData());
-    await expectOnBoth((device) => device.select(selectCycleSettings), null);
+    await expectOnBoth(both, (device) => device.select(selectCycleSettings), null);
     const everywhere = [
       JSON.stringify(await world.serverRecords(a)),
       a.storedText(),

@@ -7,7 +7,7 @@ import {
   restorePurchase,
   shareRoutine,
 } from '../../apps/mobile/src/store/account.js';
-import { addSharedRoutine } from '../../apps/mobile/src/store/edits/routines.js';
+import { addSharedRoutine } from '../../apps/mobile/src/store/edits/copies.js';
 import { selectAccess } from '../../apps/mobile/src/store/selectors/account.js';
 import { selectWholeRoutine } from '../../apps/mobile/src/store/selectors/records.js';
 import { readClock } from '../../apps/mobile/src/store/slices/clock.js';

@@ -14,7 +14,7 @@ import {
   tag,
   times,
   unowned,
-  version,
+  edit,
 } from './support/records.js';
 import { useApi } from './support/useApi.js';
 
@@ -75,7 +75,7 @@ describe.each(ENGINES)('on $engine', (engine) => {
       gel,
       tag(cleanse, gel),
       period('2027-03-01'),
-      version(evening, '2027-03-01'),
+      edit(evening, 'name', '2027-03-01'),
       ...times(2100, (days) => completion(cleanse, daysAgo(days))),
     ];
     await mia.upload(changes);
@@ -84,7 +84,8 @@ describe.each(ENGINES)('on $engine', (engine) => {
 
     const { records, ...rest } = await mia.exportAccount();
     expect(rest).toEqual({
-      format: 1,
+      format: 2,
+      stamps: {},
       exportedAt: at(0),
       ...(await mia.getAccount()),
       shares: [

@@ -1,7 +1,7 @@
 import { dirname } from 'node:path';
 import { BY_ACCOUNT } from '../src/services/attemptLimits.js';
 import { createScratchDatabase, ENGINES } from './support/databases.js';
-import { deviceOn, expectRefusal, expectSameChanges, signUp } from './support/people.js';
+import { deviceOn, expectRefusal, signUp } from './support/people.js';
 import { startProcess } from './support/processes.js';
 import { product, times } from './support/records.js';
 
@@ -93,10 +93,10 @@ describe.each(ENGINES)('real processes on $engine', ({ postgresUrl }) => {
         return { seen, cursor };
       }),
     );
-    const ids = (changes) => changes.map(({ record }) => record.id);
+    const ids = (changes) => changes.map(({ record }) => record.id).sort();
     for (const { seen, cursor } of views) {
       const rest = await on(servers[0], token).sync({ cursor, changes: [] });
-      expectSameChanges(ids([...seen, ...rest.changes]), ids(sent));
+      expect(ids([...seen, ...rest.changes])).toEqual(ids(sent));
     }
 
     const guess = (turn) => on(servers[turn % 2]).login({ email, password: 'wrong' });

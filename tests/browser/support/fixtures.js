@@ -8,12 +8,12 @@ export const EMAIL = 'ana@example.com';
 const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', timezoneId: 'UTC' };
 
 /** The real server and any number of browsers, which share one clock that a test can move. */
-async function createWorld(browser, webFolder) {
-  let offset = Date.parse('2027-03-01T09:00:00Z') - Date.now();
+async function createWorld(browser, serverOptions, start) {
+  let offset = Date.parse(start) - Date.now();
   const now = () => Date.now() + offset;
   const codes = new Map();
   const mailer = { sendCode: async ({ email, code }) => codes.set(email, code) };
-  const server = await buildServer({ now, mailer, webFolder });
+  const server = await buildServer({ now, mailer, ...serverOptions });
   const baseURL = await server.listen({ host: '127.0.0.1', port: 0 });
   const contexts = [];
   const pageErrors = [];
@@ -84,8 +84,10 @@ async function createWorld(browser, webFolder) {
 
 export const test = base.extend({
   webFolder: WEB_FOLDER,
-  async world({ browser, webFolder }, provide) {
-    const world = await createWorld(browser, webFolder);
+  database: undefined,
+  start: '2027-03-01T09:00:00Z',
+  async world({ browser, webFolder, database, start }, provide) {
+    const world = await createWorld(browser, { webFolder, database }, start);
     await provide(world);
     await world.close();
   },

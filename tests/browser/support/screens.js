@@ -36,6 +36,13 @@ export function screensOf(page) {
       await expect(app.field('Password')).toBeHidden();
     },
 
+    /** Has the app sync now, and waits for the reply. */
+    sync: () =>
+      Promise.all([
+        page.waitForResponse('**/sync'),
+        page.evaluate(() => window.dispatchEvent(new Event('online'))),
+      ]),
+
     /** Has the server answer the app's next sync with a 401. */
     async endSession() {
       await page.route('**/sync', (route) =>
@@ -43,7 +50,7 @@ export function screensOf(page) {
           headers: { ...route.request().headers(), authorization: 'Bearer ended' },
         }),
       );
-      await page.evaluate(() => window.dispatchEvent(new Event('online')));
+      await app.sync();
       await app.button('Sign in').waitFor();
       await page.unroute('**/sync');
     },
@@ -110,6 +117,11 @@ export function screensOf(page) {
       await page
         .getByRole('button', { name: new RegExp(`^${name} (Morning|Afternoon|Evening)`) })
         .click();
+    },
+
+    async openEditor(name) {
+      await app.openRoutine(name);
+      await app.tap('Edit');
     },
 
     async trackCycle(lastStart) {

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { EMAIL } from './fixtures.js';
+import { damageRow } from './storage.js';
 import { visitor } from './tour.js';
 
 /** Makes the server turn down each change, as one with stricter rules would. */
@@ -69,7 +70,8 @@ export async function sideTour(world, app, look) {
     tab('Routines'),
     app.toggle('Skin cycling'),
   );
-  await page.context().setOffline(false);
+  // The device could not store that change, so it lasts only if the server gets it.
+  await Promise.all([page.waitForResponse('**/sync'), page.context().setOffline(false)]);
   await page.reload();
   await expect(app.heading('Routines')).toBeVisible();
 
@@ -84,7 +86,12 @@ export async function sideTour(world, app, look) {
   await world.travelTo('2027-03-20T09:00:00Z');
   await page.goto('/today');
   await visit('trial-ended', app.text('Your reminders have stopped'));
+  await page.goto('/settings/deleted');
+  await visit('nothing-deleted', app.text('Nothing was deleted'));
+  await damageRow(app, '/record/step/');
   await page.goto('/routines/unknown');
+  await visit('damaged', app.button('Fetch my data again'), 'Save a copy');
+  await app.tap('Fetch my data again');
   await visit('missing', app.heading('No such routine'));
   await app.endSession();
   await visit('signed-out', app.button('Remove it from this device'));

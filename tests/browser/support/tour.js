@@ -55,8 +55,15 @@ export async function tour(app, look) {
     /^Cycle phases/,
   );
   await visit(
+    'applies-from',
+    app.button('Use this day'),
+    /^Applies from/,
+    app.radio(/^An earlier/),
+  );
+  await visit(
     'turns',
     app.button('A day later'),
+    'Use this day',
     'Take turns',
     app.checkbox(/^Hydrating/),
     'Add rest days',
@@ -86,8 +93,10 @@ export async function tour(app, look) {
   await visit('shelf', app.heading('Shelf'), 'Back', tab('Shelf'));
   await visit('product', app.heading('Used in'), /^Niacinamide/);
   await visit('product-editor', app.field('Brand'), 'Edit');
-  await visit('settings', app.heading('Settings'), 'Back', 'Back', tab('Settings'));
-  await visit('cycle', app.button('My period started'), /^Cycle/, /^Earlier periods/);
+  await visit('deleted', app.button('Undo'), 'Back', 'Delete', 'Delete product');
+  await visit('settings', app.heading('Settings'), tab('Settings'));
+  await visit('recently-deleted', app.button(/^Restore Niacinamide/), /^Recently deleted/);
+  await visit('cycle', app.button('My period started'), 'Back', /^Cycle/, /^Earlier periods/);
   await visit('earlier-period', app.button('Remove this period'), '15 January 2027');
   await visit('paywall', app.button('Subscribe'), 'Cancel', 'Back', /^Subscription/);
   await visit('welcome', app.button('Sign in'), 'Back', /^Sign out/);

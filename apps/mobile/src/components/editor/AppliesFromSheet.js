@@ -11,9 +11,8 @@ import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 
 function Option({ checked, ...props }) {
-  return (
-    <ListRow role="radio" checked={checked} endIcon={checked ? 'checkmark' : null} {...props} />
-  );
+  const endIcon = checked ? 'radio-button-on' : 'radio-button-off';
+  return <ListRow role="radio" checked={checked} endIcon={endIcon} {...props} />;
 }
 
 function EarlierDay({ routine, date, today, onChange, onChoose }) {

@@ -15,7 +15,11 @@ import { restamp } from './restamp.js';
  * Sends entries, and resolves to the reply with its `timing`. A reply that starts afresh comes with
  * all its pages up to what Today needs, so that the screens are never empty in between.
  */
-async function ask({ services: { clock }, account: { api, disk } }, { cursor, resend }, entries) {
+async function fetchReply(
+  { services: { clock }, account: { api, disk } },
+  { cursor, resend },
+  entries,
+) {
   const send = (request) => disk.whileOpen(() => api.sync(request));
   // While it is being sent everything again, the server may lack a record that it once had.
   const changes = entries.map(({ change, onlyIfKnown }) =>
@@ -94,7 +98,7 @@ export const exchange = () => async (dispatch, getState, context) => {
     ? await resendBatch(disk, checkpoint.resend)
     : { entries: firstBatch(waiting), resend: checkpoint.resend };
 
-  const reply = await ask(context, checkpoint, entries);
+  const reply = await fetchReply(context, checkpoint, entries);
   const rejected = reply.rejected.map(({ change }) => change);
   const accepted = entries.map(({ change }) => change).filter((each) => !rejected.includes(each));
   if (isResend && rejected.length > 0) await dispatch(keepInOutbox(rejected));

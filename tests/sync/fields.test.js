@@ -1,0 +1,151 @@
+// Two devices edit one record, each unaware of the other.
+import { applyTurn, loggedCycles, readTurn } from '@selfcare/planner';
+import {
+  changeCycleSettings,
+  eraseCycleData,
+  logPeriod,
+} from '../../apps/mobile/src/store/edits/cycle.js';
+import { saveProduct } from '../../apps/mobile/src/store/edits/products.js';
+import { setRoutineActive } from '../../apps/mobile/src/store/edits/routines.js';
+import { refreshReminders } from '../../apps/mobile/src/store/reminders.js';
+import { selectCycleSettings } from '../../apps/mobile/src/store/selectors/plan.js';
+import { selectLive } from '../../apps/mobile/src/store/selectors/records.js';
+import {
+  addProduct,
+  editRoutine,
+  editStep,
+  entriesOn,
+  linesFrom,
+  march,
+  sync,
+} from '../../apps/mobile/tests/store/support/person.js';
+import { deviceOn } from '../../services/api/tests/support/people.js';
+import { expectOnBoth, twoDevices } from '../support/twoDevices.js';
+
+let both, world, a, b, routine, cleanse, tone;
+
+beforeEach(async () => {
+  both = await twoDevices();
+  ({ world, a, b, routine } = both);
+  [cleanse, tone] = routine.stepIds;
+});
+
+afterEach(() => world.api.close());
+
+const firstStepOn = (day) => async (device) => {
+  const [{ step }] = await entriesOn(device, march(day));
+  return [step.title, step.note ?? null];
+};
+
+test('a new dose and a new note both hold, each from its own day', async () => {
+  editStep(a, cleanse, { title: '10 mg' });
+  await sync(a, b);
+  world.goTo(march(5));
+  editStep(a, cleanse, { title: '5 mg' });
+  world.goTo(march(8));
+  editStep(b, cleanse, { note: 'With food' });
+  world.goTo(march(10));
+  await expectOnBoth(both, firstStepOn(4), ['10 mg', null]);
+  await expectOnBoth(both, firstStepOn(7), ['5 mg', null]);
+  for (const day of [8, 10]) await expectOnBoth(both, firstStepOn(day), ['5 mg', 'With food']);
+});
+
+test('a routine that is switched off stays off, and silent, after a later rename', async () => {
+  editRoutine(a, routine.id, { reminderEnabled: true, reminderTime: '21:00' });
+  await sync(a, b);
+  world.goTo(march(3));
+  a.dispatch(setRoutineActive(routine.id, false));
+  world.goTo(march(4));
+  editRoutine(b, routine.id, { name: 'Renamed' });
+  const look = async (device) => {
+    await device.dispatch(refreshReminders());
+    const { name } = device.select(selectLive, 'routine', routine);
+    return [name, device.reminders, await linesFrom(device, march(2), march(4))];
+  };
+  await expectOnBoth(both, look, ['Renamed', [], ['Cleanse, Tone', '', '']]);
+});
+
+test("a product's note and its rating both hold", async () => {
+  const id = addProduct(a, 'Serum');
+  await sync(a, b);
+  a.dispatch(saveProduct({ id, notes: 'Stings' }));
+  world.wait(1);
+  b.dispatch(saveProduct({ id, rating: 2 }));
+  const look = (device) => device.select(selectLive, 'product', { id });
+  await expectOnBoth(both, look, expect.objectContaining({ notes: 'Stings', rating: 2 }));
+});
+
+test('a turn that is moved keeps one step a night, though one of them gets a note', async () => {
+  const turnFrom = (startDate) => (steps) =>
+    applyTurn(steps, {
+      parts: [cleanse, tone].map((stepId) => ({ stepId, days: 1 })),
+      ...readTurn(steps),
+      startDate,
+    });
+  editRoutine(a, routine.id, {}, turnFrom(march(1)));
+  await sync(a, b);
+  world.goTo(march(3));
+  editRoutine(a, routine.id, {}, turnFrom(march(2)));
+  world.goTo(march(4));
+  editStep(b, tone, { note: 'Thinly' });
+  await expectOnBoth(both, (device) => linesFrom(device, march(1), march(6)), [
+    ...['Cleanse', 'Tone'],
+    ...['Tone', 'Cleanse', 'Tone', 'Cleanse'],
+  ]);
+});
+
+test('a program that sends a whole record without stamps replaces every field', async () => {
+  world.goTo(march(5));
+  editStep(a, cleanse, { note: 'With food' });
+  await sync(a);
+  world.wait(1);
+  const updatedAt = new Date(world.time).toISOString();
+  const record = { id: cleanse, routineId: routine.id, position: 0, title: 'Wash', updatedAt };
+  await deviceOn(world.api, a.keychain.token).upload([{ type: 'step', record }]);
+  await expectOnBoth(both, firstStepOn(5), ['Wash', null]);
+});
+
+describe('cycle data', () => {
+  const settings = (device) => device.select(selectCycleSettings);
+
+  beforeEach(async () => {
+    a.dispatch(changeCycleSettings({ enabled: true }));
+    a.dispatch(logPeriod('2027-02-01'));
+    await sync(a, b);
+    world.wait(10);
+  });
+
+  test('the two lengths both hold', async () => {
+    a.dispatch(changeCycleSettings({ cycleLength: 31 }));
+    world.wait(1);
+    b.dispatch(changeCycleSettings({ periodLength: 7 }));
+    const lengths = expect.objectContaining({ cycleLength: 31, periodLength: 7 });
+    await expectOnBoth(both, settings, lengths);
+  });
+
+  test('a period that one logs as yesterday and the other as today is one period', async () => {
+    a.dispatch(logPeriod('2027-02-28'));
+    world.wait(1);
+    b.dispatch(logPeriod(march(1)));
+    const starts = (device) => loggedCycles(settings(device)).map(({ start }) => start);
+    await expectOnBoth(both, starts, ['2027-02-01', march(1)]);
+  });
+
+  test('switching tracking off brings no erased date back', async () => {
+    await a.dispatch(eraseCycleData());
+    await sync(a);
+    world.wait(1);
+    b.dispatch(changeCycleSettings({ enabled: false }));
+    await expectOnBoth(both, (device) => device.storedText().includes('2027-02-01'), false);
+    expect(JSON.stringify(await world.serverRecords(a))).not.toMatch('2027-02-01');
+  });
+
+  test('an erasure takes the dates off the device with no connection', async () => {
+    a.dispatch(logPeriod('2027-02-27'));
+    await a.dispatch(eraseCycleData());
+    await a.storage.settled();
+    expect(a.storedText()).not.toMatch('2027-02-');
+    await a.restart();
+    await expectOnBoth(both, settings, null);
+  });
+});
