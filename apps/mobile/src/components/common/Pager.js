@@ -1,6 +1,9 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+  usePanGesture,
+} from 'react-native-gesture-handler';
 import { size, space } from '../../../styles';
 import { host } from '../../services/host';
 import { IconButton } from './Button';
@@ -9,18 +12,15 @@ import { Text } from './Text';
 
 /** Changes the page on a sideways swipe: `onPage` gets -1 or 1. */
 export function Swipe({ onPage, children }) {
-  const swipe = useMemo(
-    () =>
-      Gesture.Pan()
-        .runOnJS(true)
-        .activeOffsetX([-space.xl, space.xl])
-        .failOffsetY([-space.lg, space.lg])
-        .onEnd(({ translationX }) => {
-          host.ignoreClickAfterDrag();
-          if (Math.abs(translationX) > size.touch) onPage(-Math.sign(translationX));
-        }),
-    [onPage],
-  );
+  const swipe = usePanGesture({
+    disableReanimated: true,
+    activeOffsetX: [-space.xl, space.xl],
+    failOffsetY: [-space.lg, space.lg],
+    onDeactivate({ translationX, canceled }) {
+      host.ignoreClickAfterDrag();
+      if (!canceled && Math.abs(translationX) > size.touch) onPage(-Math.sign(translationX));
+    },
+  });
   return (
     <GestureHandlerRootView style={styles.swipe}>
       <GestureDetector gesture={swipe} touchAction="pan-y">
