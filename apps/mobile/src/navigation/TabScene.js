@@ -15,5 +15,9 @@ export function TabScene({ children }) {
 
 const styles = StyleSheet.create({
   // In a browser the navigator only covers the other tabs, so the Tab key would still reach them.
-  behind: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
+  // `visibility` hides them. `contentVisibility`, where a browser has it, only saves restyling them.
+  behind: Platform.select({
+    web: { visibility: 'hidden', contentVisibility: 'hidden' },
+    default: {},
+  }),
 });

@@ -36,9 +36,21 @@ export function TabTitle({ title, children }) {
 const NO_ITEMS = [];
 const Gap = () => <View style={styles.gap} />;
 
+// In a browser, the rows of a covered screen measure 0, and the list would lose its place.
+const Cell = ({ onLayout, onFocusCapture, style, children }) => (
+  <View
+    style={style}
+    onFocusCapture={onFocusCapture}
+    onLayout={(event) => event.nativeEvent.layout.height > 0 && onLayout?.(event)}
+  >
+    {children}
+  </View>
+);
+
 /**
  * A tab that is one long list. Items carry a `key`; `floating` is its add button. It draws
- * `firstItems` at once, and then the next ten screens a few items at a time.
+ * `firstItems` at once, and then, a few at a time, those within `screensAhead` of the screen on
+ * show. Seven screens hold an ordinary day, so that a browser's Find reaches all of it.
  */
 export function ListPage({
   header,
@@ -47,6 +59,7 @@ export function ListPage({
   footer,
   floating,
   firstItems = 6,
+  screensAhead = 7,
 }) {
   const list = useRef(null);
   useScrollToTop(list);
@@ -57,6 +70,7 @@ export function ListPage({
         ref={list}
         data={items}
         renderItem={renderItem}
+        CellRendererComponent={Cell}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={<Stack style={styles.header}>{header}</Stack>}
         ListFooterComponent={
@@ -64,6 +78,7 @@ export function ListPage({
         }
         initialNumToRender={firstItems}
         maxToRenderPerBatch={2}
+        windowSize={2 * screensAhead + 1}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[pageStyles.column, styles.list]}
       />

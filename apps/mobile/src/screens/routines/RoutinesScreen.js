@@ -50,6 +50,7 @@ export function RoutinesScreen() {
         </>
       }
       items={items}
+      screensAhead={2}
       renderItem={renderItem}
       footer={
         routines.length === 0 && (

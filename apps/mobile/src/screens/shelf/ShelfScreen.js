@@ -76,6 +76,7 @@ export function ShelfScreen({ navigation }) {
         </>
       }
       items={items}
+      screensAhead={2}
       renderItem={renderItem}
       footer={items.length === 0 && <OnceArrived what="products">{whenEmpty}</OnceArrived>}
       floating={<AddButton label="New product" onPress={add} />}
