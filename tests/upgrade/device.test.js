@@ -17,6 +17,8 @@ let world, database, a;
 beforeEach(async () => {
   database = await sampleDatabase();
   world = await createWorld({ database: database.location }, NOW);
+  // Otherwise the purge at start could still be at work while records are compared.
+  await world.api.server.runUpkeep();
   a = sampleDevice(world, 'device');
 });
 

@@ -37,6 +37,20 @@ describe.each(ENGINES)('a 1.0.0 database on $engine', ({ postgresUrl }) => {
     expect(await client.getShare(id)).toMatchObject({ snapshot });
   });
 
+  test('lists its live link by name, and adds a renewal to the time that was bought', async () => {
+    await newDevice();
+    const client = world.clientOf(readSample('second-device'));
+    expect((await client.listShares()).shares).toMatchObject([{ routineName: 'Night turn' }]);
+
+    const { expiresAt } = readSample('export').entitlement;
+    const renewed = await client.submitReceipt({
+      store: 'local',
+      planId: 'monthly',
+      purchasedAt: NOW,
+    });
+    expect(Date.parse(renewed.expiresAt)).toBe(Date.parse(expiresAt) + 30 * DAY_MS);
+  });
+
   test('still shows every day as it was once all that no day shows has been purged', async () => {
     await newDevice();
     world.time += 31 * DAY_MS;

@@ -1,3 +1,5 @@
+import { sha256 } from '@noble/hashes/sha2';
+import { bytesToHex } from '@noble/hashes/utils';
 import axios from 'axios';
 
 const TIMEOUT_MS = 20_000;
@@ -14,14 +16,19 @@ export class ApiError extends Error {
 
 const offline = () => new ApiError({ status: 0, code: 'offline', message: "You're offline" });
 
+/** Enough to end a session, with `logoutByHash`, and of no use for anything else. */
+export const hashOfToken = (token) => bytesToHex(sha256(token));
+
 /**
- * `getToken` returns the session token, or null. `onUnauthorized` hears that the session has
- * ended. `adapter` replaces axios's transport.
+ * `getToken` returns the session token, or null. `onUnauthorized({ wasAccountDeleted })` hears that
+ * the session has ended. `deviceKey` is a random text by which the server knows the device again.
+ * `adapter` replaces axios's transport.
  */
 export function createClient({
   baseUrl,
   getToken,
   onUnauthorized,
+  deviceKey,
   timeoutMs = TIMEOUT_MS,
   adapter,
 }) {
@@ -29,6 +36,7 @@ export function createClient({
     baseURL: baseUrl,
     timeout: timeoutMs,
     validateStatus: null,
+    ...(deviceKey && { headers: { 'Device-Key': deviceKey } }),
     ...(adapter && { adapter }),
   });
 
@@ -41,7 +49,8 @@ export function createClient({
     if (reply?.success === true) return reply.data;
     // A proxy or a captive portal answers without our envelope; its 401 or 404 means nothing.
     if (reply?.success !== false) throw offline();
-    if (status === 401 && token) await onUnauthorized?.();
+    const wasAccountDeleted = reply.reason === 'account_deleted';
+    if (status === 401 && token) await onUnauthorized?.({ wasAccountDeleted });
     throw new ApiError({ status, code: reply.code, message: reply.message });
   }
 
@@ -51,9 +60,13 @@ export function createClient({
     register: (account) => call('post', '/auth/register', account),
     login: (credentials) => call('post', '/auth/login', credentials),
     requestCode: ({ email }) => call('post', '/auth/code/request', { email }),
-    verifyCode: (proof) => call('post', '/auth/code/verify', proof),
-    setPassword: ({ password }) => call('post', '/auth/password', { password }),
+    verifyCode: (fields) => call('post', '/auth/code/verify', fields),
+    prove: (proof) => call('post', '/auth/proof', proof),
+    setPassword: (fields) => call('post', '/auth/password', fields),
+    changeEmail: (fields) => call('post', '/auth/email', fields),
     logout: () => call('post', '/auth/logout', {}),
+    logoutOthers: () => call('post', '/auth/logout/others', {}),
+    logoutByHash: (tokenHash) => call('post', '/auth/logout/by-hash', { tokenHash }),
     getAccount: () => call('get', '/account'),
     updateAccount: (fields) => call('patch', '/account', fields),
     deleteAccount: () => call('delete', '/account'),

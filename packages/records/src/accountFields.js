@@ -2,6 +2,8 @@ import { text } from './fields.js';
 import { LIMITS, RANGES } from './limits.js';
 import { tidyDigits, tidyLine } from './tidy.js';
 
+const CODE = { title: 'Code', description: '6 digits', type: 'string', pattern: '^\\d{6}$' };
+
 export const ACCOUNT_FIELDS = {
   email: {
     title: 'Email',
@@ -17,7 +19,14 @@ export const ACCOUNT_FIELDS = {
     minLength: RANGES.passwordLength.minimum,
     maxLength: RANGES.passwordLength.maximum,
   },
-  code: { title: 'Code', description: '6 digits', type: 'string', pattern: '^\\d{6}$' },
+  // One that is too short to have been set is simply a wrong one.
+  currentPassword: {
+    ...text('Password', RANGES.passwordLength.maximum),
+    description: `1 to ${RANGES.passwordLength.maximum} characters long`,
+    minLength: 1,
+  },
+  code: CODE,
+  currentCode: CODE,
   displayName: {
     ...text('Name', LIMITS.displayName),
     description: `one line of at most ${LIMITS.displayName} characters`,
@@ -31,10 +40,16 @@ export const ACCOUNT_FIELDS = {
   },
 };
 
+const tidyPassword = (password) => password.normalize('NFKC');
+
+const tidyCode = (code) => tidyDigits(code).replace(/[ -]/g, '');
+
 const TIDY_ACCOUNT_FIELD = {
   email: (email) => tidyLine(email).toLowerCase(),
-  password: (password) => password.normalize('NFKC'),
-  code: (code) => tidyDigits(code).replace(/[ -]/g, ''),
+  password: tidyPassword,
+  currentPassword: tidyPassword,
+  code: tidyCode,
+  currentCode: tidyCode,
   displayName: tidyLine,
 };
 

@@ -8,6 +8,14 @@ export class Refusal extends Error {
 
 export const unauthorized = () => new Refusal(401, 'unauthorized', 'Please sign in again.');
 
+/** Still `unauthorized`, so that a client that does not know of `reason` signs out all the same. */
+export const accountDeleted = () =>
+  Object.assign(new Refusal(401, 'unauthorized', 'This account has been deleted.'), {
+    reason: 'account_deleted',
+  });
+
+export const limitReached = (message) => new Refusal(409, 'limit_reached', message);
+
 export const notFound = (message = 'There is nothing at this address.') =>
   new Refusal(404, 'not_found', message);
 

@@ -1,7 +1,6 @@
 import { isIPv6 } from 'node:net';
 import { isPostgresUrl } from './db/connection.js';
 import { buildServer } from './server.js';
-import { terminalMailer } from './services/mailers.js';
 import { StartError } from './settings.js';
 
 const SHUTDOWN_GRACE_MS = 10_000;
@@ -39,13 +38,13 @@ export async function serve({ host, port, ...options }) {
   closeOnSignal(server);
 
   const url = `http://${isIPv6(host) ? `[${host}]` : host}:${server.server.address().port}`;
-  if (Object.keys(options.stores).length === 0) {
+  if (options.stores && Object.keys(options.stores).length === 0) {
     console.warn(
       'Warning: purchases are not available. Add a store adapter, or set BILLING=local to give subscriptions away.',
     );
   }
   console.log(`Data is kept in ${place}`);
-  if (options.mailer === terminalMailer) console.log('Sign-in codes are printed here.');
+  if (!options.mailer) console.log('Sign-in codes are printed here.');
   console.log(`Self Care Routine Planner is ready at ${url}`);
   if (options.publicUrl) console.log(`Its public address is ${options.publicUrl}`);
   return { server, url };

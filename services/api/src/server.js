@@ -9,9 +9,11 @@ import { loggingOptions, logReply } from './middleware/logging.js';
 import { securityHeaders } from './middleware/securityHeaders.js';
 import { apiRoutes } from './routes/index.js';
 import { asksForScreen, serveWebApp } from './routes/webApp.js';
-import { LOCAL_STORES } from './services/billing.js';
-import { terminalMailer } from './services/mailers.js';
+import { createHealth } from './services/health.js';
+import { createSignInQueue } from './services/signInQueue.js';
 import { runUpkeep, scheduleUpkeep } from './services/upkeep.js';
+
+const STALLED_MS = 120_000;
 
 /**
  * Resolves to a Fastify instance that is not yet listening; `close()` closes its database too.
@@ -20,8 +22,9 @@ import { runUpkeep, scheduleUpkeep } from './services/upkeep.js';
 export async function buildServer({
   database = IN_MEMORY, // Or the path of a SQLite file, or a PostgreSQL URL.
   now = () => Date.now(), // Milliseconds.
-  mailer = terminalMailer,
-  stores = LOCAL_STORES, // {} makes purchases unavailable.
+  mailer = null, // Without one, codes are printed for a local request: see services/localRun.js.
+  stores = null, // Without any, a local request buys at no charge. {} makes purchases unavailable.
+  localHost = null, // A request to this host name counts as local, as one to loopback does.
   webFolder, // The web app's export, if it is to be served.
   publicUrl, // Share links start with it, or else with the address that was called.
   legalLinks = { privacyUrl: null, termsUrl: null },
@@ -32,7 +35,8 @@ export async function buildServer({
   const server = Fastify({
     ...loggingOptions(log),
     bodyLimit: LIMITS.requestBytes,
-    requestTimeout: 120_000,
+    requestTimeout: STALLED_MS,
+    connectionTimeout: STALLED_MS,
     trustProxy,
     frameworkErrors: handleError,
   });
@@ -43,8 +47,11 @@ export async function buildServer({
     now,
     mailer,
     stores,
+    localHost,
     publicUrl,
     legalLinks,
+    health: createHealth(db),
+    queueSignIn: createSignInQueue(),
     runUpkeep: () => runUpkeep(db, now()),
   };
   for (const [name, value] of Object.entries(shared)) server.decorate(name, value);

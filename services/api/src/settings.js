@@ -2,12 +2,12 @@ import { join, resolve } from 'node:path';
 import envPaths from 'env-paths';
 import { isPostgresUrl } from './db/connection.js';
 import { LOCAL_STORES } from './services/billing.js';
-import { smtpMailer, terminalMailer } from './services/mailers.js';
+import { smtpMailer } from './services/mailers.js';
+import { isLoopback } from './services/network.js';
 
 /** A reason not to start, in words for whoever runs the server. */
 export class StartError extends Error {}
 
-const LOOPBACK = /^(localhost|::1|127(\.\d{1,3}){3})$/;
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info'];
 
 const isWebAddress = (text) => /^https?:$/.test(URL.parse(text)?.protocol);
@@ -53,12 +53,13 @@ export function readSettings(env, { forPhone = false } = {}) {
   }
   const host = env.HOST || '127.0.0.1';
   const publicUrl = env.PUBLIC_URL ? originOf(env.PUBLIC_URL) : undefined;
-  const isLocalRun = forPhone || (LOOPBACK.test(host) && !publicUrl);
+  const isLocalRun = forPhone || (isLoopback(host) && !publicUrl);
   if (!isLocalRun && !env.SMTP_URL) {
     throw new StartError(
       'A server that others can reach needs SMTP_URL, to email sign-in codes. Set it, or unset HOST and PUBLIC_URL to run on this computer only.',
     );
   }
+  const defaultStores = isLocalRun ? null : {};
   const dataFolder = env.DATA_DIR || envPaths('self-care-routine-planner', { suffix: '' }).data;
   const sender =
     env.MAIL_FROM || `no-reply@${publicUrl ? new URL(publicUrl).hostname : 'localhost'}`;
@@ -68,8 +69,9 @@ export function readSettings(env, { forPhone = false } = {}) {
     publicUrl,
     legalLinks: { privacyUrl: env.PRIVACY_URL || null, termsUrl: env.TERMS_URL || null },
     database: env.DATABASE_URL || join(resolve(dataFolder), 'planner.sqlite'),
-    mailer: env.SMTP_URL ? smtpMailer(env.SMTP_URL, sender) : terminalMailer,
-    stores: isLocalRun || env.BILLING === 'local' ? LOCAL_STORES : {},
+    mailer: env.SMTP_URL ? smtpMailer(env.SMTP_URL, sender) : null,
+    stores: env.BILLING === 'local' ? LOCAL_STORES : defaultStores,
+    localHost: isLocalRun ? host : null,
     trustProxy: env.TRUST_PROXY ? listIn(env.TRUST_PROXY) : false,
     corsOrigins: env.CORS_ORIGINS ? listIn(env.CORS_ORIGINS).map(originOf) : [],
     log: { level: env.LOG_LEVEL || (isLocalRun ? 'warn' : 'info') },

@@ -37,6 +37,7 @@ describe('routes', () => {
       'post /auth/login',
       'post /auth/code/request',
       'post /auth/code/verify',
+      'post /auth/logout/by-hash',
       'get /shares/{id}',
     ]);
   });

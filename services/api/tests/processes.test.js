@@ -1,5 +1,7 @@
+import { connect } from 'node:net';
 import { dirname } from 'node:path';
-import { BY_ACCOUNT } from '../src/services/attemptLimits.js';
+import { text } from 'node:stream/consumers';
+import { FOR_AN_EMAIL } from '../src/accountLimits.js';
 import { createScratchDatabase, ENGINES } from './support/databases.js';
 import { deviceOn, expectRefusal, signUp } from './support/people.js';
 import { startProcess } from './support/processes.js';
@@ -69,6 +71,48 @@ describe.each(ENGINES)('real processes on $engine', ({ postgresUrl }) => {
     expect(server.output()).toMatch(/Sign-in code for mia@example.com: \d{6}/);
   });
 
+  test('a local run gives no code or subscription to a request that came through a proxy', async () => {
+    const server = await start();
+    const { token, email } = await signUp({ baseUrl: server.baseUrl });
+    const receipt = { store: 'local', planId: 'yearly', purchasedAt: '2020-01-01T00:00:00Z' };
+
+    /** Resolves to the status of the reply. */
+    async function post(path, fields, version, header) {
+      const body = JSON.stringify(fields);
+      const socket = connect(new URL(server.baseUrl).port, '127.0.0.1');
+      const head = [
+        `POST ${path} HTTP/${version}`,
+        `authorization: Bearer ${token}`,
+        'content-type: application/json',
+        `content-length: ${body.length}`,
+        'connection: close',
+        ...(header.startsWith('host') ? [] : ['host: localhost']),
+        header,
+      ];
+      socket.write(`${head.join('\r\n')}\r\n\r\n${body}`);
+      return Number((await text(socket)).split(' ')[1]);
+    }
+    const statuses = async (...how) => [
+      await post('/auth/code/request', { email }, ...how),
+      await post('/entitlement/receipt', receipt, ...how),
+    ];
+
+    for (const how of [
+      ['1.1', 'x-forwarded-for: 127.0.0.1'],
+      ['1.1', 'forwarded: for=192.0.2.1'],
+      ['1.1', 'x-real-ip: 192.0.2.1'],
+      ['1.1', 'cf-connecting-ip: 192.0.2.1'],
+      ['1.1', 'host: planner.example.com'],
+      ['1.0', 'host: 127.0.0.1'],
+    ]) {
+      expect([how, await statuses(...how)]).toEqual([how, [503, 403]]);
+    }
+    expect(server.output()).not.toContain('code for');
+    expect(await statuses('1.1', 'host: 127.0.0.1')).toEqual([200, 200]);
+    await server.stop();
+    expect(server.output()).toContain('SMTP_URL_NOT_SET');
+  });
+
   if (!postgresUrl) return;
 
   test('two that start together share sessions, writes and attempt limits', async () => {
@@ -100,7 +144,7 @@ describe.each(ENGINES)('real processes on $engine', ({ postgresUrl }) => {
     }
 
     const guess = (turn) => on(servers[turn % 2]).login({ email, password: 'wrong' });
-    for (let turn = 0; turn < BY_ACCOUNT.passwords.most; turn += 1)
+    for (let turn = 0; turn < FOR_AN_EMAIL.passwords.fromOne; turn += 1)
       await expectRefusal(guess(turn), 401, 'invalid_credentials');
     await expectRefusal(guess(0), 429, 'too_many_attempts');
   });

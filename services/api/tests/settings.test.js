@@ -1,8 +1,10 @@
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
+import { jest } from '@jest/globals';
+import nodemailer from 'nodemailer';
 import { SMTPServer } from 'smtp-server';
 import { readSettings } from '../src/index.js';
-import { deviceOn, expectRefusal, signUp } from './support/people.js';
+import { deviceOn, expectRefusal, PASSWORD, signUp } from './support/people.js';
 import { at } from './support/records.js';
 import { createStandIn } from './support/standIn.js';
 
@@ -21,14 +23,26 @@ describe('settings', () => {
     expect(() => readSettings(env)).toThrow('needs SMTP_URL');
   });
 
-  test.each([
-    [{}, {}, ['local']],
-    [{ HOST: '192.168.1.5' }, { forPhone: true }, ['local']],
-    [{ HOST: '0.0.0.0', SMTP_URL }, {}, []],
-    [{ PUBLIC_URL, SMTP_URL }, {}, []],
-    [{ PUBLIC_URL, SMTP_URL, BILLING: 'local' }, {}, ['local']],
-  ])('%j %j sells through %j', (env, options, stores) => {
-    expect(Object.keys(readSettings(env, options).stores)).toEqual(stores);
+  test.each(
+    [
+      [{}, 'localhost', true],
+      [{ HOST: '192.168.1.5' }, '192.168.1.5', true, { forPhone: true }],
+      [{ HOST: '192.168.1.5' }, 'planner.example.com', false, { forPhone: true }],
+      [{ HOST: '0.0.0.0', SMTP_URL }, 'localhost', false],
+      [{ PUBLIC_URL, SMTP_URL }, 'localhost', false],
+      [{ PUBLIC_URL, SMTP_URL, BILLING: 'local' }, 'planner.example.com', true],
+    ].map(([env, host, sells, options]) => ({ env, host, sells, options })),
+  )('$env, called at $host, sells at no charge: $sells', async ({ env, host, sells, options }) => {
+    const { stores, localHost } = readSettings(env, options);
+    const { server, close } = await createStandIn({ stores, localHost });
+    const reply = await server.inject({
+      method: 'POST',
+      url: '/auth/register',
+      headers: { host },
+      payload: { email: 'mia@example.com', password: PASSWORD },
+    });
+    await close();
+    expect(reply.json().data.entitlement.purchasesAvailable).toBe(sells);
   });
 
   test('give the app the links that the host has set', async () => {
@@ -61,11 +75,15 @@ describe('a hosted run', () => {
   const inbox = [];
   let log = '';
   let smtp;
+  let port;
+  let signIns = 0;
   let standIn;
 
   beforeAll(async () => {
     smtp = new SMTPServer({
       authOptional: true,
+      allowInsecureAuth: true,
+      onAuth: (_, __, done) => done(null, { user: (signIns += 1) }),
       disableReverseLookup: true,
       disabledCommands: ['STARTTLS'],
       onRcptTo: ({ address }, _, done) =>
@@ -77,9 +95,10 @@ describe('a hosted run', () => {
     });
     const listener = smtp.listen(0, '127.0.0.1');
     await once(listener, 'listening');
+    port = listener.address().port;
     const { mailer, stores } = readSettings({
       PUBLIC_URL,
-      SMTP_URL: `smtp://127.0.0.1:${listener.address().port}`,
+      SMTP_URL: `smtp://127.0.0.1:${port}`,
     });
     standIn = await createStandIn({
       mailer,
@@ -112,6 +131,39 @@ describe('a hosted run', () => {
     );
     expect(log).toContain('EENVELOPE');
     expect(log).not.toContain('nobody');
+  });
+
+  test('tells the old address of a change, without naming the new one', async () => {
+    const mia = await signUp({ adapter: standIn.adapter }, { email: 'old@example.com' });
+    const email = 'new@example.com';
+    await stranger().requestCode({ email });
+    const [, code] = / is (\d{6})\./.exec(inbox.at(-1).message);
+    await mia.changeEmail({ email, code, currentPassword: PASSWORD });
+    const { envelope, message } = inbox.at(-1);
+    expect(envelope.rcptTo).toMatchObject([{ address: 'old@example.com' }]);
+    expect(message).toContain('Your email was changed');
+    expect(message).not.toContain(email);
+  });
+
+  test('gives a remote mail server that offers no TLS nothing, unless told to', async () => {
+    // The mailer is given a remote name, and its connection goes to the server of this test.
+    const { createTransport } = nodemailer;
+    const redirect = jest
+      .spyOn(nodemailer, 'createTransport')
+      .mockImplementation(({ url, ...options }) =>
+        createTransport({ ...options, url: url.replace('mail.example.com', '127.0.0.1') }),
+      );
+    const [strict, lax] = ['', '?requireTLS=false'].map(
+      (query) =>
+        readSettings({ SMTP_URL: `smtp://mia:secret@mail.example.com:${port}${query}` }).mailer,
+    );
+    redirect.mockRestore();
+    const [letter, before] = [{ email: 'mia@example.com', code: '123456' }, inbox.length];
+
+    await expect(strict.sendCode(letter)).rejects.toMatchObject({ code: 'ETLS' });
+    expect([signIns, inbox.length]).toEqual([0, before]);
+    await lax.sendCode(letter);
+    expect([signIns, inbox.length]).toEqual([1, before + 1]);
   });
 
   test('takes no free receipts', async () => {

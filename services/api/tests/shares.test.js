@@ -82,7 +82,19 @@ describe.each(ENGINES)('shares on $engine', (engine) => {
     await mia.revokeShare(share.id);
     expect((await mia.listShares()).shares).toEqual([]);
     await expectUnavailable(mia.getShare(share.id));
-    await expectUnavailable(mia.revokeShare(share.id));
+  });
+
+  test('a link can be revoked twice, and 30 days after the first time nothing of it is left', async () => {
+    const kept = await mia.createShare(evening.record.id);
+    const storedAfter = async (days) => {
+      api.advance(days * DAY_MS);
+      await api.server.runUpkeep();
+      return (await api.dump()).shares.map(({ id }) => id).sort();
+    };
+    await mia.revokeShare(share.id);
+    expect(await storedAfter(29)).toEqual([share.id, kept.id].sort());
+    expect(await mia.revokeShare(share.id)).toEqual({});
+    expect(await storedAfter(1)).toEqual([kept.id]);
   });
 
   test('an unknown or malformed id is not found', async () => {

@@ -1,11 +1,11 @@
-import { deleteAttempts } from '../db/attempts.js';
-import { deleteCode } from '../db/codes.js';
 import { dropDeletedPages } from '../db/connection.js';
 import { savePushToken } from '../db/pushTokens.js';
-import { deleteUser, updateUser, withUserLocked } from '../db/users.js';
+import { withSessionLocked } from '../db/sessions.js';
+import { updateUser } from '../db/users.js';
+import { closeAccount, removeClosedAccount } from '../services/accountDeletion.js';
 import { accountView, userView } from './views.js';
 
-export const getAccount = async ({ server, user }) => accountView(server, user);
+export const getAccount = async (request) => accountView(request, request.user);
 
 export async function updateAccount({ server, user, body }) {
   const columns = { display_name: body.displayName, timezone: body.timezone };
@@ -13,17 +13,14 @@ export async function updateAccount({ server, user, body }) {
   return { user: userView(isEmpty ? user : await updateUser(server.db, user.id, columns)) };
 }
 
-export async function deleteAccount({ server, user }) {
-  await server.db.transaction(async (trx) => {
-    await deleteUser(trx, user.id);
-    await deleteCode(trx, user.email);
-    await deleteAttempts(trx, user.email);
-  });
-  await dropDeletedPages(server.db);
+export async function deleteAccount({ server: { db, now }, session }) {
+  await withSessionLocked(db, session, (trx, user) => closeAccount(trx, user, now()));
+  await removeClosedAccount(db, session.user_id);
+  await dropDeletedPages(db);
   return {};
 }
 
-export async function registerPushToken({ server, user, body }) {
-  await withUserLocked(server.db, user.id, (trx) => savePushToken(trx, user.id, body));
+export async function registerPushToken({ server: { db, now }, session, body }) {
+  await withSessionLocked(db, session, (trx, user) => savePushToken(trx, user.id, body, now()));
   return {};
 }

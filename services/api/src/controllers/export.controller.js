@@ -1,9 +1,10 @@
-import { Readable } from 'node:stream';
 import { EXPORT_FORMAT, RECORD_TYPES } from '@selfcare/records';
+import { purchasesOf } from '../db/purchases.js';
 import { pushTokensOf } from '../db/pushTokens.js';
 import { toOwnedChange } from '../db/recordRows.js';
 import { readStamps, readType } from '../db/records.js';
-import { sharesOf } from '../db/shares.js';
+import { readShares } from '../db/shares.js';
+import { startDownload } from '../services/download.js';
 import { accountView, iso } from './views.js';
 
 const shareView = (share) => ({
@@ -12,6 +13,11 @@ const shareView = (share) => ({
   snapshot: JSON.parse(share.snapshot),
   createdAt: iso(share.created_at),
   revokedAt: iso(share.revoked_at),
+});
+
+const purchaseView = (purchase) => ({
+  productId: purchase.product_id,
+  purchasedAt: iso(purchase.purchased_at),
 });
 
 /** The items of a JSON list or object, with commas between them, from pages of rows. */
@@ -26,7 +32,9 @@ async function* itemsText(pages, toText) {
 /** The reply's JSON, envelope included, in pieces: years of history never sit in memory whole. */
 async function* exportText(db, userId, summary) {
   const recordText = (row) => JSON.stringify(toOwnedChange(row, userId).record);
-  yield `{"success":true,"data":${JSON.stringify(summary).slice(0, -1)},"records":{`;
+  yield `{"success":true,"data":${JSON.stringify(summary).slice(0, -1)},"shares":[`;
+  yield* itemsText(readShares(db, userId), (share) => JSON.stringify(shareView(share)));
+  yield '],"records":{';
   for (const [index, type] of RECORD_TYPES.entries()) {
     yield `${index > 0 ? ',' : ''}"${type}":[`;
     yield* itemsText(readType(db, userId, type), recordText);
@@ -37,15 +45,16 @@ async function* exportText(db, userId, summary) {
   yield '}}}';
 }
 
-export async function exportAccount({ server, user }, reply) {
+export async function exportAccount(request, reply) {
+  const { server, user } = request;
   const { db } = server;
   const summary = {
     format: EXPORT_FORMAT,
     exportedAt: iso(server.now()),
-    ...accountView(server, user),
-    shares: (await sharesOf(db, user.id).orderBy('created_at')).map(shareView),
+    ...accountView(request, user),
+    purchases: (await purchasesOf(db, user.id)).map(purchaseView),
     pushTokens: await pushTokensOf(db, user.id).select('token', 'platform'),
   };
   reply.type('application/json; charset=utf-8');
-  return Readable.from(exportText(db, user.id, summary), { objectMode: false });
+  return startDownload(request, exportText(db, user.id, summary));
 }

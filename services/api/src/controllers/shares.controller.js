@@ -1,8 +1,14 @@
 import { blueprintOf, fields, isLive } from '@selfcare/records';
 import { schemaProblems } from '@selfcare/validation/server';
 import { findLiveSteps, findRecord } from '../db/records.js';
-import { findLiveShare, insertShare, liveSharesOf, revokeShares } from '../db/shares.js';
-import { withUserLocked } from '../db/users.js';
+import { withSessionLocked } from '../db/sessions.js';
+import {
+  findLiveShare,
+  insertShare,
+  listLiveShares,
+  revokeShares,
+  sharesOf,
+} from '../db/shares.js';
 import { notFound, Refusal } from '../errors.js';
 import { entitlementView, iso } from './views.js';
 
@@ -32,11 +38,11 @@ function dateIn(timeZone, instant) {
 export async function createShare(request) {
   const { server, user } = request;
   const { routineId } = request.body;
-  if (entitlementView(server, user).status === 'expired') {
+  if (entitlementView(request, user).status === 'expired') {
     throw new Refusal(402, 'subscription_required', 'Sharing needs a subscription.');
   }
   // Under the lock, so that a deletion that syncs at the same moment cannot miss this link.
-  const id = await withUserLocked(server.db, user.id, async (trx) => {
+  const id = await withSessionLocked(server.db, request.session, async (trx) => {
     const routine = await findRecord(trx, user.id, 'routine', { id: routineId });
     if (!isLive(routine)) throw notFound('This routine is deleted, or has not synced yet.');
     const snapshot = blueprintOf(routine, await findLiveSteps(trx, user.id, routineId));
@@ -47,16 +53,13 @@ export async function createShare(request) {
 }
 
 export async function listShares(request) {
-  const shares = await liveSharesOf(request.server.db, request.user.id).orderBy(
-    'created_at',
-    'desc',
-  );
+  const shares = await listLiveShares(request.server.db, request.user.id);
   return {
     shares: shares.map((share) => ({
       id: share.id,
       url: linkTo(request, share.id),
       routineId: share.routine_id,
-      routineName: JSON.parse(share.snapshot).routine.name,
+      routineName: JSON.parse(share.routine_name),
       createdAt: iso(share.created_at),
     })),
   };
@@ -76,7 +79,8 @@ export async function getShare(request) {
 
 export async function revokeShare(request) {
   const { server, user } = request;
-  const revoked = await revokeShares(server.db, user.id, server.now(), { id: shareIdIn(request) });
-  if (!revoked) throw unavailable();
+  const id = shareIdIn(request);
+  if (!(await sharesOf(server.db, user.id).where({ id }).first('id'))) throw unavailable();
+  await revokeShares(server.db, user.id, server.now(), { id });
   return {};
 }

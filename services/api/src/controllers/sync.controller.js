@@ -3,9 +3,10 @@ import { decodeCursor } from '../sync/cursor.js';
 import { beginningAt, pullPage } from '../sync/pull.js';
 import { pushChanges } from '../sync/push.js';
 import { validateChanges } from '../sync/validateChanges.js';
-import { iso } from './views.js';
+import { accountView, iso } from './views.js';
 
-export async function sync({ server, user, body }) {
+export async function sync(request) {
+  const { server, user, body } = request;
   const { db } = server;
   const now = server.now();
   const cursor = decodeCursor(body.cursor);
@@ -23,6 +24,7 @@ export async function sync({ server, user, body }) {
     rejected: [...invalid, ...rejected].sort((a, b) => a.index - b.index),
     reset,
     afresh: standing === 'stale',
+    ...accountView(request, user),
     serverTime: iso(now),
   };
 }

@@ -1,40 +1,54 @@
+// An address has one code for each asker, so a stranger who asks for one voids nobody else's.
 import { randomInt } from 'node:crypto';
+import { CODE_LIMITS } from '../accountLimits.js';
 import { digest } from './digest.js';
 
-export const CODE_MINUTES = 10;
-const TRIES_PER_CODE = 5;
+const codesOf = (db, email) => db('codes').where({ email_hash: digest(email) });
 
-const codeRow = (db, email) => db('codes').where({ email_hash: digest(email) });
+const hashOf = (email, text) => digest(`${email} ${text}`);
 
-const hashOf = (email, code) => digest(`${email} ${code}`);
+export const newCode = () => String(randomInt(1_000_000)).padStart(6, '0');
 
-/** Resolves to a new code, which replaces the address's earlier one. */
-export async function issueCode(db, email, now) {
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
-  await db('codes')
+export const saveCode = (db, { email, asker, code }, now) =>
+  db('codes')
     .insert({
       email_hash: digest(email),
+      asker_hash: hashOf(email, asker),
       code_hash: hashOf(email, code),
       tries: 0,
-      expires_at: now + CODE_MINUTES * 60_000,
+      tries_by_others: 0,
+      expires_at: now + CODE_LIMITS.minutes * 60_000,
     })
-    .onConflict('email_hash')
+    .onConflict(['email_hash', 'asker_hash'])
     .merge();
-  return code;
-}
 
-/** Whether the code is right. Each statement is atomic, so parallel guesses gain nothing. */
-export async function spendCode(db, email, code, now) {
-  const mayTry = await codeRow(db, email)
-    .where('tries', '<', TRIES_PER_CODE)
+/**
+ * Whether the code is right. A guess meets one code only, so more codes give no better odds: the
+ * asker's own, or else the newest. Wrong tries by others leave the asker's own tries untouched.
+ */
+export async function tryCode(db, { email, asker, code }, now) {
+  const askers = await codesOf(db, email)
     .where('expires_at', '>', now)
-    .increment('tries');
-  if (!mayTry) return false;
-  return (
-    (await codeRow(db, email)
-      .where({ code_hash: hashOf(email, code) })
-      .delete()) > 0
-  );
+    .orderBy('expires_at', 'desc')
+    .pluck('asker_hash');
+  if (askers.length === 0) return false;
+  const [own, guessed] = [hashOf(email, asker), hashOf(email, code)];
+  const [asker_hash, tries] = askers.includes(own)
+    ? [own, 'tries']
+    : [askers[0], 'tries_by_others'];
+  // One statement, so that parallel guesses gain nothing.
+  const [tried] = await codesOf(db, email)
+    .where({ asker_hash })
+    .where(tries, '<', CODE_LIMITS.tries)
+    .update(tries, db.raw('?? + case when code_hash = ? then 0 else 1 end', [tries, guessed]))
+    .returning('code_hash');
+  return tried?.code_hash === guessed;
 }
 
-export const deleteCode = (db, email) => codeRow(db, email).delete();
+/** Resolves to false if another request has spent it. */
+export const spendCode = async (db, email, code) =>
+  (await codesOf(db, email)
+    .where({ code_hash: hashOf(email, code) })
+    .delete()) > 0;
+
+export const deleteCodes = (db, email) => codesOf(db, email).delete();

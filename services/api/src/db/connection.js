@@ -5,10 +5,15 @@ import knex from 'knex';
 import pg from 'pg';
 import * as createTables from '../../migrations/001_create_tables.js';
 import * as edits from '../../migrations/002_edits.js';
+import * as accounts from '../../migrations/003_accounts.js';
 
 export const IN_MEMORY = ':memory:';
 
-const MIGRATIONS = { '001_create_tables': createTables, '002_edits': edits };
+const MIGRATIONS = {
+  '001_create_tables': createTables,
+  '002_edits': edits,
+  '003_accounts': accounts,
+};
 const MIGRATION_LOCK = 7_351_902;
 
 // Every bigint here is a counter or an instant, well inside what a number holds.
@@ -29,6 +34,8 @@ function sqliteConfig(filename) {
     connection.pragma('synchronous = FULL');
     connection.pragma('foreign_keys = ON');
     connection.pragma('secure_delete = ON');
+    // Waiting for another program, such as a backup, would stop this whole process.
+    connection.pragma('busy_timeout = 0');
     done();
   };
   return {
@@ -70,7 +77,18 @@ export async function openDatabase(location) {
   return db;
 }
 
-/** SQLite zeroes deleted rows, but its log keeps the pages as they were until it is emptied. */
+const RETRY_MS = 1000;
+const retries = new WeakMap();
+
+/**
+ * SQLite zeroes deleted rows, but its log keeps the pages as they were until it is emptied. That
+ * cannot be done while a backup reads the file, and is then tried again until it works.
+ */
 export async function dropDeletedPages(db) {
-  if (!isPostgres(db)) await db.raw('pragma wal_checkpoint(TRUNCATE)');
+  if (isPostgres(db)) return;
+  const [{ busy }] = await db.raw('pragma wal_checkpoint(TRUNCATE)');
+  clearTimeout(retries.get(db));
+  // After an error, such as a closed database, the next upkeep does it.
+  const retry = () => dropDeletedPages(db).catch(() => {});
+  if (busy) retries.set(db, setTimeout(retry, RETRY_MS).unref());
 }

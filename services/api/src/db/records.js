@@ -118,6 +118,8 @@ export const countFrom = async (db, userId, position, upTo) =>
 
 export const findRowsToPurge = (db, now) =>
   db('records')
+    .join('users', 'users.id', 'user_id')
+    .where({ is_deleted: false })
     .where('purge_at', '<=', now)
     .orderBy('purge_at')
     .limit(ROWS_PER_READ)

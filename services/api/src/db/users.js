@@ -4,9 +4,8 @@ import { FIRST_WRITE } from './writes.js';
 
 export const findUserByEmail = (db, email) => db('users').where({ email }).first();
 
-/** Resolves to the new row, or to undefined when the address has an account. */
-export async function insertUser(db, { email, displayName, timezone, passwordHash }, now) {
-  const [user] = await db('users')
+const inserting = (db, { email, displayName, timezone, passwordHash }, now) =>
+  db('users')
     .insert({
       id: randomUUID(),
       email,
@@ -19,22 +18,26 @@ export async function insertUser(db, { email, displayName, timezone, passwordHas
       sync_seq: FIRST_WRITE.seq,
       sync_mark: FIRST_WRITE.mark,
     })
-    .onConflict('email')
-    .ignore()
-    .returning('*');
-  return user;
-}
+    .returning('*')
+    .onConflict('email');
+
+/** Resolves to the new row, or to undefined when the address has an account. */
+export const insertUser = async (db, fields, now) => (await inserting(db, fields, now).ignore())[0];
+
+/** One statement, so that the account cannot move to another address between finding and locking. */
+export const lockOrInsertUser = async (trx, fields, now) =>
+  (await inserting(trx, fields, now).merge(['email']))[0];
 
 export async function updateUser(db, id, columns) {
-  const [user] = await db('users').where({ id }).update(columns).returning('*');
+  const [user] = await db('users').where({ id, is_deleted: false }).update(columns).returning('*');
   if (!user) throw unauthorized();
   return user;
 }
+
+export const confirmEmail = (db, { id, email_proven_at }, now) =>
+  updateUser(db, id, { email_proven_at: email_proven_at ?? now });
 
 /** Runs `work(trx, user)` while no other process can write to this account. */
 export const withUserLocked = (db, id, work) =>
   // An update that changes nothing takes the lock on both databases.
   db.transaction(async (trx) => work(trx, await updateUser(trx, id, { email: trx.ref('email') })));
-
-/** The rows of every table with a `user_id` go with it. */
-export const deleteUser = (db, id) => db('users').where({ id }).delete();

@@ -25,12 +25,15 @@ function asRefusal(error) {
 
 export function handleError(error, request, reply) {
   const refusal = asRefusal(error);
-  if (!refusal) request.log.error({ err: error }, 'A request failed');
-  const { status, code, message, headers } =
+  if (!refusal) {
+    request.log.error({ err: error }, 'A request failed');
+    request.server.health.noteFault();
+  }
+  const { status, code, message, reason, headers } =
     refusal ??
     new Refusal(500, 'server_error', 'Something went wrong on the server. Please try again.');
   reply
     .code(status)
     .headers({ ...headers, 'cache-control': 'no-store' })
-    .send({ success: false, code, message });
+    .send({ success: false, code, message, reason });
 }

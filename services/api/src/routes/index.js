@@ -2,7 +2,7 @@ import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import { checkHealth } from '../controllers/health.controller.js';
 import { getLegalLinks } from '../controllers/legal.controller.js';
-import { requireSession } from '../middleware/requireSession.js';
+import { explainEndedSession, requireSession } from '../middleware/requireSession.js';
 import { tidyBody, validatorFor } from '../middleware/validation.js';
 import { accountRoutes } from './account.js';
 import { authRoutes } from './auth.js';
@@ -11,7 +11,10 @@ import { shareRoutes } from './shares.js';
 import { syncRoutes } from './sync.js';
 
 const ROUTES = [
-  route('GET /health', checkHealth, { summary: 'Answer 200 once ready', open: true }),
+  route('GET /health', checkHealth, {
+    summary: 'Answer 200 while the database takes writes',
+    open: true,
+  }),
   route('GET /legal', getLegalLinks, {
     summary: "Read the host's privacy and terms links",
     open: true,
@@ -42,13 +45,15 @@ export async function apiRoutes(api) {
   });
   api.removeContentTypeParser('text/plain');
   api.setValidatorCompiler(validatorFor);
+  api.setErrorHandler(explainEndedSession);
   api.decorateRequest('user', null);
   api.decorateRequest('session', null);
 
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
   });
-  api.addHook('onRequest', requireSession);
+  // Once the body is here: a slow upload must not outlast the end of its session.
+  api.addHook('preValidation', requireSession);
   api.addHook('preValidation', tidyBody);
   api.addHook('preSerialization', async (request, reply, payload) =>
     reply.statusCode < 400 ? { success: true, data: payload } : payload,

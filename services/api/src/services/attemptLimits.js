@@ -1,40 +1,80 @@
+// Attempts are counted in the database, where every process sees them. docs/accounts.md has the rules.
+import { FOR_AN_EMAIL, FROM_A_NETWORK } from '../accountLimits.js';
 import { countAttempt, deleteAttempts, uncountAttempt } from '../db/attempts.js';
+import { digest } from '../db/digest.js';
+import { isKnownDevice } from '../db/knownDevices.js';
 import { tooManyAttempts } from '../errors.js';
-import { networkOf } from './network.js';
+import { deviceKeyOf, networkOf } from './network.js';
 
-const QUARTER_HOUR = 15 * 60_000;
-
-export const BY_ACCOUNT = {
-  passwords: { kind: 'password', most: 10, windowMs: QUARTER_HOUR },
-  codes: { kind: 'code', most: 20, windowMs: 24 * QUARTER_HOUR },
-  emails: { kind: 'email', most: 5, windowMs: QUARTER_HOUR },
-};
-
-// Generous, because a household or a campus shares one address.
-export const BY_ADDRESS = {
-  signUps: { kind: 'sign-up', most: 1000, windowMs: QUARTER_HOUR },
-  guesses: { kind: 'guess', most: 100, windowMs: QUARTER_HOUR },
-  emails: { kind: 'email', most: 100, windowMs: QUARTER_HOUR },
-};
-
-/** Counts an attempt in the database, where every process sees it, and refuses one too many. */
-export async function spendAttempt({ db, now }, limit, subject) {
-  const { count, expires_at } = await countAttempt(db, limit, subject, now());
-  if (count > limit.most) throw tooManyAttempts(expires_at - now());
+/** Counts an attempt on every counter, or refuses it. Resolves to a function that takes it back. */
+async function spendAttempt({ db, now }, counters) {
+  const spent = [];
+  async function takeBack() {
+    for (const { counter, endsAt } of spent) await uncountAttempt(db, counter, endsAt);
+  }
+  for (const counter of counters) {
+    const { isCounted, endsAt } = await countAttempt(db, counter, now());
+    if (!isCounted) {
+      await takeBack();
+      throw tooManyAttempts(endsAt - now());
+    }
+    spent.push({ counter, endsAt });
+  }
+  return takeBack;
 }
 
+const networkCounter = (request, limit) => ({ ...limit, subject: networkOf(request) });
+
+export const limitNetwork = (request, limit) =>
+  spendAttempt(request.server, [networkCounter(request, limit)]);
+
+/** The session or the device that a request comes from, if it has signed in with this email. */
+async function knownSourceOf(request, email) {
+  if (request.user?.email === email) return request.session.token_hash;
+  const deviceKey = deviceKeyOf(request);
+  return deviceKey && (await isKnownDevice(request.server.db, email, deviceKey)) && deviceKey;
+}
+
+/** Known devices and strangers are counted apart, so that strangers cannot use up the owner's tries. */
+function emailCounters(request, email, knownSource, { kind, fromOne, inAll, windowMs }) {
+  const group = `${kind} ${knownSource ? 'known' : 'strangers'}`;
+  const source = digest(`${email} ${knownSource || networkOf(request)}`);
+  return [
+    { subject: email, kind: `${group} ${source}`, most: fromOne, windowMs },
+    { subject: email, kind: group, most: inAll, windowMs },
+  ];
+}
+
+export const resetKnownDeviceLimits = (db, email) => deleteAttempts(db, email, '% known%');
+
+export const resetPasswordLimits = (db, email) =>
+  deleteAttempts(db, email, `${FOR_AN_EMAIL.passwords.kind} %`);
+
 /**
- * Resolves to what `guess()` does, and counts against the account and the address when that is
- * falsy. It counts first and gives back after, so that parallel guesses cannot slip past.
+ * Resolves to whether `guess()` was right. It counts first and takes back after, so that parallel
+ * guesses cannot slip past. Few run at once, so a crowd of right ones never fills a counter.
  */
-export async function limitGuess(request, accountLimit, guess) {
-  const { server, body } = request;
-  await spendAttempt(server, BY_ADDRESS.guesses, networkOf(request));
-  await spendAttempt(server, accountLimit, body.email);
-  const outcome = await guess();
-  if (outcome) {
-    await uncountAttempt(server.db, BY_ADDRESS.guesses, networkOf(request));
-    await deleteAttempts(server.db, body.email, accountLimit);
-  }
-  return outcome;
+export const limitGuess = (request, email, limit, guess) =>
+  request.server.queueSignIn(networkOf(request), async () => {
+    const knownSource = await knownSourceOf(request, email);
+    const takeBack = await spendAttempt(request.server, [
+      ...(knownSource ? [] : [networkCounter(request, FROM_A_NETWORK.guesses)]),
+      ...emailCounters(request, email, knownSource, limit),
+    ]);
+    const isRight = await guess();
+    if (isRight) await takeBack();
+    return isRight;
+  });
+
+/** Runs `send()`, which counts against the inbox only if it works. */
+export async function limitEmail(request, email, send) {
+  await limitNetwork(request, FROM_A_NETWORK.codeRequests);
+  const takeBack = await spendAttempt(request.server, [
+    networkCounter(request, FROM_A_NETWORK.emails),
+    ...emailCounters(request, email, await knownSourceOf(request, email), FOR_AN_EMAIL.emails),
+  ]);
+  await send().catch(async (error) => {
+    await takeBack();
+    throw error;
+  });
 }

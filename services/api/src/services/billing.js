@@ -1,5 +1,6 @@
 // A server sells through the stores in its `stores` option: `{ [name]: verifyReceipt }`, where
-// `verifyReceipt(receipt, now)` resolves to `{ productId, paidUntil }` or throws a Refusal.
+// `verifyReceipt(receipt, now)` resolves to `{ productId, paidFrom?, paidUntil }` or throws a Refusal.
+// With `paidFrom`, the time between the two is added to what the person has left.
 import { DAY_MS, LOCAL_PLANS } from '@selfcare/records';
 import { Refusal } from '../errors.js';
 
@@ -10,10 +11,8 @@ async function verifyLocalReceipt({ planId, purchasedAt }, now) {
     const planIds = LOCAL_PLANS.map(({ id }) => id).join(', ');
     throw new Refusal(400, 'invalid_request', `Plan must be one of ${planIds}.`);
   }
-  return {
-    productId: plan.id,
-    paidUntil: Math.min(Date.parse(purchasedAt), now) + plan.days * DAY_MS,
-  };
+  const paidFrom = Math.min(Date.parse(purchasedAt), now);
+  return { productId: plan.id, paidFrom, paidUntil: paidFrom + plan.days * DAY_MS };
 }
 
 export const LOCAL_STORES = { local: verifyLocalReceipt };

@@ -7,3 +7,8 @@ export function networkOf({ ip = '' }) {
   const address = ipaddr.process(ip);
   return String(address.kind() === 'ipv4' ? address : address.parts.slice(0, 4));
 }
+
+export const isLoopback = (host) => /^((.+\.)?localhost|\[::1]|::1|127(\.\d{1,3}){3})$/i.test(host);
+
+/** The random key by which a device is known again, if it has sent one. */
+export const deviceKeyOf = ({ headers }) => /^[\w-]{32,64}$/.exec(headers['device-key'] ?? '')?.[0];

@@ -1,11 +1,15 @@
 import { dropDeletedPages } from '../db/connection.js';
+import { purgeRevokedShares } from '../db/shares.js';
 import { purgeRecords } from '../sync/purge.js';
+import { removeClosedAccounts } from './accountDeletion.js';
 
 const EVERY_MS = 3_600_000;
 
-/** Purges records deleted long enough ago, and clears what has expired. */
+/** Purges what was deleted or revoked long enough ago, and clears what has expired. */
 export async function runUpkeep(db, now) {
+  await removeClosedAccounts(db);
   await purgeRecords(db, now);
+  await purgeRevokedShares(db, now);
   for (const table of ['sessions', 'codes', 'attempts']) {
     await db(table).where('expires_at', '<=', now).delete();
   }

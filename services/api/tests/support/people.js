@@ -62,3 +62,5 @@ export function expectSameChanges(actual, expected) {
     sortBy(changes, [({ type, record }) => nameOf(type, record), 'record.updatedAt']);
   expect(sorted(actual)).toEqual(sorted(expected));
 }
+
+export const otherThan = (code) => (code === '000000' ? '000001' : '000000');

@@ -28,7 +28,11 @@ function refusalWith(statusCode) {
 
 export async function createStandIn(options = {}) {
   const codes = new Map();
-  const mailer = { sendCode: async ({ email, code }) => codes.set(email, code) };
+  const toldOfChange = [];
+  const mailer = {
+    sendCode: async ({ email, code }) => codes.set(email, code),
+    sendEmailChanged: async ({ email }) => toldOfChange.push(email),
+  };
   const server = await buildServer({ mailer, ...options });
   let faults = [];
 
@@ -63,6 +67,9 @@ export async function createStandIn(options = {}) {
     /** The last sign-in code sent to an address. */
     codeFor: (email) => codes.get(email),
 
+    /** The addresses that were told of a change of email. */
+    toldOfChange,
+
     /**
      * Spoils the next `times` (1, or Infinity until `heal`) requests whose URL starts with `path`:
      * `status` answers with that refusal, `delayMs` answers late, `timeout: true` never answers,
@@ -82,8 +89,14 @@ export async function createStandIn(options = {}) {
 
     /** An axios adapter. A timeout fails at once here, instead of after the client's wait. */
     async adapter(config) {
-      const { method, url, headers, data } = config;
-      const reply = await answer({ method, url, headers: headers.toJSON(), payload: data });
+      const { method, url, headers, data: payload, remoteAddress } = config;
+      const reply = await answer({
+        method,
+        url,
+        headers: headers.toJSON(),
+        payload,
+        remoteAddress,
+      });
       if (reply === DROP || reply === HANG) throw new Error(reply.description);
       return {
         status: reply.statusCode,

@@ -25,8 +25,15 @@ export function useApi({ postgresUrl } = {}, options = {}) {
     device: (token) => deviceOn({ adapter: api.adapter }, token),
     signUp: (fields) => signUp({ adapter: api.adapter }, fields),
 
-    async codeSentTo(email) {
-      await api.device().requestCode({ email });
+    /** A client on a network address of its own. */
+    deviceAt: (remoteAddress, { token, deviceKey } = {}) =>
+      deviceOn(
+        { adapter: (config) => api.adapter({ ...config, remoteAddress }), deviceKey },
+        token,
+      ),
+
+    async codeSentTo(email, asker = api.device()) {
+      await asker.requestCode({ email });
       return standIn.codeFor(email);
     },
 
@@ -48,7 +55,11 @@ export function useApi({ postgresUrl } = {}, options = {}) {
 
   async function start() {
     standIn = await createStandIn({ database: database.location, now: () => time, ...options });
-    Object.assign(api, { server: standIn.server, location: database.location });
+    Object.assign(api, {
+      server: standIn.server,
+      toldOfChange: standIn.toldOfChange,
+      location: database.location,
+    });
   }
 
   beforeEach(async () => {

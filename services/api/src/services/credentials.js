@@ -1,0 +1,48 @@
+// Every password and code is checked here, so that none escapes the limits on guessing.
+import { hash, verify } from '@node-rs/argon2';
+import { FOR_AN_EMAIL } from '../accountLimits.js';
+import { newCode, saveCode, tryCode } from '../db/codes.js';
+import { Refusal } from '../errors.js';
+import { limitEmail, limitGuess } from './attemptLimits.js';
+import { mailerFor } from './localRun.js';
+import { deviceKeyOf, networkOf } from './network.js';
+
+export const hashPassword = (request, password) =>
+  request.server.queueSignIn(networkOf(request), () => hash(password));
+
+export const isRightPassword = (request, { email, password_hash }, password) =>
+  limitGuess(request, email, FOR_AN_EMAIL.passwords, async () => {
+    if (password_hash) return verify(password_hash, password);
+    await hash(password); // So that an address without a password takes as long to refuse.
+    return false;
+  });
+
+// A device's key stays the same when a phone changes networks.
+const askerOf = (request) => deviceKeyOf(request) ?? networkOf(request);
+
+/** The code is saved only once it is sent, so a failure leaves the one before it working. */
+export async function sendCode(request, email) {
+  const code = newCode();
+  await limitEmail(request, email, async () => {
+    try {
+      await mailerFor(request).sendCode({ email, code });
+    } catch (err) {
+      request.log.error({ err }, 'A sign-in code could not be sent');
+      throw new Refusal(
+        503,
+        'mail_unavailable',
+        'The code could not be sent. Check the address, or try again later.',
+      );
+    }
+  });
+  const { db, now } = request.server;
+  await saveCode(db, { email, asker: askerOf(request), code }, now());
+}
+
+/** Leaves the code unspent, for the transaction that acts on it. */
+export function isRightCode(request, email, code) {
+  const { db, now } = request.server;
+  return limitGuess(request, email, FOR_AN_EMAIL.codes, () =>
+    tryCode(db, { email, asker: askerOf(request), code }, now()),
+  );
+}
