@@ -58,7 +58,8 @@ export async function daysOnDevice(model, device, dates, today) {
 export async function lastDoneOnDevice(device, onServer) {
   const checks = Object.values(onServer).filter((record) => record.completedAt);
   const lastDone = await device.dispatch(readLastDone(checks.map(({ stepId }) => stepId)));
-  return Object.entries(lastDone).map(([id, value]) => {
+  return Object.entries(lastDone).map(([id, check]) => {
+    const value = check?.date ?? null;
     const dates = checks
       .filter((each) => each.stepId === id && !each.deletedAt)
       .map(({ date }) => date);

@@ -50,9 +50,10 @@ const withSortedProducts = (line) =>
 
 /** What 1.0.0 showed on the unsynced `device`, from the `server` alone, or once all was `merged`. */
 export const daysIn1_0_0 = (view) =>
-  recorded[view].map(({ date, position, entries }) => ({
+  recorded[view].map(({ date, position, tracking, entries }) => ({
     date,
-    position,
+    // It also drew a phase on days on which tracking was off.
+    position: tracking ? position : null,
     lines: entries.map((index) => withSortedProducts(recorded.entries[index])),
   }));
 

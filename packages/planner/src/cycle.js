@@ -1,5 +1,5 @@
-import { LIMITS, PHASES, RANGES } from '@selfcare/records';
-import { addDays, daysBetween, mod, toDayNumber } from './dates.js';
+import { historyOf, LIMITS, PHASES, RANGES } from '@selfcare/records';
+import { addDays, daysBetween, mod, toDate, toDayNumber } from './dates.js';
 
 export const DEFAULT_LENGTHS = { cycleLength: 28, periodLength: 5 };
 
@@ -54,9 +54,20 @@ export function positionFinder(settings) {
 export const cyclePosition = (settings, date) =>
   settings?.enabled ? positionFinder(settings)(toDayNumber(date)) : null;
 
-/** The phase filter. `phase` is null where tracking is off, and then nothing is filtered. */
-export const fitsPhase = ({ cyclePhases }, phase) =>
-  !phase || !cyclePhases?.length || cyclePhases.includes(phase);
+/** Maps a day number to its position in the cycle, or to undefined if tracking was off then. */
+export function cycleReader({ cycleSettings, edits = [] }) {
+  const switchings = edits.filter(({ of }) => of === 'cycleSettings');
+  const settingsOn = cycleSettings && switchings.length > 0 && historyOf(cycleSettings, switchings);
+  const positionOn = positionFinder(cycleSettings);
+  return (day) =>
+    (settingsOn ? settingsOn(toDate(day)) : cycleSettings)?.enabled ? positionOn(day) : undefined;
+}
+
+export const isTiedToCycle = ({ cyclePhases }) => cyclePhases?.length > 0;
+
+/** The phase filter. With no position, nothing is filtered. */
+export const fitsCycle = (record, position) =>
+  !position || !isTiedToCycle(record) || record.cyclePhases.includes(position.phase);
 
 /** Each phase's cycle days as `{ first, last }`, or null where these lengths leave it none. */
 export function phaseDays(settings) {

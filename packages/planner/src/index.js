@@ -27,11 +27,30 @@ export {
   startCorrectedByLastStart,
   startCorrectedByLog,
 } from './periods.js';
-export { entriesOf, hasEntries, oldestFirst, planDays, reminderTimeOf } from './plan.js';
-export { NIGHT_ENDS, planReminders } from './reminders.js';
+export { oldestFirst, reminderTimeOf } from './order.js';
+export { entriesOf, hasEntries, planDays } from './plan.js';
+export { planReminders } from './reminders.js';
 export { patternStartOf, startKeepingPlace, withPatternsMoved } from './rounds.js';
-export { effectiveSchedule, effectiveSlot, isDue } from './schedule.js';
+export {
+  canCountFromLastDone,
+  dependsOnChecks,
+  effectiveSchedule,
+  effectiveSlot,
+  isDaily,
+  isDue,
+  isPausedOn,
+  SCHEDULE_OPTIONS,
+  scheduleProblems,
+  timesBetween,
+} from './schedule.js';
 export { startingOn, startOf } from './shift.js';
 export { applyTurn, isInTurn, readTurn, turnLength, turnProblem } from './turns.js';
-export { nextDates, nextPlannedDate, nextRun, whyNeverDue, whyNotToday } from './upcoming.js';
+export {
+  nextDates,
+  nextPlannedDate,
+  nextPlannedDates,
+  nextRun,
+  whyNeverDue,
+  whyNotToday,
+} from './upcoming.js';
 export { wallClockAt } from './wallClock.js';

@@ -1,25 +1,56 @@
+import { fields } from '@selfcare/records';
+import { isTiedToCycle } from './cycle.js';
 import { toDayNumber } from './dates.js';
 import { KINDS } from './kinds/index.js';
 
-// A kind from a later release is never due here.
-const NEVER = { every: 1, bases: [] };
+/** The fields that any schedule may have, whatever its kind. */
+export const SCHEDULE_OPTIONS = {
+  anchorDate: fields.date('First day'),
+  staysUntilDone: fields.flag('Stays until done'),
+  fromLastDone: fields.flag('Count from when I last did it'),
+};
 
-/** A schedule's pattern (see kinds/index.js), kept within the day numbers `from` to `last`. */
-function patternOf(schedule, from, last) {
-  const { every, bases, first = from } = KINDS[schedule?.kind]?.pattern(schedule) ?? NEVER;
-  return { every, bases, first: Math.max(first, from), last };
+/** Whether a schedule is one plain interval, which can be counted from the last time. */
+export const canCountFromLastDone = ({ kind, daysOn, weekdays, week }) =>
+  Boolean(KINDS[kind]?.later) && !(daysOn > 1 || weekdays || week);
+
+/** What is wrong with a schedule whose fields are each valid. */
+export const scheduleProblems = (schedule, owner) => [
+  ...(KINDS[schedule.kind]?.problems?.(schedule, owner) ?? []),
+  ...fields.unless(
+    !schedule.fromLastDone || !KINDS[schedule.kind] || canCountFromLastDone(schedule),
+    'fromLastDone',
+    'Only a plain interval, such as every 4 days, can count from the last time.',
+  ),
+];
+
+/** A schedule's due days by the calendar alone. A kind from a later release has none. */
+export const dueDays = (schedule, first, last) =>
+  (first <= last && KINDS[schedule?.kind]?.dueDays(schedule, first, last)) || [];
+
+export function isDue(schedule, date) {
+  const day = toDayNumber(date);
+  return dueDays(schedule, day, day).length > 0;
 }
 
-export const fitsPattern = ({ every, bases, first, last }, day) =>
-  day >= first && day <= last && bases.some((base) => (day - base) % every === 0);
+/** For a step that is due every few times: how often its routine is done without it. */
+export const timesBetween = (schedule) => KINDS[schedule?.kind]?.timesBetween?.(schedule);
 
-export const isDue = (schedule, date) =>
-  fitsPattern(patternOf(schedule, -Infinity, Infinity), toDayNumber(date));
+/** Whether a schedule's due days depend on what has been done. */
+export const dependsOnChecks = (schedule) =>
+  Boolean(schedule?.staysUntilDone || schedule?.fromLastDone || timesBetween(schedule));
 
 export const effectiveSchedule = (routine, step) =>
   step.scheduleOverride ?? routine.defaultSchedule;
 
 export const effectiveSlot = (routine, step) => step.timeSlotOverride ?? routine.timeSlot;
+
+/** Whether a step is the same on every day that it runs. */
+export function isDaily(routine, step) {
+  const { kind, weekdays } = effectiveSchedule(routine, step) ?? {};
+  const isEveryDay = kind === 'daily' || (kind === 'weekdays' && weekdays.length === 7);
+  return isEveryDay && !isTiedToCycle(routine) && !isTiedToCycle(step);
+}
 
 const startOf = ({ startDate }) => (startDate ? toDayNumber(startDate) : -Infinity);
 const endOf = ({ endDate }) => (endDate ? toDayNumber(endDate) : Infinity);
@@ -30,8 +61,5 @@ export const boundsOf = (routine, step) => ({
   last: Math.min(endOf(routine), endOf(step)),
 });
 
-/** The pattern of a step's schedule within its dates. */
-export function stepPattern(routine, step) {
-  const { first, last } = boundsOf(routine, step);
-  return patternOf(effectiveSchedule(routine, step), first, last);
-}
+export const isPausedOn = ({ pause }, date) =>
+  Boolean(pause) && pause.from <= date && !(pause.to < date);

@@ -1,11 +1,9 @@
 import { byPosition, historyOf, isLive, recordKey, TIME_SLOTS } from '@selfcare/records';
 import groupBy from 'lodash/groupBy.js';
 import { toDayNumber } from './dates.js';
-import { effectiveSlot, stepPattern } from './schedule.js';
+import { effectiveSlot } from './schedule.js';
 
 const NONE = [];
-
-const followsRoutine = (step) => !(step.scheduleOverride || step.startDate || step.endDate);
 
 function productIdsOf(tags, stateOf) {
   const ids = [];
@@ -15,19 +13,17 @@ function productIdsOf(tags, stateOf) {
   return ids;
 }
 
-/** A step that is off, removed or not there yet has a row with no pattern. */
+/** A step that is off, removed or not there yet has a row too, for its checks. */
 function rowsOf(routine, { steps, tagsOf }, stateOf) {
-  const inherited = routine.isActive && stepPattern(routine, {});
   const rows = steps.map((current) => {
     const state = stateOf(current);
     const step = state ?? current;
-    const isOn = inherited && isLive(state);
     const productIds = productIdsOf(tagsOf(current), stateOf);
     const slot = effectiveSlot(routine, step);
     return {
       // A time of day from a later release must not hide the step.
       slot: TIME_SLOTS.includes(slot) ? slot : TIME_SLOTS.at(-1),
-      pattern: isOn && (followsRoutine(step) ? inherited : stepPattern(routine, step)),
+      isOn: routine.isActive && isLive(state),
       entry: { stepId: step.id, routineId: routine.id, routine, step, productIds },
     };
   });

@@ -1,8 +1,22 @@
 import { execFileSync } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import fc from 'fast-check';
-import { addDays, datesFrom, nextDates, nextPlannedDate, planDays } from '../src/index.js';
-import { anyCycles, anyDate, anyRoutine, SEEDED, settingsWith } from './support/arbitraries.js';
+import {
+  addDays,
+  datesFrom,
+  nextDates,
+  nextPlannedDate,
+  nextPlannedDates,
+  planDays,
+} from '../src/index.js';
+import {
+  anyCycles,
+  anyDate,
+  anyLongSchedule,
+  anyRoutine,
+  SEEDED,
+  settingsWith,
+} from './support/arbitraries.js';
 import { datesOfStep, every, routineOf, stepsOf } from './support/build.js';
 import { datesOf, stepOccurrences } from './support/recurrence.js';
 
@@ -48,6 +62,20 @@ test.each(ZONES)('a process in %s plans what rrule-temporal expands there', (zon
   );
   expect(expected.flat(2).length).toBeGreaterThan(1000);
   expect(plannedInZone(zone, cases)).toEqual(expected);
+});
+
+test('weeks and months agree with rrule-temporal over three years, with a leap day', () => {
+  const [from, to] = ['2027-03-01', '2030-02-28'];
+  const steps = stepsOf({ A: {} });
+  for (const defaultSchedule of fc.sample(anyLongSchedule, { ...SEEDED, numRuns: 2000 })) {
+    const routine = routineOf({ defaultSchedule });
+    const found = nextPlannedDates({ routines: [routine], steps }, from, { count: 12 });
+    const last = found[11] < to ? found[11] : to;
+    expect([defaultSchedule, found.filter((date) => date <= last)]).toEqual([
+      defaultSchedule,
+      datesOf(stepOccurrences(routine, steps[0], from, last, 'UTC')),
+    ]);
+  }
 });
 
 test('a single day, a range and the next dates agree', () => {

@@ -77,6 +77,12 @@ export const cycleLengths = {
   periodLength: wholeNumber('Period length', RANGES.periodLength),
 };
 
+/** When a step was done. `utcOffset`, in minutes, keeps the time of day that the clock showed. */
+export const timeDone = {
+  completedAt: optional(instant('completedAt')),
+  utcOffset: optional(wholeNumber('utcOffset', RANGES.utcOffset)),
+};
+
 export const bounds = {
   startDate: optional(date('Start date')),
   endDate: optional(date('End date')),

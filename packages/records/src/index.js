@@ -13,4 +13,5 @@ export * from './purge.js';
 export * from './stamps.js';
 export * from './tidy.js';
 export * from './types/index.js';
+export { DEFAULT_PREFERENCES } from './types/preferences.js';
 export * from './writing.js';

@@ -1,4 +1,4 @@
-import { KINDS } from '@selfcare/planner';
+import { scheduleProblems } from '@selfcare/planner';
 import { isLive, TYPES } from '@selfcare/records';
 
 function describeError({ keyword, instancePath, params, parentSchema, data }) {
@@ -31,8 +31,8 @@ export const problemsFrom = (validate, value) =>
     ? []
     : validate.errors.filter(({ keyword }) => keyword !== 'if').map(describeError);
 
-const scheduleProblems = (schedule, name) =>
-  (KINDS[schedule?.kind]?.problems?.(schedule) ?? []).map(({ field, message }) => ({
+const problemsOfSchedule = (type, schedule, name) =>
+  scheduleProblems(schedule, { isOfStep: type === 'step' }).map(({ field, message }) => ({
     field: `${name}.${field}`,
     message,
   }));
@@ -42,8 +42,8 @@ export function problemsAcrossFields(type, record) {
   const { fields = {}, problems } = TYPES[type] ?? {};
   return [
     ...Object.keys(fields)
-      .filter((name) => fields[name].isSchedule)
-      .flatMap((name) => scheduleProblems(record[name], name)),
+      .filter((name) => fields[name].isSchedule && record[name])
+      .flatMap((name) => problemsOfSchedule(type, record[name], name)),
     ...(problems && isLive(record) ? problems(record) : []),
   ];
 }

@@ -1,4 +1,4 @@
-import { KINDS } from '@selfcare/planner';
+import { KINDS, SCHEDULE_OPTIONS } from '@selfcare/planner';
 import { ACCOUNT_FIELDS, fields, RANGES, TYPES } from '@selfcare/records';
 import mapValues from 'lodash/mapValues.js';
 
@@ -10,7 +10,7 @@ const schedule = object(
   'Schedule',
   {
     kind: choice('Schedule kind', Object.keys(KINDS)),
-    ...mapValues({ ...fieldsOfKinds, anchorDate: date('First day') }, optional),
+    ...mapValues({ ...fieldsOfKinds, ...SCHEDULE_OPTIONS }, optional),
   },
   ['kind'],
 );
@@ -38,7 +38,7 @@ const turn = object('Turn', {
   startDate: date('First day'),
   parts: {
     type: 'array',
-    items: { type: 'object', properties: { days: wholeNumber('Days', RANGES.daysOn) } },
+    items: { type: 'object', properties: { days: wholeNumber('Days', RANGES.turnPartDays) } },
   },
 });
 

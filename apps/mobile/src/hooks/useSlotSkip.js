@@ -1,13 +1,16 @@
-import { NIGHT_ENDS } from '@selfcare/planner';
 import { TIME_SLOTS } from '@selfcare/records';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { selectNightEnds } from '../store/selectors/plan';
 import { slotAt } from '../text/dates';
 
 const STEPS_ON_A_SCREEN = 6;
 
 // After midnight, all of the new day is still ahead.
-const selectSlot = ({ clock: { time } }) => (time < NIGHT_ENDS ? TIME_SLOTS[0] : slotAt(time));
+function selectSlot(state) {
+  const [{ time }, nightEnds] = [state.clock, selectNightEnds(state)];
+  return time < nightEnds ? TIME_SLOTS[0] : slotAt(time, nightEnds);
+}
 
 /**
  * Lets a person put away the earlier parts of a long `day`. Gives the day as `shown`, and `skipTo`,

@@ -3,7 +3,7 @@ import { refreshAccount, registerForPush } from './account.js';
 import { retryFailedWrite } from './device/keepOutbox.js';
 import { refreshReminders } from './reminders.js';
 import { selectAccount, selectOutbox } from './selectors/account.js';
-import { selectPlanInput } from './selectors/plan.js';
+import { selectNightEnds, selectPlanInput } from './selectors/plan.js';
 import { selectConfirmed, selectQueued } from './selectors/records.js';
 import { readClock } from './slices/clock.js';
 import { syncNow } from './sync/syncNow.js';
@@ -49,6 +49,7 @@ const reminderInputs = (state) => [
   state.clock.timeZone,
   selectAccount(state),
   selectPlanInput(state),
+  selectNightEnds(state),
   selectConfirmed(state, 'completion'),
   selectQueued(state, 'completion'),
 ];

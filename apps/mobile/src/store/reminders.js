@@ -2,7 +2,8 @@ import { planReminders } from '@selfcare/planner';
 import { reminderText } from '../text/reminderText.js';
 import { loadDays, recentDays } from './device/loadDays.js';
 import { selectAccess } from './selectors/account.js';
-import { selectPlanInput } from './selectors/plan.js';
+import { CHECK_TYPES } from './selectors/checks.js';
+import { selectNightEnds, selectPlanInput } from './selectors/plan.js';
 import { selectAllOf } from './selectors/records.js';
 import { readClock } from './slices/clock.js';
 import { noticeShown } from './slices/notice.js';
@@ -16,9 +17,11 @@ function remindersBetween(state, start, end) {
   const { date, timeZone } = state.clock;
   const input = selectPlanInput(state);
   const { from } = recentDays(date);
-  const completions = selectAllOf(state, 'completion').filter((check) => check.date >= from);
+  const recent = CHECK_TYPES.flatMap((type) => selectAllOf(state, type));
+  const completions = [...input.completions, ...recent.filter((check) => check.date >= from)];
+  const nightEnds = selectNightEnds(state);
   const until = Math.min(end, selectAccess(state).endsAt - state.sync.checkpoint.clockOffset);
-  return planReminders({ ...input, completions }, { now: start, until, timeZone }).map(
+  return planReminders({ ...input, completions }, { now: start, until, timeZone, nightEnds }).map(
     (reminder) => ({
       at: reminder.at,
       timeZone,

@@ -1,9 +1,9 @@
-import { addDays, datesFrom, daysBetween, NIGHT_ENDS } from '@selfcare/planner';
+import { addDays, datesFrom, daysBetween } from '@selfcare/planner';
 import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
 
-export function slotAt(time) {
-  if (time < NIGHT_ENDS || time >= '18:00') return 'evening';
+export function slotAt(time, nightEnds) {
+  if (time < nightEnds || time >= '18:00') return 'evening';
   return time < '12:00' ? 'morning' : 'afternoon';
 }
 

@@ -110,6 +110,10 @@ export function describeAbsence({ reason, date, phase }, today) {
       return `${PHASE[phase].label} phase, from ${dayAndMonth(date, today)}`;
     case 'schedule':
       return describeNextDate(date, today);
+    case 'paused':
+      return date ? `Paused until ${dayAndMonth(date, today)}` : 'Paused';
+    case 'asNeeded':
+      return 'Add it to a day with + on Today';
     case 'empty':
       return 'No steps yet';
     default:

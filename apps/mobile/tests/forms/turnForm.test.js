@@ -8,13 +8,13 @@ const turnOf = (days, startDate = '2027-03-01') => ({
 
 test.each([
   [[1, 1, 2], []],
-  [[1, RANGES.daysOn.maximum], []],
+  [[1, RANGES.turnPartDays.maximum], []],
   [[1, 0], ['parts.1.days']],
   [
     ['two', 1.5],
     ['parts.0.days', 'parts.1.days'],
   ],
-  [[2, RANGES.daysOn.maximum], ['parts']],
+  [[2, RANGES.turnPartDays.maximum], ['parts']],
   [[1], ['parts']],
 ])('a turn of %j days has errors in %j', (days, fields) => {
   expect(Object.keys(turnErrors(turnOf(days))).sort()).toEqual(fields);

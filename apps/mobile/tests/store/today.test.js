@@ -1,5 +1,6 @@
 import { datesFrom } from '@selfcare/planner';
 import { LIMITS } from '@selfcare/records';
+import mapValues from 'lodash/mapValues.js';
 import { readLastDone } from '../../src/store/device/lastDone.js';
 import { commit, create, NotAllowed } from '../../src/store/edits/commit.js';
 import { toggleDone } from '../../src/store/edits/completions.js';
@@ -88,6 +89,9 @@ describe('what a tap writes', () => {
   });
 });
 
+const lastDone = async () =>
+  mapValues(await device.dispatch(readLastDone([first, second])), (check) => check?.date ?? null);
+
 test('after a journey west, a check of the day to come shows, but is not the last done', async () => {
   device.timeZone = 'Asia/Tokyo';
   device.goTo('2027-03-11T08:00+09:00');
@@ -98,11 +102,10 @@ test('after a journey west, a check of the day to come shows, but is not the las
   expect(device.select(selectToday)).toBe(march(10));
   expect(await isDone(device, first, march(11))).toBe(true);
   await expect(toggle(device, first, march(11))).rejects.toThrow(NotAllowed);
-  expect(await device.dispatch(readLastDone([first]))).toEqual({ [first]: march(9) });
+  expect((await lastDone())[first]).toBe(march(9));
 });
 
 test('"last done" follows checks and unchecks, synced or not', async () => {
-  const lastDone = () => device.dispatch(readLastDone([first, second]));
   device.goTo('2027-04-02T12:00Z');
   for (const date of [march(5), march(31), '2027-04-01']) await toggle(device, first, date);
   expect(await lastDone()).toEqual({ [first]: '2027-04-01', [second]: null });
@@ -129,7 +132,7 @@ test('"last done" is found years back, and behind later months that were uncheck
   for (const date of later.slice(0, 4)) await toggle(device, first, date);
   await sync(device);
   for (const date of later.slice(4)) await toggle(device, first, date);
-  expect(await device.dispatch(readLastDone([first, second]))).toEqual({
+  expect(await lastDone()).toEqual({
     [first]: march(31),
     [second]: '2029-06-15',
   });

@@ -1,1 +1,3 @@
-export const daily = { pattern: () => ({ every: 1, bases: [0] }) };
+import { repeating } from '../dates.js';
+
+export const daily = { dueDays: (_, first, last) => repeating([0], 1, first, last) };

@@ -12,5 +12,6 @@ export const timesPerWeek = {
   defaults: { timesPerWeek: 2 },
   problems: (schedule) =>
     fields.unless(schedule.timesPerWeek, 'timesPerWeek', 'Times a week is required.'),
-  pattern: (schedule) => weekdays.pattern({ weekdays: spreadOverWeek(schedule.timesPerWeek) }),
+  dueDays: (schedule, first, last) =>
+    weekdays.dueDays({ weekdays: spreadOverWeek(schedule.timesPerWeek) }, first, last),
 };

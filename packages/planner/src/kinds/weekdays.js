@@ -1,7 +1,5 @@
 import { fields } from '@selfcare/records';
-
-/** The day number of a Sunday. */
-const A_SUNDAY = 3;
+import { A_SUNDAY, repeating } from '../dates.js';
 
 export const weekdays = {
   fields: {
@@ -17,5 +15,11 @@ export const weekdays = {
   defaults: { weekdays: [] },
   problems: (schedule) =>
     fields.unless(schedule.weekdays?.length, 'weekdays', 'Choose at least one day of the week.'),
-  pattern: (schedule) => ({ every: 7, bases: schedule.weekdays.map((day) => A_SUNDAY + day) }),
+  dueDays: (schedule, first, last) =>
+    repeating(
+      schedule.weekdays.map((day) => A_SUNDAY + day),
+      7,
+      first,
+      last,
+    ),
 };

@@ -1,19 +1,48 @@
 import { PHASES, TIME_SLOTS } from '@selfcare/records';
 import fc from 'fast-check';
-import { addDays } from '../../src/index.js';
+import { addDays, addMonths } from '../../src/index.js';
 import { DAILY, every, onWeekdays, routineOf, stepsOf, timesAWeek } from './build.js';
 
 export const SEEDED = { seed: 20270301, numRuns: 150 };
 
-const between = (min, max) => fc.integer({ min, max });
-const maybe = (arbitrary) => fc.option(arbitrary, { freq: 2 });
+export const between = (min, max) => fc.integer({ min, max });
+export const maybe = (arbitrary) => fc.option(arbitrary, { freq: 2 });
 
 /** Takes in a leap day and several changes of clocks. */
 export const anyDate = between(0, 500).map((days) => addDays('2027-01-01', days));
 
-const anySchedule = fc.oneof(
+const someWeekdays = fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 });
+
+const anyMonthEnd = fc
+  .tuple(between(0, 16), between(0, 3))
+  .map(([months, back]) => addDays(addMonths('2027-01-31', months), -back));
+
+const weekly = fc
+  .record(
+    {
+      intervalWeeks: between(1, 52),
+      anchorDate: anyDate,
+      daysOn: between(1, 21),
+      weekdays: someWeekdays,
+    },
+    { requiredKeys: ['intervalWeeks', 'anchorDate'] },
+  )
+  .filter(({ intervalWeeks, daysOn }) => !(daysOn > 7 * intervalWeeks))
+  .map((fields) => ({ kind: 'everyNWeeks', ...fields }));
+
+const monthly = fc.record({
+  kind: fc.constant('monthly'),
+  intervalMonths: fc.oneof(between(1, 3), between(1, 24)),
+  anchorDate: fc.oneof(anyDate, anyMonthEnd),
+  week: fc.constantFrom(undefined, undefined, 1, 2, 3, 4, -1),
+});
+
+export const anyLongSchedule = fc.oneof(weekly, monthly, monthly);
+
+export const anySchedule = fc.oneof(
+  anyLongSchedule,
   fc.constant(DAILY),
-  fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 }).map((days) => onWeekdays(...days)),
+  someWeekdays.map((days) => onWeekdays(...days)),
   between(1, 6).map(timesAWeek),
   fc.tuple(between(2, 90), anyDate).map(([days, anchor]) => every(days, anchor)),
   fc

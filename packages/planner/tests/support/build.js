@@ -54,3 +54,13 @@ export const datesOfStep = (input, stepId, from, to) =>
   planDays(input, from, to)
     .filter((day) => stepIdsIn(entriesOf(day)).includes(stepId))
     .map(({ date }) => date);
+
+/** A step's checks on these days of March. */
+export const checks = (stepId, ...days) => march(...days).map((date) => ({ stepId, date }));
+
+/** A move between two days of March or, to null, a skip. */
+export const moved = (stepId, from, to) => ({
+  stepId,
+  date: march(from)[0],
+  to: to && march(to)[0],
+});

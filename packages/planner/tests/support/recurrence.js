@@ -7,20 +7,45 @@ const SPREAD = ['MO', 'MO,TH', 'MO,WE,FR', 'MO,TU,TH,SA', 'MO,TU,WE,FR,SA', 'MO,
 
 const later = (date, days) => new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 
-function rulesOf({ kind, weekdays, timesPerWeek, intervalDays, daysOn = 1, anchorDate }, from) {
-  if (kind === 'daily') return [[from, 'FREQ=DAILY']];
-  if (kind === 'everyNDays') {
-    const rule = `FREQ=DAILY;INTERVAL=${intervalDays}`;
-    return Array.from({ length: daysOn }, (_, i) => [later(anchorDate, i), rule]);
-  }
-  const days =
-    kind === 'weekdays' ? weekdays.map((day) => WEEKDAY_CODES[day]) : SPREAD[timesPerWeek - 1];
-  return [[from, `FREQ=WEEKLY;BYDAY=${days}`]];
-}
+const weekdayOf = (date) => new Date(date).getUTCDay();
+
+// RFC 5545 leaves out a month that lacks the date; the last of these days is the one that it has.
+const dayOfMonthOrLast = (day) =>
+  day <= 28
+    ? `BYMONTHDAY=${day}`
+    : `BYMONTHDAY=${[28, 29, 30, 31].filter((each) => each <= day)};BYSETPOS=-1`;
+
+const onWeekdays = (days, from) => [[from, `FREQ=WEEKLY;BYDAY=${days}`]];
+
+const eachOf = (anchorDate, daysOn, rule) =>
+  Array.from({ length: daysOn }, (_, i) => [later(anchorDate, i), rule]);
+
+/** For each kind, a list of `[first date, rule]`. */
+const RULES = {
+  daily: (_, from) => [[from, 'FREQ=DAILY']],
+  weekdays: ({ weekdays }, from) =>
+    onWeekdays(
+      weekdays.map((day) => WEEKDAY_CODES[day]),
+      from,
+    ),
+  timesPerWeek: ({ timesPerWeek }, from) => onWeekdays(SPREAD[timesPerWeek - 1], from),
+  everyNDays: ({ intervalDays, daysOn = 1, anchorDate }) =>
+    eachOf(anchorDate, daysOn, `FREQ=DAILY;INTERVAL=${intervalDays}`),
+  everyNWeeks: ({ intervalWeeks, weekdays, daysOn = weekdays ? 7 : 1, anchorDate }) =>
+    eachOf(anchorDate, daysOn, `FREQ=WEEKLY;INTERVAL=${intervalWeeks}`).filter(
+      ([start]) => !weekdays || weekdays.includes(weekdayOf(start)),
+    ),
+  monthly({ intervalMonths, week, anchorDate }) {
+    const days = week
+      ? `BYDAY=${week}${WEEKDAY_CODES[weekdayOf(anchorDate)]}`
+      : dayOfMonthOrLast(Number(anchorDate.slice(8)));
+    return [[anchorDate, `FREQ=MONTHLY;INTERVAL=${intervalMonths};${days}`]];
+  },
+};
 
 /** A schedule's occurrences, at noon in a zone less than 12 hours from UTC. */
 const occurrences = (schedule, from, to, timeZone) =>
-  rulesOf(schedule, from).flatMap(([start, rule]) =>
+  RULES[schedule.kind](schedule, from).flatMap(([start, rule]) =>
     new RRuleTemporal({
       rruleString: `DTSTART;TZID=${timeZone}:${start.replaceAll('-', '')}T120000\nRRULE:${rule}`,
       cache: false,

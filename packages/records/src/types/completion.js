@@ -1,16 +1,11 @@
-import { date, instant, optional, uuid } from '../fields.js';
+import { timeDone } from '../fields.js';
+import { ofStepAndDay } from './ofStepAndDay.js';
 
 /** A check: it says that a step was done on a day. */
 export const completion = {
+  ...ofStepAndDay,
   title: 'Completion',
-  fields: {
-    stepId: uuid('stepId'),
-    date: date('date'),
-    routineId: optional(uuid('routineId')),
-    completedAt: optional(instant('completedAt')),
-  },
+  fields: { ...ofStepAndDay.fields, ...timeDone },
+  together: [Object.keys(timeDone)],
   limit: { most: 1_000_000, things: 'checks' },
-  key: ['stepId', 'date'],
-  day: 'date',
-  owners: ({ routineId, stepId }) => ({ routine: routineId, step: stepId }),
 };

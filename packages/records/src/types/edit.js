@@ -17,7 +17,8 @@ export const edit = {
   },
   limit: { most: 100_000, things: 'edits' },
   key: ['key', 'of', 'field', 'editedAt'],
-  day: 'firstDay',
+  dayOf: (record) => record.firstDay,
+  bearsOnEarlierDays: true,
   owners({ of, key, routineId }) {
     if (of === 'routine') return { routine: key };
     return of === 'cycleSettings' ? {} : { routine: routineId, step: key.split('/')[0] };

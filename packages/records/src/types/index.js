@@ -7,16 +7,20 @@
 //   problems        What is wrong with a record whose fields are each valid.
 //   together        Fields that are only valid together, and so merge as one.
 //   history         The fields whose earlier values are kept, for earlier days.
-//   day             The field that files it under a day. Such records load when a day needs them.
+//   dayOf           The day that it is filed under. Such records load when a day needs them. With
+//                   `bearsOnEarlierDays`, every day up to that one needs them.
 //   owners          The routine and step that it is purged with. Unless it is a step, its key must
 //                   start with the id of the nearer one.
 //   tombstone       The fields that outlast its purge. With none, the whole record goes.
 //   shared, copied  What a share takes of it, and what a duplicate takes besides.
+import { addition } from './addition.js';
 import { completion } from './completion.js';
 import { cycleErasure } from './cycleErasure.js';
 import { cycleSettings } from './cycleSettings.js';
 import { edit } from './edit.js';
+import { move } from './move.js';
 import { period } from './period.js';
+import { preferences } from './preferences.js';
 import { product } from './product.js';
 import { routine } from './routine.js';
 import { step } from './step.js';
@@ -32,10 +36,15 @@ export const TYPES = {
   stepProduct,
   period,
   cycleSettings,
+  preferences,
+  move,
   completion,
+  addition,
 };
 
 export const RECORD_TYPES = Object.keys(TYPES);
 
 /** The types that every screen may need, as against those that are filed under a day. */
-export const CURRENT_TYPES = RECORD_TYPES.filter((type) => !TYPES[type].day);
+export const CURRENT_TYPES = RECORD_TYPES.filter((type) => !TYPES[type].dayOf);
+
+export const dayOf = (type, record) => TYPES[type]?.dayOf?.(record);

@@ -5,6 +5,7 @@ import {
   choice,
   date,
   flag,
+  object,
   optional,
   requiredText,
   schedule,
@@ -51,6 +52,14 @@ export const routine = {
     sourceShareId: optional(uuid('sourceShareId')),
     // Only on a copy that has never been on: the day on which its original started.
     originalStart: optional(date('originalStart')),
+    // Both days are included. With no `to`, it lasts until the person ends it.
+    pause: optional(
+      object(
+        'Pause',
+        { from: date('First day of the pause'), to: optional(date('Last day of the pause')) },
+        ['from'],
+      ),
+    ),
     ...bounds,
   },
   limit: { most: 5000, things: 'routines' },
@@ -59,13 +68,18 @@ export const routine = {
   problems: (record) => [
     ...boundsProblems(record),
     ...unless(
+      !(record.pause?.to < record.pause?.from),
+      'pause.to',
+      'The last day of the pause must not be before its first.',
+    ),
+    ...unless(
       !record.reminderEnabled || record.reminderTime,
       'reminderTime',
       'Reminder time is required.',
     ),
   ],
   together: [Object.keys(bounds)],
-  history: [...shared, ...copied, 'isActive'],
+  history: [...shared, ...copied, 'isActive', 'pause'],
   tombstone: ['id'],
   shared,
   copied,

@@ -35,6 +35,8 @@ export const step = {
     scheduleOverride: optional(schedule),
     timeSlotOverride: optional(choice('Time of day', TIME_SLOTS)),
     takesTurns: flag('takesTurns'),
+    // The step of its routine whose place it takes, on the days that list it.
+    insteadOf: optional(uuid('insteadOf')),
     ...bounds,
   },
   limit: { most: 25_000, things: 'steps' },
@@ -43,7 +45,7 @@ export const step = {
   required: ['position', 'title'],
   problems: boundsProblems,
   together: [Object.keys(bounds)],
-  history: [...shared, 'deletedAt'],
+  history: [...shared, 'insteadOf', 'deletedAt'],
   owners: ({ routineId }) => ({ routine: routineId }),
   tombstone: ['id', 'routineId'],
   shared,

@@ -1,5 +1,5 @@
 // A record is stored as JSON, with its stamps beside it. The other columns are for look-ups.
-import { DAY_MS, isLive, nameOf, ownersOf, PURGE_AFTER_DAYS, TYPES } from '@selfcare/records';
+import { DAY_MS, dayOf, isLive, nameOf, ownersOf, PURGE_AFTER_DAYS } from '@selfcare/records';
 
 export const FIRST_RANK = -1_000_001;
 const CURRENT_RANK = -1_000_000;
@@ -18,8 +18,8 @@ export const rankOfDay = (instant) => -Math.floor(instant / DAY_MS);
  */
 function pullRankOf({ type, record }) {
   if (type === 'edit') return FIRST_RANK;
-  const { day } = TYPES[type];
-  return day ? rankOfDay(Date.parse(record[day])) : CURRENT_RANK;
+  const day = dayOf(type, record);
+  return day ? rankOfDay(Date.parse(day)) : CURRENT_RANK;
 }
 
 /** When the purge should look at a record that is written `now`, over the row `held`. */

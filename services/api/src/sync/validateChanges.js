@@ -1,11 +1,11 @@
 import {
   DAY_MS,
+  dayOf,
   LIMITS,
   MAX_STAMP_LEAD_MS,
   merge,
   nameOf,
   tombstoneOf,
-  TYPES,
   updatedMs,
 } from '@selfcare/records';
 import { changeProblems } from '@selfcare/validation/server';
@@ -32,9 +32,8 @@ function validateChange(sent, now) {
       message: `updatedAt is over ${MAX_STAMP_LEAD_MS / 60_000} minutes ahead of the server's clock.`,
     };
   }
-  const { day } = TYPES[type];
-  if (Date.parse(record[day]) > now + LIMITS.yearsAhead * 366 * DAY_MS) {
-    return invalid(`${day} must be at most ${LIMITS.yearsAhead} years ahead.`);
+  if (Date.parse(dayOf(type, record)) > now + LIMITS.yearsAhead * 366 * DAY_MS) {
+    return invalid(`Its day must be at most ${LIMITS.yearsAhead} years ahead.`);
   }
   return {
     name: nameOf(type, record),

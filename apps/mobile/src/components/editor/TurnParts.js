@@ -40,7 +40,7 @@ export function TurnParts({ parts, errors, titleOf, onChange }) {
               <NumberField
                 label="Days"
                 name={`Days for ${name}`}
-                range={RANGES.daysOn}
+                range={RANGES.turnPartDays}
                 value={part.days}
                 error={errors[`parts.${index}.days`]}
                 onChange={(days) => replace(index, { ...part, days })}

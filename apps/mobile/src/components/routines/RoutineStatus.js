@@ -7,12 +7,13 @@ import { selectPlanInput } from '../../store/selectors/plan';
 import { describeAbsence } from '../../text/schedules';
 import { Text } from '../common/Text';
 
-function statusOf(routine, steps, { cycleSettings, edits, today }) {
+function statusOf(routine, steps, input) {
+  const { edits, today } = input;
   if (isWaitingCopy(routine)) return 'Switched off. It starts when you switch it on.';
   if (edits.some(({ routineId, firstDay }) => routineId === routine.id && firstDay > today)) {
     return 'Your latest changes apply from tomorrow';
   }
-  const absence = whyNotToday({ routine, steps, cycleSettings }, today);
+  const absence = whyNotToday({ ...input, routine, steps }, today);
   if (!routine.isActive && absence?.reason !== 'ended') return 'Switched off';
   return absence && describeAbsence(absence, today);
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { addDays, nextPlannedDate } from '@selfcare/planner';
+import { addDays, nextPlannedDates } from '@selfcare/planner';
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useLoaded } from '../../hooks/useTask';
@@ -43,7 +43,8 @@ export function StepSummary({ routine, step, dates, products }) {
 
 export function StepDetails({ routine, steps }) {
   const dispatch = useDispatch();
-  const { today, cycleSettings, edits } = useSelector(selectPlanInput);
+  const input = useSelector(selectPlanInput);
+  const { today } = input;
   const shelf = useSelector((state) => selectByKey(state, 'product'));
   const read = useCallback(
     () => dispatch(readLastDone(steps.map(({ id }) => id))),
@@ -52,12 +53,9 @@ export function StepDetails({ routine, steps }) {
   const { data: lastDone } = useLoaded(useIsFocused() ? read : null);
 
   function datesOf(step) {
-    const last = lastDone?.[step.id];
+    const last = lastDone?.[step.id]?.date;
     const from = last === today ? addDays(today, 1) : today;
-    const next = nextPlannedDate(
-      { routines: [routine], steps: [step], cycleSettings, edits },
-      from,
-    );
+    const [next] = nextPlannedDates({ ...input, routines: [routine] }, from, { stepId: step.id });
     return dotted(
       routine.isActive && (next ? describeNextDate(next, today) : 'Not due again'),
       last && `Last done ${relativeDate(last, today)}`,

@@ -1,13 +1,13 @@
 import { useSelector } from 'react-redux';
 import { selectAccount } from '../../store/selectors/account';
-import { selectToday } from '../../store/selectors/plan';
+import { selectNightEnds, selectToday } from '../../store/selectors/plan';
 import { fullDate, slotAt } from '../../text/dates';
 import { Stack } from '../common/Stack';
 import { Text } from '../common/Text';
 
 function selectGreeting(state) {
   const { displayName } = selectAccount(state).user;
-  const part = slotAt(state.clock.time);
+  const part = slotAt(state.clock.time, selectNightEnds(state));
   return displayName ? `Good ${part}, ${displayName}` : `Good ${part}`;
 }
 

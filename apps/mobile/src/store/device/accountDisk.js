@@ -1,4 +1,4 @@
-import { nameOf, TYPES } from '@selfcare/records';
+import { dayOf, nameOf } from '@selfcare/records';
 import pLimit from 'p-limit';
 import { createOutboxKeeper } from './outboxRows.js';
 import { isDamage, readValue, rowOf, startingWith, storedChange, valueIn } from './rows.js';
@@ -18,7 +18,7 @@ const dayKey = (userId, type, date) => `${prefixOf(userId)}${type}/${date}`;
 
 export function recordRow(userId, change) {
   const { type, record } = change;
-  const date = record[TYPES[type]?.day];
+  const date = dayOf(type, record);
   return {
     ...rowOf(prefixOf(userId) + RECORDS + nameOf(type, record), change),
     ...(date && { day: dayKey(userId, type, date) }),

@@ -1,32 +1,56 @@
+import { addDays } from '@selfcare/planner';
 import { isLive, merge } from '@selfcare/records';
 import maxBy from 'lodash/maxBy.js';
 import { selectQueued } from '../selectors/records.js';
 import { itemIn } from '../tables.js';
 
-/** Resolves to a step's latest check up to today, synced or not, or to undefined. */
-export async function readLastCheck(disk, state, stepId) {
-  const today = state.clock.date;
-  const names = { from: `completion/${stepId}/`, to: `completion/${stepId}/${today}` };
-  const asShown = (change) =>
-    merge(change, itemIn(state.outbox, 'completion', change.record)?.change).record;
-  const queued = selectQueued(state, 'completion')
-    .map(({ record }) => record)
-    .filter((record) => record.stepId === stepId && record.date <= today);
+const asShown = (state, change) =>
+  merge(change, itemIn(state.outbox, change.type, change.record)?.change).record;
 
-  // It looks further back only while the latest rows are all unchecked ones.
-  for (let limit = 2; ; limit *= 8) {
-    const stored = (await disk.readBetween({ ...names, limit, backwards: true })).map(asShown);
-    if (stored.length < limit || stored.some(isLive)) {
-      return maxBy([...stored, ...queued].filter(isLive), 'date');
-    }
+/**
+ * Resolves to the stored changes that hold a step's last `count` checks before a day, newest first.
+ * It looks further back only while too many of the latest rows are unchecked ones.
+ */
+export async function readLastStored(disk, state, { stepId, before, count }) {
+  const prefix = `completion/${stepId}/`;
+  const names = { from: prefix, to: prefix + addDays(before, -1) };
+  for (let limit = count; ; limit *= 8) {
+    const stored = await disk.readBetween({ ...names, limit, backwards: true });
+    const live = stored.filter((change) => isLive(asShown(state, change)));
+    if (stored.length < limit || live.length >= count) return stored;
   }
 }
 
-/** `{ [stepId]: the latest date done, or null }`. */
+/** Resolves to a step's latest check up to today, synced or not, or to undefined. */
+export async function readLastCheck(disk, state, stepId) {
+  const before = addDays(state.clock.date, 1);
+  const stored = await readLastStored(disk, state, { stepId, before, count: 1 });
+  const queued = selectQueued(state, 'completion')
+    .map(({ record }) => record)
+    .filter((record) => record.stepId === stepId && record.date < before);
+  return maxBy(
+    [...stored.map((change) => asShown(state, change)), ...queued].filter(isLive),
+    'date',
+  );
+}
+
+/** Resolves to the record of the very last time that a step was done, or to null. */
+async function readLastTime(disk, state, stepId) {
+  const check = await readLastCheck(disk, state, stepId);
+  if (!check) return null;
+  const stored = await disk.readStarting(`addition/${stepId}/${check.date}/`);
+  const queued = selectQueued(state, 'addition').filter(
+    ({ record }) => record.stepId === stepId && record.date === check.date,
+  );
+  const added = [...stored, ...queued].map((change) => asShown(state, change)).filter(isLive);
+  return maxBy([check, ...added], ({ completedAt }) => Date.parse(completedAt) || 0);
+}
+
+/** `{ [stepId]: the record of its last time, with its date, or null }`. */
 export const readLastDone =
   (stepIds) =>
   (_, getState, { account: { disk } }) =>
     disk.oneAtATime(async () => {
-      const checks = await Promise.all(stepIds.map((id) => readLastCheck(disk, getState(), id)));
-      return Object.fromEntries(stepIds.map((id, index) => [id, checks[index]?.date ?? null]));
+      const times = await Promise.all(stepIds.map((id) => readLastTime(disk, getState(), id)));
+      return Object.fromEntries(stepIds.map((id, index) => [id, times[index]]));
     });

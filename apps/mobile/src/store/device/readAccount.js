@@ -7,7 +7,7 @@ import { leftDraftsLoaded } from '../slices/leftDrafts.js';
 import { outboxLoaded } from '../slices/outbox.js';
 import { checkpointReached, deletedElsewhereChanged } from '../slices/sync.js';
 import { CHECKPOINT, DELETED_ELSEWHERE, DRAFTS, openAccountDisk } from './accountDisk.js';
-import { readForDays, recentDays } from './loadDays.js';
+import { readForDays, readLookBack, recentDays } from './loadDays.js';
 
 const readTypes = async (disk, types) =>
   (await Promise.all(types.map((type) => disk.readStarting(`${type}/`)))).flat();
@@ -31,7 +31,8 @@ export const readAccount =
   (userId, { timing, onDamage }) =>
   async (dispatch, _, { services }) => {
     const disk = openAccountDisk(services.storage, userId, onDamage);
-    const range = recentDays(dispatch(readClock()));
+    const today = dispatch(readClock());
+    const range = recentDays(today);
     // The outbox first: what leaves it meanwhile, in a tab that is being replaced, is in the rest.
     const [outbox, checkpoint] = await Promise.all([disk.outbox.load(), fileNewTypes(disk)]);
     const [drafts = {}, deletedElsewhere, current, recent] = await Promise.all([
@@ -40,11 +41,14 @@ export const readAccount =
       readTypes(disk, CURRENT_TYPES),
       readForDays(disk, { outbox, confirmed: confirmed.getInitialState() }, range),
     ]);
+    const loaded = recordsLoaded({ changes: [...current, ...recent], range });
+    const state = { outbox, confirmed: confirmed.reducer(undefined, loaded) };
     const actions = [
       outboxLoaded(outbox),
       checkpointReached({ ...checkpoint, ...(timing && serverClockFrom(checkpoint, timing)) }),
       deletedElsewhereChanged(deletedElsewhere?.routineIds ?? []),
-      recordsLoaded({ changes: [...current, ...recent], range }),
+      loaded,
+      recordsLoaded(await readLookBack(disk, state, range, today)),
       leftDraftsLoaded(drafts),
     ];
     return { disk, actions };

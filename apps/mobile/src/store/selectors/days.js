@@ -2,13 +2,22 @@ import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { entriesOf, LAST_DATE, planDays } from '@selfcare/planner';
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
+import { covers } from '../slices/confirmed.js';
+import { CHECK_TYPES } from './checks.js';
+import { selectLookBack } from './lookBack.js';
 import { selectPlanInput } from './plan.js';
 import { overlaid, selectConfirmed, selectQueued } from './records.js';
 
 const NONE = [];
 
-export const selectAreDaysLoaded = (state, { from, to }) =>
-  state.confirmed.ranges.some((range) => range.from <= from && range.to >= to);
+export const selectAreDaysLoaded = (state, range) =>
+  state.confirmed.ranges.some((loaded) => covers(loaded, range));
+
+/** Whether the checks from before these days that the plan goes by are loaded too. */
+export const selectHasLookBack = (state, range) =>
+  state.confirmed.ranges.some(
+    (loaded) => covers(loaded, range) && isEqual(loaded.lookBack, selectLookBack(state)),
+  );
 
 export const selectFirstLoadedDay = (state) =>
   state.confirmed.ranges.reduce((first, { from }) => (from < first ? from : first), LAST_DATE);
@@ -17,13 +26,21 @@ export const selectFirstLoadedDay = (state) =>
 const byDate = weakMapMemoize((changes) => groupBy(changes, 'record.date'));
 
 const undueOn = weakMapMemoize((day, confirmed, queued) => {
-  const listed = new Set(entriesOf(day).map(({ stepId }) => stepId));
+  const listed = new Set(entriesOf(day).flatMap(({ stepId, left }) => (left ? [] : stepId)));
   return Object.values(overlaid(confirmed, queued)).filter(({ stepId }) => !listed.has(stepId));
 });
 
 const undueChecksOn = (days, confirmed, queued) =>
   days.flatMap((day) =>
     undueOn(day, byDate(confirmed)[day.date] ?? NONE, byDate(queued)[day.date] ?? NONE),
+  );
+
+/** Only the check of a step that was not due changes a plan, so no other check plans again. */
+const undueSelector = (selectDue, type) =>
+  createSelector(
+    [selectDue, (state) => selectConfirmed(state, type), (state) => selectQueued(state, type)],
+    undueChecksOn,
+    { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: isEqual } },
   );
 
 /**
@@ -37,24 +54,15 @@ export function plannedDaysSelector({ from, to }, { instead, viewedSince } = {})
     ...instead,
   }));
   const selectDue = createSelector(selectInput, (input) => planDays(input, from, to));
-  // Only the check of a step that was not due changes a plan, so no other check plans again.
-  const selectUndueChecks = createSelector(
-    [
-      selectDue,
-      (state) => selectConfirmed(state, 'completion'),
-      (state) => selectQueued(state, 'completion'),
-    ],
-    undueChecksOn,
-    { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: isEqual } },
-  );
   const keptInView = (check) =>
     Date.parse(check.deletedAt) >= viewedSince ? { ...check, deletedAt: null } : check;
   const selectDays = createSelector(
-    [selectInput, selectDue, selectUndueChecks],
-    (input, due, checks) =>
-      checks.length > 0
-        ? planDays({ ...input, completions: checks.map(keptInView) }, from, to)
-        : due,
+    [selectInput, selectDue, ...CHECK_TYPES.map((type) => undueSelector(selectDue, type))],
+    (input, due, ...undue) => {
+      const checks = undue.flat().map(keptInView);
+      if (checks.length === 0) return due;
+      return planDays({ ...input, completions: [...input.completions, ...checks] }, from, to);
+    },
   );
   return (state) => (selectAreDaysLoaded(state, { from, to }) ? selectDays(state) : null);
 }

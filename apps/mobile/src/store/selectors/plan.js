@@ -1,11 +1,14 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { cycleSettingsFrom, KINDS } from '@selfcare/planner';
-import { afterErasure, isLive } from '@selfcare/records';
+import { cycleSettingsFrom, dependsOnChecks, effectiveSchedule, KINDS } from '@selfcare/planner';
+import { afterErasure, DEFAULT_PREFERENCES, isLive } from '@selfcare/records';
+import zipObject from 'lodash/zipObject.js';
+import { selectDecidingChecks } from './lookBack.js';
 import {
   selectAllOf,
   selectAllTags,
   selectByKey,
   selectChange,
+  selectLive,
   selectRecord,
   selectRoutines,
 } from './records.js';
@@ -46,24 +49,43 @@ const selectPlannedTags = createSelector(
   (tags, products) => tags.filter((tag) => !isLive(tag) || isLive(products[tag.productId])),
 );
 
-/** What the planner needs, but for the checks. It is right for the days that are loaded. */
-export const selectPlanInput = createSelector(
+export const selectNightEnds = (state) =>
+  selectLive(state, 'preferences', {})?.nightEnds ?? DEFAULT_PREFERENCES.nightEnds;
+
+/** On a new device, a step that goes by its last check would look due until that has arrived. */
+const selectPlannedSteps = createSelector(
   [
-    selectRoutines,
     (state) => selectAllOf(state, 'step'),
-    selectPlannedTags,
-    (state) => selectAllOf(state, 'edit'),
-    selectCycleSettings,
-    selectToday,
+    (state) => selectByKey(state, 'routine'),
+    (state) => !state.sync.checkpoint.hasHistory && selectDecidingChecks(state),
   ],
-  (routines, steps, stepProducts, edits, cycleSettings, today) => ({
-    routines,
-    steps,
-    stepProducts,
-    edits,
-    cycleSettings,
-    today,
-  }),
+  (steps, routines, checksSoFar) =>
+    checksSoFar
+      ? steps.filter(
+          (step) =>
+            !dependsOnChecks(effectiveSchedule(routines[step.routineId] ?? {}, step)) ||
+            checksSoFar.some(({ stepId }) => stepId === step.id),
+        )
+      : steps,
+);
+
+const INPUT_PARTS = {
+  routines: selectRoutines,
+  steps: selectPlannedSteps,
+  stepProducts: selectPlannedTags,
+  edits: (state) => selectAllOf(state, 'edit'),
+  moves: (state) => selectAllOf(state, 'move'),
+  completions: selectDecidingChecks,
+  cycleSettings: selectCycleSettings,
+  today: selectToday,
+};
+
+/**
+ * The planner's input, which is right for the days that are loaded. Of the checks, it has only
+ * those that a schedule goes by.
+ */
+export const selectPlanInput = createSelector(Object.values(INPUT_PARTS), (...parts) =>
+  zipObject(Object.keys(INPUT_PARTS), parts),
 );
 
 /** Whether a later release has stored something that this one cannot show. */

@@ -9,6 +9,7 @@ export const sync = createSlice({
       clockOffset: 0,
       serverDate: '1970-01-01',
       hasCurrent: false,
+      hasHistory: false,
       resend: null,
       unknownTypes: [],
     },

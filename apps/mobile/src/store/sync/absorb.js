@@ -1,5 +1,7 @@
 import {
   CYCLE_DATA_PREFIXES,
+  dayOf,
+  isLive,
   mergeAll,
   nameOf,
   namesToConsult,
@@ -8,10 +10,13 @@ import {
   RECORD_TYPES,
   TYPES,
 } from '@selfcare/records';
+import partition from 'lodash/partition.js';
 import { readHistories } from '../device/loadDays.js';
 import { selectAreDaysLoaded, selectFirstLoadedDay } from '../selectors/days.js';
+import { isLookedBackAt } from '../selectors/lookBack.js';
 import { selectConfirmed } from '../selectors/records.js';
 import { recordsLoaded } from '../slices/confirmed.js';
+import { itemIn } from '../tables.js';
 
 const named = (change) => [nameOf(change.type, change.record), change];
 
@@ -62,16 +67,24 @@ const replaceStored = (state, changes) => ({
 /** Resolves to what memory needs now that `updated` are stored: see slices/confirmed.js. */
 async function neededInMemory(disk, state, updated) {
   const withHistory = new Set(selectConfirmed(state, 'edit').map(({ record }) => record.key));
+  const loadedFrom = selectFirstLoadedDay(state);
   const isNeeded = ({ type, record }) => {
     if (type === 'edit') return withHistory.has(record.key);
-    const date = record[TYPES[type]?.day];
-    return date ? selectAreDaysLoaded(state, { from: date, to: date }) : Boolean(TYPES[type]);
+    const date = dayOf(type, record);
+    if (!date || itemIn(state.confirmed.tables, type, record)) return Boolean(TYPES[type]);
+    if (TYPES[type].bearsOnEarlierDays) return date >= loadedFrom;
+    return selectAreDaysLoaded(state, { from: date, to: date });
   };
-  const loadedFrom = selectFirstLoadedDay(state);
-  const edits = updated.filter(
+  const [needed, others] = partition(updated, isNeeded);
+  const edits = others.filter(
     ({ type, record }) => type === 'edit' && record.firstDay > loadedFrom,
   );
-  return [...updated.filter(isNeeded), ...(await readHistories(disk, state, edits))];
+  return {
+    changes: [...needed, ...(await readHistories(disk, state, edits))],
+    outdatesLookBack: [...others, ...needed.filter(({ record }) => !isLive(record))].some(
+      (change) => isLookedBackAt(state, change),
+    ),
+  };
 }
 
 /**
@@ -94,7 +107,5 @@ export const absorb =
         await disk.write({ gone, changes: updated, values });
       }
       if (updated.length + removed.length === 0) return;
-      dispatch(
-        recordsLoaded({ changes: await neededInMemory(disk, getState(), updated), removed }),
-      );
+      dispatch(recordsLoaded({ ...(await neededInMemory(disk, getState(), updated)), removed }));
     });

@@ -52,6 +52,7 @@ function checkpointAfter(before, reply, resend) {
     cursor: reply.cursor,
     ...serverClockFrom(before, reply.timing),
     hasCurrent: before.hasCurrent || reply.currentComplete,
+    hasHistory: !reply.hasMore || (before.hasHistory && !reply.afresh),
     resend: reply.reset ? { types: [...RECORD_TYPES, ...unknownTypes] } : resend,
     unknownTypes,
   };

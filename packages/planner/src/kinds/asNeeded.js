@@ -1,0 +1,2 @@
+/** Never due: the person adds it to a day when they have done it. */
+export const asNeeded = { dueDays: () => [] };

@@ -1,0 +1,81 @@
+import groupBy from 'lodash/groupBy.js';
+import { calendarDays } from './calendarDays.js';
+import { isTiedToCycle } from './cycle.js';
+import { toDayNumber } from './dates.js';
+import { planDayByDay } from './dayByDay.js';
+import { happeningsByStep } from './happenings.js';
+import { inDayOrder } from './order.js';
+import { dependsOnChecks } from './schedule.js';
+import { stretchesIn } from './stretches.js';
+
+const sharesRoutineDays = (step) =>
+  !(step.scheduleOverride || step.startDate || step.endDate || isTiedToCycle(step));
+
+const looksBack = ({ routine, rows }) =>
+  dependsOnChecks(routine.defaultSchedule) ||
+  rows.some(({ entry }) => dependsOnChecks(entry.step.scheduleOverride));
+
+function hasExceptions({ rows, first, last }, happenings) {
+  const isWithin = (day) => day >= first && day <= last;
+  return rows.some(
+    ({ entry: { stepId, step } }) =>
+      step.insteadOf ||
+      happenings.get(stepId)?.moves.some(({ from, to }) => isWithin(from) || isWithin(to)),
+  );
+}
+
+/** Strides from one due day to the next: testing each step on each day is far slower on a phone. */
+function listByCalendar(stretch, { happenings, positionOn, showsChecks }, list) {
+  const { routine, rows, first, last } = stretch;
+  let routineDays;
+  for (const { isOn, slot, entry } of rows) {
+    if (isOn && sharesRoutineDays(entry.step)) {
+      list(slot, entry, (routineDays ??= calendarDays(routine, {}, stretch, positionOn)));
+    } else if (isOn) {
+      list(slot, entry, calendarDays(routine, entry.step, stretch, positionOn));
+    }
+    const checks = happenings.get(entry.stepId)?.checks;
+    const isShown = (day) => day >= first && day <= last && showsChecks(routine, day);
+    if (checks) list(slot, entry, checks.filter(isShown));
+  }
+}
+
+function listFrom(byStep, { rows, first, last }, keepsMoved, list) {
+  for (const { slot, entry } of rows) {
+    for (const { day, remarks } of byStep.get(entry.stepId)) {
+      const isShown = day >= first && day <= last && (keepsMoved || !remarks.left);
+      if (isShown) list(slot, { ...entry, ...remarks }, [day]);
+    }
+  }
+}
+
+/**
+ * Calls `list(slot, entry, days)` for each step that some days from `from` to `to` list, in the
+ * order of a day. It may name a day twice in a row for one entry. plan.js describes `input`.
+ */
+export function findListings(input, { from, to }, positionOn, list) {
+  const range = { first: toDayNumber(from), last: toDayNumber(to) };
+  const today = input.today ? toDayNumber(input.today) : Infinity;
+  const context = {
+    happenings: happeningsByStep(input),
+    positionOn,
+    showsChecks: (routine, day) => routine.isActive || day < today,
+  };
+  const stretches = stretchesIn(input, { from, to });
+
+  const byRoutine = groupBy(stretches, 'routine.id');
+  const walked = new Map();
+  for (const routine of input.routines) {
+    const own = byRoutine[routine.id] ?? [];
+    const options = { ...context, looksBack: own.some(looksBack) };
+    if (options.looksBack || own.some((stretch) => hasExceptions(stretch, context.happenings))) {
+      walked.set(routine.id, planDayByDay(input, routine, range, options));
+    }
+  }
+
+  for (const stretch of inDayOrder(stretches)) {
+    const byStep = walked.get(stretch.routine.id);
+    if (byStep) listFrom(byStep, stretch, input.keepsMoved, list);
+    else listByCalendar(stretch, context, list);
+  }
+}
