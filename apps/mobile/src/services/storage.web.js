@@ -1,4 +1,4 @@
-import { openDB } from 'idb';
+import { openDB, unwrap } from 'idb';
 
 const ROWS = 'rows';
 let database;
@@ -30,10 +30,13 @@ async function readBackwards(store, range, limit) {
   return rows;
 }
 
+// `unwrap` saves a promise for each row, of which a first sync has tens of thousands.
 export const storage = {
   async get(keys) {
-    const { store } = await transaction();
-    return (await Promise.all(keys.map((key) => store.get(key)))).filter(Boolean);
+    const { store, done } = await transaction();
+    const requests = keys.map((key) => unwrap(store).get(key));
+    await done;
+    return requests.map(({ result }) => result).filter(Boolean);
   },
 
   async read({ by, limit, backwards, ...range }) {
@@ -44,19 +47,19 @@ export const storage = {
 
   async write({ remove = [], put = [] }) {
     const writing = await transaction('readwrite');
-    const { store, done } = writing;
-    const requests = [];
+    const store = unwrap(writing.store);
     try {
-      for (const range of remove) requests.push(store.delete(rangeOf(range)));
-      for (const row of put) requests.push(store.put(row));
+      for (const range of remove) store.delete(rangeOf(range));
+      for (const row of put) store.put(row);
       // Otherwise it commits on a later task of the page, which a reload may never give it.
       writing.commit();
     } catch (error) {
       // Or the requests made so far would still be committed.
       writing.abort();
-      requests.unshift(Promise.reject(error));
+      await writing.done.catch(() => {});
+      throw error;
     }
-    await Promise.all([...requests, done]);
+    await writing.done;
   },
 };
 
