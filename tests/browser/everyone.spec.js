@@ -36,7 +36,7 @@ function overflowingText() {
 const TOURS = {
   async 'a full account'(world, options, look) {
     const app = await world.signedIn({ changes: fullAccount(), ...options });
-    await tour(app, (screen) => look(app.page, screen));
+    await tour(world, app, (screen) => look(app.page, screen));
   },
   async 'a new account and its troubles'(world, options, look) {
     const app = await world.openBrowser(options);

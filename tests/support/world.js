@@ -28,8 +28,8 @@ export async function createWorld(serverOptions, start = '2027-03-01T12:00Z') {
         requests.push(config);
         return adapter(config);
       }
-      const createApi = ({ token, onUnauthorized }) =>
-        createClient({ adapter: send, getToken: () => token, onUnauthorized });
+      const createApi = ({ token, ...options }) =>
+        createClient({ adapter: send, getToken: () => token, ...options });
       return Object.assign(createDevice({ now, createApi, newId }), { requests });
     },
 

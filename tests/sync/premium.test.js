@@ -3,17 +3,17 @@ import { createLocalBilling } from '../../apps/mobile/src/services/billing.js';
 import {
   callApi,
   purchase,
-  refreshAccount,
   restorePurchase,
   shareRoutine,
 } from '../../apps/mobile/src/store/account.js';
 import { addSharedRoutine } from '../../apps/mobile/src/store/edits/copies.js';
 import { selectAccess } from '../../apps/mobile/src/store/selectors/account.js';
 import { selectWholeRoutine } from '../../apps/mobile/src/store/selectors/records.js';
+import { signIn } from '../../apps/mobile/src/store/session.js';
 import { readClock } from '../../apps/mobile/src/store/slices/clock.js';
 import { addProduct, editStep, march, sync } from '../../apps/mobile/tests/store/support/person.js';
 import { expectInStep, twoDevices } from '../support/twoDevices.js';
-import { BEA } from '../support/world.js';
+import { ADA, BEA } from '../support/world.js';
 
 let world, a, b, routine;
 
@@ -38,10 +38,26 @@ describe('after the trial', () => {
     expect(statusOn(a)).toBe('expired');
     expect(await a.dispatch(purchase('monthly'))).toBe(true);
     await a.restart();
-    await b.dispatch(refreshAccount());
+    await sync(b);
     expect([a, b].map(statusOn)).toEqual(['active', 'active']);
     world.goTo('2027-04-16');
     expect(statusOn(a)).toBe('expired');
+  });
+
+  test('a sync that was answered before a purchase, and arrives after it, does not lock again', async () => {
+    const device = world.device({
+      async adapter(config) {
+        const reply = await world.api.adapter(config);
+        if (config.url === '/sync' && statusOn(device) === 'expired')
+          await device.dispatch(purchase('monthly'));
+        return reply;
+      },
+    });
+    device.services.billing = billing;
+    await device.dispatch(signIn('login', ADA));
+    await sync(device);
+    expect(device.requests.filter(({ url }) => url === '/sync')).toHaveLength(1);
+    expect(statusOn(device)).toBe('active');
   });
 
   test('a cancelled or refused purchase, or a restore of none, changes nothing', async () => {

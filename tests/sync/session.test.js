@@ -1,3 +1,6 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { startBackgroundWork } from '../../apps/mobile/src/store/backgroundWork.js';
+import { hasDeletionNotice } from '../../apps/mobile/src/store/device/deletionNotice.js';
 import { collectExport } from '../../apps/mobile/src/store/exportData.js';
 import { refreshReminders } from '../../apps/mobile/src/store/reminders.js';
 import { selectHasUnsynced } from '../../apps/mobile/src/store/selectors/account.js';
@@ -7,8 +10,10 @@ import {
   removeFromDevice,
   signIn,
   signOut,
+  startApp,
 } from '../../apps/mobile/src/store/session.js';
 import { syncNow } from '../../apps/mobile/src/store/sync/syncNow.js';
+import { isWrite } from '../../apps/mobile/tests/store/support/memoryStorage.js';
 import {
   addProduct,
   editRoutine,
@@ -17,6 +22,7 @@ import {
   sync,
   toggle,
 } from '../../apps/mobile/tests/store/support/person.js';
+import { FOR_AN_EMAIL } from '../../services/api/src/accountLimits.js';
 import { expectInStep, twoDevices } from '../support/twoDevices.js';
 import { ADA, BEA, recordsIn } from '../support/world.js';
 
@@ -77,10 +83,33 @@ test('signing out clears the device and ends the session', async () => {
   await expect(client.getAccount()).rejects.toMatchObject({ status: 401 });
 });
 
-test('signing out works offline', async () => {
+test('signing out offline leaves no token, and ends the session once there is a connection', async () => {
+  const { token } = a.keychain;
+  const client = world.clientOf(a);
   world.api.fail({ lose: 'request', times: Infinity });
   await a.dispatch(signOut());
   expect([a.state().session.status, a.keychain, userKeys(a)]).toEqual(['signedOut', null, []]);
+  expect(a.storedText()).not.toContain(token);
+
+  world.api.heal();
+  expect((await client.getAccount()).user.email).toBe(ADA.email);
+  await a.restart();
+  const stop = startBackgroundWork(a.store, a.services);
+  while (a.storedText().includes('signOut/')) await nextTurn();
+  stop();
+  await expect(client.getAccount()).rejects.toMatchObject({ status: 401 });
+});
+
+test('a device that has signed in before gets in while a stranger on its network guesses', async () => {
+  await a.dispatch(signOut());
+  await a.restart();
+  const guess = (password) => world.device().dispatch(signIn('login', { ...ADA, password }));
+  for (let count = 0; count < FOR_AN_EMAIL.passwords.fromOne; count += 1)
+    await expect(guess('wrong')).rejects.toMatchObject({ status: 401 });
+  await expect(guess(ADA.password)).rejects.toMatchObject({ status: 429 });
+
+  await a.dispatch(signIn('login', ADA));
+  expect(a.state().session.status).toBe('ready');
 });
 
 test.each([{}, { status: 401 }])(
@@ -111,15 +140,70 @@ test.each([{}, { status: 401 }])(
   },
 );
 
-test('deleting the account clears this device and signs out the others; offline, nothing goes', async () => {
-  world.api.fail({ lose: 'request' });
-  await expect(a.dispatch(deleteAccount())).rejects.toThrow("You're offline");
-  expect(a.select(selectRoutines)).toHaveLength(1);
+describe('deleting the account', () => {
+  /** How a device stands after its next sync and a restart. */
+  async function afterSync(device) {
+    await device.dispatch(syncNow());
+    await device.restart();
+    return {
+      status: device.state().session.status,
+      hasData: userKeys(device).length > 0 || device.storedText().includes(ADA.email),
+      saysWhy: await device.dispatch(hasDeletionNotice()),
+    };
+  }
 
-  await a.dispatch(deleteAccount());
-  expect(userKeys(a)).toEqual([]);
-  await b.dispatch(syncNow());
-  expect(b.state().session.status).toBe('signedOut');
+  const ERASED = { status: 'signedOut', hasData: false, saysWhy: true };
+  const KEPT = { status: 'signedOut', hasData: true, saysWhy: false };
+
+  test('erases this device, and the others when they return, with their reminders and last export', async () => {
+    editRoutine(b, routine.id, { reminderEnabled: true, reminderTime: '21:00' });
+    await b.dispatch(refreshReminders());
+    b.hasExport = true;
+    await a.dispatch(deleteAccount());
+    expect(await afterSync(a)).toEqual({ ...ERASED, saysWhy: false });
+
+    world.goTo('2028-03-01');
+    expect(await afterSync(b)).toEqual(ERASED);
+    await b.dispatch(refreshReminders());
+    expect([b.keychain, b.reminders, b.hasExport]).toEqual([null, [], false]);
+    await b.dispatch(signIn('register', ADA));
+    expect(await b.dispatch(hasDeletionNotice())).toBe(false);
+  });
+
+  test('erases nothing if the request is lost, and erases at the next sync if the reply is', async () => {
+    for (const lose of ['request', 'reply']) {
+      expect(await afterSync(a)).toMatchObject({ status: 'ready', hasData: true });
+      world.api.fail({ lose });
+      await expect(a.dispatch(deleteAccount())).rejects.toThrow("You're offline");
+    }
+    expect(await afterSync(a)).toEqual(ERASED);
+  });
+
+  test('is finished at the next start on a device whose storage failed', async () => {
+    await a.dispatch(deleteAccount());
+    b.storage.before = (method) =>
+      isWrite(method) && Promise.reject(new Error('The disk is busy.'));
+    await b.dispatch(syncNow());
+    b.boot();
+    await b.dispatch(startApp());
+    expect(userKeys(b)).not.toEqual([]);
+    expect(await afterSync(b)).toEqual(ERASED);
+  });
+
+  test('erases no device whose session had ended before', async () => {
+    await world.clientOf(a).logoutOthers();
+    await a.dispatch(deleteAccount());
+    expect(await afterSync(b)).toEqual(KEPT);
+  });
+
+  test('is not what a device concludes from a backup that lacks its account', async () => {
+    const restore = await world.backUp();
+    const later = await world.signedIn('register', BEA);
+    addProduct(later, 'Serum');
+    await sync(later);
+    await restore();
+    expect(await afterSync(later)).toEqual(KEPT);
+  });
 });
 
 test.each([

@@ -12,7 +12,10 @@ async function createWorld(browser, serverOptions, start) {
   let offset = Date.parse(start) - Date.now();
   const now = () => Date.now() + offset;
   const codes = new Map();
-  const mailer = { sendCode: async ({ email, code }) => codes.set(email, code) };
+  const mailer = {
+    sendCode: async ({ email, code }) => codes.set(email, code),
+    sendEmailChanged: async () => {},
+  };
   const server = await buildServer({ now, mailer, ...serverOptions });
   const baseURL = await server.listen({ host: '127.0.0.1', port: 0 });
   const contexts = [];
@@ -60,6 +63,12 @@ async function createWorld(browser, serverOptions, start) {
       }));
       expect((await api.sync({ cursor: null, changes: stamped })).rejected).toEqual([]);
       return { ...api, stored: async (type) => (await api.exportAccount()).records[type] };
+    },
+
+    /** The API client of another device that has signed in to an account. */
+    async clientOf(email) {
+      const clientWith = (token) => createClient({ baseUrl: baseURL, getToken: () => token });
+      return clientWith((await clientWith(null).login({ email, password: PASSWORD })).token);
     },
 
     /** A browser on Today, signed in to a new account. */

@@ -43,6 +43,12 @@ export function screensOf(page) {
         page.evaluate(() => window.dispatchEvent(new Event('online'))),
       ]),
 
+    /** Types the code that `world` has just sent to `email`, as someone might paste it. */
+    async enterCode(world, email, label = 'Code') {
+      await app.field(label).waitFor();
+      await app.field(label).fill(world.codeFor(email).replace(/^.../, ' $& '));
+    },
+
     /** Has the server answer the app's next sync with a 401. */
     async endSession() {
       await page.route('**/sync', (route) =>

@@ -95,4 +95,11 @@ export async function sideTour(world, app, look) {
   await visit('missing', app.heading('No such routine'));
   await app.endSession();
   await visit('signed-out', app.button('Remove it from this device'));
+
+  await app.signUp('bo@example.com');
+  await visit('confirm-offer', app.text('You signed up as'));
+  const elsewhere = await world.clientOf('bo@example.com');
+  await elsewhere.deleteAccount();
+  await page.reload();
+  await visit('account-deleted', app.button('OK'));
 }

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { EMAIL } from './fixtures.js';
 import { cycle, routine, taggedProduct } from './records.js';
 
 const longest = (word, length) => word.repeat(length).slice(0, length).trim();
@@ -35,7 +36,7 @@ export const visitor = (app, look) => ({
 });
 
 /** Visits each screen and sheet of a full account. */
-export async function tour(app, look) {
+export async function tour(world, app, look) {
   const { visit, tab } = visitor(app, look);
 
   await visit('today', app.text('Pat it in'), app.step('Cream'), /^Note on/);
@@ -99,7 +100,17 @@ export async function tour(app, look) {
   await visit('cycle', app.button('My period started'), 'Back', /^Cycle/, /^Earlier periods/);
   await visit('earlier-period', app.button('Remove this period'), '15 January 2027');
   await visit('paywall', app.button('Subscribe'), 'Cancel', 'Back', /^Subscription/);
-  await visit('welcome', app.button('Sign in'), 'Back', /^Sign out/);
+  await visit('password', app.field('Current password'), 'Back', /^Password/);
+  await visit('email', app.field('New email'), 'Back', /^Account/);
+  await app.field('New email').fill('new@example.com');
+  await visit('email-change', app.button('Change email'), 'Send a code there');
+  await visit('delete-account', app.button('Delete everything'), 'Back', /^Delete account/);
+  await visit('welcome', app.button('Sign in'), 'Cancel', /^Sign out/);
+  await app.field('Email').fill(EMAIL);
+  await app.tap(/Get a code/);
+  await app.enterCode(world, EMAIL);
+  await visit('first-code', app.button('Go on without it'), 'Continue');
+  await app.page.reload();
   await visit(
     'sign-up',
     app.page.getByRole('alert').first(),

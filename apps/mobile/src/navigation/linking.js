@@ -28,6 +28,7 @@ export const linking = {
       ProductEditor: 'edit/product/:productId?',
       Cycle: 'settings/cycle',
       Links: 'settings/links',
+      Email: 'settings/email',
       NewPassword: 'settings/password',
       SetAside: 'settings/set-aside',
       RecentlyDeleted: 'settings/deleted',

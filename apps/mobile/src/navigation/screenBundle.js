@@ -7,6 +7,7 @@ export { RoutineEditorScreen as RoutineEditor } from '../screens/routines/Routin
 export { RoutinesScreen as Routines } from '../screens/routines/RoutinesScreen';
 export { StepEditorScreen as StepEditor } from '../screens/routines/StepEditorScreen';
 export { TurnsScreen as Turns } from '../screens/routines/TurnsScreen';
+export { EmailScreen as Email } from '../screens/settings/EmailScreen';
 export { PaywallScreen as Paywall } from '../screens/settings/PaywallScreen';
 export { PrivacyScreen as Privacy } from '../screens/settings/PrivacyScreen';
 export { RecentlyDeletedScreen as RecentlyDeleted } from '../screens/settings/RecentlyDeletedScreen';

@@ -8,6 +8,7 @@ import { API_URL } from './config';
 import { hourCycle } from './hourCycle';
 import { createLocalPushChannel } from './pushChannel';
 import { reminders } from './reminders';
+import { forgetExport } from './saveFile';
 import { sessionToken } from './sessionToken';
 import { format1Storage, storage } from './storage';
 
@@ -27,9 +28,11 @@ export const services = {
   appEvents,
   /** `replace(planned, overdue)`, two lists of `{ at, timeZone, title, body }`; and permissions. */
   reminders,
+  /** Removes the last export, which the app holds on to while it is shared or saved. */
+  forgetExport,
   billing: createLocalBilling({ clock }),
   pushChannel: createLocalPushChannel({ reminders }),
   newId,
-  createApi: ({ token, onUnauthorized }) =>
-    createClient({ baseUrl: API_URL, getToken: () => token, onUnauthorized }),
+  createApi: ({ token, ...options }) =>
+    createClient({ baseUrl: API_URL, getToken: () => token, ...options }),
 };

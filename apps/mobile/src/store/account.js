@@ -1,4 +1,4 @@
-import { saveAccountEntry } from './device/directory.js';
+import { keepAccount, readingAccount } from './keepAccount.js';
 import { selectAccount, selectOutbox } from './selectors/account.js';
 import { syncNow } from './sync/syncNow.js';
 
@@ -14,21 +14,14 @@ export const callOpenApi =
   async (_, __, { services }) =>
     services.createApi({})[method](...args);
 
-const keep =
-  (fields) =>
-  (dispatch, getState, { account }) =>
-    dispatch(saveAccountEntry(account.userId, { ...selectAccount(getState()), ...fields }));
-
-export const updateAccount = (fields) => async (dispatch) => {
-  const { user } = await dispatch(callApi('updateAccount', fields));
-  await dispatch(keep({ user }));
-};
+/** Calls a route that answers with the changed `user`. */
+export const changeAccount = (method, fields) => async (dispatch) =>
+  dispatch(keepAccount(await dispatch(callApi(method, fields))));
 
 export const refreshAccount = () => async (dispatch, getState) => {
-  const { user, entitlement } = await dispatch(callApi('getAccount'));
-  await dispatch(keep({ user, entitlement }));
+  const { user } = await dispatch(readingAccount(() => dispatch(callApi('getAccount'))));
   const timezone = getState().clock.timeZone;
-  if (user.timezone !== timezone) await dispatch(updateAccount({ timezone }));
+  if (user.timezone !== timezone) await dispatch(changeAccount('updateAccount', { timezone }));
 };
 
 export const registerForPush =
@@ -39,7 +32,7 @@ export const registerForPush =
   };
 
 const redeem = (receipt) => async (dispatch) => {
-  await dispatch(keep({ entitlement: await dispatch(callApi('submitReceipt', receipt)) }));
+  await dispatch(keepAccount({ entitlement: await dispatch(callApi('submitReceipt', receipt)) }));
 };
 
 /** Resolves to false if the person cancelled. */

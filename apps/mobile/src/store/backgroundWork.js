@@ -5,6 +5,7 @@ import { refreshReminders } from './reminders.js';
 import { selectAccount, selectOutbox } from './selectors/account.js';
 import { selectNightEnds, selectPlanInput } from './selectors/plan.js';
 import { selectConfirmed, selectQueued } from './selectors/records.js';
+import { sendWaitingSignOuts } from './signOuts.js';
 import { readClock } from './slices/clock.js';
 import { syncNow } from './sync/syncNow.js';
 
@@ -65,6 +66,7 @@ export function startBackgroundWork(store, { appEvents, pushChannel }) {
   function catchUp() {
     store.dispatch(readClock());
     remindSoon();
+    attempt(sendWaitingSignOuts());
     if (!store.getState().session.userId) return;
     sync.run();
     attempt(refreshAccount());

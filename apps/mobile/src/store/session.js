@@ -1,7 +1,11 @@
+import { hashOfToken } from '@selfcare/client';
 import { eraseAccountDisk } from './device/accountDisk.js';
+import { dismissDeletionNotice, leaveDeletionNotice } from './device/deletionNotice.js';
+import { deviceKeyOf } from './device/deviceKey.js';
 import { DEVICE_FORMAT, readDirectory, saveAccountEntry } from './device/directory.js';
 import { readAccount } from './device/readAccount.js';
 import { isDamage } from './device/rows.js';
+import { keepSignOut, sendSignOut } from './signOuts.js';
 import { accountClosed, accountOpened, accountsChanged } from './slices/session.js';
 
 /** Lets go of the account, and of nothing that is stored. */
@@ -11,28 +15,62 @@ export const closeAccount = (status) => (dispatch, _, context) => {
   dispatch(accountClosed(status));
 };
 
-/** The API client of a session. A 401 ends the session, and leaves the data for the next one. */
+export const removeFromDevice =
+  (userId) =>
+  async (dispatch, _, { services }) => {
+    await eraseAccountDisk(services.storage, userId);
+    await dispatch(saveAccountEntry(userId, null));
+    services.forgetExport();
+  };
+
+/** Closes the account, runs `cleanUp`, and goes to Welcome however that ends. */
+const leave = (cleanUp) => async (dispatch) => {
+  dispatch(closeAccount('loading'));
+  await cleanUp().finally(() => dispatch(closeAccount('signedOut')));
+};
+
+// The token goes last: if this is cut short, the next start hears of the deletion again.
+const eraseDeletedAccount =
+  ({ leavesNotice }) =>
+  (dispatch, _, { services, account: { userId } }) =>
+    dispatch(
+      leave(async () => {
+        await dispatch(removeFromDevice(userId));
+        if (leavesNotice) await dispatch(leaveDeletionNotice());
+        await services.sessionToken.clear();
+      }),
+    );
+
+/** A 401 ends the session, and leaves the data for the next one, unless the account was deleted. */
 const sessionApi =
-  (token, disk) =>
+  ({ token, deviceKey }, disk) =>
   (dispatch, _, { services }) =>
     services.createApi({
       token,
-      async onUnauthorized() {
+      deviceKey,
+      async onUnauthorized({ wasAccountDeleted }) {
         if (!disk.isOpen()) return;
+        if (wasAccountDeleted) return dispatch(eraseDeletedAccount({ leavesNotice: true }));
         dispatch(closeAccount('signedOut'));
         await services.sessionToken.clear();
       },
     });
 
 const openAccount =
-  ({ userId, token, timing, offersPassword }) =>
+  ({ userId, token, timing, offer }) =>
   async (dispatch, _, context) => {
     const onDamage = () => dispatch(closeAccount('damaged'));
     const { disk, actions } = await dispatch(readAccount(userId, { timing, onDamage }));
+    const deviceKey = await deviceKeyOf(context.services);
     dispatch(closeAccount('loading'));
     for (const action of actions) dispatch(action);
-    context.account = { userId, disk, api: dispatch(sessionApi(token, disk)) };
-    dispatch(accountOpened({ userId, offersPassword }));
+    context.account = {
+      userId,
+      token,
+      disk,
+      api: dispatch(sessionApi({ token, deviceKey }, disk)),
+    };
+    dispatch(accountOpened({ userId, offer }));
   };
 
 const giveUpLoading = (error) => closeAccount(isDamage(error) ? 'damaged' : 'loadFailed');
@@ -54,56 +92,55 @@ export const startApp =
     }
   };
 
+const signInApi = async (services) =>
+  services.createApi({ deviceKey: await deviceKeyOf(services) });
+
+function offerAfter(method, { password }, { passwordCleared }) {
+  if (method === 'register') return 'confirmEmail';
+  if (passwordCleared) return 'replacePassword';
+  return password ? null : 'setPassword';
+}
+
 /** `method` is the client's `register`, `login` or `verifyCode`. */
 export const signIn =
   (method, fields) =>
   async (dispatch, _, { services }) => {
     const { clock } = services;
+    const api = await signInApi(services);
     const askedAt = clock.now();
     const timezone = method === 'login' ? undefined : clock.timeZone();
-    const reply = await services.createApi({})[method]({ ...fields, timezone });
+    const reply = await api[method]({ ...fields, timezone });
     const { token, user, entitlement } = reply;
     const timing = { serverTime: Date.parse(reply.serverTime), askedAt, answeredAt: clock.now() };
+    await dispatch(dismissDeletionNotice());
     await dispatch(saveAccountEntry(user.id, { user, entitlement }));
     await services.sessionToken.save({ userId: user.id, token });
-    const offersPassword = method === 'verifyCode' && { wasCleared: reply.passwordCleared };
-    await dispatch(openAccount({ userId: user.id, token, timing, offersPassword })).catch((error) =>
+    const offer = offerAfter(method, fields, reply);
+    await dispatch(openAccount({ userId: user.id, token, timing, offer })).catch((error) =>
       dispatch(giveUpLoading(error)),
     );
   };
 
 export const requestCode =
   (email) =>
-  (_, __, { services }) =>
-    services.createApi({}).requestCode({ email });
-
-export const removeFromDevice =
-  (userId) =>
-  async (dispatch, _, { services }) => {
-    await eraseAccountDisk(services.storage, userId);
-    await dispatch(saveAccountEntry(userId, null));
-  };
-
-// The id is given, since a 401 may have closed the account meanwhile.
-const leaveDevice =
-  (userId) =>
-  async (dispatch, _, { services }) => {
-    await services.sessionToken.clear();
-    dispatch(closeAccount('loading'));
-    await dispatch(removeFromDevice(userId)).finally(() => dispatch(closeAccount('signedOut')));
-  };
+  async (_, __, { services }) =>
+    (await signInApi(services)).requestCode({ email });
 
 export const signOut =
   () =>
-  async (dispatch, _, { account: { api, userId } }) => {
-    await dispatch(leaveDevice(userId));
-    // Offline, the token is gone all the same, and its session runs out unused.
-    await api.logout().catch(() => {});
+  async (dispatch, _, { services, account: { userId, token } }) => {
+    const tokenHash = hashOfToken(token);
+    // Neither a full disk nor being offline may keep someone from signing out.
+    await dispatch(keepSignOut(tokenHash)).catch(() => {});
+    await services.sessionToken.clear();
+    await dispatch(leave(() => dispatch(removeFromDevice(userId))));
+    await dispatch(sendSignOut(tokenHash)).catch(() => {});
   };
 
 export const deleteAccount =
   () =>
-  async (dispatch, _, { account: { api, userId } }) => {
+  async (dispatch, _, { account: { api, disk } }) => {
     await api.deleteAccount();
-    await dispatch(leaveDevice(userId));
+    // A sync may have heard of the deletion first.
+    if (disk.isOpen()) await dispatch(eraseDeletedAccount({ leavesNotice: false }));
   };

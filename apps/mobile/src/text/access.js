@@ -1,5 +1,5 @@
 import { wallClockAt } from '@selfcare/planner';
-import { DAY_MS } from '@selfcare/records';
+import { DAY_MS, LOCAL_PLANS } from '@selfcare/records';
 import { dateWithYear, relativeDate, timeOfDay } from './dates.js';
 import { plural } from './words.js';
 
@@ -14,5 +14,7 @@ function describeTrial({ endsAt, now }, timeZone) {
 export function describeAccess(access, timeZone) {
   if (access.status === 'trial') return describeTrial(access, timeZone);
   const date = dateWithYear(wallClockAt(access.endsAt, timeZone).date);
-  return access.status === 'active' ? `Premium until ${date}` : `Your access ended on ${date}`;
+  if (access.status === 'expired') return `Your access ended on ${date}`;
+  const plan = LOCAL_PLANS.find(({ id }) => id === access.planId);
+  return `Premium until ${date}${plan ? `, on the ${plan.title.toLowerCase()} plan` : ''}`;
 }

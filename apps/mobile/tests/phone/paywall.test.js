@@ -75,3 +75,12 @@ test.each([
   expect(heading(message)).toBeVisible();
   expect(screen.queryByText('Subscribe')).toBeNull();
 });
+
+test('Settings names the plan, and renewing adds to its time', async () => {
+  await openPaywall();
+  await tap('Subscribe');
+  await tap('Settings', 'tab');
+  await tap(/Premium until April.15,.2027, on the monthly plan/);
+  await tap('Renew with this plan');
+  expect(control(/Premium until May.15,.2027, on the monthly plan/)).toBeVisible();
+});

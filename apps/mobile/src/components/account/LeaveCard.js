@@ -1,14 +1,16 @@
+import { useState } from 'react';
 import { Platform } from 'react-native';
 import { useDispatch, useStore } from 'react-redux';
 import { useConfirm } from '../../hooks/useDialog';
 import { useNotice } from '../../hooks/useNotice';
 import { useTask } from '../../hooks/useTask';
-import { forgetExport } from '../../services/saveFile';
+import { callApi } from '../../store/account';
 import { selectHasUnsynced } from '../../store/selectors/account';
-import { deleteAccount, signOut } from '../../store/session';
+import { signOut } from '../../store/session';
 import { syncNow } from '../../store/sync/syncNow';
 import { Card, Divider } from '../common/Card';
 import { ListRow } from '../common/ListRow';
+import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 const LAST_SYNC_MS = 3000;
 
@@ -27,11 +29,11 @@ const UNSAVED = {
   message: 'Signing out would lose them. Today offers to continue them.',
 };
 
-const DELETION = {
-  title: 'Delete your account?',
+const OTHER_DEVICES = {
+  title: 'Sign out your other devices?',
   message:
-    "Your routines, check-offs, shelf, cycle data and share links are removed for good. This can't be undone.",
-  action: 'Delete everything',
+    'They stop syncing, and ask you to sign in again. What is already on them stays there. If someone else may know your password, change it too.',
+  action: 'Sign them out',
 };
 
 export function LeaveCard() {
@@ -41,10 +43,8 @@ export function LeaveCard() {
   const notify = useNotice();
   const task = useTask();
   const hasUnsynced = () => selectHasUnsynced(store.getState());
-
-  async function leave(thunk) {
-    await dispatch(thunk).then(forgetExport, (error) => notify(error.message));
-  }
+  const [isDeleting, setIsDeleting] = useState(false);
+  const attempt = (work) => task.run(() => work().catch((error) => notify(error.message)));
 
   async function signOutIfSafe() {
     if (hasUnsynced()) {
@@ -57,19 +57,31 @@ export function LeaveCard() {
     const { session, leftDrafts } = store.getState();
     if (!session.userId) return;
     const warning = hasUnsynced() ? UNSYNCED : Object.keys(leftDrafts).length > 0 && UNSAVED;
-    if (!warning || (await confirm(warning))) await leave(signOut());
+    if (!warning || (await confirm(warning))) await dispatch(signOut());
   }
 
-  const deleteIfSure = async () => (await confirm(DELETION)) && leave(deleteAccount());
+  async function signOutOthers() {
+    if (!(await confirm(OTHER_DEVICES))) return;
+    await dispatch(callApi('logoutOthers'));
+    notify('Your other devices are signed out.');
+  }
 
   return (
     <Card flush>
+      <ListRow
+        icon="phone-portrait-outline"
+        title="Other devices"
+        description="Sign them all out"
+        endIcon={null}
+        onPress={() => attempt(signOutOthers)}
+      />
+      <Divider />
       <ListRow
         icon="log-out-outline"
         title="Sign out"
         description={`Removes your data from ${HERE}`}
         endIcon={null}
-        onPress={() => task.run(signOutIfSafe)}
+        onPress={() => attempt(signOutIfSafe)}
       />
       <Divider />
       <ListRow
@@ -78,8 +90,9 @@ export function LeaveCard() {
         title="Delete account"
         description={`Removes it from the server and ${HERE}`}
         endIcon={null}
-        onPress={() => task.run(deleteIfSure)}
+        onPress={() => setIsDeleting(true)}
       />
+      {isDeleting && <DeleteAccountSheet onClose={() => setIsDeleting(false)} />}
     </Card>
   );
 }

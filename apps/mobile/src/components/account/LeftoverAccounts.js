@@ -1,7 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { useConfirm } from '../../hooks/useDialog';
 import { useTask } from '../../hooks/useTask';
-import { forgetExport } from '../../services/saveFile';
 import { removeFromDevice } from '../../store/session';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -21,10 +20,11 @@ export function LeftoverAccounts() {
   async function remove(userId) {
     const isSure = await confirm({
       title: 'Remove this data from the device?',
-      message: 'Changes that were not synced are lost. The account keeps the rest.',
+      message:
+        'Changes that were not synced are lost. If the account still exists, it keeps the rest.',
       action: 'Remove data',
     });
-    if (isSure) task.run(() => dispatch(removeFromDevice(userId)).then(forgetExport));
+    if (isSure) task.run(() => dispatch(removeFromDevice(userId)));
   }
 
   return Object.values(accounts).map(({ user }) => (

@@ -1,6 +1,6 @@
 import { useDispatch } from 'react-redux';
 import { useAccountForm } from '../../hooks/useAccountForm';
-import { updateAccount } from '../../store/account';
+import { changeAccount } from '../../store/account';
 import { Button } from '../common/Button';
 import { ErrorText } from '../common/Field';
 import { Sheet } from '../common/Sheet';
@@ -10,7 +10,9 @@ export function NameSheet({ displayName, onClose }) {
   const dispatch = useDispatch();
   const form = useAccountForm({ displayName });
   const save = () =>
-    form.submit(['displayName'], (fields) => dispatch(updateAccount(fields)).then(onClose));
+    form.submit(['displayName'], (fields) =>
+      dispatch(changeAccount('updateAccount', fields)).then(onClose),
+    );
   return (
     <Sheet isOpen title="Your name" onClose={onClose}>
       <TextField

@@ -1,52 +1,57 @@
-import { RANGES, tidyLine } from '@selfcare/records';
+import { RANGES } from '@selfcare/records';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useAccountForm } from '../../hooks/useAccountForm';
-import { useNotice } from '../../hooks/useNotice';
-import { requestCode, signIn } from '../../store/session';
+import { useEmailedCode } from '../../hooks/useEmailedCode';
+import { signIn } from '../../store/session';
 import { Button } from '../common/Button';
 import { ErrorText } from '../common/Field';
 import { Stack } from '../common/Stack';
-import { Hint } from '../common/Text';
 import { PasswordField, TextField } from '../common/TextField';
-
-/** Each mode's method in the API client, the fields that it sends, and its button. */
-const MODES = {
-  password: { method: 'login', fields: ['email', 'password'], action: 'Sign in' },
-  register: {
-    method: 'register',
-    fields: ['displayName', 'email', 'password'],
-    action: 'Create account',
-  },
-  code: { method: 'verifyCode', fields: ['email', 'code'], action: 'Continue' },
-};
-
-const FIRST_CODE =
-  'If you already have an account, your first code signs out your other devices, ends your share links and clears your password.';
+import { CodeField, EmailField } from './AccountFields';
+import { FirstCodeForm } from './FirstCodeForm';
 
 export function SignInForm() {
   const dispatch = useDispatch();
-  const notify = useNotice();
-  const form = useAccountForm({ displayName: '', email: '', password: '', code: '' });
-  const [mode, setMode] = useState('password');
-  const { method, fields, action } = MODES[mode];
-  const submit = () => form.submit(fields, (entered) => dispatch(signIn(method, entered)));
+  const form = useAccountForm();
+  const code = useEmailedCode(form.valueOf('email'));
+  const [{ isNew, usesCode }, setMode] = useState({ isNew: false, usesCode: false });
+  // What was sent with a right code, while the server asks for the account's password.
+  const [firstCode, setFirstCode] = useState(null);
+  const who = isNew ? ['displayName', 'email'] : ['email'];
 
-  function switchTo(next) {
+  function switchTo(mode) {
     form.clear();
-    setMode(next);
+    setMode(mode);
   }
 
   const sendCode = () =>
-    form.submit(['email'], async ({ email }) => {
-      await dispatch(requestCode(email));
-      if (mode === 'code') notify('A new code is on its way.');
-      setMode('code');
-    });
+    form.submit(who, () => code.send().then(() => setMode({ isNew, usesCode: true })));
 
+  const sendPassword = () =>
+    form.submit([...who, 'password'], (fields) =>
+      dispatch(signIn(isNew ? 'register' : 'login', fields)),
+    );
+
+  const verifyCode = () =>
+    form.submit([...who, 'code'], (fields) =>
+      dispatch(signIn('verifyCode', { ...fields, askFirst: true })).catch((error) => {
+        if (error.code !== 'password_needed') throw error;
+        setFirstCode(fields);
+      }),
+    );
+
+  const withPassword = { label: isNew ? 'Create account' : 'Sign in', onPress: sendPassword };
+  const withCode = code.isSent
+    ? { label: 'Continue', onPress: verifyCode }
+    : { label: 'Send a code', onPress: sendCode };
+  const main = usesCode ? withCode : withPassword;
+
+  if (firstCode)
+    return <FirstCodeForm signInFields={firstCode} onBack={() => setFirstCode(null)} />;
   return (
     <Stack gap="lg">
-      {mode === 'register' && (
+      {isNew && (
         <TextField
           label="Name (optional)"
           icon="person-outline"
@@ -54,60 +59,49 @@ export function SignInForm() {
           {...form.field('displayName')}
         />
       )}
-      <TextField
-        label="Email"
-        icon="mail-outline"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        onSubmitEditing={submit}
-        {...form.field('email')}
-      />
-      {mode === 'code' ? (
-        <TextField
-          label="Code"
-          hint={`We sent six digits to ${tidyLine(form.values.email)}.`}
-          icon="keypad-outline"
-          inputMode="numeric"
-          autoComplete="one-time-code"
-          autoFocus
-          onSubmitEditing={submit}
-          {...form.field('code')}
-        />
-      ) : (
+      <EmailField label="Email" onSubmitEditing={main.onPress} {...form.field('email')} />
+      {usesCode && code.isSent && (
+        <CodeField sentTo={code.address} onSubmitEditing={verifyCode} {...form.field('code')} />
+      )}
+      {!usesCode && (
         <PasswordField
           label="Password"
-          isNew={mode === 'register'}
-          hint={mode === 'register' && `At least ${RANGES.passwordLength.minimum} characters.`}
-          onSubmitEditing={submit}
+          isNew={isNew}
+          hint={isNew && `At least ${RANGES.passwordLength.minimum} characters.`}
+          onSubmitEditing={sendPassword}
           {...form.field('password')}
         />
       )}
       {form.failure && <ErrorText>{form.failure}</ErrorText>}
-      {mode === 'code' && <Hint>{FIRST_CODE}</Hint>}
       <Stack gap="sm">
-        <Button label={action} busy={form.isBusy} onPress={submit} />
-        {mode === 'password' && (
-          <Button label="Create an account" tone="outline" onPress={() => switchTo('register')} />
-        )}
-        <Button
-          label={
-            {
-              password: 'Forgot it? Get a code by email',
-              register: 'Get a code by email instead',
-              code: 'Send a new code',
-            }[mode]
-          }
-          tone="plain"
-          onPress={sendCode}
-        />
-        {mode !== 'password' && (
-          <Button
-            label={mode === 'code' ? 'Use a password' : 'I have an account'}
-            tone="plain"
-            onPress={() => switchTo('password')}
-          />
+        <Button {...main} busy={form.isBusy} />
+        {usesCode ? (
+          <>
+            {code.isSent && <Button label="Send a new code" tone="plain" onPress={sendCode} />}
+            <Button label="Use a password" tone="plain" onPress={() => switchTo({ isNew })} />
+          </>
+        ) : (
+          <>
+            {!isNew && (
+              <Button
+                label="Create an account"
+                tone="outline"
+                onPress={() => switchTo({ isNew: true })}
+              />
+            )}
+            <Button
+              label={isNew ? 'Get a code by email instead' : 'Forgot it? Get a code by email'}
+              tone="plain"
+              onPress={sendCode}
+            />
+            {isNew && (
+              <Button
+                label="I have an account"
+                tone="plain"
+                onPress={() => switchTo({ isNew: false })}
+              />
+            )}
+          </>
         )}
       </Stack>
     </Stack>

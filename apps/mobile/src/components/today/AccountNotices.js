@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { reminderTimeOf } from '@selfcare/planner';
 import { DAY_MS } from '@selfcare/records';
 import { useDispatch, useSelector } from 'react-redux';
-import { selectAccess } from '../../store/selectors/account';
+import { selectAccess, selectAccount } from '../../store/selectors/account';
 import { selectRoutines } from '../../store/selectors/records';
-import { passwordOfferEnded } from '../../store/slices/session';
+import { offerEnded } from '../../store/slices/session';
 import { describeAccess } from '../../text/access';
-import { Button } from '../common/Button';
+import { Button, IconButton } from '../common/Button';
 import { Card } from '../common/Card';
-import { Row } from '../common/Stack';
+import { Row, Stack } from '../common/Stack';
 import { Tappable } from '../common/Tappable';
 import { Hint, Text } from '../common/Text';
 
@@ -45,22 +45,48 @@ export function TrialLine() {
   );
 }
 
-/** After a sign-in by code, which is also the way back from a forgotten password. */
-export function PasswordOffer() {
+const PASSWORD_OFFERS = {
+  setPassword: 'You signed in with a code. Would you like to set a new password?',
+  replacePassword:
+    'Your email is confirmed. To keep your account yours alone, the password set before that no longer works.',
+};
+
+/** A mistyped address is easiest to notice, and to correct, just after signing up. */
+function EmailOffer({ onDismiss }) {
+  const navigation = useNavigation();
+  const { email, emailConfirmed } = useSelector((state) => selectAccount(state).user);
+  if (emailConfirmed) return null;
+  return (
+    <Row gap="none">
+      <Stack grow>
+        <Tappable onPress={() => navigation.navigate('Email')}>
+          <Hint>
+            You signed up as {email}.{' '}
+            <Text variant="label" tone="accentText">
+              Confirm or correct it
+            </Text>
+          </Hint>
+        </Tappable>
+      </Stack>
+      <IconButton icon="close" label="Not now" onPress={onDismiss} />
+    </Row>
+  );
+}
+
+/** What follows from the way in which the person has just signed in. */
+export function SignInOffer() {
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const offer = useSelector((state) => state.session.offersPassword);
+  const offer = useSelector((state) => state.session.offer);
+  const dismiss = () => dispatch(offerEnded());
   if (!offer) return null;
+  if (offer === 'confirmEmail') return <EmailOffer onDismiss={dismiss} />;
   return (
     <Card>
-      <Text>
-        {offer.wasCleared
-          ? 'Your email is confirmed. To keep your account yours alone, the password set before that no longer works.'
-          : 'You signed in with a code. Would you like to set a new password?'}
-      </Text>
+      <Text>{PASSWORD_OFFERS[offer]}</Text>
       <Row gap="sm" wrap>
         <Button grow label="Set a password" onPress={() => navigation.navigate('NewPassword')} />
-        <Button grow label="Not now" tone="plain" onPress={() => dispatch(passwordOfferEnded())} />
+        <Button grow label="Not now" tone="plain" onPress={dismiss} />
       </Row>
     </Card>
   );

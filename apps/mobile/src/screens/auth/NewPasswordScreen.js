@@ -1,4 +1,7 @@
-import { useDispatch } from 'react-redux';
+import { RANGES } from '@selfcare/records';
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { ProofFields } from '../../components/account/AccountFields';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { ErrorText } from '../../components/common/Field';
@@ -6,33 +9,47 @@ import { Screen } from '../../components/common/Screen';
 import { PasswordField } from '../../components/common/TextField';
 import { useAccountForm } from '../../hooks/useAccountForm';
 import { useNotice } from '../../hooks/useNotice';
-import { callApi } from '../../store/account';
-import { passwordOfferEnded } from '../../store/slices/session';
+import { useProof } from '../../hooks/useProof';
+import { changeAccount } from '../../store/account';
+import { selectOffersPassword } from '../../store/selectors/account';
+import { offerEnded } from '../../store/slices/session';
 
 export function NewPasswordScreen({ navigation }) {
   const dispatch = useDispatch();
   const notify = useNotice();
-  const form = useAccountForm({ password: '' });
+  const form = useAccountForm();
+  const proof = useProof(form);
+  // For a while, the code with which the person has just signed in is proof enough.
+  const [needsProof, setNeedsProof] = useState(!useSelector(selectOffersPassword));
+  const canSave = !needsProof || Boolean(proof.field);
+
   const save = () =>
-    form.submit(['password'], async (fields) => {
-      await dispatch(callApi('setPassword', fields));
-      dispatch(passwordOfferEnded());
+    form.submit(needsProof ? [proof.field, 'password'] : ['password'], async (fields) => {
+      await dispatch(changeAccount('setPassword', fields)).catch((error) => {
+        if (error.code === 'code_required') setNeedsProof(true);
+        throw error;
+      });
+      dispatch(offerEnded());
       notify('Password saved');
       navigation.goBack();
     });
+
   return (
     <Screen
-      title="Set a password"
-      footer={<Button label="Save password" busy={form.isBusy} onPress={save} />}
+      title={proof.hasPassword ? 'Change password' : 'Set a password'}
+      footer={canSave && <Button label="Save password" busy={form.isBusy} onPress={save} />}
     >
       <Card>
-        <PasswordField
-          label="New password"
-          hint="Your other devices will ask you to sign in again."
-          isNew
-          onSubmitEditing={save}
-          {...form.field('password')}
-        />
+        {needsProof && <ProofFields proof={proof} />}
+        {canSave && (
+          <PasswordField
+            label="New password"
+            hint={`At least ${RANGES.passwordLength.minimum} characters. Your other devices will ask you to sign in again.`}
+            isNew
+            onSubmitEditing={save}
+            {...form.field('password')}
+          />
+        )}
         {form.failure && <ErrorText>{form.failure}</ErrorText>}
       </Card>
     </Screen>

@@ -3,6 +3,7 @@ import { Image, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import logo from '../../../assets/logo.png';
 import { size, space } from '../../../styles';
+import { DeletionNotice } from '../../components/account/DeletionNotice';
 import { LeftoverAccounts } from '../../components/account/LeftoverAccounts';
 import { LegalLinks } from '../../components/account/LegalLinks';
 import { SignInForm } from '../../components/account/SignInForm';
@@ -35,6 +36,7 @@ export function WelcomeScreen({ route }) {
           </Text>
         </Stack>
 
+        <DeletionNotice />
         <SignInForm />
         <Hint centered>Free for {TRIAL_DAYS} days, with no payment card.</Hint>
         <LeftoverAccounts />

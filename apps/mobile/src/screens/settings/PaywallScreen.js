@@ -34,6 +34,7 @@ function Plans({ plans, onSubscribed }) {
         value={planId}
         onChange={setPlanId}
       />
+      {isSubscribed && <Hint centered>Renewing adds to the time that you have left.</Hint>}
       <Button
         label={task.isBusy ? 'Waiting for the store…' : action}
         busy={task.isBusy}

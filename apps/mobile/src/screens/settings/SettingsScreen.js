@@ -9,6 +9,7 @@ import { NotificationsRow } from '../../components/account/NotificationsRow';
 import { Card, Divider } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
 import { ListPage, TabTitle } from '../../components/common/Page';
+import { Hint } from '../../components/common/Text';
 import { selectAccess, selectAccount } from '../../store/selectors/account';
 import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
 import { describeAccess } from '../../text/access';
@@ -22,7 +23,9 @@ function selectCycleLine(state) {
 }
 
 export function SettingsScreen({ navigation }) {
-  const { email, displayName } = useSelector((state) => selectAccount(state).user);
+  const { email, emailConfirmed, hasPassword, displayName } = useSelector(
+    (state) => selectAccount(state).user,
+  );
   const access = useSelector((state) => describeAccess(selectAccess(state), state.clock.timeZone));
   const cycle = useSelector(selectCycleLine);
   const [isNaming, setIsNaming] = useState(false);
@@ -32,7 +35,21 @@ export function SettingsScreen({ navigation }) {
         <>
           <TabTitle title="Settings" />
           <Card flush>
-            <ListRow icon="mail-outline" title="Account" description={email} />
+            <ListRow
+              icon="mail-outline"
+              title="Account"
+              description={email}
+              onPress={() => navigation.navigate('Email')}
+            >
+              {emailConfirmed === false && <Hint>Not confirmed yet</Hint>}
+            </ListRow>
+            <Divider />
+            <ListRow
+              icon="lock-closed-outline"
+              title="Password"
+              description={hasPassword === false ? 'Not set: you sign in with a code' : 'Change it'}
+              onPress={() => navigation.navigate('NewPassword')}
+            />
             <Divider />
             <ListRow
               icon="person-outline"

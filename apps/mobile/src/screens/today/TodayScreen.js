@@ -9,7 +9,7 @@ import { ListPage } from '../../components/common/Page';
 import { Row } from '../../components/common/Stack';
 import { PhaseChip } from '../../components/cycle/PhaseChip';
 import { dayItems, renderDayItem, slotItems } from '../../components/day/dayItems';
-import { PasswordOffer, TrialLine } from '../../components/today/AccountNotices';
+import { SignInOffer, TrialLine } from '../../components/today/AccountNotices';
 import { DataNotices } from '../../components/today/DataNotices';
 import { EmptyToday } from '../../components/today/EmptyToday';
 import { Greeting } from '../../components/today/Greeting';
@@ -51,7 +51,7 @@ export function TodayScreen() {
           <Greeting />
           <PhaseChip />
           <TrialLine />
-          <PasswordOffer />
+          <SignInOffer />
           <DataNotices />
           <LeftDrafts />
           {skipTo && (

@@ -5,11 +5,14 @@ import { tableOf } from '../tables.js';
 /** The signed-in person's `{ user, entitlement }`. */
 export const selectAccount = ({ session }) => session.accounts[session.userId];
 
-/** `{ status, endsAt, now }` by the server's clock, so a wrong device clock changes nothing. */
+export const selectOffersPassword = ({ session }) =>
+  ['setPassword', 'replacePassword'].includes(session.offer);
+
+/** `{ status, endsAt, planId, now }` by the server's clock, so a wrong device clock changes nothing. */
 export function selectAccess(state) {
   const { user, entitlement } = selectAccount(state);
   const now = state.clock.minute + state.sync.checkpoint.clockOffset;
-  return { ...accessAt(user, entitlement, now), now };
+  return { ...accessAt(user, entitlement, now), planId: entitlement.productId, now };
 }
 
 export const selectIsLocked = (state) => selectAccess(state).status === 'expired';

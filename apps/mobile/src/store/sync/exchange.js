@@ -2,6 +2,7 @@ import { RECORD_TYPES } from '@selfcare/records';
 import isEqual from 'lodash/isEqual.js';
 import { CHECKPOINT } from '../device/accountDisk.js';
 import { saveOutbox } from '../device/keepOutbox.js';
+import { readingAccount } from '../keepAccount.js';
 import { selectOutbox } from '../selectors/account.js';
 import { serverClockFrom } from '../serverClock.js';
 import { changesRejected, changesReplaced } from '../slices/outbox.js';
@@ -99,7 +100,7 @@ export const exchange = () => async (dispatch, getState, context) => {
     ? await resendBatch(disk, checkpoint.resend)
     : { entries: firstBatch(waiting), resend: checkpoint.resend };
 
-  const reply = await fetchReply(context, checkpoint, entries);
+  const reply = await dispatch(readingAccount(() => fetchReply(context, checkpoint, entries)));
   const rejected = reply.rejected.map(({ change }) => change);
   const accepted = entries.map(({ change }) => change).filter((each) => !rejected.includes(each));
   if (isResend && rejected.length > 0) await dispatch(keepInOutbox(rejected));

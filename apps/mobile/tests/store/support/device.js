@@ -54,6 +54,7 @@ export function createDevice({ now, createApi, newId = randomUUID }) {
           onConnectionChange: createEvent(),
         },
         reminders: { replace: async (reminders) => (device.reminders = reminders) },
+        forgetExport: () => (device.hasExport = false),
         billing: {},
         pushChannel: { platform: 'ios', register: async () => 'token', onMessage: createEvent() },
         newId,
