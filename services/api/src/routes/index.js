@@ -10,7 +10,7 @@ import { route } from './route.js';
 import { shareRoutes } from './shares.js';
 import { syncRoutes } from './sync.js';
 
-const ROUTES = [
+export const ROUTES = [
   route('GET /health', checkHealth, {
     summary: 'Answer 200 while the database takes writes',
     open: true,
