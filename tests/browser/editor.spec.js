@@ -9,7 +9,8 @@ test('a pasted list becomes steps, which can be reordered; text left in the fiel
   await app.startRoutine('Night', []);
   await app.field('Add a step').focus();
   await app.page.keyboard.insertText('1. Cleanse\r\n\r\n• 0.5 mg <b>tablet</b>\n- Cream');
-  await app.tap('Move Cream up');
+  await app.tap('Move Cream');
+  await app.tap('Move up');
   await app.field('Add a step').fill('Lip balm');
   await app.saveRoutine();
   await app.expectSteps(['Cleanse', 'Cream', '0.5 mg <b>tablet</b>', 'Lip balm']);
@@ -67,6 +68,17 @@ test('the list groups and filters by category, and deleting asks first', async (
   await app.tap('Delete routine');
   await expect(app.page.getByRole('switch')).toHaveAccessibleName('Face');
   await app.expectDay('2027-02-20', ['Cleanse']);
+
+  await app.tab('Routines');
+  await app.startRoutine('Swim', ['Lengths']);
+  await app.tap(/^Category/);
+  await app.radio('Exercise').click();
+  await app.saveRoutine();
+  await expect(app.page.getByRole('switch')).toHaveCount(2);
+  await app.radio('Exercise').click();
+  await app.startRoutine('Hands', ['Cream']);
+  await app.saveRoutine();
+  await expect(app.toggle('Hands')).toBeVisible();
 });
 
 test('a product is added on the spot, and the shelf search ignores case and accents', async ({

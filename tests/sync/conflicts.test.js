@@ -1,5 +1,5 @@
 import { loggedCycles } from '@selfcare/planner';
-import { withStepMoved } from '../../apps/mobile/src/forms/routineForm.js';
+import { withOneMoved } from '../../apps/mobile/src/forms/routineForm.js';
 import { readLastDone } from '../../apps/mobile/src/store/device/lastDone.js';
 import {
   changeCycleSettings,
@@ -64,7 +64,7 @@ test('Y3: edits to two steps of one routine both survive', async () => {
 test.each([
   ['added above', (steps) => [newStep(b, 'New'), ...steps], ['New', 'From A', 'Tone']],
   ['added between', ([x, y]) => [x, newStep(b, 'New'), y], ['From A', 'New', 'Tone']],
-  ['moved above', (steps) => withStepMoved(steps, 1, 0), ['Tone', 'From A']],
+  ['moved above', (steps) => withOneMoved(steps, 1, 0), ['Tone', 'From A']],
 ])('an edit of a step survives another being %s elsewhere', async (_, rearrange, expected) => {
   editStep(a, cleanse, { title: 'From A' });
   world.wait(1);
@@ -79,7 +79,7 @@ test.each([
   world.goTo(march(3));
   change();
   world.goTo(march(4));
-  editRoutine(b, routine.id, {}, (steps) => withStepMoved(steps, 1, 0));
+  editRoutine(b, routine.id, {}, (steps) => withOneMoved(steps, 1, 0));
   world.goTo(march(6));
   await expectOnBoth(both, titles(2), ['Cleanse', 'Tone']);
   await expectOnBoth(both, titles(3), expected);
@@ -90,7 +90,7 @@ test('saving a move does not bring back a step whose removal arrived meanwhile',
   const original = b.select(selectWholeRoutine, routine.id);
   removeStep(a, tone);
   await sync(a, b);
-  b.dispatch(saveRoutine({ ...original, original, steps: withStepMoved(original.steps, 1, 0) }));
+  b.dispatch(saveRoutine({ ...original, original, steps: withOneMoved(original.steps, 1, 0) }));
   await expectOnBoth(both, titles(1), ['Cleanse']);
 });
 

@@ -27,7 +27,7 @@ export {
   startCorrectedByLastStart,
   startCorrectedByLog,
 } from './periods.js';
-export { oldestFirst, reminderTimeOf } from './order.js';
+export { byDayOrder, byListOrder, reminderTimeOf } from './order.js';
 export { entriesOf, hasEntries, planDays } from './plan.js';
 export { planReminders } from './reminders.js';
 export { patternStartOf, startKeepingPlace, withPatternsMoved } from './rounds.js';
@@ -41,6 +41,7 @@ export {
   isPausedOn,
   SCHEDULE_OPTIONS,
   scheduleProblems,
+  slotsOf,
   timesBetween,
 } from './schedule.js';
 export { startingOn, startOf } from './shift.js';

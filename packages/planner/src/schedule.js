@@ -1,4 +1,4 @@
-import { fields } from '@selfcare/records';
+import { fields, TIME_SLOTS } from '@selfcare/records';
 import { isTiedToCycle } from './cycle.js';
 import { toDayNumber } from './dates.js';
 import { KINDS } from './kinds/index.js';
@@ -44,6 +44,12 @@ export const effectiveSchedule = (routine, step) =>
   step.scheduleOverride ?? routine.defaultSchedule;
 
 export const effectiveSlot = (routine, step) => step.timeSlotOverride ?? routine.timeSlot;
+
+/** The times of day at which a routine has steps or, with no steps, its own. */
+export const slotsOf = (routine, steps) =>
+  TIME_SLOTS.filter((slot) =>
+    (steps.length > 0 ? steps : [{}]).some((step) => effectiveSlot(routine, step) === slot),
+  );
 
 /** Whether a step is the same on every day that it runs. */
 export function isDaily(routine, step) {

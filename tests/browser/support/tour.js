@@ -43,7 +43,8 @@ export async function tour(world, app, look) {
   await visit('log-period', app.button('Another day'), /^Luteal/);
   await visit('calendar', app.heading('Calendar'), 'Cancel', tab('Calendar'));
   await visit('routines', app.heading('Routines'), tab('Routines'));
-  await visit('actions', app.button('Duplicate'), `Actions for ${LONG_NAME}`);
+  await visit('order', app.heading('Order of routines'), 'Change the order');
+  await visit('actions', app.button('Duplicate'), 'Back', `Actions for ${LONG_NAME}`);
   await visit('confirm', app.button('Delete routine'), 'Delete');
   await visit('detail', app.button('Next week'), 'Cancel', new RegExp(`^${LONG_NAME} Morning`));
   await visit(

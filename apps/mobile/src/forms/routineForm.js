@@ -72,10 +72,10 @@ export function moved(items, from, to) {
   return reordered;
 }
 
-/** The step that moves gives up its position, so that it is the one to get another. */
-export function withStepMoved(steps, from, to) {
-  const { position, ...unplaced } = steps[from];
-  return moved(steps, from, to).map((step, i) => (i === to ? unplaced : step));
+/** The step or routine that moves gives up its position, so that it is the one to get another. */
+export function withOneMoved(records, from, to) {
+  const { position, ...unplaced } = records[from];
+  return moved(records, from, to).map((record, i) => (i === to ? unplaced : record));
 }
 
 /** Where a new pattern begins: on the start date, if that lies ahead or the routine `isNew`. */

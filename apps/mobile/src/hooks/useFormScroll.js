@@ -8,7 +8,7 @@ export const FormContext = createContext(null);
 export function useFormScroll(failedSaves) {
   const scroller = useRef(null);
   const content = useRef(null);
-  const shown = useRef({ top: 0, height: Infinity });
+  const shown = useRef({ top: 0, height: Infinity, contentHeight: 0 });
   const revealed = useRef(0);
   useEffect(() => {
     revealed.current = failedSaves;
@@ -32,6 +32,20 @@ export function useFormScroll(failedSaves) {
           const top = y + height + space.sm - shown.current.height;
           if (top > shown.current.top) scrollTo(top);
         }),
+
+      /** Gives `onTop` how far down the content a view begins. */
+      measure: (view, onTop) => view.measureLayout(content.current, (_, y) => onTop(y)),
+
+      /** Scrolls a little if the content from `top` to `bottom` is at an edge. Returns how far. */
+      scrollToward(top, bottom) {
+        const { top: from, height, contentHeight } = shown.current;
+        const [above, below] = [from + size.touch - top, bottom + size.touch - from - height];
+        const by = above > 0 ? -Math.min(above, space.sm) : below > 0 && Math.min(below, space.sm);
+        if (!by) return 0;
+        shown.current.top = Math.max(0, Math.min(from + by, contentHeight - height));
+        scrollTo(shown.current.top);
+        return shown.current.top - from;
+      },
     };
   }, [failedSaves]);
 
@@ -40,6 +54,8 @@ export function useFormScroll(failedSaves) {
     scroller,
     content,
     onLayout: ({ nativeEvent }) => (shown.current.height = nativeEvent.layout.height),
+    onContentSizeChange: (_, height) => (shown.current.contentHeight = height),
+    scrollEventThrottle: 1,
     onScroll: ({ nativeEvent }) => (shown.current.top = nativeEvent.contentOffset.y),
   };
 }

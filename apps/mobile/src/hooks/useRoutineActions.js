@@ -21,6 +21,7 @@ export function useRoutineActions() {
       create: () => gate(() => navigation.navigate('RoutineEditor')),
       open: (routineId) => navigation.navigate('RoutineDetail', { routineId }),
       edit: (routineId) => gate(() => navigation.navigate('RoutineEditor', { routineId })),
+      order: () => gate(() => navigation.navigate('RoutineOrder')),
       share: (routineId) => gate(() => navigation.navigate('ShareRoutine', { routineId })),
       setActive(original, isActive) {
         const draft = { ...original, original, routine: { ...original.routine, isActive } };

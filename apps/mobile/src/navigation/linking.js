@@ -23,6 +23,7 @@ export const linking = {
       RoutineEditor: 'edit/routine/:routineId?',
       StepEditor: 'edit/step/:stepId',
       Turns: 'edit/turns',
+      RoutineOrder: 'edit/order',
       ShareRoutine: 'routines/:routineId/share',
       ProductDetail: 'shelf/:productId',
       ProductEditor: 'edit/product/:productId?',

@@ -4,6 +4,7 @@ export { CalendarScreen as Calendar } from '../screens/calendar/CalendarScreen';
 export { CycleScreen as Cycle } from '../screens/cycle/CycleScreen';
 export { RoutineDetailScreen as RoutineDetail } from '../screens/routines/RoutineDetailScreen';
 export { RoutineEditorScreen as RoutineEditor } from '../screens/routines/RoutineEditorScreen';
+export { RoutineOrderScreen as RoutineOrder } from '../screens/routines/RoutineOrderScreen';
 export { RoutinesScreen as Routines } from '../screens/routines/RoutinesScreen';
 export { StepEditorScreen as StepEditor } from '../screens/routines/StepEditorScreen';
 export { TurnsScreen as Turns } from '../screens/routines/TurnsScreen';

@@ -3,5 +3,6 @@ export const focus = {
   enter() {},
   bringIntoView() {},
   arrowKeys: () => null,
+  keys: () => null,
   notTabStop: null,
 };

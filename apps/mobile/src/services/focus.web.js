@@ -39,5 +39,16 @@ export const focus = {
     },
   }),
 
+  /** Props for a control that answers to these keys itself. */
+  keys: (names, onKey) => ({
+    onKeyDown(event) {
+      if (!names.includes(event.key) || event.altKey || event.metaKey) return;
+      event.preventDefault();
+      const control = event.currentTarget;
+      onKey(event.key);
+      requestAnimationFrame(() => focus.bringIntoView(control));
+    },
+  }),
+
   notTabStop: { tabIndex: -1 },
 };

@@ -1,5 +1,5 @@
-import { effectiveSlot, isInTurn, nextRun, spreadOverWeek } from '@selfcare/planner';
-import { PHASES, TIME_SLOTS } from '@selfcare/records';
+import { isInTurn, nextRun, slotsOf, spreadOverWeek } from '@selfcare/planner';
+import { PHASES } from '@selfcare/records';
 import { dateRange, dayAndMonth, relativeDate } from './dates.js';
 import { NEEDS_UPDATE, PHASE, SLOT } from './labels.js';
 import { capitalized, dotted, listed, lowerFirst, unbroken } from './words.js';
@@ -62,13 +62,8 @@ export function describePhases({ cyclePhases }) {
   );
 }
 
-/** The times of day at which a routine has steps. */
-export function describeSlots(routine, steps) {
-  const slots = TIME_SLOTS.filter((slot) =>
-    steps.some((step) => effectiveSlot(routine, step) === slot),
-  );
-  return capitalized(listed(slots) || routine.timeSlot);
-}
+export const describeSlots = (routine, steps) =>
+  capitalized(listed(slotsOf(routine, steps)) || routine.timeSlot);
 
 /** The routine's schedule, unless no step follows it. */
 export const describeDays = (routine, steps) =>

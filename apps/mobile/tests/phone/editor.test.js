@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { weekFrom } from '../../src/text/dates';
 import * as scheduleText from '../../src/text/schedules';
 import { control, goToMarch, heading, newPhone, openApp, settle, tap, type } from './support/app';
@@ -59,6 +59,15 @@ test.each(['00:00', '23:59'])('the date picker gives its day, when it reports %s
   expect(checkboxes()).toEqual([]);
   await showToday(3);
   expect(checkboxes()).toHaveLength(2);
+});
+
+test('a screen reader moves a step with an action on its handle', async () => {
+  const handle = control('Move Exfoliate');
+  const [toTheTop] = handle.props.accessibilityActions;
+  expect(toTheTop.label).toBe('Move to the top');
+  fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: toTheTop.name } });
+  await saveAndReturnToToday();
+  expect(checkboxes()).toEqual(['Exfoliate, Glow', 'Cleanse, Glow']);
 });
 
 test('leaving with unsaved changes asks first', async () => {

@@ -11,8 +11,9 @@ import {
   schedule,
   unless,
   uuid,
+  wholeNumber,
 } from '../fields.js';
-import { LIMITS } from '../limits.js';
+import { LIMITS, RANGES } from '../limits.js';
 
 const shared = [
   'name',
@@ -49,6 +50,8 @@ export const routine = {
       uniqueItems: true,
       items: choice('Cycle phase', PHASES),
     },
+    // Its place among the routines, once the person has put them in order. It holds on every day.
+    position: optional(wholeNumber('position', RANGES.position)),
     sourceShareId: optional(uuid('sourceShareId')),
     // Only on a copy that has never been on: the day on which its original started.
     originalStart: optional(date('originalStart')),

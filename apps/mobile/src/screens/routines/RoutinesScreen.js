@@ -1,21 +1,22 @@
-import { oldestFirst } from '@selfcare/planner';
+import { byListOrder } from '@selfcare/planner';
 import { CATEGORIES } from '@selfcare/records';
 import groupBy from 'lodash/groupBy';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { OnceArrived } from '../../components/account/OnceArrived';
-import { AddButton, Button } from '../../components/common/Button';
+import { AddButton, Button, IconButton } from '../../components/common/Button';
 import { SectionTitle } from '../../components/common/Card';
-import { CategoryFilter, categoryInUse } from '../../components/common/CategoryFilter';
+import { CategoryFilter } from '../../components/common/CategoryFilter';
 import { Message } from '../../components/common/Message';
 import { ListPage, TabTitle } from '../../components/common/Page';
 import { RoutineRow } from '../../components/routines/RoutineRow';
+import { useCategoryFilter } from '../../hooks/useCategoryFilter';
 import { useRoutineActions } from '../../hooks/useRoutineActions';
 import { selectRoutines } from '../../store/selectors/records';
 import { CATEGORY, labelIn } from '../../text/labels';
 
 function listItems(routines, only) {
-  const groups = groupBy([...routines].sort(oldestFirst), ({ category }) => category);
+  const groups = groupBy([...routines].sort(byListOrder), ({ category }) => category);
   const categories = [...new Set([...CATEGORIES, ...Object.keys(groups)])];
   return categories
     .filter((category) => groups[category] && (!only || category === only))
@@ -28,8 +29,7 @@ function listItems(routines, only) {
 export function RoutinesScreen() {
   const actions = useRoutineActions();
   const routines = useSelector(selectRoutines);
-  const [chosen, setChosen] = useState(null);
-  const filter = categoryInUse(routines, chosen);
+  const [filter, setFilter] = useCategoryFilter(routines);
   const items = useMemo(() => listItems(routines, filter), [filter, routines]);
   const renderItem = useCallback(
     ({ item: { category, routine } }) =>
@@ -45,8 +45,18 @@ export function RoutinesScreen() {
     <ListPage
       header={
         <>
-          <TabTitle title="Routines" />
-          <CategoryFilter records={routines} value={filter} onChange={setChosen} />
+          <TabTitle title="Routines">
+            {routines.length > 1 && (
+              <IconButton
+                icon="swap-vertical"
+                tone="accentText"
+                scale="lg"
+                label="Change the order"
+                onPress={actions.order}
+              />
+            )}
+          </TabTitle>
+          <CategoryFilter records={routines} value={filter} onChange={setFilter} />
         </>
       }
       items={items}

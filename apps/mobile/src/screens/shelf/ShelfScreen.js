@@ -2,19 +2,19 @@ import { useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { OnceArrived } from '../../components/account/OnceArrived';
 import { AddButton, Button } from '../../components/common/Button';
-import { CategoryFilter, categoryInUse } from '../../components/common/CategoryFilter';
+import { CategoryFilter } from '../../components/common/CategoryFilter';
 import { Message } from '../../components/common/Message';
 import { ListPage, TabTitle } from '../../components/common/Page';
 import { Input } from '../../components/common/TextField';
 import { ProductRow } from '../../components/shelf/ProductRow';
+import { useCategoryFilter } from '../../hooks/useCategoryFilter';
 import { useProductSearch } from '../../hooks/useProductSearch';
 import { selectProducts } from '../../store/selectors/records';
 
 export function ShelfScreen({ navigation }) {
   const products = useSelector(selectProducts);
   const [query, setQuery] = useState('');
-  const [chosen, setChosen] = useState(null);
-  const filter = categoryInUse(products, chosen);
+  const [filter, setFilter] = useCategoryFilter(products);
   const matches = useProductSearch(query);
   const items = useMemo(
     () =>
@@ -35,7 +35,6 @@ export function ShelfScreen({ navigation }) {
   function add() {
     // Or the new product might be filtered out of sight.
     setQuery('');
-    setChosen(null);
     navigation.navigate('ProductEditor');
   }
 
@@ -72,7 +71,7 @@ export function ShelfScreen({ navigation }) {
               onChange={setQuery}
             />
           )}
-          <CategoryFilter records={products} value={filter} onChange={setChosen} />
+          <CategoryFilter records={products} value={filter} onChange={setFilter} />
         </>
       }
       items={items}

@@ -60,7 +60,7 @@ export const selectAllTags = createSelector(
 
 export const selectTags = createSelector(selectAllTags, (tags) => tags.filter(isLive));
 
-const selectStepsByRoutine = createSelector(
+export const selectStepsByRoutine = createSelector(
   liveOf('step'),
   (steps) => new Map(Object.entries(groupBy([...steps].sort(byPosition), 'routineId'))),
 );

@@ -1,0 +1,55 @@
+import { byDayOrder, slotsOf } from '@selfcare/planner';
+import { TIME_SLOTS } from '@selfcare/records';
+import { Fragment } from 'react';
+import { useSelector } from 'react-redux';
+import { Card, SectionTitle } from '../../components/common/Card';
+import { IconDisc } from '../../components/common/Icon';
+import { Screen } from '../../components/common/Screen';
+import { Sortable } from '../../components/common/Sortable';
+import { Row, Stack } from '../../components/common/Stack';
+import { Hint, Text } from '../../components/common/Text';
+import { useEdit } from '../../hooks/useEdit';
+import { useGate } from '../../hooks/useGate';
+import { moveRoutine } from '../../store/edits/routineOrder';
+import { selectRoutines, selectStepsByRoutine } from '../../store/selectors/records';
+import { CATEGORY, labelIn, SLOT } from '../../text/labels';
+
+const renderRoutine = ({ name, category, isActive }) => (
+  <Row>
+    <IconDisc name={labelIn(CATEGORY, category).icon} />
+    <Stack grow gap="none">
+      <Text variant="strong">{name}</Text>
+      {!isActive && <Hint>Switched off</Hint>}
+    </Stack>
+  </Row>
+);
+
+export function RoutineOrderScreen() {
+  const edit = useEdit();
+  const gate = useGate();
+  const routines = [...useSelector(selectRoutines)].sort(byDayOrder);
+  const stepsOf = useSelector(selectStepsByRoutine);
+  const groups = TIME_SLOTS.map((slot) => ({
+    slot,
+    items: routines.filter((each) => slotsOf(each, stepsOf.get(each.id) ?? []).includes(slot)),
+  })).filter(({ items }) => items.length > 0);
+
+  return (
+    <Screen title="Order of routines">
+      <Hint centered>Drag a routine by its handle. Today and the Calendar follow this order.</Hint>
+      {groups.map(({ slot, items }) => (
+        <Fragment key={slot}>
+          <SectionTitle icon={SLOT[slot].icon} title={SLOT[slot].label} />
+          <Card>
+            <Sortable
+              items={items}
+              nameOf={({ name }) => name}
+              renderItem={renderRoutine}
+              onMove={(from, to) => gate(() => edit(moveRoutine(items[from].id, items[to].id)))}
+            />
+          </Card>
+        </Fragment>
+      ))}
+    </Screen>
+  );
+}

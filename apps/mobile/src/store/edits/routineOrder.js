@@ -1,0 +1,17 @@
+import { byDayOrder } from '@selfcare/planner';
+import { withOneMoved } from '../../forms/routineForm.js';
+import { selectLive, selectRoutines } from '../selectors/records.js';
+import { commit, update } from './commit.js';
+import { positioned } from './positions.js';
+
+/** Puts a routine where another is, on every day. The first such move gives all routines a position. */
+export const moveRoutine = (id, toPlaceOf) => (dispatch, getState) => {
+  const state = getState();
+  const routines = [...selectRoutines(state)].sort(byDayOrder);
+  const [from, to] = [id, toPlaceOf].map((each) => routines.findIndex((one) => one.id === each));
+  if (from < 0 || to < 0) return;
+  const writes = positioned(withOneMoved(routines, from, to), () => true)
+    .filter((routine) => routine.position !== selectLive(state, 'routine', routine).position)
+    .map((routine) => update('routine', routine, { position: routine.position }));
+  dispatch(commit(writes));
+};
