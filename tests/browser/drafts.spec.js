@@ -31,6 +31,25 @@ test('a new routine outlasts a reload, and is no longer offered once saved', asy
   await expect(app.button('Continue editing')).toBeHidden();
 });
 
+test('half-typed text outlasts a restart, and Edit says that it has opened unsaved changes', async ({
+  world,
+}) => {
+  const app = await editing(world);
+  await app.field('Add a step').fill('Half a ti');
+  await app.tap('Edit A');
+  await app.field('Note').fill('With food');
+  await app.page.goto('/routines');
+  await app.openEditor('Skin');
+  await expect(app.text('You left these changes without saving them.')).toBeVisible();
+  await app.tap('Go back to the saved routine');
+  await expect(app.button('Edit B')).toBeHidden();
+  await app.tap('Undo');
+  await expect(app.field('Add a step')).toHaveValue('Half a ti');
+  await app.tap('Save routine');
+  await expect(app.text('With food')).toBeVisible();
+  await app.expectDay('2027-03-01', ['A', 'B', 'Half a ti']);
+});
+
 test('an edit outlasts the end of its session', async ({ world }) => {
   const app = await editing(world);
   await app.endSession();
@@ -50,7 +69,7 @@ test('another tab takes an edit over, and can discard it for good', async ({ wor
   const second = screensOf(await first.page.context().newPage());
   await second.page.goto('/today');
   await second.tap('Use here');
-  await second.tap('Discard them');
+  for (const name of ['Discard them', 'Undo', 'Discard them']) await second.tap(name);
   await second.page.reload();
   await second.expectSteps(['A']);
   await expect(second.button('Continue editing')).toBeHidden();
@@ -79,6 +98,6 @@ test('a crash loses nothing that was typed in an editor', async ({ world }) => {
   await app.tap('Go back');
   for (const name of ['A', 'Edit', 'Back', 'Back', 'Continue editing']) await app.tap(name);
   await app.saveRoutine();
-  await app.expectSteps(['A', 'C']);
+  await app.expectSteps(['A', 'C', 'D']);
   await expect(app.button('Continue editing')).toBeHidden();
 });

@@ -35,7 +35,7 @@ test('signing in, building a routine, checking and deleting', async ({ world }) 
   await type('Name', 'Keys');
   await type('Add a step', 'One\nTwo\nThree\n');
   await press(app.button('Move Two'), 'ArrowUp');
-  await open('Take turns');
+  await open(/Take turns/);
   await press(app.checkbox('Three'), 'Space');
   await open('Add rest days', 'A day later', 'Save turn');
   await press(app.radio('Daily'), 'ArrowRight');
@@ -105,7 +105,7 @@ test('the shelf, tagging and sharing', async ({ world }) => {
   await goTo('Today');
   await open('A', 'Edit', 'Edit A', /^Products/);
   await press(app.checkbox('Balm'), 'Space');
-  await open('Save step');
+  await open('Done');
   await expect(app.button('Edit A')).toBeFocused();
   await open('Save routine');
   await expect(app.text('Balm')).toBeVisible();

@@ -29,7 +29,7 @@ test('the second half of a double tap reaches nothing that has just appeared', a
   await app.tap('Cancel');
   await app.openEditor('Skin');
   await app.tap('Edit A');
-  await doubleTap(app, 'Save step');
+  await doubleTap(app, 'Done');
   await app.tap('Save routine');
   await app.tap('Share');
   await doubleTap(app, 'Create link');
@@ -112,7 +112,7 @@ test('lengthening a running turn keeps the place in its round', async ({ world }
   }));
   const app = await world.signedIn({ changes: routine('Night', steps) });
   await app.openEditor('Night');
-  await app.tap('Change the turn');
+  await app.tap(/Change the turn/);
   await expect(app.text('Today: rest')).toBeVisible();
   await app.tap('Increase days for Recovery');
   await expect(app.text('Today: Recovery')).toBeVisible();
@@ -129,7 +129,7 @@ test("a step's pattern begins on its start, and a typed product is not dropped",
     await app.setDates('2027-03-10');
     await app.tap(/^Products/);
     await app.field('Find or add a product').fill('Foam');
-    await app.tap('Save step');
+    await app.tap('Done');
     await expect(app.page.getByRole('alert')).toHaveText(
       'Add or choose this product, or clear the field.',
     );

@@ -38,8 +38,11 @@ export function turnProblem(turn) {
   return turnLength(turn) > maximum ? `One round can last ${maximum} days at most.` : null;
 }
 
-/** The steps with the turn written into their overrides. Those that left it inherit again. */
-export function applyTurn(steps, turn) {
+/**
+ * The steps with the turn written into their overrides. A step that leaves it gets back the schedule
+ * that it had before or, with `keepsDays`, keeps the days that the turn gave it.
+ */
+export function applyTurn(steps, turn, { keepsDays } = {}) {
   const overrides = new Map();
   let offset = 0;
   for (const { stepId, days } of turn?.parts ?? []) {
@@ -52,9 +55,18 @@ export function applyTurn(steps, turn) {
     offset += days;
   }
   return steps.map((step) => {
+    const { scheduleOverride: own, scheduleBeforeTurn: before } = step;
     if (overrides.has(step.id)) {
-      return { ...step, takesTurns: true, scheduleOverride: overrides.get(step.id) };
+      const remembered = own && !isInTurn(step) && { scheduleBeforeTurn: own };
+      return { ...step, ...remembered, takesTurns: true, scheduleOverride: overrides.get(step.id) };
     }
-    return isInTurn(step) ? { ...step, takesTurns: false, scheduleOverride: null } : step;
+    if (!isInTurn(step)) return step;
+    const scheduleOverride = keepsDays ? own : (before ?? null);
+    return {
+      ...step,
+      ...(before && { scheduleBeforeTurn: null }),
+      takesTurns: false,
+      scheduleOverride,
+    };
   });
 }

@@ -65,6 +65,18 @@ test('a step that leaves the turn inherits again, and other overrides stay', () 
   expect(readTurn(steps)).toBeNull();
 });
 
+test('a Sunday step that joined a turn goes back to Sundays, or keeps its days from the turn', () => {
+  const sundays = { kind: 'weekdays', weekdays: [0] };
+  const steps = STEPS.map((step) =>
+    step.id === 'exfoliate' ? { ...step, scheduleOverride: sundays } : step,
+  );
+  const turned = applyTurn(applyTurn(steps, SKIN_CYCLING), SKIN_CYCLING);
+  const datesAfter = (options) =>
+    datesOfStep(planOf(applyTurn(turned, null, options)), 'exfoliate', ...march(1, 8));
+  expect(datesAfter()).toEqual(march(7));
+  expect(datesAfter({ keepsDays: true })).toEqual(march(1, 5));
+});
+
 test("a removed step's days become rest", () => {
   const steps = applyTurn(STEPS, SKIN_CYCLING).filter(({ id }) => id !== 'retinoid');
   expect(readTurn(steps).parts).toEqual([part('exfoliate'), part(null), part('recovery', 2)]);

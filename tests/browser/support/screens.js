@@ -102,7 +102,7 @@ export function screensOf(page) {
     async editStep(title, change) {
       await app.tap(`Edit ${title}`);
       await change();
-      await app.tap('Save step');
+      await app.tap('Done');
     },
 
     async setDates(start, end) {

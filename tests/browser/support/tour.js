@@ -66,7 +66,7 @@ export async function tour(world, app, look) {
     'turns',
     app.button('A day later'),
     'Use this day',
-    'Take turns',
+    /Take turns/,
     app.checkbox(/^Hydrating/),
     'Add rest days',
   );
@@ -84,7 +84,6 @@ export async function tour(world, app, look) {
     'share',
     app.button('Copy link'),
     'Back',
-    'Discard changes',
     'Back',
     'Discard changes',
     'Share',

@@ -14,6 +14,14 @@ import isEmpty from 'lodash/isEmpty.js';
 export const firstDayOf = (appliesFrom, today) =>
   ({ today, tomorrow: addDays(today, 1), start: THE_START })[appliesFrom] ?? appliesFrom;
 
+/** A draft's choice on a later day: "tomorrow" stays the day that it meant when it was chosen. */
+export function choiceAsOf(today, { appliesFrom, chosenOn = today }) {
+  const firstDay = firstDayOf(appliesFrom, chosenOn);
+  return (
+    ['today', 'tomorrow', 'start'].find((name) => firstDayOf(name, today) === firstDay) ?? firstDay
+  );
+}
+
 /** The stored steps that a draft removes or changes. A move, or one more product, is no change. */
 export const alteredSteps = ({ original, steps }) =>
   original.steps.filter((before) => {

@@ -11,8 +11,6 @@ import { LIMITS, tidyLine, tidyParagraphs, TOO_MANY_STEPS } from '@selfcare/reco
 import { hasErrors, recordErrors } from './errors.js';
 import { stepTitlesIn } from './pastedSteps.js';
 
-export const DEFAULT_REMINDER_TIME = { morning: '08:00', afternoon: '13:00', evening: '21:00' };
-
 export const newSchedule = (kind, anchorDate) => ({ kind, ...KINDS[kind].defaults, anchorDate });
 
 /** The fields that give the `placed` pattern another length, and the first day that suits them. */
@@ -40,19 +38,51 @@ export const newRoutine = (id, today) => ({
   startDate: today,
 });
 
-export const tidyRoutine = (routine) => ({ ...routine, name: tidyLine(routine.name) });
+const tidyRoutine = (routine) => ({ ...routine, name: tidyLine(routine.name) });
 
-export const tidyStep = (step) => ({
+const tidyStep = (step) => ({
   ...step,
   title: tidyLine(step.title),
   note: tidyParagraphs(step.note ?? '') || null,
 });
 
-export const routineErrors = (routine) => recordErrors('routine', tidyRoutine(routine));
+/** What a draft's step is called, even while its title is cleared. */
+export const titleOf = ({ title }) => tidyLine(title) || 'Step with no title';
 
-export function stepErrors(routineId, step) {
-  const { productIds, ...record } = tidyStep(step);
-  return recordErrors('step', { position: 0, ...record, routineId });
+// A value for each field that says nothing of when a routine or a step is due.
+const UNTIMED = {
+  routine: { name: 'Any', reminderEnabled: false, reminderTime: null },
+  step: { title: 'Any', note: null },
+};
+
+/** What is wrong with a record's schedule, dates or cycle, even while its name is wrong too. */
+const timingErrors = (type, record) => recordErrors(type, { ...record, ...UNTIMED[type] });
+
+const allErrors = (type, record) => ({
+  ...timingErrors(type, record),
+  ...recordErrors(type, record),
+});
+
+const stepRecord = (routineId, { productIds, ...step }) => ({ position: 0, ...step, routineId });
+
+export const routineErrors = (routine) => allErrors('routine', tidyRoutine(routine));
+
+export const stepErrors = (routineId, step) =>
+  allErrors('step', stepRecord(routineId, tidyStep(step)));
+
+/** Whether the planner can be asked about a routine, and about its `step` if one is given. */
+export const canBePlanned = (routine, step) =>
+  !hasErrors(timingErrors('routine', routine)) &&
+  !(step && hasErrors(timingErrors('step', stepRecord(routine.id, step))));
+
+/** The draft as it is saved. A step whose text was not edited stays exactly as it is stored. */
+export function tidyDraft(draft) {
+  const isAsStored = ({ id, title, note }) =>
+    draft.original.steps.some(
+      (each) => each.id === id && each.title === title && each.note === note,
+    );
+  const steps = draft.steps.map((step) => (isAsStored(step) ? step : tidyStep(step)));
+  return { ...draft, routine: tidyRoutine(draft.routine), steps };
 }
 
 export const isDraftValid = ({ routine, steps }) =>
@@ -64,6 +94,15 @@ export function withTypedSteps(steps, text, newId) {
   const titles = stepTitlesIn(text);
   if (steps.length + titles.length > LIMITS.stepsPerRoutine) return { error: TOO_MANY_STEPS };
   return { steps: [...steps, ...titles.map((title) => ({ id: newId(), title, productIds: [] }))] };
+}
+
+/** The steps without one. None is left taking its place, or taking turns alone. */
+export function withoutStep(steps, id) {
+  const kept = steps
+    .filter((step) => step.id !== id)
+    .map((step) => (step.insteadOf === id ? { ...step, insteadOf: null } : step));
+  const endsTurn = steps.filter(isInTurn).length === 2 && kept.filter(isInTurn).length === 1;
+  return endsTurn ? applyTurn(kept, null, { keepsDays: true }) : kept;
 }
 
 export function moved(items, from, to) {

@@ -2,11 +2,13 @@ import { randomUUID as newId } from 'node:crypto';
 import { readTurn } from '@selfcare/planner';
 import { EXAMPLES, fromExample } from '../../src/forms/examples.js';
 import {
+  canBePlanned,
   firstDayFor,
   isDraftValid,
   keepingPlace,
   newRoutine,
   newSchedule,
+  withoutStep,
   withStart,
 } from '../../src/forms/routineForm.js';
 import { march } from '../store/support/person.js';
@@ -80,5 +82,31 @@ describe('a pattern that gets another length', () => {
     ['keeps its first day while the length is half typed', null, march(10), pill.anchorDate],
   ])('%s', (_, intervalDays, today, anchorDate) => {
     expect(keepingPlace(pill, { intervalDays }, today)).toEqual({ intervalDays, anchorDate });
+  });
+});
+
+test('a half-typed pattern is not previewed, even while the name is still empty', () => {
+  const defaultSchedule = { kind: 'everyNDays', daysOn: 21, intervalDays: null, anchorDate: TODAY };
+  const routine = newRoutine(newId(), TODAY);
+  expect(canBePlanned(routine)).toBe(true);
+  expect(canBePlanned({ ...routine, defaultSchedule })).toBe(false);
+  expect(canBePlanned(routine, { id: newId(), title: '', scheduleOverride: defaultSchedule })).toBe(
+    false,
+  );
+});
+
+describe('removing a step', () => {
+  test('leaves the last of a turn with its days, as a schedule of its own', () => {
+    const { steps } = skinCycling();
+    const two = withoutStep(steps, steps[1].id);
+    expect(readTurn(two).parts.filter(({ stepId }) => stepId)).toHaveLength(2);
+    const one = withoutStep(two, steps[2].id);
+    expect(readTurn(one)).toBeNull();
+    expect(one[1].scheduleOverride).toEqual(steps[3].scheduleOverride);
+  });
+
+  test('leaves no step taking its place', () => {
+    const steps = [{ id: 'a' }, { id: 'b', insteadOf: 'a' }, { id: 'c', insteadOf: 'b' }];
+    expect(withoutStep(steps, 'a').map(({ insteadOf }) => insteadOf)).toEqual([null, 'b']);
   });
 });

@@ -33,7 +33,7 @@ test('a step with its own weekdays shows only on those, and is checked with a ha
   await tap('Chosen days', 'radio');
   await tap(MONDAY.long, 'checkbox');
   await tap(THURSDAY.long, 'checkbox');
-  await tap('Save step');
+  await tap('Done');
   await saveAndReturnToToday();
 
   await showToday(2);

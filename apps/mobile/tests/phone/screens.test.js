@@ -14,7 +14,7 @@ const SCREENS = [
   ['RoutineDetail', 'No such routine', 'routines/gone'],
   ['RoutineEditor', 'Edit routine', 'edit/routine/:routine'],
   ['StepEditor', 'Edit step', 'edit/routine/:routine', 'Edit Apply'],
-  ['Turns', 'Take turns', 'edit/routine/:routine', 'Take turns'],
+  ['Turns', 'Take turns', 'edit/routine/:routine', /Take turns/],
   ['RoutineOrder', 'Order of routines', 'edit/order'],
   ['ShareRoutine', 'Share routine', 'routines/:routine/share'],
   ['SharePreview', 'Wind down', 's/:share'],

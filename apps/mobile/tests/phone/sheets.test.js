@@ -29,6 +29,7 @@ const SHEETS = [
   ['CycleRows', 'Your last period', [visit('settings/cycle'), /Last period start/]],
   ['CycleScreen', 'Erase your cycle data?', [visit('settings/cycle'), 'Erase cycle data']],
   ['DeleteAccountSheet', 'Delete your account?', [visit('settings'), /Delete account/]],
+  ['DragHandle', 'Apply', [visit('edit/routine/:routine'), 'Move Apply']],
   [
     'EarlierPeriodSheet',
     'Earlier period',
@@ -46,6 +47,11 @@ const SHEETS = [
     [rejectedChange, visit('settings/set-aside'), 'Discard them'],
   ],
   ['RoutineRow', 'Skincare', [visit('routines'), 'Actions for Skincare']],
+  [
+    'TurnForm',
+    'Which days, without the turn?',
+    [visit('edit/routine'), /Skin cycling/, /Change the turn/, 'Stop taking turns'],
+  ],
   ['useLeaveGuard', 'Discard your changes?', ['New routine', () => type('Name', 'Glow'), 'Back']],
   ['useDeletion', 'Delete “Skincare”?', [visit('routines/:routine'), 'Delete']],
   [

@@ -1,4 +1,7 @@
+import { changeDraftRoutine } from '../../src/store/edits/changeDraft.js';
 import { openDraft } from '../../src/store/edits/openDraft.js';
+import { selectAppliesFrom } from '../../src/store/selectors/draft.js';
+import { readClock } from '../../src/store/slices/clock.js';
 import { draftChanged } from '../../src/store/slices/draft.js';
 import { aloneDevice } from './support/aloneDevice.js';
 import { addRoutine, march } from './support/person.js';
@@ -6,22 +9,82 @@ import { addRoutine, march } from './support/person.js';
 let device;
 const routine = () => device.state().draft.routine;
 const open = (routineId) => device.dispatch(openDraft(routineId, { resumesNew: true }));
-const change = (fields) => device.dispatch(draftChanged({ routine: { ...routine(), ...fields } }));
+const change = (fields) => device.dispatch(changeDraftRoutine(fields));
 
 beforeEach(async () => (device = await aloneDevice()));
 
-test.each([
-  ['starts on the day that it is continued', {}, [march(6), march(9)]],
-  ['keeps a start that was chosen', { startDate: march(3) }, [march(3), march(3)]],
-])('a new routine that was left %s', async (_, fields, starts) => {
+test('a new routine that is continued days later has its dates as they were left', async () => {
   open();
-  change({ name: 'Left', ...fields });
-  for (const [i, day] of [6, 9].entries()) {
+  change({ name: 'Left' });
+  device.goTo(6);
+  await device.restart();
+  open();
+  expect(routine()).toMatchObject({
+    name: 'Left',
+    startDate: march(1),
+    defaultSchedule: { anchorDate: march(1) },
+  });
+});
+
+test('"from tomorrow" keeps meaning the day that it meant', () => {
+  open(addRoutine(device, ['A']).id);
+  device.dispatch(draftChanged({ appliesFrom: 'tomorrow', chosenOn: march(1) }));
+  const choices = [1, 2, 3].map((day) => {
     device.goTo(day);
-    await device.restart();
+    device.dispatch(readClock());
+    return device.select(selectAppliesFrom, device.state().draft);
+  });
+  expect(choices).toEqual(['tomorrow', 'today', march(2)]);
+});
+
+describe('fields that the person has not touched', () => {
+  const after = (...changes) => {
+    changes.forEach(change);
+    const { category, timeSlot, reminderTime } = routine();
+    return [category, timeSlot, reminderTime];
+  };
+  const reminder = { reminderEnabled: true };
+
+  test.each([
+    [
+      [{ name: 'Evening vitamins' }, reminder],
+      ['supplements', 'evening', '21:00'],
+    ],
+    [
+      [reminder, { timeSlot: 'evening' }],
+      ['skincare', 'evening', '21:00'],
+    ],
+    [
+      [reminder, { reminderTime: '20:15' }],
+      ['skincare', 'evening', '20:15'],
+    ],
+    [
+      [{ name: 'Vitamin C' }, { name: 'Vitamin C serum' }],
+      ['skincare', 'morning', null],
+    ],
+    [[{ name: 'PM meds' }], ['medications', 'evening', null]],
+    [
+      [{ name: 'Run' }, { name: 'Runny nose' }],
+      ['skincare', 'morning', null],
+    ],
+    [
+      [{ category: 'skincare', timeSlot: 'morning' }, { name: 'Night pills' }],
+      ['skincare', 'morning', null],
+    ],
+    [
+      [reminder, { reminderTime: '08:00' }, { timeSlot: 'evening' }],
+      ['skincare', 'evening', '08:00'],
+    ],
+  ])('follow the others in a new routine: %j', (changes, expected) => {
     open();
-    expect(routine()).toMatchObject({ name: 'Left', startDate: starts[i] });
-  }
+    expect(after(...changes)).toEqual(expected);
+  });
+
+  test('stay in a saved routine, except for a reminder that it never had', () => {
+    open(addRoutine(device, ['A']).id);
+    expect(after({ name: 'Night pills' }, reminder)).toEqual(['skincare', 'morning', '08:00']);
+    expect(after({ timeSlot: 'afternoon' })).toEqual(['skincare', 'afternoon', '13:00']);
+  });
 });
 
 test('a draft outlasts another being opened over it', () => {

@@ -35,6 +35,8 @@ export const step = {
     scheduleOverride: optional(schedule),
     timeSlotOverride: optional(choice('Time of day', TIME_SLOTS)),
     takesTurns: flag('takesTurns'),
+    // While it takes turns: its own schedule from before, which it can go back to.
+    scheduleBeforeTurn: optional(schedule),
     // The step of its routine whose place it takes, on the days that list it.
     insteadOf: optional(uuid('insteadOf')),
     ...bounds,

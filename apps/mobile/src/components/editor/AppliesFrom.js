@@ -31,7 +31,7 @@ export function AppliesFrom({ draft }) {
   }
 
   function choose(chosen) {
-    dispatch(draftChanged({ appliesFrom: chosen }));
+    dispatch(draftChanged({ appliesFrom: chosen, chosenOn: today }));
     setIsChoosing(false);
   }
 

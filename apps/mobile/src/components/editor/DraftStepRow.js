@@ -1,7 +1,7 @@
 import { whyNeverDue } from '@selfcare/planner';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
-import { stepErrors } from '../../forms/routineForm';
+import { stepErrors, titleOf } from '../../forms/routineForm';
 import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
 import { describeStep, NEVER_DUE } from '../../text/schedules';
 import { ErrorText } from '../common/Field';
@@ -18,8 +18,8 @@ export const DraftStepRow = memo(function DraftStepRow({ routineId, timing, step
   const never = isDescribed && whyNeverDue({ routine: timing, step, cycleSettings }, today);
   return (
     <Stack gap="none">
-      <Tappable label={`Edit ${step.title}`} onPress={() => onOpen(step.id)}>
-        <Text variant="strong">{step.title}</Text>
+      <Tappable label={`Edit ${titleOf(step)}`} onPress={() => onOpen(step.id)}>
+        <Text variant="strong">{titleOf(step)}</Text>
         {isDescribed && <Hint>{describeStep(timing, step, today)}</Hint>}
         {never && (
           <Text variant="label" tone="accentText">

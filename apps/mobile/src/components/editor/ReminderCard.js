@@ -1,5 +1,5 @@
 import { effectiveSlot } from '@selfcare/planner';
-import { DEFAULT_REMINDER_TIME } from '../../forms/routineForm';
+import { DEFAULT_REMINDER_TIME } from '../../forms/suggestions';
 import { useReminderPermission } from '../../hooks/useReminderPermission';
 import { useServices } from '../../hooks/useServices';
 import { ReminderObstacle } from '../account/ReminderObstacle';
@@ -15,8 +15,9 @@ export function ReminderCard({ routine, steps, error, onChange }) {
   const hasOtherSlots = steps.some((step) => effectiveSlot(routine, step) !== routine.timeSlot);
 
   function toggle(reminderEnabled) {
-    const kept = error ? null : routine.reminderTime;
-    onChange({ reminderEnabled, reminderTime: kept ?? DEFAULT_REMINDER_TIME[routine.timeSlot] });
+    // A half-typed time must not stay behind, out of sight.
+    const mended = error && { reminderTime: DEFAULT_REMINDER_TIME[routine.timeSlot] };
+    onChange({ reminderEnabled, ...mended });
     if (reminderEnabled) request();
   }
 

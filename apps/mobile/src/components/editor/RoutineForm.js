@@ -3,22 +3,23 @@ import { whyNeverDue } from '@selfcare/planner';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { isWaitingCopy } from '../../forms/copies';
-import { errorsWithin, hasErrors } from '../../forms/errors';
+import { errorsWithin } from '../../forms/errors';
 import { fromExample } from '../../forms/examples';
 import {
+  canBePlanned,
   datesMovedAlong,
   firstDayFor,
   isDraftValid,
   routineErrors,
-  tidyRoutine,
+  tidyDraft,
   withStart,
   withTypedSteps,
 } from '../../forms/routineForm';
 import { useEdit } from '../../hooks/useEdit';
-import { useKeptState } from '../../hooks/useKeptState';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRhythmQuestion } from '../../hooks/useRhythmQuestion';
 import { useServices } from '../../hooks/useServices';
+import { changeDraft, changeDraftRoutine } from '../../store/edits/changeDraft';
 import { restoreRoutine, saveRoutine } from '../../store/edits/routines';
 import { isDraftEdited } from '../../store/selectors/draft';
 import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
@@ -39,12 +40,13 @@ import { SchedulePicker } from '../schedule/SchedulePicker';
 import { SchedulePreview } from '../schedule/SchedulePreview';
 import { AppliesFrom } from './AppliesFrom';
 import { ExamplePicker } from './ExamplePicker';
+import { LeftDraftNotice } from './LeftDraftNotice';
 import { PhasesCard } from './PhasesCard';
 import { ReminderCard } from './ReminderCard';
 import { StepsCard } from './StepsCard';
 
 export function RoutineForm({ draft }) {
-  const { routine, steps, isNew } = draft;
+  const { routine, steps, isNew, entry = '' } = draft;
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const edit = useEdit();
@@ -52,28 +54,33 @@ export function RoutineForm({ draft }) {
   const { newId } = useServices();
   const today = useSelector(selectToday);
   const cycleSettings = useSelector(selectCycleSettings);
-  const [entry, setEntry] = useKeptState('entry', { text: '' });
+  const [entryError, setEntryError] = useState(null);
   const [failedSaves, setFailedSaves] = useState(0);
-  const leave = useLeaveGuard(isDraftEdited(draft) || entry.text.trim() !== '');
+  const leave = useLeaveGuard(isDraftEdited(draft));
 
   const errors = routineErrors(routine);
-  const { name: nameError, reminderTime: reminderError, ...timingErrors } = errors;
-  const isTimingValid = !hasErrors(timingErrors);
+  const isTimingValid = canBePlanned(routine);
   const movedAlong = datesMovedAlong(draft);
   const isDeleted = useSelector((state) => !isNew && !selectLive(state, 'routine', routine));
   const firstDay = firstDayFor(draft, today);
-  const change = (fields) => dispatch(draftChanged({ routine: { ...routine, ...fields } }));
+  const change = (fields) => dispatch(changeDraftRoutine(fields));
+
+  function typeStep(text) {
+    setEntryError(null);
+    dispatch(draftChanged({ entry: text }));
+  }
 
   function addSteps(text) {
     const typed = withTypedSteps(steps, text, newId);
-    setEntry(typed.error ? { text, error: typed.error } : { text: '' });
-    if (typed.steps) dispatch(draftChanged({ steps: typed.steps }));
+    setEntryError(typed.error);
+    dispatch(draftChanged(typed.error ? { entry: text } : { entry: '', steps: typed.steps }));
     return typed.steps;
   }
 
   function save() {
-    const edited = { ...draft, routine: tidyRoutine(routine), steps: addSteps(entry.text) };
-    if (!edited.steps || !isDraftValid(edited)) return setFailedSaves(failedSaves + 1);
+    const allSteps = addSteps(entry);
+    const edited = allSteps && tidyDraft({ ...draft, steps: allSteps });
+    if (!edited || !isDraftValid(edited)) return setFailedSaves(failedSaves + 1);
     withRhythm(edited, (rhythm) => {
       if (isDeleted && !edit(restoreRoutine(routine.id))) return;
       if (!edit(saveRoutine({ ...edited, ...rhythm }))) return;
@@ -93,18 +100,24 @@ export function RoutineForm({ draft }) {
         </>
       }
     >
+      {draft.wasLeft && <LeftDraftNotice isStored={!isNew && !isDeleted} />}
       <Card>
         <TextField
           label="Name"
           placeholder="Evening skincare"
           value={routine.name}
-          error={(failedSaves > 0 || routine.name.trim() !== '') && nameError}
+          error={(failedSaves > 0 || routine.name.trim() !== '') && errors.name}
           onChange={(name) => change({ name })}
         />
         {isNew && steps.length === 0 && (
           <ExamplePicker
             onPick={(example) =>
-              dispatch(draftChanged(fromExample(example, routine, { firstDay, newId })))
+              dispatch(
+                changeDraft(
+                  fromExample(example, routine, { firstDay, newId }),
+                  Object.keys(example.routine),
+                ),
+              )
             }
           />
         )}
@@ -117,7 +130,7 @@ export function RoutineForm({ draft }) {
         routine={routine}
         steps={steps}
         isTimingValid={isTimingValid}
-        entry={{ ...entry, change: (text) => setEntry({ text }), add: addSteps }}
+        entry={{ text: entry, error: entryError, change: typeStep, add: addSteps }}
       />
 
       <SectionTitle icon="repeat-outline" title="Schedule" />
@@ -164,7 +177,7 @@ export function RoutineForm({ draft }) {
 
       <SectionTitle icon="options-outline" title="Options" />
 
-      <ReminderCard routine={routine} steps={steps} error={reminderError} onChange={change} />
+      <ReminderCard routine={routine} steps={steps} error={errors.reminderTime} onChange={change} />
       <Card>
         <SwitchRow
           label="Active"

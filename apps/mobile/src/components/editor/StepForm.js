@@ -1,17 +1,16 @@
-import { changedFields } from '@selfcare/records';
-import isEmpty from 'lodash/isEmpty';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { errorsWithin, hasErrors } from '../../forms/errors';
 import {
+  canBePlanned,
   firstDayFor,
-  routineErrors,
   stepErrors,
-  tidyStep,
+  withoutStep,
   withStepStart,
 } from '../../forms/routineForm';
 import { useKeptState } from '../../hooks/useKeptState';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { changeDraftStep } from '../../store/edits/changeDraft';
 import { selectToday } from '../../store/selectors/plan';
 import { draftChanged } from '../../store/slices/draft';
 import { SLOT, SLOT_OPTIONS } from '../../text/labels';
@@ -27,43 +26,38 @@ import { StepScheduleCard } from './StepScheduleCard';
 
 const SLOTS = [{ value: null, label: 'Same as routine' }, ...SLOT_OPTIONS];
 
-/** Edits one step of the draft. It reaches the store when the routine is saved. */
-export function StepForm({ draft, opened }) {
+/** Edits one step of the draft. Each change goes into the draft at once. */
+export function StepForm({ draft, step }) {
   const { routine, steps } = draft;
   const dispatch = useDispatch();
   const today = useSelector(selectToday);
-  const [step, setStep] = useKeptState('step', opened);
   const [failedSaves, setFailedSaves] = useState(0);
   const [productQuery, setProductQuery] = useKeptState('productQuery', '');
   const hasTypedProduct = productQuery.trim() !== '';
-  const leave = useLeaveGuard(!isEmpty(changedFields(opened, step)) || hasTypedProduct);
+  const leave = useLeaveGuard(hasTypedProduct);
 
   const errors = stepErrors(routine.id, step);
-  const { title, note, ...ownTimingErrors } = errors;
-  const { name, reminderTime, ...routineTimingErrors } = routineErrors(routine);
-  const change = (fields) => setStep({ ...step, ...fields });
+  const change = (fields) => dispatch(changeDraftStep(step.id, fields));
 
-  function finish(edited) {
-    dispatch(draftChanged({ steps: edited }));
+  const finish = () =>
+    hasErrors(errors) || hasTypedProduct ? setFailedSaves(failedSaves + 1) : leave();
+
+  function remove() {
+    dispatch(draftChanged({ steps: withoutStep(steps, step.id) }));
     leave();
-  }
-
-  function save() {
-    if (hasErrors(errors) || hasTypedProduct) return setFailedSaves(failedSaves + 1);
-    finish(steps.map((each) => (each.id === step.id ? tidyStep(step) : each)));
   }
 
   return (
     <Screen
       title="Edit step"
       failedSaves={failedSaves}
-      footer={<Button label="Save step" onPress={save} />}
+      footer={<Button label="Done" onPress={finish} />}
     >
       <Card>
         <TextField
           label="Title"
           value={step.title}
-          error={title}
+          error={errors.title}
           onChange={(text) => change({ title: text })}
         />
       </Card>
@@ -73,7 +67,7 @@ export function StepForm({ draft, opened }) {
         step={step}
         saved={draft.original.steps.find(({ id }) => id === step.id)?.scheduleOverride}
         errors={errorsWithin(errors, 'scheduleOverride')}
-        hasPreview={!hasErrors({ ...ownTimingErrors, ...routineTimingErrors })}
+        hasPreview={canBePlanned(routine, step)}
         firstDay={firstDayFor({ ...draft, step }, today)}
         onChange={(scheduleOverride) => change({ scheduleOverride })}
       />
@@ -81,7 +75,7 @@ export function StepForm({ draft, opened }) {
         record={step}
         errors={errors}
         unbounded="Runs as long as the routine does"
-        onStart={(startDate) => setStep(withStepStart(draft, step, startDate, today))}
+        onStart={(startDate) => change(withStepStart(draft, step, startDate, today))}
         onEnd={(endDate) => change({ endDate })}
       />
       <FoldedCard
@@ -109,15 +103,11 @@ export function StepForm({ draft, opened }) {
           label="Note"
           paragraphs
           value={step.note}
-          error={note}
+          error={errors.note}
           onChange={(text) => change({ note: text })}
         />
       </Card>
-      <Button
-        label="Remove step"
-        tone="danger"
-        onPress={() => finish(steps.filter(({ id }) => id !== step.id))}
-      />
+      <Button label="Remove step" tone="danger" onPress={remove} />
     </Screen>
   );
 }

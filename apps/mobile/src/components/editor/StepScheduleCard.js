@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { isInTurn } from '@selfcare/planner';
 import { useState } from 'react';
+import { Button } from '../common/Button';
 import { Card, Divider } from '../common/Card';
 import { Choice } from '../common/Chips';
 import { Hint } from '../common/Text';
@@ -12,6 +14,7 @@ const SOURCES = [
 ];
 
 export function StepScheduleCard({ routine, step, hasPreview, onChange, ...picker }) {
+  const navigation = useNavigation();
   const { scheduleOverride } = step;
   const [lastOwn, setLastOwn] = useState(routine.defaultSchedule);
 
@@ -23,10 +26,14 @@ export function StepScheduleCard({ routine, step, hasPreview, onChange, ...picke
   return (
     <Card>
       {isInTurn(step) ? (
-        <Hint>
-          This step takes turns with others. To change its days, or take it out, choose Change the
-          turn in the routine.
-        </Hint>
+        <>
+          <Hint>This step takes turns, so the turn sets its days.</Hint>
+          <Button
+            label="Change the turn"
+            tone="outline"
+            onPress={() => navigation.navigate('Turns')}
+          />
+        </>
       ) : (
         <>
           <Choice

@@ -10,13 +10,15 @@ import {
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { hasErrors } from '../../forms/errors';
-import { firstDayFor, routineErrors } from '../../forms/routineForm';
+import { canBePlanned, firstDayFor, titleOf } from '../../forms/routineForm';
 import { turnErrors, withMembers, withParts } from '../../forms/turnForm';
+import { useDialog } from '../../hooks/useDialog';
 import { useKeptState } from '../../hooks/useKeptState';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
 import { draftChanged } from '../../store/slices/draft';
 import { relativeDate } from '../../text/dates';
+import { describeSchedule } from '../../text/schedules';
 import { capitalized, plural } from '../../text/words';
 import { Button } from '../common/Button';
 import { Callout, Card, SectionTitle } from '../common/Card';
@@ -50,9 +52,23 @@ function TurnPreview({ routine, steps, turn }) {
   );
 }
 
+function leavingQuestion(leaving) {
+  const earlierDays = ({ scheduleBeforeTurn: before, ...step }) =>
+    `${titleOf(step)}: ${before ? describeSchedule(before) : 'Same as routine'}`;
+  return {
+    title: 'Which days, without the turn?',
+    message: ['Before the turn:', ...leaving.map(earlierDays)].join('\n'),
+    options: [
+      { label: 'Go back to those days', keepsDays: false },
+      { label: 'Keep the days from the turn', keepsDays: true },
+    ],
+  };
+}
+
 export function TurnForm({ draft }) {
   const { routine, steps } = draft;
   const dispatch = useDispatch();
+  const ask = useDialog();
   const today = useSelector(selectToday);
   const [opened] = useState(
     () => readTurn(steps) ?? { startDate: firstDayFor(draft, today), parts: [] },
@@ -63,8 +79,8 @@ export function TurnForm({ draft }) {
   const leave = useLeaveGuard(turn !== opened);
 
   const errors = turnErrors(turn);
-  const { startDate, endDate } = routineErrors(routine);
   const memberIds = turn.parts.map(({ stepId }) => stepId).filter(Boolean);
+  const members = steps.filter(({ id }) => memberIds.includes(id));
   const isRunning = draft.original.steps.some(isInTurn);
   const setParts = (parts) =>
     setTurn(isRunning ? withParts(placed, parts, today) : { ...turn, parts });
@@ -77,8 +93,12 @@ export function TurnForm({ draft }) {
 
   const shift = (days) => place(addDays(turn.startDate, days));
 
-  function finish(chosen) {
-    dispatch(draftChanged({ steps: applyTurn(steps, chosen) }));
+  async function finish(chosen) {
+    const staying = chosen?.parts.map(({ stepId }) => stepId) ?? [];
+    const leaving = steps.filter((step) => isInTurn(step) && !staying.includes(step.id));
+    const answer = leaving.length > 0 ? await ask(leavingQuestion(leaving)) : {};
+    if (!answer) return;
+    dispatch(draftChanged({ steps: applyTurn(steps, chosen, answer) }));
     leave();
   }
 
@@ -100,7 +120,7 @@ export function TurnForm({ draft }) {
             label="Steps that take turns"
             multiple
             layout="natural"
-            options={steps.map(({ id, title }) => ({ value: id, label: title }))}
+            options={steps.map((step) => ({ value: step.id, label: titleOf(step) }))}
             value={memberIds}
             onChange={(ids) => setParts(withMembers(turn, ids).parts)}
           />
@@ -120,7 +140,7 @@ export function TurnForm({ draft }) {
           <TurnParts
             parts={turn.parts}
             errors={errors}
-            titleOf={(id) => steps.find((step) => step.id === id).title}
+            titleOf={(id) => titleOf(steps.find((step) => step.id === id))}
             onChange={setParts}
           />
           <Card>
@@ -146,7 +166,7 @@ export function TurnForm({ draft }) {
                 onPress={() => shift(1)}
               />
             </Row>
-            {!hasErrors(errors) && !startDate && !endDate && (
+            {!hasErrors(errors) && members.every((step) => canBePlanned(routine, step)) && (
               <TurnPreview routine={routine} steps={steps} turn={turn} />
             )}
           </Card>

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { tidyLine } from '@selfcare/records';
 import { useDispatch, useSelector } from 'react-redux';
 import { useGate } from '../../hooks/useGate';
-import { draftDiscarded } from '../../store/slices/draft';
+import { useNotice } from '../../hooks/useNotice';
+import { discardLeftDraft } from '../../store/edits/openDraft';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Row } from '../common/Stack';
@@ -12,6 +13,7 @@ import { Text } from '../common/Text';
 export function LeftDrafts() {
   const navigation = useNavigation();
   const dispatch = useDispatch();
+  const notify = useNotice();
   const gate = useGate();
   const drafts = useSelector((state) => state.leftDrafts);
   return Object.values(drafts).map(({ routine: { id, name } }) => (
@@ -29,7 +31,7 @@ export function LeftDrafts() {
           grow
           label="Discard them"
           tone="plain"
-          onPress={() => dispatch(draftDiscarded(id))}
+          onPress={() => notify('Discarded your changes', dispatch(discardLeftDraft(id)))}
         />
       </Row>
     </Card>

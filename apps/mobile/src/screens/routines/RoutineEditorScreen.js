@@ -9,6 +9,7 @@ export function RoutineEditorScreen({ route }) {
   const id = route.params?.routineId;
   const draft = useOwnDraft(id);
   const isMissing = useSelector((state) => Boolean(id) && !selectLive(state, 'routine', { id }));
-  if (draft) return <RoutineForm draft={draft} />;
+  // The form starts afresh when a draft that was left gives way to the saved routine.
+  if (draft) return <RoutineForm key={draft.wasLeft} draft={draft} />;
   return isMissing ? <Missing what="routine" /> : <Page />;
 }

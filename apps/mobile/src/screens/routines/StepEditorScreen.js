@@ -6,6 +6,9 @@ import { useSharedDraft } from '../../hooks/useDraft';
 export function StepEditorScreen({ route }) {
   const { stepId } = route.params;
   const draft = useSharedDraft();
-  const [step] = useState(() => draft?.steps.find(({ id }) => id === stepId));
-  return draft && step ? <StepForm draft={draft} opened={step} /> : <Missing what="step" />;
+  const current = draft?.steps.find(({ id }) => id === stepId);
+  // A removed step stays on its screen while that slides away.
+  const [opened] = useState(current);
+  const step = current ?? opened;
+  return draft && step ? <StepForm draft={draft} step={step} /> : <Missing what="step" />;
 }

@@ -1,28 +1,30 @@
-import { newRoutine, withStart } from '../../forms/routineForm.js';
+import { newRoutine } from '../../forms/routineForm.js';
 import { selectIsLocked } from '../selectors/account.js';
 import { isDraftEdited } from '../selectors/draft.js';
 import { selectToday } from '../selectors/plan.js';
 import { selectWholeRoutine } from '../selectors/records.js';
-import { draftClosed, draftOpened } from '../slices/draft.js';
+import { draftClosed, draftDiscarded, draftOpened } from '../slices/draft.js';
 import { draftLeft } from '../slices/leftDrafts.js';
 
 export const isDraftOf = (draft, routineId) =>
   Boolean(draft) && (routineId ? draft.routine.id === routineId : draft.isNew);
 
+/** The fields that follow the others when a draft opens: see forms/suggestions.js. */
+const untouchedIn = ({ routine, isNew }) => [
+  ...(isNew ? ['category', 'timeSlot'] : []),
+  ...(routine.reminderTime ? [] : ['reminderTime']),
+];
+
 /** A draft that was cut short comes first. */
 function draftFor(state, { routineId, resumesNew, newId }) {
-  if (routineId) return state.leftDrafts[routineId] ?? selectWholeRoutine(state, routineId);
-  const left = resumesNew && Object.values(state.leftDrafts).findLast(({ isNew }) => isNew);
-  return left || { routine: newRoutine(newId(), selectToday(state)), steps: [], isNew: true };
-}
-
-/** A new routine that was left on an earlier day starts today, unless its start was chosen. */
-function asOf(today, draft) {
-  const { original = draft, routine, isNew } = draft;
-  const hasOwnStart = routine.startDate !== original.routine.startDate;
-  if (!isNew || hasOwnStart || routine.startDate === today) return draft;
-  const restarted = { ...original, routine: { ...original.routine, startDate: today } };
-  return { ...draft, ...withStart(draft, today), original: restarted };
+  const left = routineId
+    ? state.leftDrafts[routineId]
+    : resumesNew && Object.values(state.leftDrafts).findLast(({ isNew }) => isNew);
+  if (left) return { ...left, wasLeft: true };
+  const fresh = routineId
+    ? selectWholeRoutine(state, routineId)
+    : { routine: newRoutine(newId(), selectToday(state)), steps: [], isNew: true };
+  return fresh && { ...fresh, untouched: untouchedIn(fresh) };
 }
 
 /**
@@ -36,5 +38,19 @@ export const openDraft =
     if (isDraftOf(state.draft, routineId)) return dispatch(draftOpened(state.draft));
     if (state.draft && isDraftEdited(state.draft)) dispatch(draftLeft(state.draft));
     const draft = !selectIsLocked(state) && draftFor(state, { routineId, resumesNew, newId });
-    dispatch(draft ? draftOpened(asOf(selectToday(state), draft)) : draftClosed());
+    dispatch(draft ? draftOpened(draft) : draftClosed());
   };
+
+/** Discards a draft that was cut short, and returns the action that brings it back. */
+export const discardLeftDraft = (routineId) => (dispatch, getState) => {
+  const left = getState().leftDrafts[routineId];
+  dispatch(draftDiscarded(routineId));
+  return draftLeft(left);
+};
+
+/** Puts the routine as it is saved in place of the open draft, and returns the action that undoes it. */
+export const restartDraft = () => (dispatch, getState) => {
+  const { draft } = getState();
+  dispatch(draftOpened(draftFor(getState(), { routineId: draft.routine.id })));
+  return draftOpened(draft);
+};

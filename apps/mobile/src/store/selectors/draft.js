@@ -1,13 +1,17 @@
 import { wallClockAt } from '@selfcare/planner';
 import { changedFields } from '@selfcare/records';
 import isEmpty from 'lodash/isEmpty.js';
-import { alteredSteps, firstDayOf } from '../../forms/appliesFrom.js';
+import { alteredSteps, choiceAsOf, firstDayOf } from '../../forms/appliesFrom.js';
 import { isWaitingCopy } from '../../forms/copies.js';
 import { selectLive } from './records.js';
 
-export const isDraftEdited = ({ original, routine, steps }) =>
-  !isEmpty(changedFields(original.routine, routine)) ||
-  !isEmpty(changedFields(original, { steps }));
+const isChanged = (before, after) => !isEmpty(changedFields(before, after));
+
+export const isDraftEdited = ({ original, routine, steps, entry = '' }) =>
+  entry.trim() !== '' ||
+  isChanged(original.routine, routine) ||
+  steps.length !== original.steps.length ||
+  steps.some((step, index) => isChanged(original.steps[index], step));
 
 /** A step that the draft changes or removes although it is checked today, if there is one. */
 export const selectAlteredCheckedStep = (state, draft) =>
@@ -19,7 +23,7 @@ export const selectAlteredCheckedStep = (state, draft) =>
 export function selectAppliesFrom(state, draft) {
   const { routine } = draft.original;
   if (isWaitingCopy(routine)) return 'start';
-  if (draft.appliesFrom) return draft.appliesFrom;
+  if (draft.appliesFrom) return choiceAsOf(state.clock.date, draft);
   if (selectAlteredCheckedStep(state, draft)) return 'tomorrow';
   const { date: today, timeZone } = state.clock;
   const madeOn = routine.createdAt && wallClockAt(Date.parse(routine.createdAt), timeZone).date;

@@ -3,7 +3,12 @@ import { createSlice } from '@reduxjs/toolkit';
 /**
  * The routine being edited, shared by the editor's screens: `{ original, routine, steps }`, where
  * each step carries its `productIds` and `original` is `{ routine, steps }` as the editor opened.
- * It has `appliesFrom` once the person has chosen from when the changes apply.
+ * It may also have:
+ *
+ *   entry                   The text in "Add a step".
+ *   appliesFrom, chosenOn   From when the changes apply, and the day on which the person chose that.
+ *   untouched               The fields that still follow the others: see forms/suggestions.js.
+ *   wasLeft                 It was cut short once, and has been opened again.
  */
 export const draft = createSlice({
   name: 'draft',
