@@ -1,3 +1,4 @@
+import pick from 'lodash/pick';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { space } from '../../../styles';
@@ -6,12 +7,13 @@ import { focus } from '../../services/focus';
 import { host } from '../../services/host';
 import { IconButton } from './Button';
 
+/** Each is named after the key that makes it. */
 const movesFrom = (index, count) =>
   [
-    { key: 'Home', label: 'Move to the top', icon: 'chevron-up-circle-outline', to: 0 },
-    { key: 'ArrowUp', label: 'Move up', icon: 'arrow-up', to: index - 1 },
-    { key: 'ArrowDown', label: 'Move down', icon: 'arrow-down', to: index + 1 },
-    { key: 'End', label: 'Move to the end', icon: 'chevron-down-circle-outline', to: count - 1 },
+    { name: 'Home', label: 'Move to the top', icon: 'chevron-up-circle-outline', to: 0 },
+    { name: 'ArrowUp', label: 'Move up', icon: 'arrow-up', to: index - 1 },
+    { name: 'ArrowDown', label: 'Move down', icon: 'arrow-down', to: index + 1 },
+    { name: 'End', label: 'Move to the end', icon: 'chevron-down-circle-outline', to: count - 1 },
   ].filter(({ to }) => to !== index && to >= 0 && to < count);
 
 /** Moves its row by a drag, by keys, by a screen reader's actions, or from the menu that a tap opens. */
@@ -31,7 +33,7 @@ export function DragHandle({ name, index, count, onLift, onPull, onDrop, onMove 
   });
 
   const make = (move) => move && onMove(move.to);
-  const makeByKey = (key) => make(moves.find((move) => move.key === key));
+  const makeByKey = (key) => make(moves.find((move) => move.name === key));
 
   return (
     <GestureDetector gesture={pan}>
@@ -40,7 +42,7 @@ export function DragHandle({ name, index, count, onLift, onPull, onDrop, onMove 
           icon="reorder-two"
           scale="lg"
           label={`Move ${name}`}
-          accessibilityActions={moves.map(({ key, label }) => ({ name: key, label }))}
+          accessibilityActions={moves.map((move) => pick(move, 'name', 'label'))}
           onAccessibilityAction={({ nativeEvent }) => makeByKey(nativeEvent.actionName)}
           {...focus.keys(['Home', 'ArrowUp', 'ArrowDown', 'End'], makeByKey)}
           onPress={async () => make(await ask({ title: name, options: moves }))}
