@@ -14,7 +14,7 @@ async function upgradeAccount(db, user) {
   const rows = upgradeRecords(removed.map(toChange)).synced.map((change) =>
     toRow(change, held.get(nameOf(change.type, change.record)), updatedMs(change.record)),
   );
-  const { seq } = await commitWrite(db, user, { rows, removed });
+  const { seq } = (await commitWrite(db, user, { rows, removed })).write;
   const counts = await own().groupBy('type').select('type').count({ count: '*' });
   await db('users')
     .where({ id: user.id })

@@ -16,11 +16,11 @@ export async function sync(request) {
   const { valid, rejected: invalid } = validateChanges(body.changes ?? [], now);
   // After a restore, a record that the server lacks was lost and not deleted.
   const sent = reset ? valid.map((each) => ({ ...each, onlyIfKnown: false })) : valid;
-  const { write, rejected } = await pushChanges(db, user, sent, now);
+  const { write, written, rejected } = await pushChanges(db, user, sent, now);
 
   const position = standing === 'known' ? cursor.position : beginningAt(write);
   return {
-    ...(await pullPage(db, user.id, { position, write }, now)),
+    ...(await pullPage(db, user.id, { position, write, written }, now)),
     rejected: [...invalid, ...rejected].sort((a, b) => a.index - b.index),
     reset,
     afresh: standing === 'stale',

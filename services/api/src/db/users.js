@@ -28,16 +28,20 @@ export const insertUser = async (db, fields, now) => (await inserting(db, fields
 export const lockOrInsertUser = async (trx, fields, now) =>
   (await inserting(trx, fields, now).merge(['email']))[0];
 
-export async function updateUser(db, id, columns) {
-  const [user] = await db('users').where({ id, is_deleted: false }).update(columns).returning('*');
+const liveUser = (db, id) => db('users').where({ id, is_deleted: false });
+
+function onlyUserIn([user]) {
   if (!user) throw unauthorized();
   return user;
 }
+
+export const updateUser = async (db, id, columns) =>
+  onlyUserIn(await liveUser(db, id).update(columns).returning('*'));
 
 export const confirmEmail = (db, { id, email_proven_at }, now) =>
   updateUser(db, id, { email_proven_at: email_proven_at ?? now });
 
 /** Runs `work(trx, user)` while no other process can write to this account. */
 export const withUserLocked = (db, id, work) =>
-  // An update that changes nothing takes the lock on both databases.
-  db.transaction(async (trx) => work(trx, await updateUser(trx, id, { email: trx.ref('email') })));
+  // SQLite has no row locks and needs none: it refuses a write that follows an outdated read.
+  db.transaction(async (trx) => work(trx, onlyUserIn(await liveUser(trx, id).forNoKeyUpdate())));

@@ -27,7 +27,8 @@ function recordCountsAfter(user, added, removed) {
 
 /**
  * Stores `rows` as the account's next write, and deletes the rows in `removed`. `added` are those
- * of `rows` that are new. `user` must have been read under its lock. Resolves to the newest write.
+ * of `rows` that are new. `user` must have been read under its lock. Resolves to the newest
+ * `write`, and the rows as they were `written`.
  */
 export async function commitWrite(trx, user, { rows = [], added = [], removed = [] }) {
   const { id: userId, sync_seq: before } = user;
@@ -51,7 +52,7 @@ export async function commitWrite(trx, user, { rows = [], added = [], removed = 
   }
   const numbered = rows.map((row, index) => ({ ...row, user_id: userId, seq: before + index + 1 }));
   await saveRows(trx, userId, numbered, removed);
-  return write;
+  return { write, written: numbered };
 }
 
 /** Notes that the tombstone of write `seq` is gone, so a device that missed it must start over. */

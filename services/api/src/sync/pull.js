@@ -30,9 +30,12 @@ const positionAt = (row, { since }) =>
     ? { since, backlog: { rank: row.pull_rank, seq: row.seq } }
     : { since: row.seq - 1, backlog: null };
 
-/** The next page after `position`, up to `write`. */
-export async function pullPage(db, userId, { position, write }, now) {
-  const rows = await readFrom(db, userId, position, write.seq, PAGE_RECORDS + 1);
+/** The next page after `position`, up to `write`. `written` are the rows of this same request. */
+export async function pullPage(db, userId, { position, write, written }, now) {
+  const wasUpToDate = !position.backlog && position.since + written.length === write.seq;
+  const rows = wasUpToDate
+    ? written
+    : await readFrom(db, userId, position, write.seq, PAGE_RECORDS + 1);
   const page = fillPage(rows);
   const nextRow = rows[page.length];
 

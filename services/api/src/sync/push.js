@@ -75,17 +75,18 @@ async function pushUnderLock(trx, user, sent, now) {
   const rows = uniq([...updated, ...repeated])
     .map(named)
     .map(([name, change]) => toRow(change, stored.get(name), now));
-  const write = await commitWrite(trx, user, {
+  const { write, written } = await commitWrite(trx, user, {
     rows,
     added: rows.filter(({ name }) => !stored.has(name)),
     removed: erased.map(named).map(([name]) => stored.get(name)),
   });
-  return { write, rejected, erased, tombstones: updated.filter(({ record }) => record.purged) };
+  const tombstones = updated.filter(({ record }) => record.purged);
+  return { write, written, rejected, erased, tombstones };
 }
 
-/** Applies valid changes in one write. Resolves to the newest `write`, and what was `rejected`. */
+/** Applies valid changes in one write. Resolves to what commitWrite does, and what was `rejected`. */
 export async function pushChanges(db, sender, sent, now) {
-  if (sent.length === 0) return { write: latestWriteOf(sender), rejected: [] };
+  if (sent.length === 0) return { write: latestWriteOf(sender), written: [], rejected: [] };
   const { erased, tombstones, ...pushed } = await withUserLocked(db, sender.id, (trx, user) =>
     pushUnderLock(trx, user, sent, now),
   );
