@@ -111,14 +111,14 @@ test('a long day offers to skip to the evening, and the next day is whole', asyn
     ...routine('Late', ['Z'], { timeSlot: 'evening' }),
   ];
   const app = await world.signedIn({ changes });
-  await expect(app.button(/^Skip to/)).toBeHidden();
+  await expect(app.button(/^Go to/)).toBeHidden();
   await world.travelTo('2027-03-01T21:00:00Z');
-  await app.tap(/Skip to this evening/);
+  await app.tap(/Go to this evening/);
   await app.expectSteps(['Z']);
   await app.tap(/Show earlier steps/);
   await app.expectSteps([...morning, 'Z']);
 
-  await app.tap(/Skip to this evening/);
+  await app.tap(/Go to this evening/);
   await world.travelTo('2027-03-02T21:00:00Z');
   await app.expectSteps([...morning, 'Z']);
 });

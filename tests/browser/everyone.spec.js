@@ -1,4 +1,5 @@
 import { axeViolations } from './support/axe.js';
+import { busyAccount, dayTour } from './support/dayTour.js';
 import { EMAIL, expect, test } from './support/fixtures.js';
 import { routine } from './support/records.js';
 import { sideTour } from './support/sideTour.js';
@@ -37,6 +38,10 @@ const TOURS = {
   async 'a full account'(world, options, look) {
     const app = await world.signedIn({ changes: fullAccount(), ...options });
     await tour(world, app, (screen) => look(app.page, screen));
+  },
+  async 'a busy day'(world, options, look) {
+    const app = await world.signedIn({ changes: busyAccount(), ...options });
+    await dayTour(app, (screen) => look(app.page, screen));
   },
   async 'a new account and its troubles'(world, options, look) {
     const app = await world.openBrowser(options);

@@ -1,18 +1,22 @@
-import { addDays } from '@selfcare/planner';
+import { addDays, entriesOf } from '@selfcare/planner';
 import { CATEGORIES, TIME_SLOTS } from '@selfcare/records';
 import isEqual from 'lodash/isEqual.js';
+import { movesFor } from '../../apps/mobile/src/forms/exceptions.js';
 import { toggleDone } from '../../apps/mobile/src/store/edits/completions.js';
 import {
   changeCycleSettings,
   eraseCycleData,
   logPeriod,
 } from '../../apps/mobile/src/store/edits/cycle.js';
+import { bringBack, moveStep } from '../../apps/mobile/src/store/edits/moves.js';
+import { setPauses } from '../../apps/mobile/src/store/edits/pauses.js';
 import {
   deleteProduct,
   restoreProduct,
   saveProduct,
 } from '../../apps/mobile/src/store/edits/products.js';
 import { deleteRoutine, restoreRoutine } from '../../apps/mobile/src/store/edits/routines.js';
+import { plannedDaysSelector } from '../../apps/mobile/src/store/selectors/days.js';
 import {
   selectDeletedProducts,
   selectDeletedRoutines,
@@ -48,6 +52,7 @@ const NEW_ROUTINE = {
   reminderTime: null,
   startDate: LONG_AGO[0],
   endDate: null,
+  pause: null,
 };
 const NEW_STEP = { note: null, scheduleOverride: null, timeSlotOverride: null };
 
@@ -158,6 +163,11 @@ function routineEdits(device, random, { routine, step, product, recentDay }) {
     device.dispatch(toggleDone(check));
     return [setLive(`completion/${step.id}/${recentDay}`, isChecking)];
   }
+  function pauseOrResume() {
+    const pause = random.chance(0.4) ? null : { from: recentDay, to: addDays(recentDay, 4) };
+    device.dispatch(setPauses({ [routine.id]: pause }));
+    return [{ name: `routine/${routine.id}`, field: 'pause', value: pause, firstDay: today }];
+  }
   function deleteOrRestore() {
     const deleted = random.pick(device.select(selectDeletedRoutines));
     if (!deleted && random.chance(0.6)) return [];
@@ -165,7 +175,32 @@ function routineEdits(device, random, { routine, step, product, recentDay }) {
     return [setLive(`routine/${(deleted ?? routine).id}`, Boolean(deleted))];
   }
   const common = [changeRoutine, changeStep, checkOrUncheck];
-  return [...common, ...common, addOrRemoveStep, tagOrUntag, deleteOrRestore];
+  return [...common, ...common, addOrRemoveStep, tagOrUntag, pauseOrResume, deleteOrRestore];
+}
+
+/** Skips or moves a step that a day lists, or brings back one that has left it. */
+function editMoves(device, random, { recentDay: date }) {
+  const shown = plannedDaysSelector({ from: date, to: date }, { instead: { keepsMoved: true } });
+  const entry = random.pick(device.select(shown)?.flatMap(entriesOf) ?? []);
+  if (!entry) return [];
+  const goesTo = (move, value) => ({
+    name: `move/${move.stepId}/${move.date}`,
+    field: 'goesTo',
+    value,
+    firstDay: ALWAYS,
+    firstValues: {},
+  });
+  if (entry.left) {
+    device.dispatch(bringBack(entry.left));
+    return [goesTo(entry.left, null)];
+  }
+  const to = random.pick([null, addDays(date, -1), addDays(date, 1), addDays(date, 2)]);
+  const { put, dropped } = movesFor(entry, date, to);
+  device.dispatch(moveStep(entry, date, to));
+  return [
+    ...put.map((move) => goesTo(move, to ?? 'nowhere')),
+    ...dropped.map((move) => goesTo(move, null)),
+  ];
 }
 
 function editProduct(device, random, { product, recentDay }) {
@@ -223,6 +258,8 @@ export function randomEdit(device, random, recentDay) {
   };
   return random.pick([
     ...routineEdits(device, random, subjects),
+    () => editMoves(device, random, subjects),
+    () => editMoves(device, random, subjects),
     () => editProduct(device, random, subjects),
     () => editCycle(device, random),
   ])();

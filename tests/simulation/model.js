@@ -84,15 +84,24 @@ export function allowedEntry(model, { stepId, routineId }, date, today) {
   const ofRoutine = (field, day = date) => model.allowed(`routine/${routineId}`, field, day);
   const ofStep = (field) => model.allowed(`step/${stepId}`, field, date);
   const isDone = model.allowed(`completion/${stepId}/${date}`, 'isLive', IN_THE_END);
+  const isScheduled = outcomes(
+    [ofStep('scheduleOverride'), ofRoutine('defaultSchedule'), ofRoutine('endDate')],
+    (own, inherited, end) => isDue(own ?? inherited, date) && !(date > end),
+  );
+  // What each of the step's moves does to this day: it takes one off it, or brings one to it.
+  const effects = model
+    .recordsOf(`move/${stepId}`)
+    .map(([name]) =>
+      outcomes([model.allowed(name, 'goesTo', IN_THE_END)], (to) =>
+        to && name.endsWith(date) ? -1 : Number(to === date),
+      ),
+    );
   const isPlanned = outcomes(
-    [
-      ofStep('isLive'),
-      ofStep('scheduleOverride'),
-      ofRoutine('defaultSchedule'),
-      ofRoutine('endDate'),
-    ],
-    (isThere, own, inherited, end) =>
-      Boolean(isThere && isDue(own ?? inherited, date) && !(date > end)),
+    [ofStep('isLive'), ofRoutine('pause'), isScheduled, ...effects],
+    (isThere, pause, ...counts) =>
+      Boolean(isThere) &&
+      !(pause?.from <= date && date <= pause.to) &&
+      counts.reduce((sum, count) => sum + count, 0) > 0,
   );
   return {
     isListed: outcomes(

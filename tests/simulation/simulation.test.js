@@ -77,7 +77,8 @@ async function simulate(seed) {
     );
 
   const openAndEdit = (device, day = recentDay()) =>
-    openDay(device, day).then(() => edit(device, day));
+    // After a crash in between, the app is still starting and has no screen to edit in.
+    openDay(device, day).then(() => device.state().session.userId && edit(device, day));
 
   async function trySync(device) {
     if (!(await device.dispatch(syncNow()))) return;

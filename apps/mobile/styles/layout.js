@@ -7,6 +7,7 @@ export const stroke = { thin: 1, thick: 2 };
 export const size = {
   touch: 44,
   control: 48,
+  stepRow: 52,
   addButton: 56,
   tabBar: 60,
   column: 560,

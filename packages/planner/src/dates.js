@@ -50,3 +50,9 @@ export function monthOf(date) {
   const day = moment.utc(date);
   return { from: day.startOf('month').format(FORMAT), to: day.endOf('month').format(FORMAT) };
 }
+
+/** The week that a date lies in, where weeks start on `firstWeekday` (0 is Sunday). */
+export function weekOf(date, firstWeekday) {
+  const from = addDays(date, -mod(weekdayOf(toDayNumber(date)) - firstWeekday, 7));
+  return { from, to: addDays(from, 6) };
+}

@@ -17,6 +17,7 @@ export {
   isCalendarDate,
   LAST_DATE,
   monthOf,
+  weekOf,
 } from './dates.js';
 export { KINDS } from './kinds/index.js';
 export { spreadOverWeek } from './kinds/timesPerWeek.js';
@@ -54,4 +55,4 @@ export {
   whyNeverDue,
   whyNotToday,
 } from './upcoming.js';
-export { wallClockAt } from './wallClock.js';
+export { instantOf, wallClockAt } from './wallClock.js';

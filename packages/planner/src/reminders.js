@@ -29,7 +29,7 @@ function owedFromYesterday(input, checked, isAtNight) {
   return input.routines
     .filter(({ id }) => open.has(id))
     .map((routine) => historyOf(routine, editsOf(routine))(today))
-    .filter((routine) => routine?.isActive && isAtNight(routine));
+    .filter((routine) => routine.isActive && isAtNight(routine));
 }
 
 function remindersOn(date, routines, timeZone) {

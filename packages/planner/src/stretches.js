@@ -16,14 +16,13 @@ function productIdsOf(tags, stateOf) {
 /** A step that is off, removed or not there yet has a row too, for its checks. */
 function rowsOf(routine, { steps, tagsOf }, stateOf) {
   const rows = steps.map((current) => {
-    const state = stateOf(current);
-    const step = state ?? current;
+    const step = stateOf(current);
     const productIds = productIdsOf(tagsOf(current), stateOf);
     const slot = effectiveSlot(routine, step);
     return {
       // A time of day from a later release must not hide the step.
       slot: TIME_SLOTS.includes(slot) ? slot : TIME_SLOTS.at(-1),
-      isOn: routine.isActive && isLive(state),
+      isOn: routine.isActive && isLive(step),
       entry: { stepId: step.id, routineId: routine.id, routine, step, productIds },
     };
   });
@@ -54,7 +53,7 @@ function stretchesOf(current, editsByKey, range) {
   const { histories, starts } = changesIn(current, editsByKey, range);
   return starts.map((date, i) => {
     const stateOf = (record) => (histories.has(record) ? histories.get(record)(date) : record);
-    const routine = stateOf(current.routine) ?? { ...current.routine, isActive: false };
+    const routine = stateOf(current.routine);
     return {
       routine,
       rows: rowsOf(routine, current, stateOf),

@@ -22,8 +22,9 @@ function newestFirst(edits) {
 const byField = (edits) => Object.values(groupBy(edits.filter(isLive), 'field')).map(newestFirst);
 
 /**
- * Makes `(date)`, which gives a record as it stood on that day, or null if it was not there yet.
- * The record itself holds the newest value of each field, so `edits` matter only before their days.
+ * Makes `(date)`, which gives a record as it stood on that day. Before it was added, it is as it first
+ * stood, but deleted. The record itself holds the newest value of each field, so `edits` matter only
+ * before their days.
  */
 export function historyOf(record, edits) {
   const fields = byField(edits);
@@ -31,8 +32,9 @@ export function historyOf(record, edits) {
     let state = record;
     for (const history of fields) {
       const begun = history.find(({ firstDay }) => firstDay <= date);
-      if (!begun) return null;
-      if (begun !== history[0]) state = { ...state, [begun.edit.field]: begun.edit.value };
+      const { field, value, editedAt } = (begun ?? history.at(-1)).edit;
+      const isYetToCome = !begun && field === 'deletedAt';
+      if (begun !== history[0]) state = { ...state, [field]: isYetToCome ? editedAt : value };
     }
     return state;
   };

@@ -20,7 +20,9 @@ function titlesFrom(changes, keep = () => true) {
     records.find(({ field }) => !field),
     edits.filter((edit) => keep(edit, edits)),
   );
-  return WEEK.map((date) => stateOn(date)?.title ?? '-').join('');
+  return WEEK.map((date) => stateOn(date))
+    .map((state) => (state.deletedAt ? '-' : state.title))
+    .join('');
 }
 
 const [made] = changesToCreate('step', { id: 'a', title: 'A' }, { at: at(0) });

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { useDispatch } from 'react-redux';
 import { duplicateRoutine } from '../store/edits/copies';
+import { openDraft } from '../store/edits/openDraft';
 import { deleteRoutine, setRoutineActive } from '../store/edits/routines';
 import { useDeletion } from './useDeletion';
 import { useEdit } from './useEdit';
@@ -11,6 +13,7 @@ import { useRhythmQuestion } from './useRhythmQuestion';
 /** What can be done with a routine, the same from every screen. */
 export function useRoutineActions() {
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const gate = useGate();
   const edit = useEdit();
   const notify = useNotice();
@@ -22,6 +25,14 @@ export function useRoutineActions() {
       open: (routineId) => navigation.navigate('RoutineDetail', { routineId }),
       edit: (routineId) => gate(() => navigation.navigate('RoutineEditor', { routineId })),
       order: () => gate(() => navigation.navigate('RoutineOrder')),
+      editStep: (routineId, stepId) =>
+        gate(() => {
+          // The step's screen opens in the same moment as the routine's, and needs its draft.
+          dispatch(openDraft(routineId, {}));
+          navigation.navigate('RoutineEditor', { routineId });
+          navigation.navigate('StepEditor', { stepId });
+        }),
+      pause: (routineId) => navigation.navigate('Pause', { routineId }),
       share: (routineId) => gate(() => navigation.navigate('ShareRoutine', { routineId })),
       setActive(original, isActive) {
         const draft = { ...original, original, routine: { ...original.routine, isActive } };
@@ -43,6 +54,6 @@ export function useRoutineActions() {
           leave,
         }),
     }),
-    [deleteWithUndo, edit, gate, navigation, notify, withRhythm],
+    [deleteWithUndo, dispatch, edit, gate, navigation, notify, withRhythm],
   );
 }

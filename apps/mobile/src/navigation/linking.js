@@ -24,6 +24,7 @@ export const linking = {
       StepEditor: 'edit/step/:stepId',
       Turns: 'edit/turns',
       RoutineOrder: 'edit/order',
+      Pause: 'pause/:routineId?',
       ShareRoutine: 'routines/:routineId/share',
       ProductDetail: 'shelf/:productId',
       ProductEditor: 'edit/product/:productId?',

@@ -39,6 +39,11 @@ export const weekdayAndDate = withYearIfNeeded({
   day: 'numeric',
   month: 'short',
 });
+export const weekdayAndFullDate = withYearIfNeeded({
+  weekday: 'short',
+  day: 'numeric',
+  month: 'long',
+});
 export const dateWithYear = formatter({ day: 'numeric', month: 'long', year: 'numeric' });
 export const monthAndYear = formatter({ month: 'long', year: 'numeric' });
 const [longWeekday, abbreviatedWeekday, weekdayLetter] = ['long', 'short', 'narrow'].map(
@@ -77,6 +82,13 @@ const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 export const relativeDate = (date, today) =>
   NEAR_DAYS[daysBetween(today, date)] ?? weekdayAndDate(date, today);
+
+/** "Sunday" within a week either way, or else "8 March". */
+export const dayName = (date, today) =>
+  Math.abs(daysBetween(today, date)) < 7 ? longWeekday(date) : dayAndMonth(date, today);
+
+/** The same, but for "yesterday", "today" and "tomorrow". */
+export const nearDay = (date, today) => NEAR_DAYS[daysBetween(today, date)] ?? dayName(date, today);
 
 const YEAR_GOES_WITHOUT_SAYING_DAYS = 60;
 

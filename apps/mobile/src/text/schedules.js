@@ -1,6 +1,7 @@
 import { isInTurn, nextRun, slotsOf, spreadOverWeek } from '@selfcare/planner';
 import { PHASES } from '@selfcare/records';
 import { dateRange, dayAndMonth, relativeDate } from './dates.js';
+import { describePause } from './days.js';
 import { NEEDS_UPDATE, PHASE, SLOT } from './labels.js';
 import { capitalized, dotted, listed, lowerFirst, unbroken } from './words.js';
 
@@ -106,7 +107,7 @@ export function describeAbsence({ reason, date, phase }, today) {
     case 'schedule':
       return describeNextDate(date, today);
     case 'paused':
-      return date ? `Paused until ${dayAndMonth(date, today)}` : 'Paused';
+      return describePause({ to: date }, today);
     case 'asNeeded':
       return 'Add it to a day with + on Today';
     case 'empty':

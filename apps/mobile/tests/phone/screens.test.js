@@ -16,6 +16,7 @@ const SCREENS = [
   ['StepEditor', 'Edit step', 'edit/routine/:routine', 'Edit Apply'],
   ['Turns', 'Take turns', 'edit/routine/:routine', /Take turns/],
   ['RoutineOrder', 'Order of routines', 'edit/order'],
+  ['Pause', 'Pause Skincare', 'pause/:routine'],
   ['ShareRoutine', 'Share routine', 'routines/:routine/share'],
   ['SharePreview', 'Wind down', 's/:share'],
   ['Shelf', 'Shelf', 'shelf'],

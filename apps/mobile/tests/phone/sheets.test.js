@@ -25,6 +25,14 @@ async function endSession() {
 
 // The file that opens it, its title, and the way there: a button's name, or a function.
 const SHEETS = [
+  ['AddSheet', /^Add to/, [visit('calendar/2027-02-01'), /^Add to/]],
+  ['NightRow', 'End of the night', [visit('settings'), /End of the night/]],
+  [
+    'RoutineFilter',
+    'Show in the Calendar',
+    [visit('routines/:routine'), 'Duplicate', visit('calendar'), 'Showing All routines'],
+  ],
+  ['StepMenu', 'Apply', ['More for Apply']],
   ['AppliesFromSheet', 'Apply the changes from', [visit('edit/routine/:routine'), /^Applies from/]],
   ['CycleRows', 'Your last period', [visit('settings/cycle'), /Last period start/]],
   ['CycleScreen', 'Erase your cycle data?', [visit('settings/cycle'), 'Erase cycle data']],

@@ -4,6 +4,7 @@ import mapValues from 'lodash/mapValues.js';
 import { readLastDone } from '../../src/store/device/lastDone.js';
 import { commit, create, NotAllowed } from '../../src/store/edits/commit.js';
 import { toggleDone } from '../../src/store/edits/completions.js';
+import { moveStep } from '../../src/store/edits/moves.js';
 import { saveProduct } from '../../src/store/edits/products.js';
 import { selectToday } from '../../src/store/selectors/plan.js';
 import { signIn } from '../../src/store/session.js';
@@ -72,6 +73,14 @@ describe('what a tap writes', () => {
     for (const date of datesFrom(march(1), 80)) await toggle(device, first, date);
     await device.restart();
     expect(await writtenBy(() => toggle(device, first))).toBeLessThan(1000);
+  });
+
+  test('is one small row for a skip or a move, after 80 days of them', async () => {
+    const entry = { stepId: first, routineId };
+    for (const date of datesFrom(march(1), 80)) device.dispatch(moveStep(entry, date, null));
+    await device.restart();
+    const move = () => device.dispatch(moveStep(entry, '2027-06-01', '2027-06-02'));
+    expect(await writtenBy(move)).toBeLessThan(1000);
   });
 
   test('is one small row for a rating, on a full shelf too', async () => {

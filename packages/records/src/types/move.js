@@ -1,4 +1,4 @@
-import { date, flag, optional, unless } from '../fields.js';
+import { date, optional, unless, uuid } from '../fields.js';
 import { ofStepAndDay } from './ofStepAndDay.js';
 
 /** One day's exception: the step leaves `date` and is listed on `to`. With no `to`, it is a skip. */
@@ -8,8 +8,8 @@ export const move = {
   fields: {
     ...ofStepAndDay.fields,
     to: optional(date('to')),
-    // A skip that also put the step's pattern off by a day.
-    isRest: flag('isRest'),
+    // On a skip that is part of a rest: the step whose pattern was put off by a day with it.
+    restOf: optional(uuid('restOf')),
   },
   problems: (record) => unless(record.to !== record.date, 'to', 'to must differ from date.'),
   limit: { most: 200_000, things: 'skips and moves' },

@@ -1,27 +1,19 @@
 import { View } from 'react-native';
-import {
-  backgrounds,
-  fitting,
-  ownColors,
-  radius,
-  size,
-  space,
-  stroke,
-  themed,
-} from '../../../styles';
+import { backgrounds, fitting, ownColors, radius, space, stroke, themed } from '../../../styles';
 import { focus } from '../../services/focus';
 import { dayOfMonth } from '../../text/dates';
 import { PHASE } from '../../text/labels';
 import { Icon } from '../common/Icon';
 import { Tappable } from '../common/Tappable';
 import { Text } from '../common/Text';
+import { DayDots } from '../day/DayDots';
 
 const FITTED = fitting('label', 4.6);
 
 /** react-native-calendars gives it the day, and the `marking` that MonthGrid made for it. */
 export function DayCell({ date, marking = {}, onPress }) {
   const styles = useStyles();
-  const { accessibilityLabel, isPlanned, isSelected, isTabStop, isToday, phase } = marking;
+  const { accessibilityLabel, dots = [], isSelected, isTabStop, isToday, phase } = marking;
   const tone = isSelected ? 'onAccent' : 'text';
   return (
     <Tappable
@@ -36,7 +28,7 @@ export function DayCell({ date, marking = {}, onPress }) {
       </Text>
       <View style={styles.marks}>
         {phase && <Icon name={PHASE[phase].icon} scale="tiny" tone={isSelected ? tone : 'muted'} />}
-        {isPlanned && <View style={[styles.dot, isSelected && styles.selectedDot]} />}
+        <DayDots dots={dots} isOnAccent={isSelected} />
       </View>
     </Tappable>
   );
@@ -54,13 +46,5 @@ const useStyles = themed((colors) => ({
   ...backgrounds(colors.phaseTint),
   today: { borderColor: colors.accentText },
   selected: { ...ownColors, backgroundColor: colors.accent, borderColor: colors.onAccent },
-  marks: { height: space.md, flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  dot: {
-    ...ownColors,
-    width: size.dot,
-    height: size.dot,
-    borderRadius: radius.round,
-    backgroundColor: colors.accentText,
-  },
-  selectedDot: { backgroundColor: colors.onAccent },
+  marks: { height: space.md, flexDirection: 'row', alignItems: 'center' },
 }));

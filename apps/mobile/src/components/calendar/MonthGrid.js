@@ -1,4 +1,4 @@
-import { datesFrom, daysBetween, hasEntries, monthOf } from '@selfcare/planner';
+import { datesFrom, daysBetween, monthOf } from '@selfcare/planner';
 import { PHASES } from '@selfcare/records';
 import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +15,7 @@ import { PHASE } from '../../text/labels';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { PhaseMark } from '../cycle/PhaseMark';
+import { describeDots, dotsOf } from '../day/DayDots';
 import { DayCell } from './DayCell';
 
 const FITTED = fitting('caption', 4);
@@ -25,13 +26,13 @@ const THEME = {
 
 function markingFor(date, day, { from, selected, today }) {
   const phase = day?.position?.phase;
-  const isPlanned = Boolean(day) && hasEntries(day);
+  const dots = dotsOf(day);
   const isToday = date === today;
   const accessibilityLabel = [
     fullDate(date, today),
     isToday && 'today',
     phase && `${PHASE[phase].label} phase`,
-    isPlanned && 'steps planned',
+    describeDots(dots),
   ]
     .filter(Boolean)
     .join(', ');
@@ -39,7 +40,7 @@ function markingFor(date, day, { from, selected, today }) {
   return {
     accessibilityLabel,
     phase,
-    isPlanned,
+    dots,
     isToday,
     isTabStop,
     isSelected: date === selected,
@@ -80,10 +81,14 @@ function PhaseLegend() {
   );
 }
 
-/** The month that starts on `from`. */
-export const MonthGrid = memo(function MonthGrid({ from, selected, today, onSelect }) {
+/** The month that starts on `from`, with the steps of all routines or `only` one. */
+export const MonthGrid = memo(function MonthGrid({ from, selected, today, only, onSelect }) {
   const { to } = monthOf(from);
-  const { days } = usePlannedDays(from, to);
+  const { days } = usePlannedDays(
+    from,
+    to,
+    useMemo(() => only && { routines: [only] }, [only]),
+  );
   // While history loads, this keeps the legend's place, so that the list below does not jump.
   const hasPhases = useSelector(selectHasPhases);
 

@@ -49,11 +49,11 @@ export function IconButton({ icon, tone = 'muted', scale, ...props }) {
   );
 }
 
-/** The round button that floats over a tab. */
-export function AddButton(props) {
+/** The round +. It floats over a tab, unless it is `inline`. */
+export function AddButton({ inline, ...props }) {
   const styles = useStyles();
   return (
-    <Tappable style={styles.add} {...props}>
+    <Tappable style={[styles.add, !inline && styles.floating]} {...props}>
       <AccentFill style={styles.round} />
       <Icon name="add" tone="onAccent" scale="lg" />
     </Tappable>
@@ -80,14 +80,18 @@ const useStyles = themed((colors) => ({
   icon: { width: size.touch, alignItems: 'center' },
   round: { borderRadius: radius.round },
   add: {
+    width: size.touch,
+    height: size.touch,
+    alignItems: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+  },
+  floating: {
     position: 'absolute',
     right: space.lg,
     bottom: space.lg,
     width: size.addButton,
     height: size.addButton,
-    alignItems: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colors.accent,
     boxShadow: colors.highShadow,
   },
 }));

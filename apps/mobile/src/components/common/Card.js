@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { radius, space, stroke, themed } from '../../../styles';
+import { CategoryDisc } from './CategoryDisc';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -25,11 +26,11 @@ export function Divider() {
   return <View style={useStyles().divider} />;
 }
 
-export function SectionTitle({ icon, title, children }) {
+export function SectionTitle({ icon, category, title, children }) {
   const styles = useStyles();
   return (
     <Row gap="sm" style={styles.section}>
-      <Icon name={icon} />
+      {category ? <CategoryDisc category={category} small /> : <Icon name={icon} />}
       <Text variant="heading" level={2} style={styles.title}>
         {title}
       </Text>

@@ -4,11 +4,7 @@ import { FoldedCard } from './ListRow';
 
 export function CategoryCard({ value, onChange }) {
   return (
-    <FoldedCard
-      icon={labelIn(CATEGORY, value).icon}
-      title="Category"
-      summary={labelIn(CATEGORY, value).label}
-    >
+    <FoldedCard category={value} title="Category" summary={labelIn(CATEGORY, value).label}>
       <Choice
         label="Category"
         layout="pairs"

@@ -6,13 +6,14 @@ import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-/** An action of a menu has an icon; the answer to a question is a button. */
-function Option({ label, icon, isDestructive, onPress }) {
-  if (!icon)
+/** An action of a menu has an icon or a category; the answer to a question is a button. */
+function Option({ label, icon, category, isDestructive, onPress }) {
+  if (!icon && !category)
     return <Button label={label} tone={isDestructive ? 'danger' : 'outline'} onPress={onPress} />;
   return (
     <ListRow
       icon={icon}
+      category={category}
       title={label}
       tone={isDestructive ? 'error' : undefined}
       endIcon={null}
@@ -58,7 +59,7 @@ export function DialogProvider({ children }) {
           )}
           <View>
             {dialog.options.map((option) => (
-              <Option key={option.label} {...option} onPress={() => answer(option)} />
+              <Option key={option.id ?? option.label} {...option} onPress={() => answer(option)} />
             ))}
           </View>
         </Sheet>

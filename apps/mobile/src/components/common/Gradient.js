@@ -1,8 +1,12 @@
-import { LinearGradient } from 'expo-linear-gradient';
+import { View } from 'react-native';
 
-const ACROSS = { start: { x: 0, y: 0.5 }, end: { x: 1, y: 0.5 } };
-
-/** Runs down, or `across` from left to right. */
-export const Gradient = ({ across, ...props }) => (
-  <LinearGradient {...(across && ACROSS)} {...props} />
+/** A view whose background runs through `colors`: down, or `across` from left to right. */
+export const Gradient = ({ colors, across, style, ...props }) => (
+  <View
+    {...props}
+    style={[
+      style,
+      { backgroundImage: `linear-gradient(to ${across ? 'right' : 'bottom'}, ${colors})` },
+    ]}
+  />
 );

@@ -6,24 +6,25 @@ import { iconSize, radius, size, themed, useTones } from '../../../styles';
 export const iconFont = Ionicons.font;
 
 // The glyph as plain text: the library's own component is three deep and styles each icon anew.
-export function Icon({ name, scale = 'md', tone = 'accentText' }) {
+export function Icon({ name, scale = 'md', tone = 'accentText', color }) {
   return (
     <Text
       aria-hidden
       selectable={false}
       allowFontScaling={false}
-      style={[glyphs[scale], useTones()[tone]]}
+      style={[glyphs[scale], useTones()[tone], color && { color }]}
     >
       {String.fromCodePoint(Ionicons.glyphMap[name])}
     </Text>
   );
 }
 
-export function IconDisc({ name, tone, small }) {
+/** `colors` is a `{ tint, ink }` of its own. */
+export function IconDisc({ name, tone, colors, small }) {
   const styles = useStyles();
   return (
-    <View style={[styles.disc, small && styles.small]}>
-      <Icon name={name} tone={tone} scale={small ? 'sm' : 'md'} />
+    <View style={[styles.disc, small && styles.small, colors && { backgroundColor: colors.tint }]}>
+      <Icon name={name} tone={tone} color={colors?.ink} scale={small ? 'sm' : 'md'} />
     </View>
   );
 }

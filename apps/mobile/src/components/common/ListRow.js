@@ -2,14 +2,16 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { size, space, textWidth } from '../../../styles';
 import { Card } from './Card';
+import { CategoryDisc } from './CategoryDisc';
 import { Icon, IconDisc } from './Icon';
 import { Row, Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { Hint, Text } from './Text';
 
-/** A row of a flush Card: an icon disc, a title, a description and, if it can be tapped, a chevron. */
+/** A row of a flush Card: the disc of an icon or a category, a title, a description and, if it can be tapped, a chevron. */
 export function ListRow({
   icon,
+  category,
   title,
   description,
   tone,
@@ -23,6 +25,7 @@ export function ListRow({
       <Row>
         <Row grow wrap>
           {icon && <IconDisc name={icon} tone={tone} />}
+          {category && <CategoryDisc category={category} />}
           <Stack gap="hair" style={styles.text}>
             <Text variant="strong" tone={tone}>
               {title}
@@ -38,13 +41,14 @@ export function ListRow({
 }
 
 /** A card whose fields stay out of the way until it is opened, or one of them has an error. */
-export function FoldedCard({ icon, title, summary, hasError, children }) {
+export function FoldedCard({ icon, category, title, summary, hasError, children }) {
   const [isOpen, setIsOpen] = useState(false);
   if (hasError && !isOpen) setIsOpen(true);
   return (
     <Card flush>
       <ListRow
         icon={icon}
+        category={category}
         title={title}
         description={summary}
         aria-expanded={isOpen}

@@ -50,7 +50,8 @@ const Cell = ({ onLayout, onFocusCapture, style, children }) => (
 /**
  * A tab that is one long list. Items carry a `key`; `floating` is its add button. It draws
  * `firstItems` at once, and then, a few at a time, those within `screensAhead` of the screen on
- * show. Seven screens hold an ordinary day, so that a browser's Find reaches all of it.
+ * show. Seven screens hold an ordinary day, so that a browser's Find reaches all of it. It opens
+ * scrolled down by `startsAt`.
  */
 export function ListPage({
   header,
@@ -60,15 +61,23 @@ export function ListPage({
   floating,
   firstItems = 6,
   screensAhead = 7,
+  startsAt = 0,
 }) {
   const list = useRef(null);
   useScrollToTop(list);
+  const hasStarted = useRef(startsAt === 0);
+  function start() {
+    if (hasStarted.current || items.length === 0) return;
+    hasStarted.current = true;
+    list.current.scrollToOffset({ offset: startsAt, animated: false });
+  }
   return (
     <Page>
       <View style={[pageStyles.column, styles.floating]}>{floating}</View>
       <FlatList
         ref={list}
         data={items}
+        onContentSizeChange={start}
         renderItem={renderItem}
         CellRendererComponent={Cell}
         ItemSeparatorComponent={Gap}

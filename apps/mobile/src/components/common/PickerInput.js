@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useColors } from '../../../styles';
-import { selectToday } from '../../store/selectors/plan';
 import { dateWithYear, timeOfDay } from '../../text/dates';
 import { useInputStyles } from './Field';
 import { Stack } from './Stack';
@@ -30,13 +29,13 @@ const MODES = {
 export function PickerInput({ mode, label, value, max, error, onChange }) {
   const input = useInputStyles();
   const colors = useColors();
-  const today = useSelector(selectToday);
+  const now = useSelector(({ clock }) => clock[mode]);
   const [isOpen, setIsOpen] = useState(false);
   const { toPicker, fromPicker, describe, iosDisplay } = MODES[mode];
-  const shown = value ? describe(value) : 'Choose a date';
+  const shown = value ? describe(value) : `Choose a ${mode}`;
   const picker = {
     mode,
-    value: toPicker(value ?? today),
+    value: toPicker(value ?? now),
     maximumDate: max && toPicker(max),
     timeZoneName: 'UTC',
     onValueChange: (_, picked) => onChange(fromPicker(picked)),
@@ -44,8 +43,8 @@ export function PickerInput({ mode, label, value, max, error, onChange }) {
 
   function open() {
     if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker);
-    // iOS reports no choice of the day that is already marked.
-    if (!value) onChange(today);
+    // iOS reports no choice of what is already marked.
+    if (!value) onChange(now);
     setIsOpen(!value || !isOpen);
   }
 

@@ -1,66 +1,116 @@
 import { reminderTimeOf } from '@selfcare/planner';
 import isEqual from 'lodash/isEqual';
-import { memo } from 'react';
+import maxBy from 'lodash/maxBy';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { space } from '../../../styles';
+import { size, space } from '../../../styles';
+import { useUndoableEdit } from '../../hooks/useEdit';
+import { lightTap } from '../../services/haptics';
+import { checkAll } from '../../store/edits/completions';
 import { selectIsLocked } from '../../store/selectors/account';
-import { selectToday } from '../../store/selectors/plan';
-import { selectByKey } from '../../store/selectors/records';
+import { selectOpenEntries, selectTimesDone } from '../../store/selectors/checks';
+import { selectClockSettings, selectToday } from '../../store/selectors/plan';
 import { timeOfDay, weekdayAndDate } from '../../text/dates';
-import { CATEGORY, PHASE, labelIn } from '../../text/labels';
+import { describeTimes } from '../../text/days';
+import { PHASE } from '../../text/labels';
+import { IconButton } from '../common/Button';
 import { Badge, Card } from '../common/Card';
-import { IconDisc } from '../common/Icon';
+import { CategoryDisc } from '../common/CategoryDisc';
+import { ListRow } from '../common/ListRow';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { StepRow } from './StepRow';
 
-const productNames = (ids, products) =>
-  ids
-    .map((id) => products[id]?.name)
-    .filter(Boolean)
-    .join(', ');
+const useIsFinished = (entries, date) =>
+  useSelector((state) => selectOpenEntries(state, entries, date).length === 0);
 
-/** One routine's steps in one slot of one day. Each edit plans anew, so entries compare by value. */
-export const RoutineCard = memo(function RoutineCard({ entries, slot, date, phase, onOpen }) {
+function CheckAll({ entries, date, context }) {
+  const editWithUndo = useUndoableEdit();
+  const withCheckbox = entries.filter(({ left }) => !left);
+  const check = () => editWithUndo(checkAll(withCheckbox, date), 'Checked them all') && lightTap();
+  return (
+    <IconButton
+      icon="checkmark-done"
+      tone="accentText"
+      label={`Check all of ${context}`}
+      disabled={useIsFinished(entries, date)}
+      onPress={check}
+    />
+  );
+}
+
+function selectSummary(state, entries, date) {
+  const times = entries.flatMap(({ stepId }) => selectTimesDone(state, { stepId, date }));
+  if (times.length === 0) return 'Not this time';
+  const last = maxBy(times, ({ completedAt }) => completedAt) ?? times[0];
+  const time = describeTimes([last], selectClockSettings(state));
+  return time ? `Done at ${time}` : 'Done';
+}
+
+/** A finished routine in one row, until it is tapped or has an open step again. */
+function Folded({ entries, date, children }) {
+  const [isOpened, setIsOpened] = useState(false);
+  const isFinished = useIsFinished(entries, date);
+  const summary = useSelector((state) => selectSummary(state, entries, date));
+  const { name, category } = entries[0].routine;
+  if (!isFinished && !isOpened) setIsOpened(true);
+  if (isOpened) return children;
+  return (
+    <Card flush>
+      <ListRow
+        category={category}
+        title={name}
+        description={summary}
+        endIcon="chevron-down"
+        aria-expanded={false}
+        onPress={() => setIsOpened(true)}
+      />
+    </Card>
+  );
+}
+
+function Unfolded({ entries, slot, date, phase, onOpen }) {
   const today = useSelector(selectToday);
-  const products = useSelector((state) => selectByKey(state, 'product'));
-  const { routine } = entries[0];
   const isLocked = useSelector(selectIsLocked);
+  const { routine } = entries[0];
   const time = !isLocked && slot === routine.timeSlot && reminderTimeOf(routine);
   const context = date === today ? routine.name : `${routine.name}, ${weekdayAndDate(date, today)}`;
+  const isFuture = date > today;
   return (
     <Card flush style={styles.card}>
       <Row style={styles.header}>
-        <IconDisc name={labelIn(CATEGORY, routine.category).icon} small />
-        <Row gap="xs" wrap grow>
+        <CategoryDisc category={routine.category} small />
+        <Row gap="xs" wrap grow style={styles.facts}>
           <Text variant="label" tone="muted" level={3} style={styles.name}>
             {routine.name}
           </Text>
           {routine.cyclePhases?.includes(phase) && <Badge label={PHASE[phase].label} />}
           {time && <Badge label={timeOfDay(time)} />}
         </Row>
+        {entries.length > 1 && !isFuture && <CheckAll {...{ entries, date, context }} />}
       </Row>
-      {entries.map(({ stepId, step, productIds }) => (
-        <StepRow
-          key={stepId}
-          stepId={stepId}
-          routineId={routine.id}
-          date={date}
-          title={step.title ?? 'Removed step'}
-          note={step.note}
-          products={productNames(productIds, products)}
-          context={context}
-          isFuture={date > today}
-          onOpen={onOpen}
-        />
+      {entries.map((entry) => (
+        <StepRow key={entry.stepId} {...{ entry, date, context, isFuture, onOpen }} />
       ))}
     </Card>
   );
+}
+
+/** One routine's steps in one slot of one day. Each edit plans anew, so entries compare by value. */
+export const RoutineCard = memo(function RoutineCard({ isFolded, ...props }) {
+  const card = <Unfolded {...props} />;
+  return isFolded ? <Folded {...props}>{card}</Folded> : card;
 }, isEqual);
 
 const styles = StyleSheet.create({
   card: { paddingBottom: space.md },
-  header: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  header: {
+    minHeight: size.control,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    paddingTop: space.xs,
+  },
+  facts: { paddingVertical: space.xs, paddingRight: space.xs },
   name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,50 +1,118 @@
-import { memo, useState } from 'react';
+import { isDaily } from '@selfcare/planner';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ownColors, radius, size, space, stroke, themed, useColors } from '../../../styles';
-import { useEdit } from '../../hooks/useEdit';
+import { isMedicine } from '../../forms/exceptions';
+import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
 import { lightTap } from '../../services/haptics';
 import { toggleDone } from '../../store/edits/completions';
-import { selectLive } from '../../store/selectors/records';
+import { selectLastDoneBefore, selectTimesDone } from '../../store/selectors/checks';
+import { selectClockSettings, selectTonight } from '../../store/selectors/plan';
+import { selectByKey, selectRecord } from '../../store/selectors/records';
+import {
+  describeArrivals,
+  describeLastDone,
+  describeMove,
+  describeTimes,
+  WHEN_YOU_CAN,
+} from '../../text/days';
+import { dotted } from '../../text/words';
 import { IconButton } from '../common/Button';
 import { Gradient } from '../common/Gradient';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Stack';
 import { Tappable } from '../common/Tappable';
 import { Hint, Text } from '../common/Text';
+import { StepMenu } from './StepMenu';
 
-/** It watches its own completion and takes only plain values, so a check redraws nothing else. */
-export const StepRow = memo(function StepRow(props) {
-  const { stepId, routineId, date, title, note, products, context, isFuture, onOpen } = props;
+/** The line under a step's title. For a plain daily step, it has only its products. */
+function selectDetails(state, { entry, date }) {
+  const { routine, step, stepId, productIds, left, arrivals, isWaiting } = entry;
+  const today = state.clock.date;
+  if (left) return describeMove(left, today);
+  const shelf = selectByKey(state, 'product');
+  const times = selectTimesDone(state, { stepId, date });
+  const isPlain = isDaily(routine, step);
+  const isAhead = times.length === 0 && date >= selectTonight(state) && date <= today;
+  const lastDate = isAhead && !isPlain && selectLastDoneBefore(state, { stepId, date });
+  const replaced = step.insteadOf && selectRecord(state, 'step', { id: step.insteadOf })?.title;
+  return dotted(
+    productIds.flatMap((id) => shelf[id]?.name ?? []).join(', '),
+    replaced && `Instead of ${replaced}`,
+    arrivals && describeArrivals(arrivals, today),
+    isWaiting && isAhead && WHEN_YOU_CAN,
+    lastDate && describeLastDone({ date: lastDate }, today),
+    (!isPlain || isMedicine(routine) || times.length > 1) &&
+      describeTimes(times, selectClockSettings(state)),
+  );
+}
+
+function iconOf({ to, restOf }) {
+  if (to) return 'arrow-redo-outline';
+  return restOf ? 'bed-outline' : 'play-skip-forward-outline';
+}
+
+function Checkbox({ label, stepAndDay, timesDone, isFuture }) {
   const styles = useStyles();
-  const colors = useColors();
   const edit = useEdit();
-  const [showsNote, setShowsNote] = useState(false);
-  const isDone = useSelector((state) => Boolean(selectLive(state, 'completion', { stepId, date })));
+  const editWithUndo = useUndoableEdit();
+  const isDone = timesDone > 0;
 
   function toggle() {
-    if (edit(toggleDone({ stepId, routineId, date }))) lightTap();
+    const thunk = toggleDone(stepAndDay);
+    // Unchecking would take several times away at once.
+    if (timesDone > 1 ? editWithUndo(thunk, `Unchecked all ${timesDone} times`) : edit(thunk))
+      lightTap();
   }
 
-  // A check changes only colours, so that nothing has to be laid out again.
   return (
-    <Gradient across colors={isDone ? colors.doneGradient : colors.cardGradient}>
+    <Tappable
+      role="checkbox"
+      label={label}
+      checked={isDone}
+      aria-readonly={isFuture}
+      onPress={toggle}
+      style={styles.target}
+    >
+      <View style={[styles.circle, isDone && styles.done, isFuture && styles.future]}>
+        <Icon name="checkmark" tone={isDone ? 'onDone' : 'clear'} />
+      </View>
+    </Tappable>
+  );
+}
+
+/** It watches its own check, so that a check redraws nothing else. */
+export function StepRow({ entry, date, context, isFuture, onOpen }) {
+  const { step, stepId, routineId, left } = entry;
+  const { title = 'Removed step', note } = step;
+  const styles = useStyles();
+  const colors = useColors();
+  const [showsNote, setShowsNote] = useState(false);
+  const [hasMenu, setHasMenu] = useState(false);
+  const timesDone = useSelector((state) => selectTimesDone(state, { stepId, date }).length);
+  const details = useSelector((state) => selectDetails(state, { entry, date }));
+  const openMenu = isFuture ? undefined : () => setHasMenu(true);
+
+  return (
+    <Gradient across colors={timesDone > 0 ? colors.doneGradient : colors.cardGradient}>
       <Row gap="none" style={styles.row}>
-        <Tappable
-          role="checkbox"
-          label={`${title}, ${context}`}
-          checked={isDone}
-          aria-readonly={isFuture}
-          onPress={toggle}
-          style={styles.target}
-        >
-          <View style={[styles.circle, isDone && styles.done, isFuture && styles.future]}>
-            <Icon name="checkmark" tone={isDone ? 'onDone' : 'clear'} />
+        {left ? (
+          <View style={styles.target}>
+            <Icon name={iconOf(left)} tone="muted" />
           </View>
-        </Tappable>
-        <Tappable onPress={() => onOpen(routineId)} style={styles.text}>
-          <Text variant="strong">{title}</Text>
-          {products ? <Hint>{products}</Hint> : null}
+        ) : (
+          <Checkbox
+            label={`${title}, ${context}`}
+            stepAndDay={{ stepId, routineId, date }}
+            {...{ timesDone, isFuture }}
+          />
+        )}
+        <Tappable onPress={() => onOpen(routineId)} onLongPress={openMenu} style={styles.text}>
+          <Text variant={left ? 'body' : 'strong'} tone={left ? 'muted' : 'text'}>
+            {title}
+          </Text>
+          {details ? <Hint>{details}</Hint> : null}
         </Tappable>
         {note ? (
           <IconButton
@@ -55,15 +123,20 @@ export const StepRow = memo(function StepRow(props) {
             onPress={() => setShowsNote(!showsNote)}
           />
         ) : null}
+        {openMenu && (
+          <IconButton icon="ellipsis-horizontal" label={`More for ${title}`} onPress={openMenu} />
+        )}
       </Row>
       {showsNote && <Hint style={styles.note}>{note}</Hint>}
+      {hasMenu && <StepMenu {...{ entry, date }} onClose={() => setHasMenu(false)} />}
     </Gradient>
   );
-});
+}
 
 const useStyles = themed((colors) => ({
-  row: { paddingHorizontal: space.sm, alignItems: 'stretch' },
-  target: { width: size.touch, minHeight: size.control, alignItems: 'center' },
+  // As high as two lines, so that a time under the title moves nothing.
+  row: { minHeight: size.stepRow, paddingHorizontal: space.sm, alignItems: 'stretch' },
+  target: { width: size.touch, alignItems: 'center', justifyContent: 'center' },
   circle: {
     ...ownColors,
     width: size.checkbox,

@@ -31,6 +31,7 @@ export const RoutineRow = memo(function RoutineRow({ routine, actions }) {
       title: name,
       options: [
         { label: 'Edit', icon: 'create-outline', run: () => actions.edit(id) },
+        { label: 'Pause', icon: 'pause-outline', run: () => actions.pause(id) },
         { label: 'Duplicate', icon: 'copy-outline', run: () => actions.duplicate(id) },
         { label: 'Share', icon: 'link-outline', run: () => actions.share(id) },
         {

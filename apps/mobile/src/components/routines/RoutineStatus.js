@@ -4,7 +4,9 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { isWaitingCopy } from '../../forms/copies';
 import { selectPlanInput } from '../../store/selectors/plan';
+import { describePause } from '../../text/days';
 import { describeAbsence } from '../../text/schedules';
+import { dotted } from '../../text/words';
 import { Text } from '../common/Text';
 
 function statusOf(routine, steps, input) {
@@ -15,7 +17,8 @@ function statusOf(routine, steps, input) {
   }
   const absence = whyNotToday({ ...input, routine, steps }, today);
   if (!routine.isActive && absence?.reason !== 'ended') return 'Switched off';
-  return absence && describeAbsence(absence, today);
+  const comingPause = routine.pause?.from > today && describePause(routine.pause, today);
+  return dotted(absence && describeAbsence(absence, today), comingPause);
 }
 
 /** Why Today does not show a routine as it stands here. Nothing if it does. */

@@ -1,18 +1,31 @@
 import { useIsFocused } from '@react-navigation/native';
-import { addDays, nextPlannedDates } from '@selfcare/planner';
-import { useCallback } from 'react';
+import {
+  addDays,
+  effectiveSchedule,
+  entriesOf,
+  nextPlannedDates,
+  planDays,
+} from '@selfcare/planner';
+import { dayOf, isLive } from '@selfcare/records';
+import sortBy from 'lodash/sortBy';
+import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { space } from '../../../styles';
 import { useLoaded } from '../../hooks/useTask';
 import { readLastDone } from '../../store/device/lastDone';
+import { selectIsDone } from '../../store/selectors/checks';
 import { selectPlanInput, selectToday } from '../../store/selectors/plan';
 import { selectByKey } from '../../store/selectors/records';
 import { relativeDate } from '../../text/dates';
 import { describeNextDate, describeRun, describeStep } from '../../text/schedules';
 import { dotted } from '../../text/words';
+import { IconButton } from '../common/Button';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Row, Stack } from '../common/Stack';
 import { Hint, Text } from '../common/Text';
+import { StepMenu } from '../day/StepMenu';
 
 function Aside({ icon, children }) {
   return (
@@ -41,38 +54,75 @@ export function StepSummary({ routine, step, dates, products }) {
   );
 }
 
-export function StepDetails({ routine, steps }) {
-  const dispatch = useDispatch();
+/** Opens the menu of a step's next time, with the skips and moves that lie ahead. */
+function NextTimeMenu({ routine, step, date, onClose }) {
   const input = useSelector(selectPlanInput);
   const { today } = input;
+  const entry = useMemo(() => {
+    const planned = date
+      ? entriesOf(planDays({ ...input, routines: [routine] }, date, date)[0])
+      : [];
+    const alone = { stepId: step.id, routineId: routine.id, routine, step };
+    return planned.find(({ stepId }) => stepId === step.id) ?? alone;
+  }, [date, input, routine, step]);
+  const ahead = input.moves.filter(
+    (move) => isLive(move) && move.stepId === step.id && dayOf('move', move) >= today,
+  );
+  return <StepMenu {...{ entry, date, onClose }} moves={sortBy(ahead, 'date')} />;
+}
+
+function StepDetail({ routine, step, lastDone }) {
+  const input = useSelector(selectPlanInput);
   const shelf = useSelector((state) => selectByKey(state, 'product'));
+  const { today } = input;
+  const isDoneToday = useSelector((state) => selectIsDone(state, { stepId: step.id, date: today }));
+  const [hasMenu, setHasMenu] = useState(false);
+  const [next] = useMemo(
+    () =>
+      nextPlannedDates({ ...input, routines: [routine] }, addDays(today, isDoneToday ? 1 : 0), {
+        stepId: step.id,
+      }),
+    [input, isDoneToday, routine, step.id, today],
+  );
+  const isAsNeeded = effectiveSchedule(routine, step).kind === 'asNeeded';
+  const dates = dotted(
+    routine.isActive && !isAsNeeded && (next ? describeNextDate(next, today) : 'Not due again'),
+    lastDone && `Last done ${relativeDate(lastDone.date, today)}`,
+  );
+  return (
+    <Row gap="none" style={styles.step}>
+      <Stack grow>
+        <StepSummary
+          {...{ routine, step, dates }}
+          products={step.productIds.map((id) => shelf[id].name).join(', ')}
+        />
+      </Stack>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={`More for ${step.title}`}
+        onPress={() => setHasMenu(true)}
+      />
+      {hasMenu && (
+        <NextTimeMenu {...{ routine, step }} date={next} onClose={() => setHasMenu(false)} />
+      )}
+    </Row>
+  );
+}
+
+export function StepDetails({ routine, steps }) {
+  const dispatch = useDispatch();
   const read = useCallback(
     () => dispatch(readLastDone(steps.map(({ id }) => id))),
     [dispatch, steps],
   );
   const { data: lastDone } = useLoaded(useIsFocused() ? read : null);
-
-  function datesOf(step) {
-    const last = lastDone?.[step.id]?.date;
-    const from = last === today ? addDays(today, 1) : today;
-    const [next] = nextPlannedDates({ ...input, routines: [routine] }, from, { stepId: step.id });
-    return dotted(
-      routine.isActive && (next ? describeNextDate(next, today) : 'Not due again'),
-      last && `Last done ${relativeDate(last, today)}`,
-    );
-  }
-
   return (
     <Card gap="lg">
       {steps.map((step) => (
-        <StepSummary
-          key={step.id}
-          routine={routine}
-          step={step}
-          dates={datesOf(step)}
-          products={step.productIds.map((id) => shelf[id].name).join(', ')}
-        />
+        <StepDetail key={step.id} {...{ routine, step }} lastDone={lastDone?.[step.id]} />
       ))}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ step: { alignItems: 'flex-start', marginRight: -space.sm } });

@@ -1,7 +1,7 @@
 import { addDays, datesFrom, entriesOf } from '@selfcare/planner';
 import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import {
   fitting,
   ownColors,
@@ -14,10 +14,12 @@ import {
 } from '../../../styles';
 import { isWaitingCopy } from '../../forms/copies';
 import { usePlannedDays } from '../../hooks/usePlannedDays';
+import { selectIsDone } from '../../store/selectors/checks';
 import { selectToday } from '../../store/selectors/plan';
 import { dateRange, dayOfMonth, shortWeekday, weekdayAndDate } from '../../text/dates';
 import { listed } from '../../text/words';
 import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
 import { Failure } from '../common/Message';
 import { PagerTitle, Swipe } from '../common/Pager';
 import { Row } from '../common/Stack';
@@ -26,19 +28,65 @@ import { Hint, Text } from '../common/Text';
 const WEEK = 7;
 const FITTED = fitting('caption', 3);
 
-/** A row for each step of today, and for each removed one that these days had. */
-function rowsOf(steps, days) {
-  const rows = new Map(steps.map(({ id, title }) => [id, { id, title, dates: [] }]));
-  for (const day of days ?? []) {
-    for (const { stepId: id, step } of entriesOf(day)) {
-      if (!rows.has(id)) rows.set(id, { id, title: step.title, dates: [] });
-      rows.get(id).dates.push(day.date);
-    }
+/** A row for each title that these days have, in the order of the steps. Those ahead also get their empty rows. */
+function rowsOf(steps, days, isPast) {
+  const rows = new Map();
+  function rowOf({ id, title, position }) {
+    const key = `${id}/${title}`;
+    if (!rows.has(key)) rows.set(key, { key, id, title, position, dates: [] });
+    return rows.get(key);
   }
-  return [...rows.values()];
+  for (const day of days ?? [])
+    for (const { step } of entriesOf(day)) rowOf(step).dates.push(day.date);
+  const shown = new Set([...rows.values()].map(({ id }) => id));
+  if (!isPast) steps.filter(({ id }) => !shown.has(id)).forEach(rowOf);
+  return [...rows.values()].sort((a, b) => a.position - b.position);
 }
 
-/** Which step is planned on which day. It shows no misses. */
+/** A day that is over shows only a check. */
+function StepWeek({ row, dates, today }) {
+  const styles = useStyles();
+  const done = useSelector(
+    (state) => row.dates.filter((date) => selectIsDone(state, { stepId: row.id, date })),
+    shallowEqual,
+  );
+  const planned = row.dates.filter((date) => date >= today && !done.includes(date));
+  const named = (some) => listed(some.map((date) => weekdayAndDate(date, today)));
+  const spoken = [done.length > 0 && `done ${named(done)}`, named(planned)]
+    .filter(Boolean)
+    .join('; ');
+  return (
+    <Row
+      accessible
+      role="img"
+      aria-label={`${row.title}: ${spoken || 'no day this week'}`}
+      gap="none"
+      style={styles.row}
+    >
+      <View style={styles.name}>
+        <Text variant="label">{row.title}</Text>
+      </View>
+      <Row gap="none" style={styles.panel}>
+        {dates.map((date) => (
+          <View key={date} style={styles.cell}>
+            <View
+              style={[
+                styles.circle,
+                planned.includes(date) && styles.planned,
+                done.includes(date) && styles.done,
+              ]}
+            >
+              {planned.includes(date) && <View style={styles.dot} />}
+              {done.includes(date) && <Icon name="checkmark" scale="sm" tone="onDone" />}
+            </View>
+          </View>
+        ))}
+      </Row>
+    </Row>
+  );
+}
+
+/** Which step is planned on which day, and which was done. It shows no misses. */
 export function WeekGrid({ routine, steps }) {
   const styles = useStyles();
   const today = useSelector(selectToday);
@@ -57,8 +105,7 @@ export function WeekGrid({ routine, steps }) {
   );
   const { days, error, reload } = usePlannedDays(from, to, planned);
   if (error) return <Failure error={error} onRetry={reload} />;
-  const spoken = (row) =>
-    `${row.title}: ${listed(row.dates.map((date) => weekdayAndDate(date, today))) || 'no day this week'}`;
+  const rows = rowsOf(steps, days, week < 0);
 
   return (
     <Card flush style={styles.card}>
@@ -88,29 +135,14 @@ export function WeekGrid({ routine, steps }) {
             ))}
           </Row>
         </Row>
-        {rowsOf(steps, days).map((row) => (
-          <Row
-            key={row.id}
-            accessible
-            role="img"
-            aria-label={spoken(row)}
-            gap="none"
-            style={styles.row}
-          >
-            <View style={styles.name}>
-              <Text variant="label">{row.title}</Text>
-            </View>
-            <Row gap="none" style={styles.panel}>
-              {dates.map((date) => (
-                <View key={date} style={styles.cell}>
-                  <View style={[styles.circle, row.dates.includes(date) && styles.planned]}>
-                    {row.dates.includes(date) && <View style={styles.dot} />}
-                  </View>
-                </View>
-              ))}
-            </Row>
-          </Row>
+        {rows.map((row) => (
+          <StepWeek key={row.key} {...{ row, dates, today }} />
         ))}
+        {days && rows.length === 0 && (
+          <Hint centered style={styles.nothing}>
+            Nothing in these days
+          </Hint>
+        )}
       </Swipe>
     </Card>
   );
@@ -148,6 +180,8 @@ const useStyles = themed((colors) => ({
     ...centered,
   },
   remark: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  nothing: { padding: space.lg },
+  done: { ...ownColors, backgroundColor: colors.done, borderColor: colors.done },
   planned: { backgroundColor: colors.card, borderColor: colors.card },
   dot: {
     ...ownColors,

@@ -16,7 +16,7 @@ export function BoundsCard({ record, errors, unbounded, onStart, onEnd, children
     >
       <DateField
         label="Start date"
-        hint="An earlier start adds days to the Calendar, and a later one takes them out. To pause, switch the routine off instead."
+        hint="An earlier start adds days to the Calendar, and a later one takes them out. For a break, pause the routine instead."
         optional
         value={record.startDate}
         error={errors.startDate}

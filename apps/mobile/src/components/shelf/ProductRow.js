@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { CATEGORY, PRODUCT_STATUS, labelIn } from '../../text/labels';
+import { PRODUCT_STATUS, labelIn } from '../../text/labels';
 import { dotted } from '../../text/words';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
@@ -9,7 +9,7 @@ export const ProductRow = memo(function ProductRow({ product, onOpen }) {
   return (
     <Card flush>
       <ListRow
-        icon={labelIn(CATEGORY, product.category).icon}
+        category={product.category}
         title={product.name}
         description={dotted(product.brand, labelIn(PRODUCT_STATUS, product.status).label)}
         onPress={() => onOpen(product.id)}

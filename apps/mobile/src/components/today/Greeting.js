@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 import { selectAccount } from '../../store/selectors/account';
 import { selectNightEnds, selectToday } from '../../store/selectors/plan';
 import { fullDate, slotAt } from '../../text/dates';
-import { Stack } from '../common/Stack';
+import { Row, Stack } from '../common/Stack';
 import { Text } from '../common/Text';
 
 function selectGreeting(state) {
@@ -11,14 +11,20 @@ function selectGreeting(state) {
   return displayName ? `Good ${part}, ${displayName}` : `Good ${part}`;
 }
 
-export function Greeting() {
+/** `children` stand beside the date. */
+export function Greeting({ children }) {
   const today = useSelector(selectToday);
   return (
-    <Stack gap="hair">
+    <Stack gap="none">
       <Text tone="muted">{useSelector(selectGreeting)}</Text>
-      <Text variant="display" level={1}>
-        {fullDate(today, today)}
-      </Text>
+      <Row>
+        <Stack grow>
+          <Text variant="display" level={1}>
+            {fullDate(today, today)}
+          </Text>
+        </Stack>
+        {children}
+      </Row>
     </Stack>
   );
 }

@@ -1,28 +1,35 @@
 import { addDays, addMonths, hasEntries, isCalendarDate, monthOf } from '@selfcare/planner';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
+import { size, space } from '../../../styles';
 import { OnceArrived } from '../../components/account/OnceArrived';
 import { MonthCard } from '../../components/calendar/MonthCard';
-import { Chip } from '../../components/common/Chips';
+import { RoutineFilter } from '../../components/calendar/RoutineFilter';
+import { IconButton } from '../../components/common/Button';
 import { Failure, Message } from '../../components/common/Message';
 import { ListPage, TabTitle } from '../../components/common/Page';
-import { Stack } from '../../components/common/Stack';
+import { Row, Stack } from '../../components/common/Stack';
 import { Hint, Text } from '../../components/common/Text';
+import { AddToDay } from '../../components/day/AddToDay';
 import { dayItems, renderDayItem } from '../../components/day/dayItems';
 import { usePlannedDays } from '../../hooks/usePlannedDays';
 import { useRoutineActions } from '../../hooks/useRoutineActions';
 import { selectToday } from '../../store/selectors/plan';
+import { selectLive } from '../../store/selectors/records';
 import { describePosition } from '../../text/cycle';
 import { fullDate } from '../../text/dates';
 import { dotted } from '../../text/words';
 
+// On a shorter screen, the title starts out of view, or a month of six rows would hide the steps.
+const HEIGHT_FOR_TITLE = 720;
+const TITLE_HEIGHT = space.xl + size.touch + space.sm;
+
 /** The month on show is the selected day's, until the person pages away or picks another day. */
-function BrowsedMonth({ picked, today, onSelect }) {
-  const selected = picked ?? today;
+function useBrowsedMonth(picked, today) {
   const [paged, setPaged] = useState({ picked, month: null });
   if (paged.picked !== picked) setPaged({ picked, month: null });
-  const home = monthOf(selected).from;
-  const month = paged.month ?? home;
+  const home = monthOf(picked ?? today).from;
   const page = useCallback(
     (by) =>
       setPaged((held) => {
@@ -31,20 +38,43 @@ function BrowsedMonth({ picked, today, onSelect }) {
       }),
     [home],
   );
+  return {
+    month: paged.month ?? home,
+    isAway: Boolean(picked || paged.month),
+    page,
+    goHome: () => setPaged({ picked, month: null }),
+  };
+}
+
+function BrowsedMonth({ picked, today, only, onOnly, onSelect }) {
+  const { month, isAway, page, goHome } = useBrowsedMonth(picked, today);
 
   function showToday() {
-    setPaged({ picked, month: null });
+    goHome();
     onSelect(today);
   }
 
   return (
     <>
       <TabTitle title="Calendar">
-        {(selected !== today || month !== home) && (
-          <Chip label="Back to today" onPress={showToday} />
-        )}
+        <Row gap="xs" style={styles.controls}>
+          {isAway && (
+            <IconButton
+              icon="today-outline"
+              tone="accentText"
+              label="Back to today"
+              onPress={showToday}
+            />
+          )}
+          <RoutineFilter routine={only} onChange={onOnly} />
+        </Row>
       </TabTitle>
-      <MonthCard from={month} selected={selected} today={today} onSelect={onSelect} onPage={page} />
+      <MonthCard
+        from={month}
+        selected={picked ?? today}
+        onPage={page}
+        {...{ today, only, onSelect }}
+      />
     </>
   );
 }
@@ -54,12 +84,25 @@ export function CalendarScreen({ navigation, route }) {
   const today = useSelector(selectToday);
   const picked = isCalendarDate(route.params?.date ?? '') ? route.params.date : undefined;
   const selected = picked ?? today;
-  // Today is picked by picking nothing, so that the selection moves on at midnight.
+  // Today is picked by picking nothing.
   const select = useCallback(
     (date) => navigation.setParams({ date: date === today ? undefined : date }),
     [navigation, today],
   );
-  const { days, error, reload } = usePlannedDays(selected, selected);
+  const [onlyId, setOnlyId] = useState(null);
+  const only = useSelector((state) => selectLive(state, 'routine', { id: onlyId }));
+
+  // What was chosen lasts until the day is over.
+  const chosenOn = useRef(today);
+  useEffect(() => {
+    if (chosenOn.current === today) return;
+    chosenOn.current = today;
+    setOnlyId(null);
+    select(today);
+  }, [select, today]);
+
+  const shown = useMemo(() => ({ keepsMoved: true, ...(only && { routines: [only] }) }), [only]);
+  const { days, error, reload } = usePlannedDays(selected, selected, shown);
   const day = days?.[0];
   const items = useMemo(() => (day ? dayItems(day, open) : []), [day, open]);
   const remark = dotted(
@@ -67,22 +110,27 @@ export function CalendarScreen({ navigation, route }) {
     day?.position && describePosition(day.position),
     selected > today && 'A preview of what is planned',
   );
+  const isShort = useWindowDimensions().height < HEIGHT_FOR_TITLE;
 
   return (
     <ListPage
       header={
         <>
-          <BrowsedMonth picked={picked} today={today} onSelect={select} />
-          <Stack gap="none">
-            <Text variant="title" level={2}>
-              {fullDate(selected, today)}
-            </Text>
-            {remark ? <Hint>{remark}</Hint> : null}
-          </Stack>
+          <BrowsedMonth {...{ picked, today, only }} onOnly={setOnlyId} onSelect={select} />
+          <Row>
+            <Stack gap="none" grow>
+              <Text variant="title" level={2}>
+                {fullDate(selected, today)}
+              </Text>
+              {remark ? <Hint>{remark}</Hint> : null}
+            </Stack>
+            {selected <= today && <AddToDay day={day} only={only} />}
+          </Row>
         </>
       }
       items={items}
       firstItems={3}
+      startsAt={isShort ? TITLE_HEIGHT : 0}
       renderItem={renderDayItem}
       footer={
         error ? (
@@ -99,3 +147,5 @@ export function CalendarScreen({ navigation, route }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ controls: { flexShrink: 1 } });

@@ -50,6 +50,7 @@ export function RoutineDetailScreen({ navigation, route }) {
       )}
 
       <Row gap="sm" wrap>
+        <Button grow label="Pause" tone="outline" onPress={() => actions.pause(routineId)} />
         <Button
           grow
           once

@@ -7,8 +7,10 @@ import { OnceArrived } from '../../components/account/OnceArrived';
 import { AddButton, Button, IconButton } from '../../components/common/Button';
 import { SectionTitle } from '../../components/common/Card';
 import { CategoryFilter } from '../../components/common/CategoryFilter';
+import { Chip } from '../../components/common/Chips';
 import { Message } from '../../components/common/Message';
 import { ListPage, TabTitle } from '../../components/common/Page';
+import { Row } from '../../components/common/Stack';
 import { RoutineRow } from '../../components/routines/RoutineRow';
 import { useCategoryFilter } from '../../hooks/useCategoryFilter';
 import { useRoutineActions } from '../../hooks/useRoutineActions';
@@ -21,7 +23,7 @@ function listItems(routines, only) {
   return categories
     .filter((category) => groups[category] && (!only || category === only))
     .flatMap((category) => [
-      { key: category, category: labelIn(CATEGORY, category) },
+      { key: category, category },
       ...groups[category].map((routine) => ({ key: routine.id, routine })),
     ]);
 }
@@ -34,7 +36,7 @@ export function RoutinesScreen() {
   const renderItem = useCallback(
     ({ item: { category, routine } }) =>
       category ? (
-        <SectionTitle icon={category.icon} title={category.label} />
+        <SectionTitle category={category} title={labelIn(CATEGORY, category).label} />
       ) : (
         <RoutineRow routine={routine} actions={actions} />
       ),
@@ -47,13 +49,10 @@ export function RoutinesScreen() {
         <>
           <TabTitle title="Routines">
             {routines.length > 1 && (
-              <IconButton
-                icon="swap-vertical"
-                tone="accentText"
-                scale="lg"
-                label="Change the order"
-                onPress={actions.order}
-              />
+              <Row gap="xs">
+                <IconButton icon="swap-vertical" tone="accentText" scale="lg" label="Change the order" onPress={actions.order} />
+                <Chip icon="pause" label="Pause" aria-label="Pause routines" onPress={() => actions.pause()} />
+              </Row>
             )}
           </TabTitle>
           <CategoryFilter records={routines} value={filter} onChange={setFilter} />

@@ -14,6 +14,9 @@ const KINDS = {
   product: 'A product',
   stepProduct: 'A product tag',
   completion: 'A check-off',
+  addition: 'An added time',
+  move: 'A skip or a move',
+  preferences: 'A setting',
   edit: 'The history of a routine',
 };
 

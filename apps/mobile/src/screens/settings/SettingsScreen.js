@@ -5,6 +5,7 @@ import { ExportRow } from '../../components/account/ExportRow';
 import { LeaveCard } from '../../components/account/LeaveCard';
 import { LegalLinks } from '../../components/account/LegalLinks';
 import { NameSheet } from '../../components/account/NameSheet';
+import { NightRow } from '../../components/account/NightRow';
 import { NotificationsRow } from '../../components/account/NotificationsRow';
 import { Card, Divider } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
@@ -74,6 +75,8 @@ export function SettingsScreen({ navigation }) {
             />
             <Divider />
             <NotificationsRow />
+            <Divider />
+            <NightRow />
             <Divider />
             <ListRow
               icon="link-outline"

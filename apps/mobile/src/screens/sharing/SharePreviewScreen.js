@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
 import { Card, SectionTitle } from '../../components/common/Card';
-import { IconDisc } from '../../components/common/Icon';
+import { CategoryDisc } from '../../components/common/CategoryDisc';
 import { Failure, Loading, Message } from '../../components/common/Message';
 import { Screen } from '../../components/common/Screen';
 import { Row, Stack } from '../../components/common/Stack';
@@ -20,7 +20,6 @@ import { callOpenApi } from '../../store/account';
 import { addSharedRoutine } from '../../store/edits/copies';
 import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
 import { selectRoutines } from '../../store/selectors/records';
-import { CATEGORY, labelIn } from '../../text/labels';
 import { describeDates } from '../../text/schedules';
 
 const DATES_SHOWN = 3;
@@ -41,7 +40,7 @@ function SharedRoutine({ share }) {
           </Text>
         </Stack>
         <Row>
-          <IconDisc name={labelIn(CATEGORY, routine.category).icon} />
+          <CategoryDisc category={routine.category} />
           <RoutineFacts routine={routine} steps={steps} />
         </Row>
       </Card>

@@ -52,7 +52,7 @@ export function ProductDetailScreen({ navigation, route }) {
         {uses.map(({ routine, step }) => (
           <ListRow
             key={step.id}
-            icon={labelIn(CATEGORY, routine.category).icon}
+            category={routine.category}
             title={step.title}
             description={routine.name}
             onPress={() => navigation.navigate('RoutineDetail', { routineId: routine.id })}

@@ -2,40 +2,46 @@ import { hasEntries } from '@selfcare/planner';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { OnceArrived } from '../../components/account/OnceArrived';
-import { AddButton } from '../../components/common/Button';
 import { Chip } from '../../components/common/Chips';
 import { Failure } from '../../components/common/Message';
 import { ListPage } from '../../components/common/Page';
 import { Row } from '../../components/common/Stack';
 import { PhaseChip } from '../../components/cycle/PhaseChip';
-import { dayItems, renderDayItem, slotItems } from '../../components/day/dayItems';
+import { AddToDay } from '../../components/day/AddToDay';
+import { renderDayItem, todayItems } from '../../components/day/dayItems';
 import { SignInOffer, TrialLine } from '../../components/today/AccountNotices';
 import { DataNotices } from '../../components/today/DataNotices';
 import { EmptyToday } from '../../components/today/EmptyToday';
 import { Greeting } from '../../components/today/Greeting';
 import { LeftDrafts } from '../../components/today/LeftDrafts';
+import { PauseLine } from '../../components/today/PauseLine';
+import { WeekStrip } from '../../components/today/WeekStrip';
+import { useFolds } from '../../hooks/useFolds';
 import { useLastEvening } from '../../hooks/useLastEvening';
+import { useLaterSlot } from '../../hooks/useLaterSlot';
 import { usePlannedDays } from '../../hooks/usePlannedDays';
 import { useRoutineActions } from '../../hooks/useRoutineActions';
-import { useSlotSkip } from '../../hooks/useSlotSkip';
 import { selectToday } from '../../store/selectors/plan';
-import { weekdayAndDate } from '../../text/dates';
+
+const WITH_MOVED = { keepsMoved: true };
 
 export function TodayScreen() {
   const { create, open } = useRoutineActions();
   const today = useSelector(selectToday);
-  const { days, error, reload } = usePlannedDays(today, today);
+  const { days, error, reload } = usePlannedDays(today, today, WITH_MOVED);
   const day = days?.[0];
-  const lastEvening = useLastEvening(today);
-  const { shown, skipTo, hasSkipped, toggle } = useSlotSkip(day);
+  const lastEvening = useLastEvening();
+  const { shown, laterSlot, hasGoneThere, toggle } = useLaterSlot(day);
 
-  const items = useMemo(() => {
-    const title = lastEvening && `Last evening, ${weekdayAndDate(lastEvening.date, today)}`;
-    return [
-      ...(lastEvening ? slotItems(lastEvening, 'evening', { title, onOpen: open }) : []),
-      ...(shown ? dayItems(shown, open) : []),
-    ];
-  }, [lastEvening, open, shown, today]);
+  const unfolded = useMemo(
+    () => shown && todayItems(shown, lastEvening, open),
+    [lastEvening, open, shown],
+  );
+  const folds = useFolds(unfolded);
+  const items = useMemo(
+    () => unfolded?.map((item) => (folds.includes(item.key) ? { ...item, isFolded: true } : item)),
+    [folds, unfolded],
+  );
 
   const whenEmpty = (
     <OnceArrived>
@@ -44,21 +50,25 @@ export function TodayScreen() {
   );
   return (
     <ListPage
-      // A new day starts at its top.
-      key={`${today} ${Boolean(lastEvening)}`}
+      // A new day starts at its top, and so does one whose folds have changed.
+      key={`${today} ${Boolean(lastEvening)} ${folds}`}
       header={
         <>
-          <Greeting />
+          <Greeting>
+            <AddToDay day={day} onNewRoutine={create} />
+          </Greeting>
+          <WeekStrip />
           <PhaseChip />
+          <PauseLine />
           <TrialLine />
           <SignInOffer />
           <DataNotices />
           <LeftDrafts />
-          {skipTo && (
+          {laterSlot && (
             <Row>
               <Chip
-                icon={hasSkipped ? 'arrow-up' : 'arrow-down'}
-                label={hasSkipped ? 'Show earlier steps' : `Skip to this ${skipTo}`}
+                icon={hasGoneThere ? 'arrow-up' : 'arrow-down'}
+                label={hasGoneThere ? 'Show earlier steps' : `Go to this ${laterSlot}`}
                 onPress={toggle}
               />
             </Row>
@@ -66,11 +76,11 @@ export function TodayScreen() {
         </>
       }
       items={items}
+      firstItems={6 + folds.length}
       renderItem={renderDayItem}
       footer={
         error ? <Failure error={error} onRetry={reload} /> : day && !hasEntries(day) && whenEmpty
       }
-      floating={<AddButton label="New routine" onPress={create} />}
     />
   );
 }

@@ -38,6 +38,7 @@ export const create = (type, record, firstDay) => ({
 export const update = (type, identity, values, firstDay) => ({
   type,
   identity,
+  values,
   firstDay,
   toChanges: (held, timing) => changesToEdit(held, withTime(values, timing), timing),
 });
@@ -103,3 +104,20 @@ export const commit =
     );
     if (changes.length > 0) dispatch(changesQueued(changes));
   };
+
+/** Commits creations, updates and removals, and returns the thunk that takes them back. */
+export const commitWithUndo = (writes) => (dispatch, getState) => {
+  const undos = writes.map(({ type, identity, values, firstDay }) => {
+    const before = selectChange(getState(), type, identity)?.record;
+    if (!isLive(before)) return remove(type, identity, firstDay);
+    if (!values) return create(type, before, firstDay);
+    return update(
+      type,
+      identity,
+      mapValues(values, (_, field) => before[field] ?? null),
+      firstDay,
+    );
+  });
+  dispatch(commit(writes));
+  return commit(undos);
+};

@@ -32,6 +32,10 @@ export const selectTimesDone = (state, stepAndDay) =>
 
 export const selectIsDone = (state, stepAndDay) => selectTimesDone(state, stepAndDay).length > 0;
 
+/** Those of a day's planned entries that are still to be done. */
+export const selectOpenEntries = (state, entries, date) =>
+  entries.filter(({ stepId, left }) => !left && !selectIsDone(state, { stepId, date }));
+
 // Grouped apart, so that a tap, which changes only the outbox, goes through no history.
 const byStep = weakMapMemoize((changes) => groupBy(changes, 'record.stepId'));
 const liveIn = weakMapMemoize((byKey) => Object.values(byKey).filter(isLive));

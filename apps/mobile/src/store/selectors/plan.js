@@ -1,5 +1,11 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { cycleSettingsFrom, dependsOnChecks, effectiveSchedule, KINDS } from '@selfcare/planner';
+import {
+  addDays,
+  cycleSettingsFrom,
+  dependsOnChecks,
+  effectiveSchedule,
+  KINDS,
+} from '@selfcare/planner';
 import { afterErasure, DEFAULT_PREFERENCES, isLive } from '@selfcare/records';
 import zipObject from 'lodash/zipObject.js';
 import { selectDecidingChecks } from './lookBack.js';
@@ -51,6 +57,18 @@ const selectPlannedTags = createSelector(
 
 export const selectNightEnds = (state) =>
   selectLive(state, 'preferences', {})?.nightEnds ?? DEFAULT_PREFERENCES.nightEnds;
+
+/** The day whose evening is the current one: until the night ends, that is yesterday. */
+export function selectTonight(state) {
+  const { date, time } = state.clock;
+  return time < selectNightEnds(state) ? addDays(date, -1) : date;
+}
+
+/** What it takes to tell the time of day of a check. */
+export const selectClockSettings = createSelector(
+  [(state) => state.clock.timeZone, selectNightEnds],
+  (timeZone, nightEnds) => ({ timeZone, nightEnds }),
+);
 
 /** On a new device, a step that goes by its last check would look due until that has arrived. */
 const selectPlannedSteps = createSelector(

@@ -1,0 +1,117 @@
+import { effectiveSchedule, isDaily } from '@selfcare/planner';
+import orderBy from 'lodash/orderBy';
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { useSheetAction } from '../../hooks/useEdit';
+import { useLoaded, useTask } from '../../hooks/useTask';
+import { readLastDone } from '../../store/device/lastDone';
+import { addTime } from '../../store/edits/completions';
+import { findNearestOpen } from '../../store/edits/moves';
+import { selectClockSettings, selectToday } from '../../store/selectors/plan';
+import { nearDay } from '../../text/dates';
+import { describeLastDone } from '../../text/days';
+import { folded } from '../../text/search';
+import { dotted } from '../../text/words';
+import { Divider } from '../common/Card';
+import { ErrorText } from '../common/Field';
+import { Sheet } from '../common/Sheet';
+import { Hint } from '../common/Text';
+import { Input } from '../common/TextField';
+import { AddQuestion } from './AddQuestion';
+import { MenuRow } from './MenuRow';
+
+const MOST_SHOWN = 6;
+
+function StepList({ choices, onChoose }) {
+  const dispatch = useDispatch();
+  const today = useSelector(selectToday);
+  const clockSettings = useSelector(selectClockSettings);
+  const [query, setQuery] = useState('');
+  const read = useCallback(
+    () => dispatch(readLastDone(choices.map(({ step }) => step.id))),
+    [choices, dispatch],
+  );
+  const { data: lastDone, error } = useLoaded(read);
+  if (error) return <ErrorText>{error.message}</ErrorText>;
+  if (!lastDone) return null;
+
+  const words = folded(query).split(/\s+/);
+  const isMatch = ({ routine, step }) =>
+    words.every((word) => folded(`${step.title} ${routine.name}`).includes(word));
+  const recency = ({ step }) =>
+    `${lastDone[step.id]?.date ?? ''}${lastDone[step.id]?.completedAt ?? ''}`;
+  const matches = orderBy(choices.filter(isMatch), recency, 'desc');
+  return (
+    <>
+      {choices.length > MOST_SHOWN && (
+        <Input
+          label="Find a step"
+          placeholder="Find a step"
+          icon="search-outline"
+          value={query}
+          onChange={setQuery}
+        />
+      )}
+      <View>
+        {matches.slice(0, MOST_SHOWN).map(({ routine, step }) => (
+          <MenuRow
+            key={step.id}
+            category={routine.category}
+            title={step.title}
+            description={dotted(
+              routine.name,
+              describeLastDone(lastDone[step.id], today, clockSettings),
+            )}
+            onPress={() => onChoose({ routine, step })}
+          />
+        ))}
+      </View>
+      {matches.length === 0 && <Hint centered>No step has that name.</Hint>}
+      {matches.length > MOST_SHOWN && <Hint centered>Type a name to find the others.</Hint>}
+    </>
+  );
+}
+
+/** Adds a step that was done on `date` although it wasn't planned. `choices` are `{ routine, step }`. */
+export function AddSheet({ date, choices, onNewRoutine, onClose }) {
+  const dispatch = useDispatch();
+  const act = useSheetAction(onClose);
+  const task = useTask();
+  const today = useSelector(selectToday);
+  const [question, setQuestion] = useState(null);
+  const day = nearDay(date, today);
+  const add = (choice, details) => act(addTime(choice, { date, ...details }), `Added to ${day}`);
+
+  async function choose({ routine, step }) {
+    // A schedule that counts from the last time moves by itself.
+    const canStandIn = !isDaily(routine, step) && !effectiveSchedule(routine, step).fromLastDone;
+    const nearest = canStandIn ? await dispatch(findNearestOpen(step, date)) : undefined;
+    if (nearest || date < today) return setQuestion({ choice: { routine, step }, nearest });
+    add({ routine, step });
+  }
+
+  return (
+    <Sheet isOpen title={question?.choice.step.title ?? `Add to ${day}`} onClose={onClose}>
+      {question ? (
+        <AddQuestion
+          date={date}
+          nearest={question.nearest}
+          onAdd={(details) => add(question.choice, details)}
+        />
+      ) : (
+        <>
+          <Hint centered>What else did you do? It is added with its check.</Hint>
+          <StepList choices={choices} onChoose={(choice) => task.run(() => choose(choice))} />
+          {task.error && <ErrorText>{task.error.message}</ErrorText>}
+          {onNewRoutine && (
+            <>
+              <Divider />
+              <MenuRow icon="add" title="New routine" onPress={onNewRoutine} />
+            </>
+          )}
+        </>
+      )}
+    </Sheet>
+  );
+}

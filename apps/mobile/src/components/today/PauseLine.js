@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { isPausedOn } from '@selfcare/planner';
+import { useSelector } from 'react-redux';
+import { selectRoutines } from '../../store/selectors/records';
+import { dayAndMonth } from '../../text/dates';
+import { Tappable } from '../common/Tappable';
+import { Hint, Text } from '../common/Text';
+
+function selectLine(state) {
+  const today = state.clock.date;
+  const paused = selectRoutines(state).filter((each) => each.isActive && isPausedOn(each, today));
+  if (paused.length === 0) return null;
+  const ends = new Set(paused.map(({ pause }) => pause.to));
+  const [end] = ends;
+  const who = paused.length === 1 ? `${paused[0].name} is` : 'Some routines are';
+  return `${who} paused${ends.size === 1 && end ? ` until ${dayAndMonth(end, today)}` : ''}.`;
+}
+
+/** Says why routines are absent, for as long as they are. */
+export function PauseLine() {
+  const navigation = useNavigation();
+  const line = useSelector(selectLine);
+  if (!line) return null;
+  return (
+    <Tappable onPress={() => navigation.navigate('Pause')}>
+      <Hint>
+        {line}{' '}
+        <Text variant="label" tone="accentText">
+          Change
+        </Text>
+      </Hint>
+    </Tappable>
+  );
+}
