@@ -63,6 +63,7 @@ test('a long list is in the way of nothing, and the focus returns to its place i
   const { keyboard, press, goTo, open } = keysOf(app);
   await open('Step 3');
   await expect(app.heading('Long')).toBeFocused();
+  await keyboard.press('Shift+Tab');
   await open('Back');
   await expect(app.button('Step 3')).toBeFocused();
 

@@ -20,7 +20,7 @@ function stepsOn(day) {
 async function setUp(app) {
   await app.signUp(EMAIL, 'Ana');
   for (const example of ['Simple morning', 'Skin cycling']) {
-    await app.tap('New routine');
+    await app.newRoutine();
     await app.tap(example);
     await app.saveRoutine();
   }
@@ -56,7 +56,7 @@ test("six weeks: three routines, the trial's end, a journey, a week offline and 
     }
     await app.expectSteps(stepsOn(day));
     if (day === EVENTS.trialEnded) {
-      await app.tap('New routine');
+      await app.newRoutine();
       await app.radio(/^Yearly/).click();
       await app.tap('Subscribe');
     }

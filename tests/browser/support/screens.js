@@ -87,9 +87,16 @@ export function screensOf(page) {
       await expect(app.field('Password')).toBeHidden();
     },
 
+    /** Where there are steps to add, Today's + offers them first. */
+    async newRoutine() {
+      await app.button('New routine').or(app.button('Add to today')).waitFor();
+      if (await app.button('Add to today').isVisible()) await app.tap('Add to today');
+      await app.tap('New routine');
+    },
+
     /** Opens the editor and types a name and steps. It is left open. */
     async startRoutine(name, titles) {
-      await app.tap('New routine');
+      await app.newRoutine();
       await app.field('Name').fill(name);
       await app.field('Add a step').pressSequentially(titles.map((title) => `${title}\n`).join(''));
     },

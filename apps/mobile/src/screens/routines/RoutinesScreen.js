@@ -50,8 +50,19 @@ export function RoutinesScreen() {
           <TabTitle title="Routines">
             {routines.length > 1 && (
               <Row gap="xs">
-                <IconButton icon="swap-vertical" tone="accentText" scale="lg" label="Change the order" onPress={actions.order} />
-                <Chip icon="pause" label="Pause" aria-label="Pause routines" onPress={() => actions.pause()} />
+                <IconButton
+                  icon="swap-vertical"
+                  tone="accentText"
+                  scale="lg"
+                  label="Change the order"
+                  onPress={actions.order}
+                />
+                <Chip
+                  icon="pause"
+                  label="Pause"
+                  aria-label="Pause routines"
+                  onPress={() => actions.pause()}
+                />
               </Row>
             )}
           </TabTitle>
