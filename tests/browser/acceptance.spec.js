@@ -170,7 +170,7 @@ test('10. Cycle phase', async ({ world }) => {
   await app.tap('Back');
   await app.tab('Today');
   await app.startRoutine('Slow down', ['Walk']);
-  await app.tap(/^Cycle phases/);
+  await app.tap(/^Cycle /);
   await app.checkbox('Luteal Days 16–28').click();
   await app.saveRoutine();
   await expect(app.button('Luteal · day 17')).toBeVisible();

@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures.js';
+import { EMAIL, expect, test } from './support/fixtures.js';
 import { cycle, routine } from './support/records.js';
 
 const period = (start) => ({ type: 'period', record: { start, cycleLength: 28, periodLength: 5 } });
@@ -30,33 +30,107 @@ test('C1: a late period is logged in two taps, keeps earlier days, and can be un
   await expect(app.button(/March, Menstrual phase/)).toHaveText([/^1/, /^2/, /^3/, /^4/, /^5/]);
 });
 
-test('a period that has not started yet keeps the luteal routines on Today', async ({ world }) => {
-  const changes = [
-    cycle('2027-01-31'),
-    ...routine('Before', ['Magnesium'], { cyclePhases: ['luteal'] }),
-    ...routine('During', ['Heat pad'], { cyclePhases: ['menstrual'] }),
-  ];
-  const app = await world.signedIn({ changes });
-  async function answer(name, steps) {
-    await app.tap(/Log period$/);
-    await app.tap(name);
-    await app.expectSteps(steps);
+test('a late period, a long cycle, tied steps and a pregnancy give their dates on two devices', async ({
+  world,
+}) => {
+  test.slow();
+  const app = await world.signedIn({ subscribed: true });
+  const morningOf = async (date) => {
+    await world.travelTo(`${date}T09:00:00Z`);
+    await app.page.goto('/today');
+  };
+  async function logToday(chip) {
+    await app.tap(chip);
+    await app.tap('My period started today');
   }
-  await answer("It hasn't started yet", ['Magnesium']);
-  await app.tap('Undo');
-  await app.expectSteps(['Heat pad']);
-  await answer("It hasn't started yet", ['Magnesium']);
-  await expect(app.button(/^Luteal · day 30/)).toBeVisible();
-  await expect
-    .poll(() => app.account.stored('cycleSettings'))
-    .toMatchObject([{ expectedStarts: ['2027-03-02'] }]);
+  const [PLAIN, ON_DAYS, LUTEAL] = ['Cleanse', 'Progesterone', 'Spot gel'];
 
-  await world.travelTo('2027-03-03T09:00:00Z');
-  await expect(app.button(/^Menstrual · day 2 \(estimate\)/)).toBeVisible();
-  await answer('My period started today', ['Heat pad']);
-  await expect(app.button('Menstrual · day 1')).toBeVisible();
-  await app.tab('Calendar');
-  await expect(app.button('Undo')).toBeHidden({ timeout: 2000 });
+  await app.startRoutine('Daily', [PLAIN, ON_DAYS, LUTEAL]);
+  await app.editStep(ON_DAYS, async () => {
+    await app.tap(/^Cycle /);
+    await app.toggle('Only on some cycle days').click();
+    await app.field('First cycle day').fill('14');
+    await expect(app.text('Last cycle day must not be before the first.')).toBeVisible();
+    await app.field('Last cycle day').fill('25');
+    await expect(app.button('Cycle Cycle days 14–25')).toBeVisible();
+  });
+  await app.editStep(LUTEAL, async () => {
+    await app.tap(/^Cycle /);
+    await app.checkbox(/^Luteal/).click();
+  });
+  await app.saveRoutine();
+  await app.trackCycle('2027-03-01');
+
+  await test.step('one answer holds until the period comes, and can be taken back', async () => {
+    await morningOf('2027-03-29');
+    const answer = async () => {
+      await app.tap('Menstrual · day 1 (estimate) · Log period');
+      await expect(app.text('A period was expected on 29 March')).toBeVisible();
+      await app.tap("It hasn't started yet");
+      await app.expectSteps([PLAIN, LUTEAL]);
+    };
+    await answer();
+    await app.tap('Luteal · day 29');
+    await app.tap('Estimate it again');
+    await app.expectSteps([PLAIN]);
+    await answer();
+    await app.sync();
+    await morningOf('2027-04-03');
+    await logToday('Luteal · day 34');
+    await expect(app.button('Menstrual · day 1')).toBeVisible();
+  });
+
+  await test.step('a start that leaves room for another asks once', async () => {
+    await morningOf('2027-06-08');
+    await logToday(/Log period$/);
+    await expect(app.text('Did you have a period between 3 April and 8 June?')).toBeVisible();
+    await app.tap('No, it was one long cycle');
+  });
+
+  await test.step('a length of 52 needs an irregular cycle', async () => {
+    await app.tap('Menstrual · day 1');
+    await app.tap('Cycle settings');
+    await app.tap(/^Average cycle length/);
+    await app.field('Average cycle length').fill('52');
+    await expect(app.text(/from 21 to 40, or to 90 if/)).toBeVisible();
+    await app.toggle('My cycle is irregular').click();
+    await app.tap('Save');
+    await expect(app.text('14 Jul – 16 Jul')).toBeVisible();
+  });
+
+  await test.step('a pause leaves the tied steps out, and says so', async () => {
+    await morningOf('2027-06-25');
+    await app.expectSteps([PLAIN, ON_DAYS]);
+    await app.tap('Follicular · day 18');
+    await app.tap('Cycle settings');
+    await app.tap(/^Pause/);
+    await app.field('Paused from').fill('2027-06-23');
+    await app.tap('Pause');
+    await expect(app.text('Paused since 23 June')).toBeVisible();
+    await app.tap('Back');
+    await app.sync();
+  });
+
+  const second = await world.openBrowser();
+  await second.signIn(EMAIL);
+  for (const device of [app, second]) {
+    await expect(device.button('Cycle paused')).toBeVisible();
+    await expect(device.text(/left out until you end the pause/)).toBeVisible();
+    await device.expectSteps([PLAIN]);
+    for (const [date, titles, position] of [
+      ['03-13', [PLAIN], 'Ovulatory · day 13'],
+      ['03-14', [PLAIN, ON_DAYS], 'Ovulatory · day 14'],
+      ['03-25', [PLAIN, ON_DAYS, LUTEAL], 'Luteal · day 25'],
+      ['04-16', [PLAIN, ON_DAYS], 'Ovulatory · day 14'],
+      ['04-28', [PLAIN, LUTEAL], 'Luteal · day 26'],
+      ['06-07', [PLAIN, LUTEAL], 'Luteal · day 66'],
+      ['06-22', [PLAIN, ON_DAYS], 'Follicular · day 15'],
+      ['06-23', [PLAIN]],
+    ]) {
+      await device.expectDay(`2027-${date}`, titles);
+      await expect(device.text(position ?? / · day \d/)).toHaveCount(position ? 1 : 0);
+    }
+  }
 });
 
 test('C3: a corrected start is one period', async ({ world }) => {
@@ -81,7 +155,7 @@ test('C5: the editor says that these lengths have no ovulatory day', async ({ wo
     changes: [cycle('2027-03-01', { cycleLength: 21, periodLength: 10 })],
   });
   await app.startRoutine('Peak', ['Run']);
-  await app.tap(/^Cycle phases/);
+  await app.tap(/^Cycle /);
   await app.checkbox('Ovulatory No such day').click();
   await expect(app.text('Your cycle lengths have no ovulatory day.')).toBeVisible();
 });
@@ -90,7 +164,7 @@ test('C6: the editor says that the schedule and the phase never meet', async ({ 
   const app = await world.signedIn({ changes: [cycle('2027-02-28')] });
   await app.startRoutine('Peak', []);
   await app.radio('Times a week').click();
-  await app.tap(/^Cycle phases/);
+  await app.tap(/^Cycle /);
   await app.checkbox(/^Ovulatory/).click();
   await expect(app.text('This would never be due').last()).toBeVisible();
 });
@@ -104,6 +178,7 @@ test('C8: a period logged in the wrong year is removed, and the others remain', 
   await app.tap('Another day');
   await app.field('Period start').fill('2026-03-01');
   await app.tap('Log this day');
+  await app.tap('Keep the estimate');
   await app.tap(/day 10$/);
   await app.tap('Cycle settings');
   await app.tap(/^Earlier periods/);
@@ -119,11 +194,11 @@ test('a future start and lengths out of range name the allowed values', async ({
   await expect(app.text('Period start must be today or an earlier day.')).toBeVisible();
   await app.tap('Cancel');
   await app.tap(/^Period length/);
-  await app.field('Average cycle length').fill('41');
+  await app.field('Average cycle length').fill('20');
   await app.field('Period length').fill('1');
   await app.tap('Save');
   await expect(app.page.getByRole('alert')).toHaveText([
-    'Cycle length must be a whole number from 21 to 40.',
+    'Cycle length must be a whole number from 21 to 40, or to 90 if the cycle is irregular.',
     'Period length must be a whole number from 2 to 10.',
   ]);
 });
@@ -162,7 +237,7 @@ test('someone who does not track sees no phases, and the editor leads to the swi
   await expect(app.text(/luteal|period|cycle/i)).toHaveCount(0);
   await app.tab('Today');
   await app.startRoutine('Kept', []);
-  await app.tap(/^Cycle phases/);
+  await app.tap(/^Cycle /);
   await app.tap('Set up cycle tracking');
   await app.toggle('Track my cycle').click();
   await app.tap('Back');

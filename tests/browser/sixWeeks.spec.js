@@ -26,7 +26,7 @@ async function setUp(app) {
   }
   await app.startRoutine('Period comfort', ['Heat pad']);
   await app.radio('Afternoon').click();
-  await app.tap(/^Cycle phases/);
+  await app.tap(/^Cycle /);
   await app.checkbox(/^Menstrual/).click();
   await app.saveRoutine();
   await app.trackCycle('2027-03-01');

@@ -1,4 +1,4 @@
-import { addDays, entriesOf } from '@selfcare/planner';
+import { addDays, cycleOn, entriesOf } from '@selfcare/planner';
 import { CATEGORIES, TIME_SLOTS } from '@selfcare/records';
 import isEqual from 'lodash/isEqual.js';
 import { movesFor } from '../../apps/mobile/src/forms/exceptions.js';
@@ -7,6 +7,8 @@ import {
   changeCycleSettings,
   eraseCycleData,
   logPeriod,
+  setCyclePaused,
+  setRunsOn,
 } from '../../apps/mobile/src/store/edits/cycle.js';
 import { bringBack, moveStep } from '../../apps/mobile/src/store/edits/moves.js';
 import { setPauses } from '../../apps/mobile/src/store/edits/pauses.js';
@@ -234,13 +236,23 @@ function editProduct(device, random, { product, recentDay }) {
 }
 
 /** Of cycle data, only that every device ends up with the same is checked. */
-function editCycle(device, random) {
-  const settings = changeCycleSettings({
+function editCycle(device, random, recentDay) {
+  const irregular = random.chance(0.3);
+  const change = changeCycleSettings({
     enabled: random.chance(0.7),
-    cycleLength: random.between(21, 40),
+    irregular,
+    cycleLength: random.between(21, irregular ? 90 : 40),
   });
-  const choices = [settings, ...LONG_AGO.map(logPeriod), eraseCycleData()];
-  device.dispatch(device.select(selectCycleSettings) ? random.pick(choices) : settings);
+  const settings = device.select(selectCycleSettings);
+  const cycle = cycleOn(settings, recentDay);
+  const choices = [
+    change,
+    ...LONG_AGO.map(logPeriod),
+    ...(cycle ? [setRunsOn(cycle, !cycle.runsOn)] : []),
+    setCyclePaused(!settings?.paused, recentDay),
+    eraseCycleData(),
+  ];
+  device.dispatch(settings ? random.pick(choices) : change);
   return [];
 }
 
@@ -261,6 +273,6 @@ export function randomEdit(device, random, recentDay) {
     () => editMoves(device, random, subjects),
     () => editMoves(device, random, subjects),
     () => editProduct(device, random, subjects),
-    () => editCycle(device, random),
+    () => editCycle(device, random, recentDay),
   ])();
 }

@@ -1,4 +1,4 @@
-import { loggedCycles } from '@selfcare/planner';
+import { cycleOn, loggedCycles } from '@selfcare/planner';
 import { withOneMoved } from '../../apps/mobile/src/forms/routineForm.js';
 import { readLastDone } from '../../apps/mobile/src/store/device/lastDone.js';
 import {
@@ -6,7 +6,8 @@ import {
   changePeriods,
   eraseCycleData,
   logPeriod,
-  setExpectedStarts,
+  setCyclePaused,
+  setRunsOn,
 } from '../../apps/mobile/src/store/edits/cycle.js';
 import { deleteProduct } from '../../apps/mobile/src/store/edits/products.js';
 import {
@@ -15,7 +16,10 @@ import {
   setRoutineActive,
 } from '../../apps/mobile/src/store/edits/routines.js';
 import { refreshReminders } from '../../apps/mobile/src/store/reminders.js';
-import { selectCycleSettings } from '../../apps/mobile/src/store/selectors/plan.js';
+import {
+  selectCyclePauses,
+  selectCycleSettings,
+} from '../../apps/mobile/src/store/selectors/plan.js';
 import { selectWholeRoutine } from '../../apps/mobile/src/store/selectors/records.js';
 import {
   addProduct,
@@ -190,16 +194,40 @@ describe('cycle data', () => {
     await expectOnBoth(both, cycles, [[march(1), 30]]);
   });
 
-  test('putting a period off undoes no erasure on the other device', async () => {
+  test.each(['2027-02-01', march(1)])(
+    'saying that the cycle of %s runs on undoes no erasure on the other device',
+    async (start) => {
+      a.dispatch(eraseCycleData());
+      world.wait(10);
+      b.dispatch(setRunsOn(cycleOn(b.select(selectCycleSettings), start), true));
+      await expectOnBoth(both, (device) => device.select(selectCycleSettings), null);
+      expect(JSON.stringify(await world.serverRecords(a))).not.toMatch('period/');
+    },
+  );
+
+  test('a late answer stays with its own cycle when the other device has logged the next', async () => {
+    a.dispatch(logPeriod(march(1)));
     world.wait(10);
-    a.dispatch(eraseCycleData());
-    world.wait(10);
-    b.dispatch(setExpectedStarts([march(2)]));
-    await expectOnBoth(both, (device) => device.select(selectCycleSettings), null);
+    b.dispatch(setRunsOn(cycleOn(b.select(selectCycleSettings), '2027-02-01'), true));
+    const runningOn = (device) =>
+      loggedCycles(device.select(selectCycleSettings)).map(({ runsOn = false }) => runsOn);
+    await expectOnBoth(both, runningOn, [true, false]);
+  });
+
+  test('a pause that began weeks ago reaches the other device with its first day', async () => {
+    a.dispatch(setCyclePaused(true, '2027-02-10'));
+    b.dispatch(changeCycleSettings({ irregular: true, cycleLength: 52 }));
+    await expectOnBoth(both, (device) => device.select(selectCyclePauses), [
+      { from: '2027-02-10' },
+    ]);
+    await b.restart();
+    expect(b.select(selectCyclePauses)).toEqual([{ from: '2027-02-10' }]);
+    expect(a.select(selectCycleSettings)).toMatchObject({ paused: true, cycleLength: 52 });
   });
 
   test('an erasure reaches the server and the other device, with its unsent edits', async () => {
     b.dispatch(logPeriod('2027-02-27'));
+    b.dispatch(setCyclePaused(true, '2027-02-28'));
     b.dispatch(changeCycleSettings({ cycleLength: 30 }));
     world.wait(10);
     a.dispatch(eraseCycleData());

@@ -28,6 +28,7 @@ const TONES = [
   'onDone',
   'clear',
   'error',
+  'estimate',
   'onInverse',
   'accentOnInverse',
 ];

@@ -1,13 +1,16 @@
 export {
-  awaitsPeriod,
+  canFitCycle,
+  cycleLengthRange,
+  cycleOn,
   cyclePosition,
   DEFAULT_LENGTHS,
+  isTiedToCycle,
   lengthsOf,
   loggedCycles,
   phaseDates,
   phaseDays,
   phaseOfDay,
-  startsIfLate,
+  whyNoPhase,
 } from './cycle.js';
 export {
   addDays,
@@ -23,7 +26,10 @@ export { KINDS } from './kinds/index.js';
 export { spreadOverWeek } from './kinds/timesPerWeek.js';
 export {
   averageCycle,
+  cyclePauses,
   cycleSettingsFrom,
+  expectedPeriod,
+  gapsWithEstimates,
   isSamePeriod,
   startCorrectedByLastStart,
   startCorrectedByLog,

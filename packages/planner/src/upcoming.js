@@ -1,5 +1,5 @@
 import { isLive, RANGES } from '@selfcare/records';
-import { cycleReader, fitsCycle } from './cycle.js';
+import { canFitCycle, cycleReader, fitsCycle, hasNoForecast } from './cycle.js';
 import { addDays, daysBetween, LAST_DATE, toDate, toDayNumber } from './dates.js';
 import { findListings } from './listings.js';
 import { boundsOf, effectiveSchedule, isPausedOn } from './schedule.js';
@@ -86,18 +86,24 @@ export function nextRun({ routine, step = {} }, from) {
   return { date, day, daysOn, daysOff: resumes ? daysOff : null };
 }
 
-/** Why a step has no next date: `ended`, `phases`, `dates`; null if it has one. */
+/** Whether a step that would be due but for the cycle may be, once the cycle goes on. */
+const awaitsCycle = (settings, routine, step) =>
+  hasNoForecast(settings) && canFitCycle(settings, [routine, step]);
+
+/** Why a step has no next date: `ended`, `phases`, `awaitsCycle`, `dates`; null if it has one. */
 export function whyNeverDue({ routine: own, step = {}, cycleSettings }, from) {
   const routine = { ...own, pause: null };
   if (nextDates({ routine, step, cycleSettings }, from, 1).length > 0) return null;
-  if (nextDates({ routine, step }, from, 1).length > 0) return 'phases';
+  if (nextDates({ routine, step }, from, 1).length > 0) {
+    return awaitsCycle(cycleSettings, routine, step) ? 'awaitsCycle' : 'phases';
+  }
   const { first, last } = boundsOf(routine, step);
   return first <= last && last < toDayNumber(from) ? 'ended' : 'dates';
 }
 
 /**
  * Why a routine has nothing on `today`, as `{ reason, date, phase }`, or null if it has. The reason
- * is `ended`, `empty`, `paused`, `asNeeded`, `never`, `notStarted`, `phase` or `schedule`.
+ * is `ended`, `empty`, `paused`, `awaitsCycle`, `asNeeded`, `never`, `notStarted`, `phase` or `schedule`.
  */
 export function whyNotToday({ routine, steps, ...input }, today) {
   const live = steps.filter(isLive);
@@ -111,12 +117,14 @@ export function whyNotToday({ routine, steps, ...input }, today) {
   if (isPausedOn(routine, today)) return { reason: 'paused', date: routine.pause.to };
   if (date === today) return null;
   if (!date) {
+    const whyNever = (step) => whyNeverDue({ ...input, routine, step }, today);
+    if (live.some((step) => whyNever(step) === 'awaitsCycle')) return { reason: 'awaitsCycle' };
     const isAsNeeded = (step) => effectiveSchedule(routine, step).kind === 'asNeeded';
     return { reason: live.some(isAsNeeded) ? 'asNeeded' : 'never' };
   }
   if (routine.startDate > today) return { reason: 'notStarted', date: routine.startDate };
   const positionOn = cycleReader(input);
-  return fitsCycle(routine, positionOn(toDayNumber(today)))
-    ? { reason: 'schedule', date }
-    : { reason: 'phase', date, phase: positionOn(toDayNumber(date))?.phase };
+  const phase = positionOn(toDayNumber(date))?.phase;
+  const isOutOfPhase = !routine.cycleDays && !fitsCycle(routine, positionOn(toDayNumber(today)));
+  return phase && isOutOfPhase ? { reason: 'phase', date, phase } : { reason: 'schedule', date };
 }

@@ -74,12 +74,8 @@ describe("with only the spec's fields", () => {
     const datesWith = (cycleSettings) =>
       datesOfStep({ ...input, cycleSettings }, 'A', ...march(1, 28));
     expect(datesWith(tracking('2027-03-01'))).toEqual(march(1, 2, 3, 4, 5, 13, 14, 15));
-    for (const off of [
-      undefined,
-      null,
-      tracking('2027-03-01', { enabled: false }),
-      tracking(null),
-    ]) {
+    expect(datesWith(tracking(null))).toEqual([]);
+    for (const off of [undefined, null, tracking('2027-03-01', { enabled: false })]) {
       expect(datesWith(off)).toHaveLength(28);
     }
   });

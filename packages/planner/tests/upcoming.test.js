@@ -56,6 +56,19 @@ describe('why a step is never due', () => {
     expect(whyNeverDue({ routine }, TODAY)).toBeNull();
   });
 
+  test.each([{ paused: true }, { runsOn: true }, { irregular: true }, { lastPeriodStart: null }])(
+    'with %j, the next period is awaited, unless no cycle could fit',
+    (fields) => {
+      const cycleSettings = tracking('2027-03-01', fields);
+      const routine = routineOf({ cyclePhases: ['menstrual'] });
+      expect(whyNeverDue({ routine, cycleSettings }, TODAY)).toBe('awaitsCycle');
+      expect(whyNeverDue({ routine, step: ovulatory, cycleSettings }, TODAY)).toBe('phases');
+      expect(whyNotToday({ routine, steps: stepsOf({ A: {} }), cycleSettings }, TODAY)).toEqual({
+        reason: 'awaitsCycle',
+      });
+    },
+  );
+
   test.each([
     ['ended', {}, { endDate: '2027-03-09' }],
     ['dates', { endDate: '2027-03-20' }, { startDate: '2027-03-21' }],
@@ -80,6 +93,7 @@ describe('why a routine is not on Today', () => {
     [{ startDate: '2027-03-12' }, { reason: 'notStarted', date: '2027-03-12' }],
     [{ defaultSchedule: onWeekdays(1) }, { reason: 'schedule', date: '2027-03-15' }],
     [{ cyclePhases: ['luteal'] }, { reason: 'phase', phase: 'luteal', date: '2027-03-16' }],
+    [{ cycleDays: { first: 20 } }, { reason: 'schedule', date: '2027-03-20' }],
     [{ cyclePhases: ['ovulatory'], defaultSchedule: onWeekdays(3) }, { reason: 'never' }],
   ])('%j', (routine, expected) => expect(why(routine)).toEqual(expected));
 

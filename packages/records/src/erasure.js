@@ -7,8 +7,10 @@ import { stamped, stampsOf, toInstant, updatedMs } from './stamps.js';
 
 export const ERASURE = nameOf('cycleErasure', {});
 
+export const CYCLE_EDITS_PREFIX = 'edit/only/cycleSettings/';
+
 /** How the names of all cycle data start. */
-export const CYCLE_DATA_PREFIXES = ['cycleSettings/', 'period/', 'edit/only/cycleSettings/'];
+export const CYCLE_DATA_PREFIXES = ['cycleSettings/', 'period/', CYCLE_EDITS_PREFIX];
 
 export const isCycleData = ({ type, record }) =>
   ['cycleSettings', 'period'].includes(type === 'edit' ? record.of : type);
@@ -20,7 +22,7 @@ export const blankCycleSettings = (ms) => ({
 });
 
 // A device that had not heard of the erasure may have changed these since. Its dates are dropped.
-const WITHOUT_DATES = ['*', 'enabled', 'cycleLength', 'periodLength'];
+const WITHOUT_DATES = ['*', 'enabled', 'paused', 'irregular', 'cycleLength', 'periodLength'];
 
 /** What the `erasure` record leaves of a change: all of it, a few settings, or undefined. */
 export function afterErasure(change, erasure) {

@@ -1,4 +1,5 @@
 // Schema building blocks. `title` names a field in a message and `description` says what it takes.
+import { PHASES } from './choices.js';
 import { RANGES } from './limits.js';
 
 export const optional = (schema) => ({
@@ -72,9 +73,28 @@ export const object = (title, properties, required = []) => ({
 /** packages/validation puts the schema here, from the kinds of schedule in packages/planner. */
 export const schedule = { isSchedule: true };
 
-export const cycleLengths = {
-  cycleLength: wholeNumber('Cycle length', RANGES.cycleLength),
-  periodLength: wholeNumber('Period length', RANGES.periodLength),
+export const periodLength = wholeNumber('Period length', RANGES.periodLength);
+
+/** What ties a routine or a step to the cycle. With no `last`, the days run to the cycle's end. */
+export const cycleTies = {
+  cyclePhases: {
+    title: 'Cycle phases',
+    description: 'a list of different phases',
+    type: 'array',
+    maxItems: PHASES.length,
+    uniqueItems: true,
+    items: choice('Cycle phase', PHASES),
+  },
+  cycleDays: optional(
+    object(
+      'Cycle days',
+      {
+        first: wholeNumber('First cycle day', RANGES.cycleDay),
+        last: optional(wholeNumber('Last cycle day', RANGES.cycleDay)),
+      },
+      ['first'],
+    ),
+  ),
 };
 
 /** When a step was done. `utcOffset`, in minutes, keeps the time of day that the clock showed. */
@@ -96,4 +116,11 @@ export const boundsProblems = ({ startDate, endDate }) =>
     !startDate || !endDate || startDate <= endDate,
     'endDate',
     'End date must not be before the start date.',
+  );
+
+export const cycleTiesProblems = ({ cycleDays }) =>
+  unless(
+    !cycleDays?.last || cycleDays.first <= cycleDays.last,
+    'cycleDays.last',
+    'Last cycle day must not be before the first.',
   );

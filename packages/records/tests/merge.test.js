@@ -154,7 +154,8 @@ describe('an erasure', () => {
       'cycleSettings',
     );
     expect(
-      left(edited(settings, 9, { cycleLength: 30, expectedStarts: ['2027-03-02'] })).record,
+      left(edited(settings, 9, { cycleLength: 30, lastPeriodStart: '2027-03-02', runsOn: true }))
+        .record,
     ).toEqual({
       enabled: false,
       cycleLength: 30,

@@ -6,8 +6,9 @@ import { isLive, nameOf, THE_START, toInstant, updatedMs } from '@selfcare/recor
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
 import maxBy from 'lodash/maxBy.js';
+import { latestStart } from './cycle.js';
 
-export const withoutFormat1Fields = ({ addedOn, changedOn, ...record }) => record;
+export const withoutFormat1Fields = ({ addedOn, changedOn, expectedStarts, ...record }) => record;
 
 export const format1NameOf = (type, record) =>
   type === 'version' ? [type, record.of, record.key, record.date].join('/') : nameOf(type, record);
@@ -63,7 +64,13 @@ const tagOn = ({ record, versions, product }, date) =>
 
 const anyOn = ({ record, versions }, date) => stood(record, versions, date).state;
 
-const READERS = { routine: routineOn, step: stepOn, stepProduct: tagOn };
+// With no period logged, every routine showed, as it does now only with tracking off.
+function settingsOn(subject, date) {
+  const state = anyOn(subject, date);
+  return state && !subject.hasPeriod ? { ...state, enabled: false } : state;
+}
+
+const READERS = { routine: routineOn, step: stepOn, stepProduct: tagOn, cycleSettings: settingsOn };
 
 /** A record on the days before it was added: there, but with nothing to show. */
 function notThereYet(type, first) {
@@ -95,6 +102,7 @@ export function stagesReader(byName) {
       ...find(type, record),
       routine: type === 'step' ? find('routine', { id: record.routineId }) : null,
       product: find('product', { id: record.productId }),
+      hasPeriod: type === 'cycleSettings' && Boolean(latestStart(byName)),
     };
     const dates = [THE_START, ...datesOf(subject), ...datesOf(subject.routine)].filter(Boolean);
     const days = [...new Set(dates)].sort();

@@ -13,6 +13,7 @@ import {
   updatedMs,
 } from '@selfcare/records';
 import pickBy from 'lodash/pickBy.js';
+import { estimatedPeriods } from './cycle.js';
 import { format1NameOf, stagesReader, withoutFormat1Fields } from './format1.js';
 
 /** By name, the last write of each record, without the cycle data that had been erased. */
@@ -58,21 +59,25 @@ function replay({ type, record }, stages, converted) {
     const withPast = pickBy(differing, (_, field) => history.includes(field));
     edit(withPast, state, firstDay);
   }
-  const { updatedAt, ...latest } = withCleared(['deletedAt'], stages.at(-1).state);
+  const { updatedAt, ...latest } = withCleared(['deletedAt', 'estimated'], stages.at(-1).state);
   edit(changedFields(result.get(name).record, latest), record);
   return result;
 }
 
+const changesIn = (converted) => [...converted.values()].flatMap((each) => [...each.values()]);
+
 function convertAll(byName, converted) {
   const stagesOf = stagesReader(byName);
-  return new Map(
-    [...byName]
+  return new Map([
+    ...[...byName]
       .filter(([, { type }]) => type !== 'version')
       .map(([name, change]) => [name, replay(change, stagesOf(change), converted.get(name))]),
-  );
+    ...estimatedPeriods(byName, changesIn(converted)).map((change) => {
+      const name = nameOf(change.type, change.record);
+      return [name, new Map([[name, change]])];
+    }),
+  ]);
 }
-
-const changesIn = (converted) => [...converted.values()].flatMap((each) => [...each.values()]);
 
 const isCompletion = ({ type }) => type === 'completion';
 

@@ -54,7 +54,8 @@ export async function tour(world, app, look) {
     /^Category/,
     app.radio('Every few days'),
     /^Start and end/,
-    /^Cycle phases/,
+    /^Cycle /,
+    app.toggle('Only on some cycle days'),
   );
   await visit(
     'applies-from',
@@ -99,7 +100,12 @@ export async function tour(world, app, look) {
   await visit('recently-deleted', app.button(/^Restore Niacinamide/), /^Recently deleted/);
   await visit('cycle', app.button('My period started'), 'Back', /^Cycle/, /^Earlier periods/);
   await visit('earlier-period', app.button('Remove this period'), '15 January 2027');
-  await visit('paywall', app.button('Subscribe'), 'Cancel', 'Back', /^Subscription/);
+  await visit('cycle-pause', app.field('Paused from'), 'Cancel', /^Pause/);
+  await visit('cycle-lengths', app.toggle('My cycle is irregular'), 'Cancel', /^Period length/);
+  for (const name of ['Cancel', 'My period started', 'Another day']) await app.tap(name);
+  await app.field('Period start').fill('2026-11-01');
+  await visit('cycle-gap', app.button('Yes, enter its date'), 'Log this day');
+  await visit('paywall', app.button('Subscribe'), 'Keep the estimate', 'Back', /^Subscription/);
   await visit('password', app.field('Current password'), 'Back', /^Password/);
   await visit('email', app.field('New email'), 'Back', /^Account/);
   await app.field('New email').fill('new@example.com');

@@ -1,23 +1,30 @@
 import { DEFAULT_LENGTHS } from '@selfcare/planner';
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { hasErrors, recordErrors } from '../forms/errors';
 import { NotAllowed } from '../store/edits/commit';
-import { selectToday } from '../store/selectors/plan';
+import { selectCycleGaps, selectToday } from '../store/selectors/plan';
 import { dayAndMonth } from '../text/dates';
 import { useNotice } from './useNotice';
 
-/** `save(period, thunk, movedFrom)` checks a period, stores it and offers Undo; or sets `errors`. */
+const overlap = (gap, other) => gap.from < other.to && other.from < gap.to;
+
+/**
+ * `save(period, thunk, movedFrom)` checks a period, stores it and offers Undo; or sets `errors`. If
+ * that opens a `gap` with room for an unlogged period, `onSaved` is left to whoever asks about it.
+ */
 export function usePeriodEntry(onSaved) {
-  const dispatch = useDispatch();
+  const store = useStore();
   const notify = useNotice();
   const today = useSelector(selectToday);
   const [errors, setErrors] = useState({});
+  const [gap, setGap] = useState(null);
 
   function save(period, thunk, movedFrom) {
     const found = recordErrors('period', { ...DEFAULT_LENGTHS, ...period });
     setErrors(found);
     if (hasErrors(found)) return;
+    const known = selectCycleGaps(store.getState());
     try {
       const start = dayAndMonth(period.start, today);
       const isMoved = movedFrom && movedFrom !== period.start;
@@ -25,14 +32,18 @@ export function usePeriodEntry(onSaved) {
         isMoved
           ? `Period start moved from ${dayAndMonth(movedFrom, today)} to ${start}`
           : `Period start saved: ${start}`,
-        dispatch(thunk),
+        store.dispatch(thunk),
       );
-      onSaved?.();
     } catch (error) {
       if (!(error instanceof NotAllowed)) throw error;
-      setErrors({ start: error.message });
+      return setErrors({ start: error.message });
     }
+    const opened = selectCycleGaps(store.getState()).find(
+      (each) => !known.some((other) => overlap(each, other)),
+    );
+    if (opened) setGap(opened);
+    else onSaved?.();
   }
 
-  return { errors, save, today };
+  return { errors, save, gap, today };
 }

@@ -25,7 +25,7 @@ function remindersBetween(state, start, end) {
     (reminder) => ({
       at: reminder.at,
       timeZone,
-      ...reminderText(reminder),
+      ...reminderText(reminder, input.steps),
     }),
   );
 }

@@ -17,7 +17,7 @@ export const PRIVACY = [
     title: 'Who can see it',
     paragraphs: [
       'You, and whoever runs this server: your data is not end-to-end encrypted. Their mail service sees your address, your sign-in codes and the notice of a changed email.',
-      'Anyone who has one of your share links sees your display name and that routine: its steps, notes, schedules and phases. They see no products, check-offs, cycle dates or email.',
+      'Anyone who has one of your share links sees your display name and that routine: its steps, notes, schedules, and the phases or cycle days chosen for them. They see no products, check-offs, cycle dates or email.',
       'The app has no advertising, analytics or tracking. Reminders are made on your device.',
       "To stop guessing and spam, the server counts sign-ups, code emails and wrong tries under a hash of the email and the network address, for up to seven hours. The planner's log holds neither, and nothing that you enter.",
     ],

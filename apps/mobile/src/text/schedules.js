@@ -1,5 +1,5 @@
 import { isInTurn, nextRun, slotsOf, spreadOverWeek } from '@selfcare/planner';
-import { PHASES } from '@selfcare/records';
+import { describeCycleTies } from './cycle.js';
 import { dateRange, dayAndMonth, relativeDate } from './dates.js';
 import { describePause } from './days.js';
 import { NEEDS_UPDATE, PHASE, SLOT } from './labels.js';
@@ -54,14 +54,8 @@ export const describeStep = (routine, step, today) =>
     whoseSchedule(routine, step),
     SLOT[step.timeSlotOverride]?.label,
     describeBounds(step, today),
+    describeCycleTies(step),
   );
-
-export function describePhases({ cyclePhases }) {
-  const chosen = PHASES.filter((phase) => cyclePhases?.includes(phase));
-  return (
-    chosen.length > 0 && capitalized(`${listed(chosen)} ${chosen.length > 1 ? 'phases' : 'phase'}`)
-  );
-}
 
 export const describeSlots = (routine, steps) =>
   capitalized(listed(slotsOf(routine, steps)) || routine.timeSlot);
@@ -92,7 +86,8 @@ export const describeNextDate = (date, today) =>
 export const NEVER_DUE = {
   ended: 'This has ended, so it will not be due again.',
   dates: 'This would never be due: no day of the schedule lies between its start and end.',
-  phases: 'This would never be due: the schedule and the chosen cycle phases never meet.',
+  phases: 'This would never be due: the schedule and the chosen days of your cycle never meet.',
+  awaitsCycle: 'Its next days will show once your next period is logged.',
 };
 
 /** For the answer of the planner's `whyNotToday`. */
@@ -108,6 +103,8 @@ export function describeAbsence({ reason, date, phase }, today) {
       return describeNextDate(date, today);
     case 'paused':
       return describePause({ to: date }, today);
+    case 'awaitsCycle':
+      return 'Due again once your next period is logged';
     case 'asNeeded':
       return 'Add it to a day with + on Today';
     case 'empty':

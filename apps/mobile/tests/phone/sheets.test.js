@@ -9,9 +9,9 @@ import { goToMarch, settle, tap, type } from './support/app';
 import { openFullPhone } from './support/fullPhone';
 
 const SOURCE = join(__dirname, '../../src');
-const OPENS_A_SHEET = /<Sheet\b|\b(ask|confirm)\(/g;
+const OPENS_A_SHEET = /<(Period)?Sheet\b|\b(ask|confirm)\(/g;
 // These show the questions of all the others.
-const SHARED_PARTS = ['DialogProvider', 'useDialog'];
+const SHARED_PARTS = ['DialogProvider', 'useDialog', 'PeriodSheet'];
 
 const openSheets = () => screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible);
 const visit = (path) => (phone) => phone.visit(path);
@@ -54,6 +54,7 @@ const SHEETS = [
     'Discard these changes?',
     [rejectedChange, visit('settings/set-aside'), 'Discard them'],
   ],
+  ['PauseSheet', 'Pause your cycle', [visit('settings/cycle'), /For a pregnancy/]],
   ['RoutineRow', 'Skincare', [visit('routines'), 'Actions for Skincare']],
   [
     'TurnForm',

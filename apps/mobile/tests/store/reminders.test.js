@@ -1,3 +1,4 @@
+import { changeCycleSettings, logPeriod } from '../../src/store/edits/cycle.js';
 import { refreshReminders } from '../../src/store/reminders.js';
 import { selectAccess, selectIsLocked } from '../../src/store/selectors/account.js';
 import { signOut, startApp } from '../../src/store/session.js';
@@ -59,6 +60,17 @@ test.each([{ category: 'medications' }, { category: 'supplements' }, { cyclePhas
     addRoutine(device, ['Cleanse'], AT_NINE);
     const [{ title, body }] = await refresh();
     expect([title, body]).toEqual(['Time for your routines', 'Skincare and 1 more.']);
+  },
+);
+
+test.each([{ cyclePhases: ['luteal'] }, { cycleDays: { first: 14, last: 25 } }])(
+  'one step with %j keeps the name off the lock screen on every day',
+  async (ties) => {
+    device.dispatch(changeCycleSettings({ enabled: true }));
+    device.dispatch(logPeriod('2027-03-01'));
+    addRoutine(device, ['Cleanse', { title: 'Spot gel', ...ties }], AT_NINE);
+    const bodies = (await refresh()).slice(0, 28).map(({ body }) => body);
+    expect(new Set(bodies)).toEqual(new Set(['Open Today to see what is planned.']));
   },
 );
 

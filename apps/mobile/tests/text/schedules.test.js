@@ -1,7 +1,7 @@
 import { dateRange, dayAndMonth } from '../../src/text/dates.js';
+import { describeCycleTies } from '../../src/text/cycle.js';
 import {
   describeBounds,
-  describePhases,
   describeRun,
   describeSchedule,
   describeSlots,
@@ -81,5 +81,5 @@ test("a routine names its steps' times of day and its phases, in order", () => {
   const routine = { timeSlot: 'evening', cyclePhases: ['luteal', 'menstrual'] };
   expect(describeSlots(routine, [])).toBe('Evening');
   expect(describeSlots(routine, [{}, { timeSlotOverride: 'morning' }])).toBe('Morning and evening');
-  expect(describePhases(routine)).toBe('Menstrual and luteal phases');
+  expect(describeCycleTies(routine)).toBe('Menstrual and luteal phases');
 });

@@ -64,3 +64,14 @@ export const moved = (stepId, from, to) => ({
   date: march(from)[0],
   to: to && march(to)[0],
 });
+
+/** The edits of a cycle switch that began as `first`, and was flipped on each of the `dates`. */
+export const switched = (field, first, dates) =>
+  [undefined, ...dates].map((firstDay, i) => ({
+    of: 'cycleSettings',
+    key: 'only',
+    field,
+    value: i % 2 === 0 ? first : !first,
+    firstDay,
+    editedAt: new Date(i).toISOString(),
+  }));

@@ -1,8 +1,10 @@
-import { CATEGORIES, PHASES, TIME_SLOTS } from '../choices.js';
+import { CATEGORIES, TIME_SLOTS } from '../choices.js';
 import {
   bounds,
   boundsProblems,
   choice,
+  cycleTies,
+  cycleTiesProblems,
   date,
   flag,
   object,
@@ -21,6 +23,7 @@ const shared = [
   'timeSlot',
   'defaultSchedule',
   'cyclePhases',
+  'cycleDays',
   'startDate',
   'endDate',
 ];
@@ -42,14 +45,7 @@ export const routine = {
       type: 'string',
       pattern: '^([01]\\d|2[0-3]):[0-5]\\d$',
     }),
-    cyclePhases: {
-      title: 'Cycle phases',
-      description: 'a list of different phases',
-      type: 'array',
-      maxItems: PHASES.length,
-      uniqueItems: true,
-      items: choice('Cycle phase', PHASES),
-    },
+    ...cycleTies,
     // Its place among the routines, once the person has put them in order. It holds on every day.
     position: optional(wholeNumber('position', RANGES.position)),
     sourceShareId: optional(uuid('sourceShareId')),
@@ -70,6 +66,7 @@ export const routine = {
   required: ['name', 'category', 'timeSlot', 'defaultSchedule', 'isActive'],
   problems: (record) => [
     ...boundsProblems(record),
+    ...cycleTiesProblems(record),
     ...unless(
       !(record.pause?.to < record.pause?.from),
       'pause.to',

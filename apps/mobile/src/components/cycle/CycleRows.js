@@ -1,19 +1,22 @@
 import { averageCycle } from '@selfcare/planner';
+import { THE_START } from '@selfcare/records';
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { changeCycleSettings } from '../../store/edits/cycle';
+import { selectCyclePauses } from '../../store/selectors/plan';
 import { dateWithYear, dayAndMonth } from '../../text/dates';
-import { plural } from '../../text/words';
+import { dotted, plural } from '../../text/words';
 import { Button } from '../common/Button';
 import { Card, Divider } from '../common/Card';
 import { Chip } from '../common/Chips';
 import { FoldedCard, ListRow } from '../common/ListRow';
-import { Sheet } from '../common/Sheet';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { EarlierPeriodSheet } from './EarlierPeriodSheet';
 import { LastStartForm } from './LastStartForm';
 import { LengthsSheet } from './LengthsSheet';
+import { PauseSheet } from './PauseSheet';
+import { PeriodSheet } from './PeriodSheet';
 import { RemovePeriodButton } from './RemovePeriodButton';
 
 function AverageOffer({ settings }) {
@@ -34,11 +37,23 @@ function AverageOffer({ settings }) {
   );
 }
 
-/** The last start, the lengths and the earlier periods, each with the sheet that changes it. */
+function PauseRow({ isPaused, today, onPress }) {
+  const from = useSelector(selectCyclePauses).at(-1)?.from;
+  const since = from > THE_START ? `Paused since ${dayAndMonth(from, today)}` : 'Paused';
+  return (
+    <ListRow
+      title={isPaused ? 'End the pause' : 'Pause'}
+      description={isPaused ? since : 'For a pregnancy, or a time without periods'}
+      onPress={onPress}
+    />
+  );
+}
+
+/** The last start, the lengths, the pause and the earlier periods, each with the sheet that changes it. */
 export function CycleRows({ settings, today }) {
   const [editing, setEditing] = useState(null);
   const close = () => setEditing(null);
-  const { lastPeriodStart, cycleLength, periodLength } = settings;
+  const { lastPeriodStart, cycleLength, periodLength, irregular, paused } = settings;
   const earlier = [...settings.earlierCycles].reverse();
   return (
     <>
@@ -55,7 +70,7 @@ export function CycleRows({ settings, today }) {
         )}
         <ListRow
           title="Average cycle length"
-          description={plural(cycleLength, 'day')}
+          description={dotted(plural(cycleLength, 'day'), irregular && 'Irregular')}
           onPress={() => setEditing('lengths')}
         />
         <Divider />
@@ -64,6 +79,8 @@ export function CycleRows({ settings, today }) {
           description={plural(periodLength, 'day')}
           onPress={() => setEditing('lengths')}
         />
+        <Divider />
+        <PauseRow isPaused={paused} today={today} onPress={() => setEditing('pause')} />
       </Card>
       <AverageOffer settings={settings} />
       {earlier.length > 0 && (
@@ -85,11 +102,16 @@ export function CycleRows({ settings, today }) {
       )}
 
       {editing === 'start' && (
-        <Sheet isOpen title="Your last period" onClose={close}>
-          <LastStartForm latest={lastPeriodStart} onSaved={close} />
-          <RemovePeriodButton start={lastPeriodStart} onRemoved={close} />
-        </Sheet>
+        <PeriodSheet title="Your last period" onClose={close}>
+          {(entry) => (
+            <>
+              <LastStartForm latest={lastPeriodStart} entry={entry} />
+              <RemovePeriodButton start={lastPeriodStart} onRemoved={close} />
+            </>
+          )}
+        </PeriodSheet>
       )}
+      {editing === 'pause' && <PauseSheet isPaused={paused} today={today} onClose={close} />}
       {editing === 'lengths' && <LengthsSheet settings={settings} onClose={close} />}
       {editing?.start && <EarlierPeriodSheet cycle={editing} onClose={close} />}
     </>

@@ -1,33 +1,43 @@
-import { awaitsPeriod, cyclePosition, phaseDates, phaseOfDay } from '@selfcare/planner';
+import { cycleOn, cyclePosition, phaseDates, phaseOfDay, whyNoPhase } from '@selfcare/planner';
 import { View } from 'react-native';
 import { ownColors, radius, size, space, stroke, themed, useColors } from '../../../styles';
-import { describePosition } from '../../text/cycle';
+import { describeLeftOut, describePosition, NO_PHASE } from '../../text/cycle';
 import { dateRange } from '../../text/dates';
 import { PHASE } from '../../text/labels';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Row, Stack } from '../common/Stack';
 import { Hint, Text } from '../common/Text';
+import { LatePeriod } from './LatePeriod';
 import { PhaseMark } from './PhaseMark';
 
-function CyclePicture({ settings, currentDay }) {
+// Past this, bars with gaps between them would be too thin to see.
+const MOST_SPACED_DAYS = 45;
+
+function CyclePicture({ cycle, currentDay }) {
   const styles = useStyles();
   const colors = useColors();
-  const days = Array.from({ length: Math.max(settings.cycleLength, currentDay) }, (_, i) => i + 1);
+  const days = Array.from({ length: Math.max(cycle.cycleLength, currentDay) }, (_, i) => i + 1);
+  const isSpaced = days.length <= MOST_SPACED_DAYS;
+  const fillOf = (phase) =>
+    phase === 'menstrual' && cycle.estimated
+      ? styles.estimated
+      : { backgroundColor: colors.phase[phase] };
   return (
     <Row
       accessible
       role="img"
-      aria-label={`Day ${currentDay} of a ${settings.cycleLength}-day cycle`}
-      gap="hair"
+      aria-label={`Day ${currentDay} of a ${cycle.cycleLength}-day cycle`}
+      gap={isSpaced ? 'hair' : 'none'}
     >
       {days.map((day) => (
         <View
           key={day}
           style={[
             styles.day,
+            isSpaced && styles.spaced,
+            fillOf(phaseOfDay(day, cycle)),
             day === currentDay && styles.current,
-            { backgroundColor: colors.phase[phaseOfDay(day, settings)] },
           ]}
         />
       ))}
@@ -35,24 +45,27 @@ function CyclePicture({ settings, currentDay }) {
   );
 }
 
-export function CycleSummary({ settings, today, onLog }) {
+function Phases({ settings, position, today }) {
   const styles = useStyles();
-  const position = cyclePosition(settings, today);
+  const cycle = cycleOn(settings, today);
   return (
-    <Card>
+    <>
       <Stack gap="none">
-        <Hint>Today, estimated</Hint>
+        <Hint>
+          {cycle.estimated ? 'Today, if your period came as expected' : 'Today, estimated'}
+        </Hint>
         <Text variant="display" level={2}>
           {describePosition(position)}
         </Text>
       </Stack>
-      <CyclePicture settings={settings} currentDay={position.day} />
+      <CyclePicture cycle={cycle} currentDay={position.day} />
       <Stack gap="sm">
         {Object.entries(phaseDates(settings, today)).map(([phase, dates]) => (
           <Row key={phase} gap="sm" wrap>
-            <PhaseMark phase={phase} />
+            <PhaseMark phase={phase} isEstimate={cycle.estimated} />
             <Text variant="small" style={styles.phase}>
               {PHASE[phase].label}
+              {phase === 'menstrual' && (cycle.estimated ? ', estimated' : ', logged')}
             </Text>
             <Hint style={styles.dates}>
               {dates ? dateRange(dates, today) : 'None at these lengths'}
@@ -60,22 +73,40 @@ export function CycleSummary({ settings, today, onLog }) {
           </Row>
         ))}
       </Stack>
-      {awaitsPeriod(settings, today) && position.day <= settings.cycleLength && (
-        <Hint>
-          These dates assume that your period came when expected. Log it when it starts, and they
-          will follow.
-        </Hint>
+    </>
+  );
+}
+
+export function CycleSummary({ settings, today, onLog }) {
+  const position = cyclePosition(settings, today);
+  const reason = whyNoPhase(settings, today);
+  return (
+    <Card>
+      {position ? (
+        <Phases settings={settings} position={position} today={today} />
+      ) : (
+        <Stack gap="xs">
+          <Text variant="title" level={2}>
+            {NO_PHASE[reason].label}
+          </Text>
+          <Hint>{describeLeftOut(reason)}</Hint>
+        </Stack>
       )}
       <Button label="My period started" onPress={onLog} />
+      <LatePeriod settings={settings} today={today} />
     </Card>
   );
 }
 
 const useStyles = themed((colors) => ({
-  day: { ...ownColors, flex: 1, height: size.cycleBar, borderRadius: radius.round },
+  day: { ...ownColors, flex: 1, height: size.cycleBar },
+  spaced: { borderRadius: radius.round },
+  estimated: { borderWidth: stroke.thin, borderColor: colors.estimate },
   current: {
     flex: 1.5,
+    minWidth: space.sm,
     height: size.cycleBar + space.sm,
+    borderRadius: radius.round,
     borderWidth: stroke.thick,
     borderColor: colors.text,
   },

@@ -1,13 +1,11 @@
 import { startCorrectedByLastStart } from '@selfcare/planner';
 import { useState } from 'react';
-import { usePeriodEntry } from '../../hooks/usePeriodEntry';
 import { setLastPeriodStart } from '../../store/edits/cycle';
 import { Button } from '../common/Button';
 import { DateField } from '../common/DateField';
 
 /** It has its own Save: a date that is half typed must not be logged as a period. */
-export function LastStartForm({ latest, onSaved }) {
-  const { errors, save, today } = usePeriodEntry(onSaved);
+export function LastStartForm({ latest, entry: { errors, save, today } }) {
   const [start, setStart] = useState(latest);
   return (
     <>
@@ -29,7 +27,7 @@ export function LastStartForm({ latest, onSaved }) {
           save(
             { start },
             setLastPeriodStart(start),
-            startCorrectedByLastStart({ lastPeriodStart: latest }, start),
+            start && startCorrectedByLastStart({ lastPeriodStart: latest }, start),
           )
         }
       />

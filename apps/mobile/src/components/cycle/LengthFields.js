@@ -1,14 +1,22 @@
 import { RANGES } from '@selfcare/records';
 import { NumberField } from '../common/NumberField';
 
-export function LengthFields({ lengths, errors, cycleLabel = 'Cycle length', onChange }) {
-  const labels = { cycleLength: cycleLabel, periodLength: 'Period length' };
-  return Object.entries(labels).map(([field, label]) => (
+export function LengthFields({
+  lengths,
+  errors,
+  cycleLabel = 'Cycle length',
+  cycleRange,
+  onChange,
+}) {
+  const fields = [
+    { field: 'cycleLength', label: cycleLabel, range: cycleRange },
+    { field: 'periodLength', label: 'Period length', range: RANGES.periodLength },
+  ];
+  return fields.map(({ field, ...shown }) => (
     <NumberField
       key={field}
-      label={label}
+      {...shown}
       unit="days"
-      range={RANGES[field]}
       value={lengths[field]}
       error={errors[field]}
       onChange={(value) => onChange({ ...lengths, [field]: value })}

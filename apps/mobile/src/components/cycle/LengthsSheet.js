@@ -1,16 +1,20 @@
-import { lengthsOf } from '@selfcare/planner';
+import { cycleLengthRange, lengthsOf } from '@selfcare/planner';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { hasErrors, recordErrors } from '../../forms/errors';
 import { changeCycleSettings } from '../../store/edits/cycle';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
+import { SwitchRow } from '../common/Switch';
 import { Hint } from '../common/Text';
 import { LengthFields } from './LengthFields';
 
 export function LengthsSheet({ settings, onClose }) {
   const dispatch = useDispatch();
-  const [lengths, setLengths] = useState(lengthsOf(settings));
+  const [lengths, setLengths] = useState({
+    ...lengthsOf(settings),
+    irregular: Boolean(settings.irregular),
+  });
   const errors = recordErrors('cycleSettings', { enabled: true, ...lengths });
 
   function save() {
@@ -25,7 +29,14 @@ export function LengthsSheet({ settings, onClose }) {
         lengths={lengths}
         errors={errors}
         cycleLabel="Average cycle length"
+        cycleRange={cycleLengthRange(lengths.irregular)}
         onChange={setLengths}
+      />
+      <SwitchRow
+        label="My cycle is irregular"
+        description={`No period is estimated: each cycle runs on until you log the next. Its length can be up to ${cycleLengthRange(true).maximum} days.`}
+        value={lengths.irregular}
+        onChange={(irregular) => setLengths({ ...lengths, irregular })}
       />
       <Hint>These apply from your last period on. Earlier cycles keep their own.</Hint>
       <Button label="Save" onPress={save} />

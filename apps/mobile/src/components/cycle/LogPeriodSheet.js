@@ -1,9 +1,7 @@
-import { addDays, startCorrectedByLog, startsIfLate } from '@selfcare/planner';
+import { addDays, startCorrectedByLog } from '@selfcare/planner';
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { useNotice } from '../../hooks/useNotice';
-import { usePeriodEntry } from '../../hooks/usePeriodEntry';
-import { logPeriod, setExpectedStarts } from '../../store/edits/cycle';
+import { useSelector } from 'react-redux';
+import { logPeriod } from '../../store/edits/cycle';
 import { selectCycleSettings } from '../../store/selectors/plan';
 import { relativeDate } from '../../text/dates';
 import { capitalized } from '../../text/words';
@@ -11,28 +9,19 @@ import { Button } from '../common/Button';
 import { Chip } from '../common/Chips';
 import { DateField } from '../common/DateField';
 import { Field } from '../common/Field';
-import { Sheet } from '../common/Sheet';
 import { Row } from '../common/Stack';
+import { Hint } from '../common/Text';
+import { LatePeriod } from './LatePeriod';
+import { PeriodSheet } from './PeriodSheet';
 
 const DAYS_AGO = [1, 2, 3, 4, 5];
 const fill = { flexGrow: 1 };
 
-export function LogPeriodSheet({ onClose, children }) {
-  const dispatch = useDispatch();
-  const notify = useNotice();
-  const { errors, save, today } = usePeriodEntry(onClose);
+function StartChoices({ settings, entry: { errors, save, today } }) {
   const [other, setOther] = useState(undefined);
-  const settings = useSelector(selectCycleSettings);
-  const postponed = settings && startsIfLate(settings, today);
   const log = (start) => save({ start }, logPeriod(start), startCorrectedByLog(settings, start));
-
-  function postpone() {
-    notify('Today stays in the luteal phase.', dispatch(setExpectedStarts(postponed)));
-    onClose();
-  }
-
   return (
-    <Sheet isOpen title="Log a period" onClose={onClose}>
+    <>
       <Button label="My period started today" onPress={() => log(today)} />
       {other === undefined ? (
         <Field label="Or it started on" error={errors.start}>
@@ -60,8 +49,22 @@ export function LogPeriodSheet({ onClose, children }) {
           <Button label="Log this day" tone="outline" onPress={() => log(other)} />
         </>
       )}
-      {postponed && <Button label="It hasn't started yet" tone="outline" onPress={postpone} />}
-      {children}
-    </Sheet>
+    </>
+  );
+}
+
+export function LogPeriodSheet({ onClose, children }) {
+  const settings = useSelector(selectCycleSettings);
+  return (
+    <PeriodSheet title="Log a period" onClose={onClose}>
+      {(entry) => (
+        <>
+          {settings?.paused && <Hint centered>A period during the pause ends the pause.</Hint>}
+          <StartChoices settings={settings} entry={entry} />
+          <LatePeriod settings={settings} today={entry.today} onAnswered={onClose} />
+          {children}
+        </>
+      )}
+    </PeriodSheet>
   );
 }

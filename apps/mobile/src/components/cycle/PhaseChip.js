@@ -1,18 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
-import { awaitsPeriod, cyclePosition } from '@selfcare/planner';
+import {
+  cycleOn,
+  cyclePosition,
+  expectedPeriod,
+  isTiedToCycle,
+  whyNoPhase,
+} from '@selfcare/planner';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { radius, space, themed } from '../../../styles';
 import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
-import { describePosition } from '../../text/cycle';
+import { selectRoutines, selectSteps } from '../../store/selectors/records';
+import { describeCycle, describeLeftOut } from '../../text/cycle';
 import { Button } from '../common/Button';
-import { Row } from '../common/Stack';
+import { Icon } from '../common/Icon';
+import { Row, Stack } from '../common/Stack';
 import { Tappable } from '../common/Tappable';
-import { Text } from '../common/Text';
+import { Hint, Text } from '../common/Text';
 import { LogPeriodSheet } from './LogPeriodSheet';
 import { PhaseMark } from './PhaseMark';
 
-/** Today's phase, and the way to log a period. Nothing for someone who doesn't track. */
+const selectHasTiedSteps = (state) =>
+  selectRoutines(state).some(
+    (routine) =>
+      routine.isActive && [routine, ...selectSteps(state, routine.id)].some(isTiedToCycle),
+  );
+
+function LeftOut({ reason }) {
+  return useSelector(selectHasTiedSteps) && <Hint>{describeLeftOut(reason)}</Hint>;
+}
+
+/** Today's phase or why there is none, and the way to log a period. Only for those who track. */
 export function PhaseChip() {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -21,7 +39,8 @@ export function PhaseChip() {
   const [isLogging, setIsLogging] = useState(false);
   if (!settings?.enabled) return null;
   const position = cyclePosition(settings, today);
-  const isPrediction = position && awaitsPeriod(settings, today);
+  const reason = whyNoPhase(settings, today);
+  const invitesLog = !settings.paused && (!position || expectedPeriod(settings, today));
 
   function openSettings() {
     setIsLogging(false);
@@ -29,14 +48,17 @@ export function PhaseChip() {
   }
 
   return (
-    <>
+    <Stack gap="xs">
       <Tappable onPress={() => setIsLogging(true)} style={styles.chip}>
         <Row gap="sm">
-          {position && <PhaseMark phase={position.phase} />}
+          {position && (
+            <PhaseMark phase={position.phase} isEstimate={cycleOn(settings, today).estimated} />
+          )}
+          {settings.paused && <Icon name="pause-circle-outline" scale="sm" tone="muted" />}
           <Text variant="label" style={styles.text}>
-            {position && describePosition(position)}
-            {isPrediction && ' (estimate) · '}
-            {(isPrediction || !position) && (
+            {describeCycle(settings, today)}
+            {invitesLog && ' · '}
+            {invitesLog && (
               <Text variant="label" tone="accentText">
                 Log period
               </Text>
@@ -44,6 +66,7 @@ export function PhaseChip() {
           </Text>
         </Row>
       </Tappable>
+      {reason && <LeftOut reason={reason} />}
       {isLogging && (
         <LogPeriodSheet onClose={() => setIsLogging(false)}>
           <Button
@@ -54,7 +77,7 @@ export function PhaseChip() {
           />
         </LogPeriodSheet>
       )}
-    </>
+    </Stack>
   );
 }
 

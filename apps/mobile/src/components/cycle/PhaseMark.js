@@ -1,14 +1,19 @@
 import { View } from 'react-native';
-import { backgrounds, radius, size, themed } from '../../../styles';
+import { backgrounds, radius, size, stroke, themed } from '../../../styles';
 import { PHASE } from '../../text/labels';
 import { Icon } from '../common/Icon';
 
-/** A phase by its colour and its shape. */
-export function PhaseMark({ phase }) {
+/** A phase by its colour and its shape. A period that is only an estimate is hollow. */
+export function PhaseMark({ phase, isEstimate }) {
   const styles = useStyles();
+  const isHollow = isEstimate && phase === 'menstrual';
   return (
-    <View style={[styles.mark, styles[phase]]}>
-      <Icon name={PHASE[phase].icon} scale="tiny" tone="onAccent" />
+    <View style={[styles.mark, isHollow ? styles.hollow : styles[phase]]}>
+      <Icon
+        name={isHollow ? 'water-outline' : PHASE[phase].icon}
+        scale="tiny"
+        tone={isHollow ? 'estimate' : 'onAccent'}
+      />
     </View>
   );
 }
@@ -21,5 +26,6 @@ const useStyles = themed((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  hollow: { borderWidth: stroke.thin, borderStyle: 'dashed', borderColor: colors.estimate },
   ...backgrounds(colors.phase),
 }));

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { whyNeverDue } from '@selfcare/planner';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { isWaitingCopy } from '../../forms/copies';
@@ -22,7 +21,7 @@ import { useServices } from '../../hooks/useServices';
 import { changeDraft, changeDraftRoutine } from '../../store/edits/changeDraft';
 import { restoreRoutine, saveRoutine } from '../../store/edits/routines';
 import { isDraftEdited } from '../../store/selectors/draft';
-import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
+import { selectToday } from '../../store/selectors/plan';
 import { selectLive } from '../../store/selectors/records';
 import { draftChanged } from '../../store/slices/draft';
 import { SLOT_OPTIONS } from '../../text/labels';
@@ -39,9 +38,9 @@ import { BoundsCard } from '../schedule/BoundsCard';
 import { SchedulePicker } from '../schedule/SchedulePicker';
 import { SchedulePreview } from '../schedule/SchedulePreview';
 import { AppliesFrom } from './AppliesFrom';
+import { CycleCard } from './CycleCard';
 import { ExamplePicker } from './ExamplePicker';
 import { LeftDraftNotice } from './LeftDraftNotice';
-import { PhasesCard } from './PhasesCard';
 import { ReminderCard } from './ReminderCard';
 import { StepsCard } from './StepsCard';
 
@@ -53,7 +52,6 @@ export function RoutineForm({ draft }) {
   const withRhythm = useRhythmQuestion();
   const { newId } = useServices();
   const today = useSelector(selectToday);
-  const cycleSettings = useSelector(selectCycleSettings);
   const [entryError, setEntryError] = useState(null);
   const [failedSaves, setFailedSaves] = useState(0);
   const leave = useLeaveGuard(isDraftEdited(draft));
@@ -169,11 +167,7 @@ export function RoutineForm({ draft }) {
           />
         )}
       </BoundsCard>
-      <PhasesCard
-        value={routine.cyclePhases}
-        neverMeets={isTimingValid && whyNeverDue({ routine, cycleSettings }, today) === 'phases'}
-        onChange={(cyclePhases) => change({ cyclePhases })}
-      />
+      <CycleCard routine={routine} errors={errors} onChange={change} />
 
       <SectionTitle icon="options-outline" title="Options" />
 

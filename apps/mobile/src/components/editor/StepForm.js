@@ -21,6 +21,7 @@ import { FoldedCard } from '../common/ListRow';
 import { Screen } from '../common/Screen';
 import { TextField } from '../common/TextField';
 import { BoundsCard } from '../schedule/BoundsCard';
+import { CycleCard } from './CycleCard';
 import { ProductsCard } from './ProductsCard';
 import { StepScheduleCard } from './StepScheduleCard';
 
@@ -90,6 +91,7 @@ export function StepForm({ draft, step }) {
           onChange={(timeSlotOverride) => change({ timeSlotOverride })}
         />
       </FoldedCard>
+      <CycleCard routine={routine} step={step} errors={errors} onChange={change} />
       <ProductsCard
         query={productQuery}
         onQuery={setProductQuery}

@@ -13,10 +13,10 @@ import { StepEntry } from './StepEntry';
 export function StepsCard({ routine, steps, isTimingValid, entry }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const { defaultSchedule, startDate, endDate, cyclePhases } = routine;
+  const { defaultSchedule, startDate, endDate, cyclePhases, cycleDays } = routine;
   const timing = useMemo(
-    () => (isTimingValid ? { defaultSchedule, startDate, endDate, cyclePhases } : null),
-    [cyclePhases, defaultSchedule, endDate, isTimingValid, startDate],
+    () => (isTimingValid ? { defaultSchedule, startDate, endDate, cyclePhases, cycleDays } : null),
+    [cycleDays, cyclePhases, defaultSchedule, endDate, isTimingValid, startDate],
   );
   const open = useCallback((stepId) => navigation.navigate('StepEditor', { stepId }), [navigation]);
 

@@ -1,16 +1,17 @@
 import { useSelector } from 'react-redux';
-import { selectHasPhases, selectToday } from '../../store/selectors/plan';
+import { selectIsTracking, selectToday } from '../../store/selectors/plan';
+import { describeCycleTies } from '../../text/cycle';
 import { CATEGORY, labelIn } from '../../text/labels';
-import { describeBounds, describeDays, describePhases, describeSlots } from '../../text/schedules';
+import { describeBounds, describeDays, describeSlots } from '../../text/schedules';
 import { dotted } from '../../text/words';
 import { Stack } from '../common/Stack';
 import { Hint, Text } from '../common/Text';
 
 export function RoutineFacts({ routine, steps, children }) {
   const today = useSelector(selectToday);
-  const hasPhases = useSelector(selectHasPhases);
-  const phases = describePhases(routine);
-  const limits = dotted(describeBounds(routine, today), phases);
+  const isTracking = useSelector(selectIsTracking);
+  const ties = describeCycleTies(routine);
+  const limits = dotted(describeBounds(routine, today), ties);
   return (
     <Stack gap="hair" grow>
       <Text variant="strong">
@@ -18,7 +19,7 @@ export function RoutineFacts({ routine, steps, children }) {
       </Text>
       <Hint>{describeDays(routine, steps)}</Hint>
       {limits ? <Hint>{limits}</Hint> : null}
-      {phases && !hasPhases && <Hint>It shows in every phase until you track your cycle.</Hint>}
+      {ties && !isTracking && <Hint>It shows throughout until you track your cycle.</Hint>}
       {children}
     </Stack>
   );

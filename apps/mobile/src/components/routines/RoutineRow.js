@@ -5,7 +5,8 @@ import { space } from '../../../styles';
 import { useDialog } from '../../hooks/useDialog';
 import { selectToday } from '../../store/selectors/plan';
 import { selectSteps } from '../../store/selectors/records';
-import { describeBounds, describeDays, describePhases, describeSlots } from '../../text/schedules';
+import { describeCycleTies } from '../../text/cycle';
+import { describeBounds, describeDays, describeSlots } from '../../text/schedules';
 import { dotted } from '../../text/words';
 import { IconButton } from '../common/Button';
 import { Card } from '../common/Card';
@@ -22,7 +23,7 @@ export const RoutineRow = memo(function RoutineRow({ routine, actions }) {
   const facts = dotted(
     describeSlots(routine, steps),
     describeDays(routine, steps),
-    describePhases(routine),
+    describeCycleTies(routine),
     endDate >= today && describeBounds({ endDate }, today),
   );
 

@@ -12,6 +12,7 @@ import { LogPeriodSheet } from '../../components/cycle/LogPeriodSheet';
 import { useConfirm } from '../../hooks/useDialog';
 import { useEdit } from '../../hooks/useEdit';
 import { useNotice } from '../../hooks/useNotice';
+import { usePeriodEntry } from '../../hooks/usePeriodEntry';
 import { changeCycleSettings, eraseCycleData } from '../../store/edits/cycle';
 import { selectCycleSettings, selectPeriods, selectToday } from '../../store/selectors/plan';
 
@@ -21,6 +22,14 @@ const ERASURE = {
     "Every logged period and your lengths are removed from all your devices and from the server. Your routines stay. This can't be undone.",
   action: 'Erase for good',
 };
+
+function FirstPeriodCard() {
+  return (
+    <Card>
+      <LastStartForm latest={null} entry={usePeriodEntry()} />
+    </Card>
+  );
+}
 
 export function CycleScreen() {
   const dispatch = useDispatch();
@@ -45,7 +54,7 @@ export function CycleScreen() {
       <Card>
         <SwitchRow
           label="Track my cycle"
-          description={!isOn && 'Show routines only in the phases you choose'}
+          description={!isOn && 'Show steps only in the phases or on the cycle days you choose'}
           value={isOn}
           onChange={(enabled) => edit(changeCycleSettings({ enabled }))}
         />
@@ -53,11 +62,7 @@ export function CycleScreen() {
       {isOn && settings.lastPeriodStart && (
         <CycleSummary settings={settings} today={today} onLog={() => setIsLogging(true)} />
       )}
-      {isOn && !settings.lastPeriodStart && (
-        <Card>
-          <LastStartForm latest={null} />
-        </Card>
-      )}
+      {isOn && !settings.lastPeriodStart && <FirstPeriodCard />}
       {isOn && <CycleRows settings={settings} today={today} />}
       <Hint centered>Phases are estimates for planning, not for contraception or diagnosis.</Hint>
       {(settings || hasPeriods) && (

@@ -1,4 +1,3 @@
-import { cyclePosition } from '@selfcare/planner';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { ExportRow } from '../../components/account/ExportRow';
@@ -14,13 +13,11 @@ import { Hint } from '../../components/common/Text';
 import { selectAccess, selectAccount } from '../../store/selectors/account';
 import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
 import { describeAccess } from '../../text/access';
-import { describePosition } from '../../text/cycle';
+import { describeCycle } from '../../text/cycle';
 
 function selectCycleLine(state) {
   const settings = selectCycleSettings(state);
-  if (!settings?.enabled) return 'Not tracking';
-  const position = cyclePosition(settings, selectToday(state));
-  return position ? describePosition(position) : 'No period logged yet';
+  return settings?.enabled ? describeCycle(settings, selectToday(state)) : 'Not tracking';
 }
 
 export function SettingsScreen({ navigation }) {

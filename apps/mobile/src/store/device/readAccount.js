@@ -1,4 +1,4 @@
-import { CURRENT_TYPES, RECORD_TYPES } from '@selfcare/records';
+import { CURRENT_TYPES, CYCLE_EDITS_PREFIX, RECORD_TYPES } from '@selfcare/records';
 import partition from 'lodash/partition.js';
 import { serverClockFrom } from '../serverClock.js';
 import { readClock } from '../slices/clock.js';
@@ -35,13 +35,15 @@ export const readAccount =
     const range = recentDays(today);
     // The outbox first: what leaves it meanwhile, in a tab that is being replaced, is in the rest.
     const [outbox, checkpoint] = await Promise.all([disk.outbox.load(), fileNewTypes(disk)]);
-    const [drafts = {}, deletedElsewhere, current, recent] = await Promise.all([
+    const [drafts = {}, deletedElsewhere, current, ofCycle, recent] = await Promise.all([
       disk.readValue(DRAFTS),
       disk.readValue(DELETED_ELSEWHERE),
       readTypes(disk, CURRENT_TYPES),
+      // These are few, and say since when the cycle has been paused.
+      disk.readStarting(CYCLE_EDITS_PREFIX),
       readForDays(disk, { outbox, confirmed: confirmed.getInitialState() }, range),
     ]);
-    const loaded = recordsLoaded({ changes: [...current, ...recent], range });
+    const loaded = recordsLoaded({ changes: [...current, ...ofCycle, ...recent], range });
     const state = { outbox, confirmed: confirmed.reducer(undefined, loaded) };
     const actions = [
       outboxLoaded(outbox),

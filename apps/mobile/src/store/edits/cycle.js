@@ -1,15 +1,28 @@
 import {
+  addDays,
+  addMonths,
+  cycleOn,
   DEFAULT_LENGTHS,
+  daysBetween,
   isSamePeriod,
   lengthsOf,
   loggedCycles,
   startCorrectedByLastStart,
   startCorrectedByLog,
 } from '@selfcare/planner';
-import { blankCycleSettings, changedFields, isLive, updatedMs } from '@selfcare/records';
+import {
+  blankCycleSettings,
+  changedFields,
+  changesToEdit,
+  isLive,
+  stampsOf,
+  updatedMs,
+} from '@selfcare/records';
 import isEmpty from 'lodash/isEmpty.js';
+import { dayAndMonth } from '../../text/dates.js';
 import {
   selectCycleChange,
+  selectCyclePauses,
   selectCycleSettings,
   selectErasure,
   selectPeriods,
@@ -18,7 +31,21 @@ import { readClock } from '../slices/clock.js';
 import { applyErasure } from '../sync/applyErasure.js';
 import { commit, create, NotAllowed, NOW, update } from './commit.js';
 
-const NOT_TRACKING = 'Switch cycle tracking on first.';
+// Anything earlier is a slip in the year.
+const YEARS_BACK = 10;
+
+function requireSettings(state) {
+  const settings = selectCycleSettings(state);
+  if (!settings) throw new NotAllowed('Switch cycle tracking on first.');
+  return settings;
+}
+
+function checkDate(name, date, today) {
+  if (date > today) throw new NotAllowed(`${name} must be today or an earlier day.`);
+  if (date < addMonths(today, -12 * YEARS_BACK)) {
+    throw new NotAllowed(`${name} must be within the last ${YEARS_BACK} years.`);
+  }
+}
 
 /** The settings as they stand. With none yet, defaults that lose to what any other device has set. */
 function heldSettings(state) {
@@ -36,36 +63,42 @@ function settingsWrites(state, fields) {
   return isEmpty(values) ? [] : [{ ...update('cycleSettings', {}, values, firstDay), held }];
 }
 
-/** Sets any of `enabled`, `cycleLength` and `periodLength`. */
-export const changeCycleSettings = (fields) => (dispatch, getState) => {
-  dispatch(readClock());
-  dispatch(commit(settingsWrites(getState(), fields)));
-};
+/**
+ * Stores a period that was worked out from the other cycle data. It counts as made when the settings
+ * were, so that an erasure which this device has not heard of takes its date too.
+ */
+function derivedPeriodWrite(state, { runsOn, ...cycle }) {
+  const made = {
+    type: 'period',
+    record: { ...cycle, updatedAt: stampsOf(heldSettings(state))['*'] },
+  };
+  return {
+    type: 'period',
+    identity: cycle,
+    toChanges: (_, timing) => [made, ...(runsOn ? changesToEdit(made, { runsOn }, timing) : [])],
+  };
+}
 
-/** Returns the thunk that undoes it. */
-export const setExpectedStarts = (expectedStarts) => (dispatch, getState) => {
-  const settings = selectCycleSettings(getState());
-  if (!settings) throw new NotAllowed(NOT_TRACKING);
-  dispatch(changeCycleSettings({ expectedStarts }));
-  return setExpectedStarts(settings.expectedStarts ?? []);
-};
-
-function periodWrites(state, cycles, remove) {
-  const stored = new Map(
-    selectPeriods(state)
-      .filter(isLive)
-      .map((period) => [period.start, period]),
-  );
+function periodWrites(state, cycles, removed) {
+  const stored = new Map(selectPeriods(state).map((period) => [period.start, period]));
+  const { lastPeriodStart: named } = heldSettings(state).record;
   // This also fixes the lengths of a cycle that has just ended, which were the settings' till now.
   const writesFor = (cycle) => {
-    if (!stored.has(cycle.start)) return create('period', cycle);
-    const values = changedFields(stored.get(cycle.start), cycle);
+    const period = stored.get(cycle.start);
+    if (!period && (cycle.estimated || cycle.start === named))
+      return derivedPeriodWrite(state, cycle);
+    if (!isLive(period)) return create('period', cycle);
+    const values = changedFields(period, { runsOn: false, estimated: false, ...cycle });
     return isEmpty(values) ? [] : update('period', cycle, values);
   };
   // Another device may have logged the same period on a day nearby. That one goes too.
-  const gone = (remove ? [...new Set([remove, ...stored.keys()])] : [])
-    .filter((start) => isSamePeriod(start, remove))
-    .filter((start) => !cycles.some((cycle) => cycle.start === start));
+  const doubles = [...stored.values()]
+    .filter((period) => isLive(period) && !period.estimated)
+    .map(({ start }) => start)
+    .filter((start) => removed.some((other) => isSamePeriod(start, other)));
+  const gone = [...new Set([...removed, ...doubles])].filter(
+    (start) => !cycles.some((cycle) => cycle.start === start),
+  );
   return [
     ...cycles.flatMap(writesFor),
     ...gone.map((start) => create('period', { start, deletedAt: NOW })),
@@ -73,50 +106,121 @@ function periodWrites(state, cycles, remove) {
 }
 
 /**
- * Removes the period that starts on `remove`, adds the period `put`, or both. `put` needs only a
- * `start`. Returns the thunk that undoes it, whose `backTo` has the lengths that each cycle had.
+ * Removes the cycles with the starts in `remove`, and stores those in `put`, logged or estimated.
+ * Returns the thunk that undoes it.
  */
-export const changePeriods =
-  ({ remove, put, backTo = [] }) =>
+const replaceCycles =
+  ({ remove = [], put = [] }) =>
   (dispatch, getState) => {
-    const today = dispatch(readClock());
     const state = getState();
-    const settings = selectCycleSettings(state);
-    if (!settings) throw new NotAllowed(NOT_TRACKING);
-    const before = loggedCycles(settings);
-    const removed = before.find(({ start }) => start === remove);
-    const cycles = before
-      .filter((cycle) => cycle !== removed)
-      .map((cycle) => backTo.find(({ start }) => start === cycle.start) ?? cycle);
-    if (put) {
-      if (put.start > today) throw new NotAllowed('Period start must be today or an earlier day.');
-      if (cycles.some(({ start }) => isSamePeriod(start, put.start))) {
-        throw new NotAllowed('A period that starts on or near that day is already logged.');
-      }
-      cycles.push({ ...lengthsOf(removed ?? settings), ...put });
-    }
-
-    const lastPeriodStart =
-      cycles
-        .map(({ start }) => start)
-        .sort()
-        .at(-1) ?? null;
+    const settings = requireSettings(state);
+    const before = [...loggedCycles(settings), ...settings.estimatedCycles];
+    const touched = [...remove, ...put.map(({ start }) => start)];
+    const cycles = [...before.filter(({ start }) => !touched.includes(start)), ...put];
+    const logged = cycles.filter(({ estimated }) => !estimated).map(({ start }) => start);
+    const lastPeriodStart = logged.sort().at(-1) ?? null;
     const writes = [
       ...periodWrites(state, cycles, remove),
-      ...settingsWrites(state, { lastPeriodStart }),
+      ...settingsWrites(state, { lastPeriodStart, runsOn: false }),
     ];
     dispatch(commit(writes, { after: [selectErasure(state), ...selectPeriods(state)] }));
-    return changePeriods({ remove: put?.start, put: removed, backTo: before });
+    // The latest cycle takes the settings' lengths, so its own are put back too.
+    const back = before.filter(({ start }) => [...touched, lastPeriodStart].includes(start));
+    const added = touched.filter((start) => !before.some((cycle) => cycle.start === start));
+    return replaceCycles({ remove: added, put: back });
   };
 
-const enterStart = (startCorrectedBy) => (start) => (dispatch, getState) => {
-  const remove = startCorrectedBy(selectCycleSettings(getState()), start);
-  return dispatch(changePeriods({ remove, put: { start } }));
+/**
+ * Removes the period that starts on `remove`, logs the period `put`, or both. `put` needs only a
+ * `start`. Returns the thunk that undoes it.
+ */
+export const changePeriods =
+  ({ remove, put }) =>
+  (dispatch, getState) => {
+    const today = dispatch(readClock());
+    const settings = requireSettings(getState());
+    if (!put) return dispatch(replaceCycles({ remove: [remove] }));
+
+    checkDate('Period start', put.start, today);
+    const logged = loggedCycles(settings);
+    if (logged.some(({ start }) => start !== remove && isSamePeriod(start, put.start))) {
+      throw new NotAllowed('A period that starts on or near that day is already logged.');
+    }
+    // What was said of a cycle stays with it when its start is corrected, or no longer an estimate.
+    const estimate = settings.estimatedCycles.find(({ start }) => isSamePeriod(start, put.start));
+    const cycle = logged.find(({ start }) => start === remove) ?? {
+      ...lengthsOf(settings),
+      ...((settings.irregular || estimate?.runsOn) && { runsOn: true }),
+    };
+    return dispatch(replaceCycles({ remove: remove ? [remove] : [], put: [{ ...cycle, ...put }] }));
+  };
+
+/**
+ * Says that no period followed the one of `cycle`, as `cycleOn` gives it, or takes that back.
+ * Returns the thunk that undoes it.
+ */
+export const setRunsOn = (cycle, runsOn) => (dispatch, getState) => {
+  const settings = requireSettings(getState());
+  const { start } = cycle;
+  // An estimate that the formula gives anyway was stored only for this.
+  const estimatedCycles = settings.estimatedCycles.filter((each) => each.start !== start);
+  const isNeedless =
+    !runsOn && cycle.estimated && cycleOn({ ...settings, estimatedCycles }, start).start === start;
+  return dispatch(
+    replaceCycles(isNeedless ? { remove: [start] } : { put: [{ ...cycle, runsOn }] }),
+  );
 };
 
-export const logPeriod = enterStart(startCorrectedByLog);
+/** Sets any of `enabled`, `irregular`, `cycleLength` and `periodLength`. */
+export const changeCycleSettings = (fields) => (dispatch, getState) => {
+  const today = dispatch(readClock());
+  const before = selectCycleSettings(getState());
+  dispatch(commit(settingsWrites(getState(), fields)));
 
-export const setLastPeriodStart = enterStart(startCorrectedByLastStart);
+  // Periods are estimated again, unless the days since the expected one would change by that.
+  const settings = selectCycleSettings(getState());
+  const latest = before?.irregular && !settings.irregular && loggedCycles(settings).at(-1);
+  if (latest?.runsOn && daysBetween(latest.start, today) < latest.cycleLength) {
+    dispatch(setRunsOn(latest, false));
+  }
+};
+
+/** Pauses the cycle from `firstDay`, or ends its pause. Returns the thunk that undoes it. */
+export const setCyclePaused = (paused, firstDay) => (dispatch, getState) => {
+  requireSettings(getState());
+  checkDate('The first day', firstDay, dispatch(readClock()));
+  // No further back than the last change, so that an earlier pause stays and Undo is exact.
+  const { from, to } = selectCyclePauses(getState()).at(-1) ?? {};
+  const earliest = paused ? to && addDays(to, 1) : from;
+  const day = firstDay < earliest ? earliest : firstDay;
+  const write = update('cycleSettings', {}, { paused }, day);
+  dispatch(commit([{ ...write, held: heldSettings(getState()) }]));
+  return setCyclePaused(!paused, day);
+};
+
+/** A period that starts during the pause ends it. */
+const enterStart = (start, remove) => (dispatch, getState) => {
+  const undos = [dispatch(changePeriods({ remove, put: { start } }))];
+  const pause = selectCyclePauses(getState()).at(-1);
+  if (pause && !pause.to && !remove && start >= pause.from) {
+    undos.push(dispatch(setCyclePaused(false, start)));
+  }
+  return () => undos.forEach(dispatch);
+};
+
+export const logPeriod = (start) => (dispatch, getState) =>
+  dispatch(enterStart(start, startCorrectedByLog(selectCycleSettings(getState()), start)));
+
+export const setLastPeriodStart = (start) => (dispatch, getState) => {
+  const settings = requireSettings(getState());
+  const previous = settings.earlierCycles.at(-1)?.start;
+  if (previous && (start < previous || isSamePeriod(start, previous))) {
+    throw new NotAllowed(
+      `Your last period comes after the one of ${dayAndMonth(previous, dispatch(readClock()))}. To add an earlier one, tap My period started.`,
+    );
+  }
+  return dispatch(enterStart(start, startCorrectedByLastStart(settings, start)));
+};
 
 export const eraseCycleData = () => (dispatch, getState) => {
   const after = [selectCycleChange(getState())?.record, ...selectPeriods(getState())];

@@ -1,9 +1,11 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import {
   addDays,
+  cyclePauses,
   cycleSettingsFrom,
   dependsOnChecks,
   effectiveSchedule,
+  gapsWithEstimates,
   KINDS,
 } from '@selfcare/planner';
 import { afterErasure, DEFAULT_PREFERENCES, isLive } from '@selfcare/records';
@@ -43,6 +45,22 @@ export const selectCycleSettings = createSelector(
   [selectCycleRecord, selectPeriods],
   cycleSettingsFrom,
 );
+
+export const selectCyclePauses = createSelector(
+  [selectCycleRecord, (state) => selectAllOf(state, 'edit'), selectErasure],
+  (record, edits, erasure) =>
+    cyclePauses(
+      record,
+      edits.filter((edit) => afterErasure({ type: 'edit', record: edit }, erasure)),
+    ),
+);
+
+export const selectCycleGaps = createSelector(
+  [selectCycleSettings, selectCyclePauses],
+  gapsWithEstimates,
+);
+
+export const selectIsTracking = (state) => Boolean(selectCycleSettings(state)?.enabled);
 
 export function selectHasPhases(state) {
   const settings = selectCycleSettings(state);

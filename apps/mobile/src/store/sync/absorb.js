@@ -1,6 +1,7 @@
 import {
   CYCLE_DATA_PREFIXES,
   dayOf,
+  isCycleData,
   isLive,
   mergeAll,
   nameOf,
@@ -69,7 +70,7 @@ async function neededInMemory(disk, state, updated) {
   const withHistory = new Set(selectConfirmed(state, 'edit').map(({ record }) => record.key));
   const loadedFrom = selectFirstLoadedDay(state);
   const isNeeded = ({ type, record }) => {
-    if (type === 'edit') return withHistory.has(record.key);
+    if (type === 'edit') return withHistory.has(record.key) || isCycleData({ type, record });
     const date = dayOf(type, record);
     if (!date || itemIn(state.confirmed.tables, type, record)) return Boolean(TYPES[type]);
     if (TYPES[type].bearsOnEarlierDays) return date >= loadedFrom;

@@ -1,0 +1,60 @@
+import { isCalendarDate } from '@selfcare/planner';
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { useNotice } from '../../hooks/useNotice';
+import { NotAllowed } from '../../store/edits/commit';
+import { setCyclePaused } from '../../store/edits/cycle';
+import { Button } from '../common/Button';
+import { DateField } from '../common/DateField';
+import { Sheet } from '../common/Sheet';
+import { Text } from '../common/Text';
+
+const PAUSING = {
+  title: 'Pause your cycle',
+  text: 'For a pregnancy, or any time without periods. There is no phase, and steps that follow your cycle are left out. Earlier days stay as they are.',
+  label: 'Paused from',
+  action: 'Pause',
+  notice: 'Cycle paused',
+};
+
+const ENDING = {
+  title: 'End the pause',
+  text: 'Phases are estimated from your last period again. If a new one has started, log that instead: it ends the pause too.',
+  label: 'Phases again from',
+  action: 'End pause',
+  notice: 'Pause ended',
+};
+
+/** Begins a pause or, if the cycle `isPaused`, ends it. */
+export function PauseSheet({ isPaused, today, onClose }) {
+  const dispatch = useDispatch();
+  const notify = useNotice();
+  const [firstDay, setFirstDay] = useState(today);
+  const [error, setError] = useState(null);
+  const words = isPaused ? ENDING : PAUSING;
+
+  function save() {
+    if (!isCalendarDate(firstDay ?? '')) return setError('Choose a day.');
+    try {
+      notify(words.notice, dispatch(setCyclePaused(!isPaused, firstDay)));
+      onClose();
+    } catch (thrown) {
+      if (!(thrown instanceof NotAllowed)) throw thrown;
+      setError(thrown.message);
+    }
+  }
+
+  return (
+    <Sheet isOpen title={words.title} onClose={onClose}>
+      <Text centered>{words.text}</Text>
+      <DateField
+        label={words.label}
+        value={firstDay}
+        max={today}
+        error={error}
+        onChange={setFirstDay}
+      />
+      <Button label={words.action} onPress={save} />
+    </Sheet>
+  );
+}
