@@ -28,6 +28,12 @@ test('C1: a late period is logged in two taps, keeps earlier days, and can be un
   await app.page.goto('/calendar/2027-03-31');
   await expect(app.text('Luteal · day 31')).toBeVisible();
   await expect(app.button(/March, Menstrual phase/)).toHaveText([/^1/, /^2/, /^3/, /^4/, /^5/]);
+  await expect(app.button(/March, Estimated period/)).toHaveCount(0);
+
+  await app.page.goto('/calendar/2027-05-02');
+  await expect(app.text('Menstrual · day 2 (estimate)')).toBeVisible();
+  await expect(app.button(/May, Estimated period/)).toHaveCount(8);
+  await expect(app.button(/May, Menstrual phase/)).toHaveCount(0);
 });
 
 test('a late period, a long cycle, tied steps and a pregnancy give their dates on two devices', async ({
@@ -80,57 +86,67 @@ test('a late period, a long cycle, tied steps and a pregnancy give their dates o
     await expect(app.button('Menstrual · day 1')).toBeVisible();
   });
 
-  await test.step('a start that leaves room for another asks once', async () => {
-    await morningOf('2027-06-08');
-    await logToday(/Log period$/);
-    await expect(app.text('Did you have a period between 3 April and 8 June?')).toBeVisible();
+  const second = await world.openBrowser();
+  await second.signIn(EMAIL);
+  async function expectOnBoth(...days) {
+    for (const device of [app, second]) {
+      await device.sync();
+      for (const [date, titles, position] of days) {
+        await device.expectDay(`2027-${date}`, titles);
+        await expect(device.text(position ?? / · day \d/)).toHaveCount(position ? 1 : 0);
+      }
+    }
+  }
+
+  await test.step('a pause leaves the tied steps out, says so, and keeps earlier days', async () => {
+    await morningOf('2027-04-22');
+    await app.expectSteps([PLAIN, ON_DAYS, LUTEAL]);
+    await app.tap('Luteal · day 20');
+    await app.tap('Cycle settings');
+    await app.tap(/^Pause/);
+    await app.field('Paused from').fill('2027-04-20');
+    await app.tap('Pause');
+    await app.tap('Back');
+    await expect(app.button('Cycle paused')).toBeVisible();
+    await expect(app.text(/left out until you end the pause/)).toBeVisible();
+    await expectOnBoth(
+      ['03-14', [PLAIN, ON_DAYS], 'Ovulatory · day 14'],
+      ['04-19', [PLAIN, ON_DAYS, LUTEAL], 'Luteal · day 17'],
+      ['04-20', [PLAIN]],
+    );
+    await app.page.goto('/settings/cycle');
+    await app.tap('End the pause Paused since 20 April');
+    await app.field('Phases again from').fill('2027-04-20');
+    await app.tap('End pause');
+    await expectOnBoth(
+      ['04-27', [PLAIN, ON_DAYS, LUTEAL], 'Luteal · day 25'],
+      ['04-28', [PLAIN, LUTEAL], 'Luteal · day 26'],
+    );
+  });
+
+  await test.step('starts on 1 March and 6 May ask once about a period between', async () => {
+    await world.travelTo('2027-05-06T09:00:00Z');
+    await app.page.goto('/settings/cycle');
+    await app.tap(/^Last period start/);
+    await app.tap('Remove this period');
+    await app.tap('Estimate it again');
+    await logToday('My period started');
+    await expect(app.text('Did you have a period between 1 March and 6 May?')).toBeVisible();
     await app.tap('No, it was one long cycle');
   });
 
   await test.step('a length of 52 needs an irregular cycle', async () => {
-    await app.tap('Menstrual · day 1');
-    await app.tap('Cycle settings');
     await app.tap(/^Average cycle length/);
     await app.field('Average cycle length').fill('52');
     await expect(app.text(/from 21 to 40, or to 90 if/)).toBeVisible();
     await app.toggle('My cycle is irregular').click();
     await app.tap('Save');
-    await expect(app.text('14 Jul – 16 Jul')).toBeVisible();
+    await expect(app.text('11 Jun – 13 Jun')).toBeVisible();
+    await expectOnBoth(
+      ['05-05', [PLAIN, LUTEAL], 'Luteal · day 66'],
+      ['06-11', [PLAIN], 'Ovulatory · day 37'],
+    );
   });
-
-  await test.step('a pause leaves the tied steps out, and says so', async () => {
-    await morningOf('2027-06-25');
-    await app.expectSteps([PLAIN, ON_DAYS]);
-    await app.tap('Follicular · day 18');
-    await app.tap('Cycle settings');
-    await app.tap(/^Pause/);
-    await app.field('Paused from').fill('2027-06-23');
-    await app.tap('Pause');
-    await expect(app.text('Paused since 23 June')).toBeVisible();
-    await app.tap('Back');
-    await app.sync();
-  });
-
-  const second = await world.openBrowser();
-  await second.signIn(EMAIL);
-  for (const device of [app, second]) {
-    await expect(device.button('Cycle paused')).toBeVisible();
-    await expect(device.text(/left out until you end the pause/)).toBeVisible();
-    await device.expectSteps([PLAIN]);
-    for (const [date, titles, position] of [
-      ['03-13', [PLAIN], 'Ovulatory · day 13'],
-      ['03-14', [PLAIN, ON_DAYS], 'Ovulatory · day 14'],
-      ['03-25', [PLAIN, ON_DAYS, LUTEAL], 'Luteal · day 25'],
-      ['04-16', [PLAIN, ON_DAYS], 'Ovulatory · day 14'],
-      ['04-28', [PLAIN, LUTEAL], 'Luteal · day 26'],
-      ['06-07', [PLAIN, LUTEAL], 'Luteal · day 66'],
-      ['06-22', [PLAIN, ON_DAYS], 'Follicular · day 15'],
-      ['06-23', [PLAIN]],
-    ]) {
-      await device.expectDay(`2027-${date}`, titles);
-      await expect(device.text(position ?? / · day \d/)).toHaveCount(position ? 1 : 0);
-    }
-  }
 });
 
 test('C3: a corrected start is one period', async ({ world }) => {

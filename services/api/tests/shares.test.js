@@ -22,7 +22,9 @@ describe.each(ENGINES)('shares on $engine', (engine) => {
     reminderEnabled: true,
     reminderTime: '21:15',
     cyclePhases: ['luteal'],
+    cycleDays: { first: 14, last: 25 },
   });
+  const ties = { cyclePhases: ['luteal'], cycleDays: { first: 20 } };
   const cleanse = step(evening, { note: 'Gently\u0000' });
   const gel = product();
   let mia;
@@ -31,7 +33,7 @@ describe.each(ENGINES)('shares on $engine', (engine) => {
   beforeEach(async () => {
     mia = await api.signUp({ displayName: 'Mia', timezone: 'Pacific/Auckland' });
     await mia.push(
-      step(evening, { position: 1, title: 'Moisturise' }),
+      step(evening, { position: 1, title: 'Moisturise', ...ties }),
       deleted(step(evening), 1),
       step(routine()),
       ...[evening, cleanse, gel, tag(cleanse, gel), completion(cleanse, '2027-03-09')],
@@ -59,10 +61,11 @@ describe.each(ENGINES)('shares on $engine', (engine) => {
           timeSlot: 'evening',
           defaultSchedule: { kind: 'daily' },
           cyclePhases: ['luteal'],
+          cycleDays: { first: 14, last: 25 },
         },
         steps: [
           { position: 0, title: 'Cleanse', note: 'Gently\u0000' },
-          { position: 1, title: 'Moisturise' },
+          { position: 1, title: 'Moisturise', ...ties },
         ],
       },
     });

@@ -13,7 +13,7 @@ export function useRunsOn(onDone) {
   return (cycle, runsOn) => {
     const done = edit(setRunsOn(cycle, runsOn));
     const text = runsOn
-      ? `The cycle from ${dayAndMonth(cycle.start, today)} runs on`
+      ? `One long cycle from ${dayAndMonth(cycle.start, today)}`
       : 'Periods are estimated again';
     if (done) notify(text, done.result);
     onDone?.();

@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { backgrounds, fitting, ownColors, radius, space, stroke, themed } from '../../../styles';
 import { focus } from '../../services/focus';
 import { dayOfMonth } from '../../text/dates';
-import { PHASE } from '../../text/labels';
 import { Icon } from '../common/Icon';
 import { Tappable } from '../common/Tappable';
 import { Text } from '../common/Text';
+import { phaseIcon } from '../cycle/PhaseMark';
 import { DayDots } from '../day/DayDots';
 
 const FITTED = fitting('label', 4.6);
@@ -13,7 +13,8 @@ const FITTED = fitting('label', 4.6);
 /** react-native-calendars gives it the day, and the `marking` that MonthGrid made for it. */
 export function DayCell({ date, marking = {}, onPress }) {
   const styles = useStyles();
-  const { accessibilityLabel, dots = [], isSelected, isTabStop, isToday, phase } = marking;
+  const { accessibilityLabel, dots = [], isSelected, isTabStop, isToday } = marking;
+  const { phase, isEstimate } = marking;
   const tone = isSelected ? 'onAccent' : 'text';
   return (
     <Tappable
@@ -21,13 +22,24 @@ export function DayCell({ date, marking = {}, onPress }) {
       aria-pressed={isSelected}
       {...(!isTabStop && focus.notTabStop)}
       onPress={() => onPress(date)}
-      style={[styles.cell, styles[phase], isToday && styles.today, isSelected && styles.selected]}
+      style={[
+        styles.cell,
+        isEstimate ? styles.estimate : styles[phase],
+        isToday && styles.today,
+        isSelected && styles.selected,
+      ]}
     >
       <Text variant="label" tone={tone} {...FITTED}>
         {dayOfMonth(date.dateString)}
       </Text>
       <View style={styles.marks}>
-        {phase && <Icon name={PHASE[phase].icon} scale="tiny" tone={isSelected ? tone : 'muted'} />}
+        {phase && (
+          <Icon
+            name={phaseIcon(phase, isEstimate)}
+            scale="tiny"
+            tone={isSelected ? tone : 'muted'}
+          />
+        )}
         <DayDots dots={dots} isOnAccent={isSelected} />
       </View>
     </Tappable>
@@ -44,6 +56,7 @@ const useStyles = themed((colors) => ({
     borderColor: colors.clear,
   },
   ...backgrounds(colors.phaseTint),
+  estimate: { borderStyle: 'dashed', borderColor: colors.phase.menstrual },
   today: { borderColor: colors.accentText },
   selected: { ...ownColors, backgroundColor: colors.accent, borderColor: colors.onAccent },
   marks: { height: space.md, flexDirection: 'row', alignItems: 'center' },

@@ -1,4 +1,4 @@
-import { datesFrom, daysBetween, monthOf } from '@selfcare/planner';
+import { cycleOn, datesFrom, daysBetween, monthOf } from '@selfcare/planner';
 import { PHASES } from '@selfcare/records';
 import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,7 @@ import { fitting, space } from '../../../styles';
 import { usePlannedDays } from '../../hooks/usePlannedDays';
 import { firstWeekday } from '../../services/firstWeekday';
 import { focus } from '../../services/focus';
-import { selectHasPhases } from '../../store/selectors/plan';
+import { selectCycleSettings, selectHasPhases } from '../../store/selectors/plan';
 import { fullDate, weekFrom } from '../../text/dates';
 import { PHASE } from '../../text/labels';
 import { Row } from '../common/Stack';
@@ -19,19 +19,23 @@ import { describeDots, dotsOf } from '../day/DayDots';
 import { DayCell } from './DayCell';
 
 const FITTED = fitting('caption', 4);
+const ESTIMATE = 'Estimated period';
+const LEGEND = PHASES.map((phase) => ({ phase, label: PHASE[phase].label }));
+const LEGEND_WITH_ESTIMATE = [...LEGEND, { phase: 'menstrual', isEstimate: true, label: ESTIMATE }];
 const THEME = {
   weekVerticalMargin: 0,
   'stylesheet.calendar.main': { container: {}, monthView: {} },
 };
 
-function markingFor(date, day, { from, selected, today }) {
+function markingFor(date, day, { from, selected, today, cycleSettings }) {
   const phase = day?.position?.phase;
+  const isEstimate = phase === 'menstrual' && cycleOn(cycleSettings, date)?.estimated;
   const dots = dotsOf(day);
   const isToday = date === today;
   const accessibilityLabel = [
     fullDate(date, today),
     isToday && 'today',
-    phase && `${PHASE[phase].label} phase`,
+    isEstimate ? ESTIMATE : phase && `${PHASE[phase].label} phase`,
     describeDots(dots),
   ]
     .filter(Boolean)
@@ -40,6 +44,7 @@ function markingFor(date, day, { from, selected, today }) {
   return {
     accessibilityLabel,
     phase,
+    isEstimate,
     dots,
     isToday,
     isTabStop,
@@ -66,14 +71,14 @@ function WeekdayNames() {
   );
 }
 
-function PhaseLegend() {
+function PhaseLegend({ hasEstimate }) {
   return (
     <Row gap="sm" wrap style={styles.legend}>
-      {PHASES.map((phase) => (
-        <Row key={phase} gap="xs">
-          <PhaseMark phase={phase} />
+      {(hasEstimate ? LEGEND_WITH_ESTIMATE : LEGEND).map(({ label, ...mark }) => (
+        <Row key={label} gap="xs">
+          <PhaseMark {...mark} />
           <Text variant="caption" tone="muted">
-            {PHASE[phase].label}
+            {label}
           </Text>
         </Row>
       ))}
@@ -91,13 +96,17 @@ export const MonthGrid = memo(function MonthGrid({ from, selected, today, only, 
   );
   // While history loads, this keeps the legend's place, so that the list below does not jump.
   const hasPhases = useSelector(selectHasPhases);
+  const cycleSettings = useSelector(selectCycleSettings);
 
   const markedDates = useMemo(() => {
     const dates = datesFrom(from, daysBetween(from, to) + 1);
     return Object.fromEntries(
-      dates.map((date, i) => [date, markingFor(date, days?.[i], { from, selected, today })]),
+      dates.map((date, i) => [
+        date,
+        markingFor(date, days?.[i], { from, selected, today, cycleSettings }),
+      ]),
     );
-  }, [days, from, selected, to, today]);
+  }, [cycleSettings, days, from, selected, to, today]);
   const select = useCallback(({ dateString }) => onSelect(dateString), [onSelect]);
 
   return (
@@ -113,7 +122,11 @@ export const MonthGrid = memo(function MonthGrid({ from, selected, today, only, 
         theme={THEME}
       />
 
-      {(days ? days.some(({ position }) => position) : hasPhases) && <PhaseLegend />}
+      {(days ? days.some(({ position }) => position) : hasPhases) && (
+        <PhaseLegend
+          hasEstimate={Object.values(markedDates).some(({ isEstimate }) => isEstimate)}
+        />
+      )}
     </View>
   );
 });

@@ -52,7 +52,9 @@ function Phases({ settings, position, today }) {
     <>
       <Stack gap="none">
         <Hint>
-          {cycle.estimated ? 'Today, if your period came as expected' : 'Today, estimated'}
+          {cycle.estimated
+            ? 'Today, if your period came as expected'
+            : 'Today, counted from your last period'}
         </Hint>
         <Text variant="display" level={2}>
           {describePosition(position)}

@@ -28,7 +28,7 @@ export function LatePeriod({ settings, today, onAnswered }) {
   if (cycle.runsOn) {
     return (
       <Remark
-        title={`The cycle from ${named(cycle.start)} runs on`}
+        title={`One long cycle from ${named(cycle.start)}`}
         hint="No period is estimated until you log the next one."
       >
         <Button label="Estimate it again" tone="outline" onPress={() => setRunsOn(cycle, false)} />

@@ -34,7 +34,7 @@ export function LengthsSheet({ settings, onClose }) {
       />
       <SwitchRow
         label="My cycle is irregular"
-        description={`No period is estimated: each cycle runs on until you log the next. Its length can be up to ${cycleLengthRange(true).maximum} days.`}
+        description={`No period is estimated: the days count on until you log one. A cycle can be up to ${cycleLengthRange(true).maximum} days.`}
         value={lengths.irregular}
         onChange={(irregular) => setLengths({ ...lengths, irregular })}
       />

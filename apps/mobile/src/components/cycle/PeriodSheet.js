@@ -6,6 +6,7 @@ import { useRunsOn } from '../../hooks/useRunsOn';
 import { logPeriod } from '../../store/edits/cycle';
 import { selectCycleSettings } from '../../store/selectors/plan';
 import { dayAndMonth } from '../../text/dates';
+import { unbroken } from '../../text/words';
 import { Button } from '../common/Button';
 import { DateField } from '../common/DateField';
 import { Sheet } from '../common/Sheet';
@@ -16,7 +17,7 @@ function GapQuestion({ entry: { gap, errors, save, today }, onClose }) {
   const setRunsOn = useRunsOn(onClose);
   const [start, setStart] = useState(undefined);
   const [from, to, estimate] = [gap.from, gap.to, gap.estimate].map((date) =>
-    dayAndMonth(date, today),
+    unbroken(dayAndMonth(date, today)),
   );
   return (
     <>

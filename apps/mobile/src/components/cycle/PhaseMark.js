@@ -3,6 +3,8 @@ import { backgrounds, radius, size, stroke, themed } from '../../../styles';
 import { PHASE } from '../../text/labels';
 import { Icon } from '../common/Icon';
 
+export const phaseIcon = (phase, isHollow) => PHASE[phase].icon + (isHollow ? '-outline' : '');
+
 /** A phase by its colour and its shape. A period that is only an estimate is hollow. */
 export function PhaseMark({ phase, isEstimate }) {
   const styles = useStyles();
@@ -10,7 +12,7 @@ export function PhaseMark({ phase, isEstimate }) {
   return (
     <View style={[styles.mark, isHollow ? styles.hollow : styles[phase]]}>
       <Icon
-        name={isHollow ? 'water-outline' : PHASE[phase].icon}
+        name={phaseIcon(phase, isHollow)}
         scale="tiny"
         tone={isHollow ? 'estimate' : 'onAccent'}
       />

@@ -1,4 +1,11 @@
-import { addDays, addMonths, hasEntries, isCalendarDate, monthOf } from '@selfcare/planner';
+import {
+  addDays,
+  addMonths,
+  cycleOn,
+  hasEntries,
+  isCalendarDate,
+  monthOf,
+} from '@selfcare/planner';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -15,7 +22,7 @@ import { AddToDay } from '../../components/day/AddToDay';
 import { dayItems, renderDayItem } from '../../components/day/dayItems';
 import { usePlannedDays } from '../../hooks/usePlannedDays';
 import { useRoutineActions } from '../../hooks/useRoutineActions';
-import { selectToday } from '../../store/selectors/plan';
+import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
 import { selectLive } from '../../store/selectors/records';
 import { describePosition } from '../../text/cycle';
 import { fullDate } from '../../text/dates';
@@ -105,9 +112,12 @@ export function CalendarScreen({ navigation, route }) {
   const { days, error, reload } = usePlannedDays(selected, selected, shown);
   const day = days?.[0];
   const items = useMemo(() => (day ? dayItems(day, open) : []), [day, open]);
+  const isEstimate = useSelector(
+    (state) => cycleOn(selectCycleSettings(state), selected)?.estimated,
+  );
   const remark = dotted(
     selected === addDays(today, -1) && 'Yesterday',
-    day?.position && describePosition(day.position),
+    day?.position && describePosition(day.position, isEstimate),
     selected > today && 'A preview of what is planned',
   );
   const isShort = useWindowDimensions().height < HEIGHT_FOR_TITLE;
