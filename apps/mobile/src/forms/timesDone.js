@@ -22,10 +22,11 @@ export const instantOnDay = ({ date, time, slot }, { timeZone, nightEnds }) =>
 export function timeOf({ date, completedAt, utcOffset }, { timeZone, nightEnds }) {
   if (!completedAt) return null;
   const ms = Date.parse(completedAt);
-  const clock =
-    utcOffset == null ? wallClockAt(ms, timeZone) : wallClockAt(ms + utcOffset * MINUTE_MS, 'UTC');
-  const isThatNight = clock.date === addDays(date, 1) && clock.time < nightEnds;
-  return clock.date === date || isThatNight ? clock.time : null;
+  const offset = utcOffset ?? doneAt(ms, timeZone).utcOffset;
+  const [day, time] = toInstant(ms + offset * MINUTE_MS)
+    .slice(0, 16)
+    .split('T');
+  return day === date || (day === addDays(date, 1) && time < nightEnds) ? time : null;
 }
 
 export const isTimeOfDay = (text) => /^\d\d:\d\d$/.test(text);

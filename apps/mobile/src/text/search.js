@@ -12,10 +12,14 @@ export const searchIndexOf = (products) =>
     .map((product) => ({ product, text: folded(`${product.name} ${product.brand ?? ''}`) }))
     .sort((a, b) => (a.text < b.text ? -1 : 1));
 
+/** Makes the test of whether a `folded` text holds every word of the query. */
+export function matcherOf(query) {
+  const words = folded(query).split(/\s+/);
+  return (text) => words.every((word) => text.includes(word));
+}
+
 /** The products whose name and brand hold every word of the query. */
 export function searchProducts(index, query) {
-  const words = folded(query).split(/\s+/);
-  return index
-    .filter(({ text }) => words.every((word) => text.includes(word)))
-    .map(({ product }) => product);
+  const matches = matcherOf(query);
+  return index.filter(({ text }) => matches(text)).map(({ product }) => product);
 }

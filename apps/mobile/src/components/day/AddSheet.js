@@ -11,7 +11,7 @@ import { findNearestOpen } from '../../store/edits/moves';
 import { selectClockSettings, selectToday } from '../../store/selectors/plan';
 import { nearDay } from '../../text/dates';
 import { describeLastDone } from '../../text/days';
-import { folded } from '../../text/search';
+import { folded, matcherOf } from '../../text/search';
 import { dotted } from '../../text/words';
 import { Divider } from '../common/Card';
 import { ErrorText } from '../common/Field';
@@ -36,9 +36,8 @@ function StepList({ choices, onChoose }) {
   if (error) return <ErrorText>{error.message}</ErrorText>;
   if (!lastDone) return null;
 
-  const words = folded(query).split(/\s+/);
-  const isMatch = ({ routine, step }) =>
-    words.every((word) => folded(`${step.title} ${routine.name}`).includes(word));
+  const holdsQuery = matcherOf(query);
+  const isMatch = ({ routine, step }) => holdsQuery(folded(`${step.title} ${routine.name}`));
   const recency = ({ step }) =>
     `${lastDone[step.id]?.date ?? ''}${lastDone[step.id]?.completedAt ?? ''}`;
   const matches = orderBy(choices.filter(isMatch), recency, 'desc');
