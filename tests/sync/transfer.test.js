@@ -1,4 +1,4 @@
-import { LIMITS } from '@selfcare/records';
+import { LIMITS, TYPES } from '@selfcare/records';
 import { commit, create } from '../../apps/mobile/src/store/edits/commit.js';
 import { saveProduct } from '../../apps/mobile/src/store/edits/products.js';
 import { selectHasUnsynced, selectOutbox } from '../../apps/mobile/src/store/selectors/account.js';
@@ -7,6 +7,7 @@ import {
   selectProducts,
   selectRoutines,
 } from '../../apps/mobile/src/store/selectors/records.js';
+import { changesReplaced } from '../../apps/mobile/src/store/slices/outbox.js';
 import { syncNow } from '../../apps/mobile/src/store/sync/syncNow.js';
 import {
   addProduct,
@@ -55,6 +56,23 @@ test('an edit made while its record is on the way is sent too', async () => {
   await syncing;
   await sync(b);
   expect(await titlesOn(b, march(1))).toEqual(['Second', 'Tone']);
+});
+
+test('at a limit, a device keeps its change across a restart, and sends it once there is room', async () => {
+  const setCount = (completion) =>
+    world.api.server.db('users').update({ record_counts: JSON.stringify({ completion }) });
+  await setCount(TYPES.completion.limit.most);
+  await toggle(a, cleanse);
+  await sync(a);
+  await a.restart();
+  const { rejected } = a.select(selectOutbox);
+  expect(rejected).toMatchObject([{ rejection: expect.stringContaining('1,000,000 checks') }]);
+  expect(await isDone(a, cleanse, march(1))).toBe(true);
+
+  await setCount(0);
+  a.dispatch(changesReplaced({ added: rejected.map(({ change }) => change) }));
+  await sync(a, b);
+  expect(await isDone(b, cleanse, march(1))).toBe(true);
 });
 
 test('a rejected change is set aside and kept, while the rest land', async () => {

@@ -5,6 +5,8 @@ export const LIMITS = {
   routines: 1000,
   stepsPerRoutine: 200,
   products: 5000,
+  editsPerRecord: 5000,
+  editsOfCycleSettings: 500,
   routineName: 60,
   stepTitle: 80,
   stepNote: 500,

@@ -85,6 +85,18 @@ describe.each(ENGINES)('pulling on $engine', (engine) => {
     expect(await tablet.pull()).toEqual(products);
   });
 
+  test('a pull that has fallen over 100,000 writes behind starts afresh', async () => {
+    await mia.upload(history(4100));
+    const tablet = mia.another();
+    await tablet.push();
+    const skipWrites = (count) => api.server.db('users').increment('sync_seq', count);
+    await skipWrites(60_000);
+    await mia.push(evening);
+    expect(await tablet.push()).toMatchObject({ afresh: false, hasMore: true });
+    await skipWrites(60_000);
+    expect(await tablet.push()).toMatchObject({ afresh: true, reset: false });
+  });
+
   test('an unknown or malformed cursor applies the changes and starts over', async () => {
     const theirs = (await (await api.signUp()).push(routine())).cursor;
     await mia.push(evening);

@@ -5,7 +5,6 @@ import { pushTokensOf } from '../db/pushTokens.js';
 import { revokeShares } from '../db/shares.js';
 import {
   confirmEmail,
-  findUserByEmail,
   insertUser,
   lockOrInsertUser,
   updateUser,
@@ -13,7 +12,7 @@ import {
 } from '../db/users.js';
 import { Refusal } from '../errors.js';
 import { limitNetwork } from '../services/attemptLimits.js';
-import { hashPassword, isRightCode, isRightPassword, sendCode } from '../services/credentials.js';
+import { findByPassword, hashPassword, isRightCode, sendCode } from '../services/credentials.js';
 import { shutOutDevices, signIn } from '../services/sessions.js';
 import { signedInView } from './views.js';
 
@@ -42,15 +41,14 @@ export async function register(request) {
 }
 
 /** Resolves to the account whose email and password are in the body. */
-async function findByPassword(request) {
-  const { email, password } = request.body;
-  const user = await findUserByEmail(request.server.db, email);
-  if (!(await isRightPassword(request, user ?? { email }, password))) throw wrongPassword();
+async function requirePassword(request) {
+  const user = await findByPassword(request, request.body.email, request.body.password);
+  if (!user) throw wrongPassword();
   return user;
 }
 
 export async function login(request) {
-  const found = await findByPassword(request);
+  const found = await requirePassword(request);
   return withUserLocked(request.server.db, found.id, async (trx, user) => {
     // The password may have been changed or cleared while it was being checked.
     if (user.password_hash !== found.password_hash) throw wrongPassword();
@@ -75,7 +73,7 @@ export async function verifyCode(request) {
   const { server, body } = request;
   const { email, code, password, askFirst } = body;
   if (!(await isRightCode(request, email, code))) throw wrongCode();
-  const provenHash = password ? (await findByPassword(request)).password_hash : null;
+  const provenHash = password ? (await requirePassword(request)).password_hash : null;
 
   return server.db.transaction(async (trx) => {
     const found = await lockOrInsertUser(trx, body, server.now());

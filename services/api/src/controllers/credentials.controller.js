@@ -4,7 +4,7 @@ import { endSessions, withSessionLocked } from '../db/sessions.js';
 import { confirmEmail, findUserByEmail, updateUser } from '../db/users.js';
 import { Refusal } from '../errors.js';
 import { resetPasswordLimits } from '../services/attemptLimits.js';
-import { hashPassword, isRightCode, isRightPassword } from '../services/credentials.js';
+import { findByPassword, hashPassword, isRightCode } from '../services/credentials.js';
 import { mailerFor } from '../services/localRun.js';
 import { userView } from './views.js';
 
@@ -24,7 +24,10 @@ async function checkProof(request) {
   const { user } = request;
   const { currentPassword, currentCode } = request.body;
   if (!currentPassword && !currentCode) throw noProof();
-  if (currentPassword && !(await isRightPassword(request, user, currentPassword)))
+  if (
+    currentPassword &&
+    (await findByPassword(request, user.email, currentPassword))?.id !== user.id
+  )
     throw wrongPassword();
   if (currentCode && !(await isRightCode(request, user.email, currentCode)))
     throw wrongCode('wrong_current_code');

@@ -13,12 +13,12 @@ export async function sync(request) {
   const standing = cursor ? await standingOf(db, user, cursor) : 'unknown';
   const reset = standing === 'unknown' && body.cursor != null;
 
-  const { valid, rejected: invalid } = validateChanges(body.changes ?? [], now);
+  const { valid, rejected: invalid } = await validateChanges(body.changes ?? [], now);
   // After a restore, a record that the server lacks was lost and not deleted.
   const sent = reset ? valid.map((each) => ({ ...each, onlyIfKnown: false })) : valid;
   const { write, written, rejected } = await pushChanges(db, user, sent, now);
 
-  const position = standing === 'known' ? cursor.position : beginningAt(write);
+  const position = standing === 'known' ? cursor.position : beginningAt(write, user);
   return {
     ...(await pullPage(db, user.id, { position, write, written }, now)),
     rejected: [...invalid, ...rejected].sort((a, b) => a.index - b.index),

@@ -3,6 +3,8 @@ import chunk from 'lodash/chunk.js';
 import { toRecord } from './recordRows.js';
 
 const ROWS_PER_READ = 1000;
+const BODIES_PER_READ = 100; // The largest record has 13 KB.
+const MOST_COUNTED = 50_000;
 const ROWS_PER_WRITE = 250; // SQLite inserts 500 in one statement at most.
 const PULLED_COLUMNS = ['type', 'seq', 'pull_rank', 'body', 'stamps'];
 
@@ -10,8 +12,6 @@ const recordsOf = (db, userId) => db('records').where({ user_id: userId });
 
 const childrenOf = (db, userId, parentId, type) =>
   recordsOf(db, userId).where({ parent_id: parentId, type });
-
-const count = async (query) => (await query.count({ rows: '*' }).first()).rows;
 
 // Names are ASCII, and "~" sorts after all that they contain.
 const starting = (db, userId, prefix) =>
@@ -52,8 +52,31 @@ export async function saveRows(db, userId, rows, removed) {
   }
 }
 
-export const countLive = (db, userId, type, parentId) =>
-  count(childrenOf(db, userId, parentId, type).where({ is_live: true }));
+/** Resolves to `{ type, parent_id, count }` for the live records of these types and parents. */
+export async function countLive(db, userId, types, parentIds) {
+  const counting = () =>
+    recordsOf(db, userId)
+      .whereIn('type', types)
+      .where({ is_live: true })
+      .groupBy('parent_id', 'type')
+      .select('parent_id', 'type')
+      .count({ count: '*' });
+  const ids = parentIds.filter(Boolean);
+  return [
+    ...(ids.length > 0 ? await counting().whereIn('parent_id', ids) : []),
+    ...(ids.length < parentIds.length ? await counting().whereNull('parent_id') : []),
+  ];
+}
+
+/** Resolves to a Map from each prefix to the number of names that start with it. */
+export async function countStarting(db, userId, prefixes) {
+  if (prefixes.length === 0) return new Map();
+  const named = recordsOf(db, userId).whereRaw("name between column1 and column1 || '~'");
+  const rows = await db
+    .from(db.raw(`(values ${prefixes.map(() => '(?)')}) as prefixes`, prefixes))
+    .select('column1', named.count().as('count'));
+  return new Map(rows.map(({ column1, count }) => [column1, count]));
+}
 
 export async function findLiveSteps(db, userId, routineId) {
   const steps = childrenOf(db, userId, routineId, 'step').where({ is_live: true });
@@ -72,9 +95,9 @@ async function* inPages(query, prefix) {
       .where('name', '>', after)
       .where('name', '<', `${prefix}~`)
       .orderBy('name')
-      .limit(ROWS_PER_READ);
+      .limit(BODIES_PER_READ);
     if (rows.length > 0) yield rows;
-    if (rows.length < ROWS_PER_READ) return;
+    if (rows.length < BODIES_PER_READ) return;
     after = rows.at(-1).name;
   }
 }
@@ -112,9 +135,17 @@ export async function readFrom(db, userId, position, upTo, limit) {
   return backlog.concat(recent);
 }
 
-export const countFrom = async (db, userId, position, upTo) =>
-  (position.backlog ? await count(backlogOf(db, userId, position)) : 0) +
-  (await count(writtenSince(db, userId, position, upTo)));
+/** How many rows are left from a position. It stops at a number that is quick to count. */
+export async function countFrom(db, userId, position, upTo) {
+  const count = async (rows) => {
+    const some = rows.select('seq').limit(MOST_COUNTED).as('some');
+    return (await db.from(some).count({ count: '*' }).first()).count;
+  };
+  return (
+    (position.backlog ? await count(backlogOf(db, userId, position)) : 0) +
+    (await count(writtenSince(db, userId, position, upTo)))
+  );
+}
 
 export const findRowsToPurge = (db, now) =>
   db('records')

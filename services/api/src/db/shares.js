@@ -71,7 +71,7 @@ export const findLiveShare = (db, id) =>
     .where({ 'shares.id': id, revoked_at: null, is_deleted: false })
     .first('snapshot', 'shared_on', 'display_name');
 
-/** Ends the person's live links whose columns match `only`. */
+/** Ends the person's live links that match `only`, which is given to knex's `where`. */
 export const revokeShares = (db, userId, now, only = {}) =>
   liveSharesOf(db, userId).where(only).update({ revoked_at: now });
 

@@ -73,5 +73,7 @@ export async function standingOf(db, user, { write: { seq, mark }, position }) {
     isIt(FIRST_WRITE) ||
     (await db('sync_marks').where({ user_id: user.id, seq, mark }).first('seq'));
   if (!isKnown) return 'unknown';
-  return position.since < user.forgotten_seq ? 'stale' : 'known';
+  // This also bounds how many newer rows a pull must step over.
+  const oldest = Math.max(user.forgotten_seq, oldestMarkAt(user.sync_seq));
+  return position.since < oldest ? 'stale' : 'known';
 }

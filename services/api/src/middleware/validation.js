@@ -1,11 +1,14 @@
-import { tidyAccountFields } from '@selfcare/records';
+import { ACCOUNT_FIELDS, tidyAccountFields } from '@selfcare/records';
 import { schemaProblems } from '@selfcare/validation/server';
+import pick from 'lodash/pick.js';
 import { describeProblems, Refusal } from '../errors.js';
 
-export async function tidyBody(request) {
-  const { body } = request;
-  if (body && typeof body === 'object' && !Array.isArray(body))
-    request.body = tidyAccountFields(body);
+const ACCOUNT_FIELD_NAMES = Object.keys(ACCOUNT_FIELDS);
+
+/** It looks at no other field, since a body may have a hundred thousand. */
+export async function tidyBody({ body }) {
+  if (body && typeof body === 'object')
+    Object.assign(body, tidyAccountFields(pick(body, ACCOUNT_FIELD_NAMES)));
 }
 
 /** Validates with the app's own validator, so that a form and the server say the same. */

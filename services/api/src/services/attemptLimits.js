@@ -51,8 +51,8 @@ export const resetPasswordLimits = (db, email) =>
   deleteAttempts(db, email, `${FOR_AN_EMAIL.passwords.kind} %`);
 
 /**
- * Resolves to whether `guess()` was right. It counts first and takes back after, so that parallel
- * guesses cannot slip past. Few run at once, so a crowd of right ones never fills a counter.
+ * Resolves to what `guess()` does, which is falsy for a wrong one. It counts first and takes back
+ * after, so that parallel guesses cannot slip past. Few run at once, so right ones fill no counter.
  */
 export const limitGuess = (request, email, limit, guess) =>
   request.server.queueSignIn(networkOf(request), async () => {
@@ -61,9 +61,9 @@ export const limitGuess = (request, email, limit, guess) =>
       ...(knownSource ? [] : [networkCounter(request, FROM_A_NETWORK.guesses)]),
       ...emailCounters(request, email, knownSource, limit),
     ]);
-    const isRight = await guess();
-    if (isRight) await takeBack();
-    return isRight;
+    const outcome = await guess();
+    if (outcome) await takeBack();
+    return outcome;
   });
 
 /** Runs `send()`, which counts against the inbox only if it works. */

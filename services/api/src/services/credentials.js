@@ -2,6 +2,7 @@
 import { hash, verify } from '@node-rs/argon2';
 import { FOR_AN_EMAIL } from '../accountLimits.js';
 import { newCode, saveCode, tryCode } from '../db/codes.js';
+import { findUserByEmail } from '../db/users.js';
 import { Refusal } from '../errors.js';
 import { limitEmail, limitGuess } from './attemptLimits.js';
 import { mailerFor } from './localRun.js';
@@ -10,11 +11,13 @@ import { deviceKeyOf, networkOf } from './network.js';
 export const hashPassword = (request, password) =>
   request.server.queueSignIn(networkOf(request), () => hash(password));
 
-export const isRightPassword = (request, { email, password_hash }, password) =>
+/** Resolves to the account that has this email and this password, or to null. */
+export const findByPassword = (request, email, password) =>
   limitGuess(request, email, FOR_AN_EMAIL.passwords, async () => {
-    if (password_hash) return verify(password_hash, password);
+    const user = await findUserByEmail(request.server.db, email);
+    if (user?.password_hash) return (await verify(user.password_hash, password)) ? user : null;
     await hash(password); // So that an address without a password takes as long to refuse.
-    return false;
+    return null;
   });
 
 // A device's key stays the same when a phone changes networks.

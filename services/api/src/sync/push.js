@@ -1,3 +1,4 @@
+import { setImmediate as letOthersIn } from 'node:timers/promises';
 import {
   CYCLE_DATA_PREFIXES,
   merge,
@@ -15,6 +16,8 @@ import { withUserLocked } from '../db/users.js';
 import { commitWrite, latestWriteOf } from '../db/writes.js';
 import { purgeContents } from './purge.js';
 import { findOverQuota } from './quotas.js';
+
+const SMALL_WRITE = 50;
 
 const GONE = { code: 'gone', message: 'This was deleted long ago, and cannot be edited.' };
 
@@ -56,12 +59,17 @@ function tombstonesToRepeat(changes, latest) {
 }
 
 async function endLinksOfDeleted(trx, userId, changes, held, now) {
-  for (const [name, change] of changes.filter(({ type }) => type === 'routine').map(named)) {
+  const isDeletion = ([name, change]) => {
     const before = held.get(name);
-    if (before && !before.record.deletedAt && merge(before, change).record.deletedAt) {
-      await revokeShares(trx, userId, now, { routine_id: change.record.id });
-    }
-  }
+    return before && !before.record.deletedAt && merge(before, change).record.deletedAt;
+  };
+  const deletions = changes
+    .filter(({ type }) => type === 'routine')
+    .map(named)
+    .filter(isDeletion);
+  const ids = deletions.map(([, { record }]) => record.id);
+  if (ids.length > 0)
+    await revokeShares(trx, userId, now, (query) => query.whereIn('routine_id', ids));
 }
 
 async function pushUnderLock(trx, user, sent, now) {
@@ -90,6 +98,8 @@ export async function pushChanges(db, sender, sent, now) {
   const { erased, tombstones, ...pushed } = await withUserLocked(db, sender.id, (trx, user) =>
     pushUnderLock(trx, user, sent, now),
   );
+  // A large write is as much as others should wait for, without what follows it.
+  if (sent.length + erased.length > SMALL_WRITE) await letOthersIn();
   for (const tombstone of tombstones) await purgeContents(db, sender.id, tombstone);
   if (erased.length + tombstones.length > 0) await dropDeletedPages(db);
   return pushed;

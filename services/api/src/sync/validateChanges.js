@@ -1,3 +1,4 @@
+import { setImmediate as letOthersIn } from 'node:timers/promises';
 import {
   DAY_MS,
   dayOf,
@@ -10,6 +11,8 @@ import {
 } from '@selfcare/records';
 import { changeProblems } from '@selfcare/validation/server';
 import { describeProblems } from '../errors.js';
+
+const CHANGES_PER_TURN = 50;
 
 const invalid = (message) => ({ code: 'invalid_record', message });
 
@@ -46,11 +49,12 @@ function validateChange(sent, now) {
  * Parts a request's changes into `valid`, as `{ index, name, change, onlyIfKnown }`, and `rejected`,
  * as `{ index, code, message }`.
  */
-export function validateChanges(changes, now) {
-  const results = changes.map((sent, index) => ({
-    index,
-    ...validateChange(withoutUserId(sent), now),
-  }));
+export async function validateChanges(changes, now) {
+  const results = [];
+  for (const [index, sent] of changes.entries()) {
+    results.push({ index, ...validateChange(withoutUserId(sent), now) });
+    if (results.length % CHANGES_PER_TURN === 0) await letOthersIn();
+  }
   return {
     valid: results.filter(({ code }) => !code),
     rejected: results.filter(({ code }) => code),
