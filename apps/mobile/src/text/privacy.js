@@ -35,7 +35,7 @@ export const PRIVACY = [
     icon: 'trash-outline',
     title: 'When you delete something',
     paragraphs: [
-      `A deleted routine or product can be restored for ${PURGE_AFTER_DAYS} days, and is then erased from the server. A deleted product's name stays while earlier days show it.`,
+      `A deleted routine or product can be restored for ${PURGE_AFTER_DAYS} days, and is then erased from the server. If a step ever used the product, its name stays, for those days.`,
       `Everything else that no day shows, such as a removed period or a revoked link, is erased after ${PURGE_AFTER_DAYS} days too.`,
       'Delete account, in Settings, deletes your data from the server at once. Your other signed-in devices remove their copies when they next connect. For that, the server keeps one random number a device, which names nobody.',
       "Backups made by whoever runs this server, and the database's own files, can hold deleted data until they are replaced. Someone who added a routine from your link keeps their copy.",

@@ -46,7 +46,7 @@ export function SetAsideScreen() {
           <Message
             icon="file-tray-outline"
             title="The server turned these down"
-            text="They are kept on this device and in your export, but your other devices don't have them. If a limit is the reason, delete what you no longer need, then send them again."
+            text="They are kept on this device and in your export, but your other devices don't have them. If a limit is the reason, delete what you no longer need, then send them again. If that does not help, export your data and tell whoever runs this server."
           />
           <Card flush>
             {rejected.map(({ change, rejection }, index) => (
