@@ -5,6 +5,7 @@ import {
   at,
   completion,
   cycleSettings,
+  daysAgo,
   deleted,
   edit,
   edited,
@@ -13,6 +14,7 @@ import {
   routine,
   step,
   tag,
+  times,
   withFields,
 } from './support/records.js';
 import { useApi } from './support/useApi.js';
@@ -55,6 +57,20 @@ describe.each(ENGINES)('the purge on $engine', (engine) => {
     const stored = await storedAfter(31);
     expect(stored).not.toMatch(/2027-02-02|Clense|Never shown/);
     expect(stored).toMatch('Cleanse');
+  });
+
+  test("reads a field's edits once, however many are due", async () => {
+    const edits = times(20, (days) => edit(edited(cleanse, -days), 'title', daysAgo(days)));
+    await mia.upload(edits);
+    const prefix = `edit/${cleanse.record.id}/step/title/`;
+    let reads = 0;
+    api.server.db.on(
+      'query',
+      ({ bindings }) => (reads += Number(Boolean(bindings?.includes(prefix)))),
+    );
+    await storedAfter(31);
+    expect(reads).toBe(1);
+    expect(await mia.everything()).toEqual(expect.arrayContaining(edits));
   });
 
   test('keeps a removed step that was checked, and the name of a product that it used', async () => {

@@ -156,5 +156,5 @@ export const findRowsToPurge = (db, now) =>
     .limit(ROWS_PER_READ)
     .select('user_id', 'name');
 
-export const markPurged = (db, userId, name) =>
-  recordsOf(db, userId).where({ name }).update({ purge_at: null });
+export const markPurged = (db, userId, names) =>
+  findRows(db, userId, names).update({ purge_at: null });

@@ -50,7 +50,7 @@ export async function purgeContents(db, userId, { type, record }) {
   // Such as the checks of a step that never arrived.
   await removeAll(db, userId, { parentId: record.id });
   await sharesOf(db, userId).where({ routine_id: record.id }).delete();
-  await markPurged(db, userId, nameOf(type, record));
+  await markPurged(db, userId, [nameOf(type, record)]);
 }
 
 /** Whether some day shows a deleted step or tag: it was there then, or it was checked. */
@@ -67,6 +67,9 @@ async function removeHiddenEdits(trx, user, { key, of, field }, now) {
   const rows = await findRowsStarting(trx, user.id, `edit/${key}/${of}/${field}/`);
   const old = rows.filter((row) => row.purge_at <= now).map((row) => ({ ...toRecord(row), row }));
   await commitWrite(trx, user, { removed: hiddenEdits(old).map(({ row }) => row) });
+  // Otherwise each of them would have all the others read again.
+  const seen = old.filter(({ row }) => row.is_live && row.purge_at).map(({ row }) => row.name);
+  await markPurged(trx, user.id, seen);
 }
 
 /** Settings that still name a removed period would bring it back once its tombstone is gone. */
@@ -105,7 +108,7 @@ async function purgeRecord(trx, user, name, now) {
     if (TYPES[row.type].tombstone) return leaveTombstone(trx, user, change, now);
     await forget(trx, user, row, now);
   }
-  await markPurged(trx, user.id, name);
+  await markPurged(trx, user.id, [name]);
   return null;
 }
 
