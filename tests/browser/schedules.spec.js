@@ -47,7 +47,8 @@ test('S1, S10: skin cycling takes few taps, shifts as a whole, and last evening 
 test('S2: 21 days on and 7 off', async ({ world }) => {
   const app = await world.signedIn();
   await app.startRoutine('Pill', ['Take it']);
-  await app.radio('Every few days').click();
+  await app.radio('Every…').click();
+  await app.tap(/^More options/);
   await app.toggle('Days on, days off').click();
   await app.field('Days on').fill('21');
   await app.field('Days off').fill('7');
@@ -133,7 +134,7 @@ test('out-of-range values get a message that names the field, and the draft stay
   await app.field('Name').fill('Run');
   await app.radio('Chosen days').click();
   await expectRefusal('Choose at least one day of the week.');
-  await app.radio('Every few days').click();
+  await app.radio('Every…').click();
   for (const interval of ['1', '91', '2.5', '']) {
     await app.field('Repeat interval').fill(interval);
     await expectRefusal(/^Repeat interval must be a whole number from 2 to 90/);

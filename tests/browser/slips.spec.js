@@ -92,7 +92,7 @@ test('a look at another kind keeps the pattern, and a share says where in it a c
   const app = await world.signedIn({ changes: routine('Pill', ['A'], fields) });
   await app.openEditor('Pill');
   await app.radio('Daily').click();
-  await app.radio('Every few days').click();
+  await app.radio('Every…').click();
   await app.toggle('Days on, days off').click();
   await app.toggle('Days on, days off').click();
   await expect(app.text(/^21 days on, 7 off$/)).toBeVisible();
@@ -125,7 +125,7 @@ test("a step's pattern begins on its start, and a typed product is not dropped",
   await app.openEditor('Skin');
   await app.editStep('Acid', async () => {
     await app.radio('Custom').click();
-    await app.radio('Every few days').click();
+    await app.radio('Every…').click();
     await app.setDates('2027-03-10');
     await app.tap(/^Products/);
     await app.field('Find or add a product').fill('Foam');

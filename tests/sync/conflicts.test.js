@@ -1,5 +1,5 @@
 import { cycleOn, loggedCycles } from '@selfcare/planner';
-import { withOneMoved } from '../../apps/mobile/src/forms/routineForm.js';
+import { groupsOf, withGroupMoved } from '../../apps/mobile/src/forms/routineForm.js';
 import { readLastDone } from '../../apps/mobile/src/store/device/lastDone.js';
 import {
   changeCycleSettings,
@@ -68,7 +68,7 @@ test('Y3: edits to two steps of one routine both survive', async () => {
 test.each([
   ['added above', (steps) => [newStep(b, 'New'), ...steps], ['New', 'From A', 'Tone']],
   ['added between', ([x, y]) => [x, newStep(b, 'New'), y], ['From A', 'New', 'Tone']],
-  ['moved above', (steps) => withOneMoved(steps, 1, 0), ['Tone', 'From A']],
+  ['moved above', (steps) => withGroupMoved(groupsOf(steps), 1, 0), ['Tone', 'From A']],
 ])('an edit of a step survives another being %s elsewhere', async (_, rearrange, expected) => {
   editStep(a, cleanse, { title: 'From A' });
   world.wait(1);
@@ -83,7 +83,7 @@ test.each([
   world.goTo(march(3));
   change();
   world.goTo(march(4));
-  editRoutine(b, routine.id, {}, (steps) => withOneMoved(steps, 1, 0));
+  editRoutine(b, routine.id, {}, (steps) => withGroupMoved(groupsOf(steps), 1, 0));
   world.goTo(march(6));
   await expectOnBoth(both, titles(2), ['Cleanse', 'Tone']);
   await expectOnBoth(both, titles(3), expected);
@@ -94,7 +94,7 @@ test('saving a move does not bring back a step whose removal arrived meanwhile',
   const original = b.select(selectWholeRoutine, routine.id);
   removeStep(a, tone);
   await sync(a, b);
-  b.dispatch(saveRoutine({ ...original, original, steps: withOneMoved(original.steps, 1, 0) }));
+  b.dispatch(saveRoutine({ ...original, original, steps: withGroupMoved(groupsOf(original.steps), 1, 0) }));
   await expectOnBoth(both, titles(1), ['Cleanse']);
 });
 

@@ -22,7 +22,9 @@ export {
   monthOf,
   weekOf,
 } from './dates.js';
+export { canReplace } from './insteadOf.js';
 export { KINDS } from './kinds/index.js';
+export { weeksOfMonth } from './kinds/monthly.js';
 export { spreadOverWeek } from './kinds/timesPerWeek.js';
 export {
   averageCycle,
@@ -36,8 +38,9 @@ export {
 } from './periods.js';
 export { byDayOrder, byListOrder, reminderTimeOf } from './order.js';
 export { entriesOf, hasEntries, planDays } from './plan.js';
+export { applyRamp, datesOfStages, identityOf, readRamp, stagesOf } from './ramps.js';
 export { planReminders } from './reminders.js';
-export { patternStartOf, startKeepingPlace, withPatternsMoved } from './rounds.js';
+export { anchorMoved, haveSameLength, intervalOf, isPattern, patternStartOf, roundLength, roundStartOn, startKeepingPlace, withInterval, withPatternsMoved } from './rounds.js';
 export {
   canCountFromLastDone,
   dependsOnChecks,
@@ -52,7 +55,7 @@ export {
   timesBetween,
 } from './schedule.js';
 export { startingOn, startOf } from './shift.js';
-export { applyTurn, isInTurn, readTurn, turnLength, turnProblem } from './turns.js';
+export { applyTurn, isInTurn, readTurn, roundOf, turnLength, turnProblem } from './turns.js';
 export {
   nextDates,
   nextPlannedDate,

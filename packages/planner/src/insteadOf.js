@@ -1,18 +1,24 @@
-/** Whether following `insteadOf` from a step leads back to it. Such a ring is ignored. */
-function isInRing(step, byId) {
-  let next = byId.get(step.insteadOf);
-  for (let hops = 0; next && next !== step && hops < byId.size; hops += 1) {
-    next = byId.get(next.insteadOf);
+// A step that takes the place of one stage of a ramp takes the place of them all.
+import { identityOf } from './ramps.js';
+
+/** Whether `step` can take the place of `other`: following `insteadOf` from that must not lead back. */
+export function canReplace(step, other, steps) {
+  const reached = new Set([identityOf(other)]);
+  for (const identity of reached) {
+    for (const each of steps) {
+      const next = identityOf(each) === identity && steps.find(({ id }) => id === each.insteadOf);
+      if (next) reached.add(identityOf(next));
+    }
   }
-  return next === step;
+  return !reached.has(identityOf(step));
 }
 
-/** For each of `steps`, the indexes of those that take its place on the days that list them. */
+/** For each of `steps`, the indexes of those that take its place. A ring of them is ignored. */
 export function replacersOf(steps) {
-  const byId = new Map(steps.map((step) => [step.id, step]));
-  const replacers = new Map(steps.map(({ id }) => [id, []]));
+  const replacers = new Map(steps.map((step) => [identityOf(step), []]));
   steps.forEach((step, index) => {
-    if (!isInRing(step, byId)) replacers.get(step.insteadOf)?.push(index);
+    const other = step.insteadOf && steps.find(({ id }) => id === step.insteadOf);
+    if (other && canReplace(step, other, steps)) replacers.get(identityOf(other)).push(index);
   });
-  return [...replacers.values()];
+  return steps.map((step) => replacers.get(identityOf(step)));
 }

@@ -1,15 +1,15 @@
 import { addDays, daysBetween } from './dates.js';
-import { withPatternsMoved } from './rounds.js';
+import { anchorMoved, isPattern, roundStartFrom, withPatternsMoved } from './rounds.js';
 import { isInTurn } from './turns.js';
 
-function shifted(record, scheduleField, days) {
+function shifted(record, scheduleField, from, to) {
   const moved = { ...record };
   for (const field of ['startDate', 'endDate']) {
-    if (record[field]) moved[field] = addDays(record[field], days);
+    if (record[field]) moved[field] = addDays(record[field], daysBetween(from, to));
   }
   const schedule = record[scheduleField];
   if (schedule?.anchorDate) {
-    moved[scheduleField] = { ...schedule, anchorDate: addDays(schedule.anchorDate, days) };
+    moved[scheduleField] = { ...schedule, anchorDate: anchorMoved(schedule, from, to) };
   }
   return moved;
 }
@@ -20,22 +20,31 @@ function earliestDate({ routine, steps }, today) {
     startDate ?? (endDate && [endDate, today].sort()[0]);
   const schedules = [routine.defaultSchedule, ...steps.map((step) => step.scheduleOverride)];
   return [
-    ...schedules.filter((each) => each?.kind === 'everyNDays').map((each) => each.anchorDate),
+    ...schedules.filter(isPattern).map((each) => each.anchorDate),
     ...[routine, ...steps].map(beginning).filter(Boolean),
   ].sort()[0];
 }
 
+const isDated = ({ startDate, endDate }) => startDate || endDate;
+
+/** The steps with their ramps moved back together, so that the first begins on `start`. */
+function withRampsFrom(steps, start, sharedOn) {
+  const [began] = steps.flatMap((step) => (step.rampId && step.startDate) || []).sort();
+  if (!(began > start && began <= sharedOn)) return steps;
+  return steps.map((step) => (step.rampId ? shifted(step, 'scheduleOverride', began, start) : step));
+}
+
 /**
  * A turn that was added in June to a routine from January would keep a copy waiting five months. So
- * a pattern that was running on `sharedOn` goes back to the first round. In a course, which has an
- * end or dated steps, a late pattern may be a stage of it, so there only a turn goes back.
+ * a pattern or a ramp that was running on `sharedOn` goes back to the start. In a course, which has
+ * an end or steps with dates of their own, it may be late on purpose, so there only a turn goes back.
  */
-function underWay(whole, start, sharedOn) {
-  const { routine, steps } = whole;
-  const isCourse = routine.endDate || steps.some((step) => step.startDate || step.endDate);
-  return withPatternsMoved(whole, ({ intervalDays }, began, record) => {
-    if (!(began <= sharedOn) || (isCourse && !isInTurn(record))) return 0;
-    return -intervalDays * Math.max(0, Math.floor(daysBetween(start, began) / intervalDays));
+function underWay({ routine, steps }, start, sharedOn) {
+  const isCourse = routine.endDate || steps.some((step) => isDated(step) && !step.rampId);
+  const whole = { routine, steps: isCourse ? steps : withRampsFrom(steps, start, sharedOn) };
+  return withPatternsMoved(whole, (pattern, began, record) => {
+    const isFree = isInTurn(record) || !(isCourse || record.rampId);
+    return isFree && began > start && began <= sharedOn ? roundStartFrom(start, pattern, began) : began;
   });
 }
 
@@ -46,10 +55,9 @@ export const startOf = (whole, today) =>
 /** The routine and its steps with all their dates moved together, so that it starts on `date`. */
 export function startingOn(whole, date, sharedOn) {
   const start = startOf(whole, date);
-  const days = daysBetween(start, date);
   const { routine, steps } = underWay(whole, start, sharedOn);
   return {
-    routine: { ...shifted(routine, 'defaultSchedule', days), startDate: date },
-    steps: steps.map((step) => shifted(step, 'scheduleOverride', days)),
+    routine: { ...shifted(routine, 'defaultSchedule', start, date), startDate: date },
+    steps: steps.map((step) => shifted(step, 'scheduleOverride', start, date)),
   };
 }

@@ -5,6 +5,9 @@ import { addDays, daysBetween } from './dates.js';
 
 export const turnLength = ({ parts }) => parts.reduce((sum, { days }) => sum + days, 0);
 
+/** The schedule on which each round of a turn begins. */
+export const roundOf = (turn) => ({ kind: 'everyNDays', intervalDays: turnLength(turn), anchorDate: turn.startDate });
+
 export const isInTurn = (step) =>
   Boolean(step.takesTurns) && step.scheduleOverride?.kind === 'everyNDays';
 
@@ -47,8 +50,7 @@ export function applyTurn(steps, turn, { keepsDays } = {}) {
   let offset = 0;
   for (const { stepId, days } of turn?.parts ?? []) {
     overrides.set(stepId, {
-      kind: 'everyNDays',
-      intervalDays: turnLength(turn),
+      ...roundOf(turn),
       ...(days > 1 && { daysOn: days }),
       anchorDate: addDays(turn.startDate, offset),
     });

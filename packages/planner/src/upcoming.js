@@ -1,8 +1,11 @@
 import { isLive, RANGES } from '@selfcare/records';
 import { canFitCycle, cycleReader, fitsCycle, hasNoForecast } from './cycle.js';
 import { addDays, daysBetween, LAST_DATE, toDate, toDayNumber } from './dates.js';
+import { KINDS } from './kinds/index.js';
 import { findListings } from './listings.js';
-import { boundsOf, effectiveSchedule, isPausedOn } from './schedule.js';
+import { identityOf } from './ramps.js';
+import { isPattern, roundLength } from './rounds.js';
+import { boundsOf, effectiveSchedule, isPausedOn, timesBetween } from './schedule.js';
 
 // An every-few-days pattern and any cycle repeat together within this many days.
 const LONGEST_GAP_DAYS = RANGES.intervalDays.maximum * RANGES.cycleLength.maximum;
@@ -77,8 +80,10 @@ export function nextDates({ routine, step = {}, steps = [], ...input }, today, c
  * the `daysOff` that follow, unless the step ends first. Null for other schedules.
  */
 export function nextRun({ routine, step = {} }, from) {
-  const { kind, anchorDate, intervalDays, daysOn } = effectiveSchedule(routine, step);
-  const [date] = kind === 'everyNDays' && daysOn > 1 ? nextDates({ routine, step }, from, 1) : [];
+  const schedule = effectiveSchedule(routine, step);
+  const { anchorDate, daysOn, weekdays } = schedule;
+  const intervalDays = isPattern(schedule) && daysOn > 1 && !weekdays && roundLength(schedule);
+  const [date] = daysOn < intervalDays ? nextDates({ routine, step }, from, 1) : [];
   if (!date) return null;
   const day = (daysBetween(anchorDate, date) % intervalDays) + 1;
   const daysOff = { from: addDays(date, daysOn - day + 1), to: addDays(date, intervalDays - day) };
@@ -90,15 +95,46 @@ export function nextRun({ routine, step = {} }, from) {
 const awaitsCycle = (settings, routine, step) =>
   hasNoForecast(settings) && canFitCycle(settings, [routine, step]);
 
-/** Why a step has no next date: `ended`, `phases`, `awaitsCycle`, `dates`; null if it has one. */
-export function whyNeverDue({ routine: own, step = {}, cycleSettings }, from) {
+/** Why a step that goes by the times that its routine is done can never count any, if so. */
+function whyNoTimes(routine, steps) {
+  if (routine.defaultSchedule.kind === 'asNeeded') return 'routineAsNeeded';
+  return steps.length === 0 && 'nothingToCount';
+}
+
+/** Why a step's schedule and its dates leave it no day from `from` on. */
+function whyNoDay({ routine, step, steps }, from) {
+  if (step.endDate < routine.startDate) return 'endsBeforeRoutine';
+  if (step.startDate > routine.endDate) return 'startsAfterRoutine';
+  if (boundsOf(routine, step).last < toDayNumber(from)) return 'ended';
+  const schedule = effectiveSchedule(routine, step);
+  if (timesBetween(schedule)) return whyNoTimes(routine, steps) || 'dates';
+  return nextDates({ routine: { defaultSchedule: schedule } }, from, 1).length > 0
+    ? 'dates'
+    : 'weekdays';
+}
+
+/**
+ * Why a step has no next date, among its routine's `steps`; null if it has one, or is as needed. The
+ * reason is one of those above, `phases`, `awaitsCycle`, or `replaced` if another step always takes
+ * its place.
+ */
+export function whyNeverDue({ routine: own, step = {}, steps: all = [], cycleSettings }, from) {
   const routine = { ...own, pause: null };
-  if (nextDates({ routine, step, cycleSettings }, from, 1).length > 0) return null;
-  if (nextDates({ routine, step }, from, 1).length > 0) {
-    return awaitsCycle(cycleSettings, routine, step) ? 'awaitsCycle' : 'phases';
-  }
-  const { first, last } = boundsOf(routine, step);
-  return first <= last && last < toDayNumber(from) ? 'ended' : 'dates';
+  const schedule = effectiveSchedule(routine, step);
+  if (schedule.kind === 'asNeeded' || !KINDS[schedule.kind]) return null;
+  const others = all.filter(({ id }) => id !== step.id);
+  // Only the steps that bear on this one are planned, since an editor asks about each of them.
+  const steps = timesBetween(schedule) ? others.filter((each) => !each.scheduleOverride) : [];
+  const mayBeReplaced = all.some(
+    (each) =>
+      identityOf(each) === identityOf(step) &&
+      others.some(({ insteadOf }) => insteadOf === each.id),
+  );
+  const isDue = (input) => nextDates({ routine, step, steps, ...input }, from, 1).length > 0;
+  if (isDue({ cycleSettings, steps: mayBeReplaced ? others : steps })) return null;
+  if (isDue({ cycleSettings })) return 'replaced';
+  if (isDue()) return awaitsCycle(cycleSettings, routine, step) ? 'awaitsCycle' : 'phases';
+  return whyNoDay({ routine, step, steps }, from);
 }
 
 /**

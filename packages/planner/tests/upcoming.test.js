@@ -71,11 +71,44 @@ describe('why a step is never due', () => {
 
   test.each([
     ['ended', {}, { endDate: '2027-03-09' }],
-    ['dates', { endDate: '2027-03-20' }, { startDate: '2027-03-21' }],
+    ['startsAfterRoutine', { endDate: '2027-03-20' }, { startDate: '2027-03-21' }],
+    ['endsBeforeRoutine', { startDate: '2027-03-20' }, { endDate: '2027-03-19' }],
+    [
+      'weekdays',
+      {},
+      {
+        scheduleOverride: {
+          kind: 'everyNWeeks',
+          intervalWeeks: 2,
+          anchorDate: '2027-03-01',
+          daysOn: 2,
+          weekdays: [5],
+        },
+      },
+    ],
+    [null, { defaultSchedule: { kind: 'asNeeded' } }, {}],
     ['dates', { endDate: '2027-03-14' }, { scheduleOverride: onWeekdays(1) }],
     [null, {}, { endDate: TODAY }],
   ])('%s: a routine with %j, a step with %j', (reason, routine, step) => {
     expect(whyNeverDue({ routine: routineOf(routine), step }, TODAY)).toBe(reason);
+  });
+
+  const fourth = { scheduleOverride: { kind: 'everyNthTime', intervalTimes: 4 } };
+  test.each([
+    [null, {}, { A: fourth, B: {} }],
+    ['nothingToCount', {}, { A: fourth, B: { scheduleOverride: onWeekdays(1) } }],
+    ['routineAsNeeded', { defaultSchedule: { kind: 'asNeeded' } }, { A: fourth, B: {} }],
+    ['dates', { endDate: '2027-03-12' }, { A: fourth, B: {} }],
+    ['replaced', {}, { A: {}, B: { insteadOf: 'A' } }],
+    [null, {}, { A: {}, B: { insteadOf: 'A', ...fourth } }],
+    [
+      null,
+      {},
+      { A: {}, B: { insteadOf: 'A' }, C: { insteadOf: 'B', scheduleOverride: onWeekdays(1) } },
+    ],
+  ])('%s: a routine with %j, and the first of %j', (reason, routine, fieldsById) => {
+    const steps = stepsOf(fieldsById);
+    expect(whyNeverDue({ routine: routineOf(routine), step: steps[0], steps }, TODAY)).toBe(reason);
   });
 });
 

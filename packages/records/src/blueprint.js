@@ -9,8 +9,27 @@ function taken(type, record, isOwn) {
   return pickBy(record, (value, field) => value != null && fields.includes(field));
 }
 
-/** What a share takes of a routine and its steps or, with `isOwn`, what a duplicate takes. */
-export const blueprintOf = (routine, steps, { isOwn } = {}) => ({
-  routine: taken('routine', routine, isOwn),
-  steps: [...steps].sort(byPosition).map((step) => taken('step', step, isOwn)),
-});
+/**
+ * What a share takes of a routine and its steps or, with `isOwn`, what a duplicate takes. Its steps
+ * have no ids, so one that takes another's place has that one's index, as `insteadOfIndex`.
+ */
+export function blueprintOf(routine, steps, { isOwn } = {}) {
+  const inOrder = [...steps].sort(byPosition);
+  return {
+    routine: taken('routine', routine, isOwn),
+    steps: inOrder.map((step) => {
+      const insteadOfIndex = inOrder.findIndex(({ id }) => id === step.insteadOf);
+      return { ...taken('step', step, isOwn), ...(insteadOfIndex >= 0 && { insteadOfIndex }) };
+    }),
+  };
+}
+
+/** A blueprint's steps with an id each, from `idFor(index)`, and linked by those ids. */
+export function withStepIds(steps, idFor) {
+  const ids = steps.map((_, index) => idFor(index));
+  return steps.map(({ insteadOfIndex, ...step }, index) => ({
+    ...step,
+    id: ids[index],
+    ...(ids[insteadOfIndex] && { insteadOf: ids[insteadOfIndex] }),
+  }));
+}

@@ -25,6 +25,7 @@ export const RANGES = {
   patternDays: { minimum: 2, maximum: 366 },
   daysOn: { minimum: 1, maximum: 365 },
   turnPartDays: { minimum: 1, maximum: 89 },
+  stageDays: { minimum: 1, maximum: 365 },
   intervalWeeks: { minimum: 1, maximum: 52 },
   intervalMonths: { minimum: 1, maximum: 24 },
   intervalTimes: { minimum: 2, maximum: 30 },

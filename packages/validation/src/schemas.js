@@ -42,9 +42,21 @@ const turn = object('Turn', {
   },
 });
 
+const stageDays = {
+  ...wholeNumber('Length', RANGES.stageDays),
+  description: 'a whole number, from a day to a year',
+};
+
+const ramp = object('Ramp', {
+  id: uuid('id'),
+  startDate: date('First day'),
+  stages: { type: 'array', items: { type: 'object', properties: { days: optional(stageDays) } } },
+});
+
 /** By name, the schema of each record type, and of the forms that are not records. */
 export const SCHEMAS = {
   ...mapValues(TYPES, schemaOf),
   account: object('Account', ACCOUNT_FIELDS),
   turn,
+  ramp,
 };

@@ -52,7 +52,8 @@ export async function tour(world, app, look) {
     app.field('First day'),
     'Edit',
     /^Category/,
-    app.radio('Every few days'),
+    app.radio('Every…'),
+    /^More options/,
     /^Start and end/,
     /^Cycle /,
     app.toggle('Only on some cycle days'),
@@ -78,8 +79,17 @@ export async function tour(world, app, look) {
     'Edit Cream',
     app.radio('Custom'),
     app.radio('Chosen days'),
+    /^Instead of/,
     /^Products/,
     /^Time of day/,
+  );
+  await visit(
+    'stages',
+    app.field('Title of stage 1'),
+    'Back',
+    /Build up slowly/,
+    'Balm',
+    /Stage 1: /,
   );
   await visit(
     'share',

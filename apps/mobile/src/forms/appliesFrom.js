@@ -2,9 +2,11 @@
 // 'tomorrow', 'start', or a date.
 import {
   addDays,
-  daysBetween,
+  haveSameLength,
   isCalendarDate,
+  isPattern,
   patternStartOf,
+  roundStartOn,
   startKeepingPlace,
   withPatternsMoved,
 } from '@selfcare/planner';
@@ -34,6 +36,10 @@ export const alteredSteps = ({ original, steps }) =>
     );
   });
 
+/** Whether a stored record's start has moved. A step that begins a ramp keeps its earlier days. */
+export const hasMovedStart = (before, after) =>
+  (before.startDate ?? null) !== (after.startDate ?? null) && !(after.rampId && !before.rampId);
+
 /**
  * The first day of the dates and schedules in a draft. A moved start date takes them back with it,
  * to the earlier of where it was and where it is.
@@ -43,8 +49,8 @@ export function firstDayOfDates({ original, routine, steps }, firstDay) {
   const reaches = [routine, ...steps].flatMap((record) => {
     const before = originals.find(({ id }) => id === record.id);
     if (!before) return record.startDate ?? [];
-    const [was, is] = [before, record].map(({ startDate }) => startDate ?? THE_START);
-    return was === is ? [] : [was, is];
+    if (!hasMovedStart(before, record)) return [];
+    return [before, record].map(({ startDate }) => startDate ?? THE_START);
   });
   return [firstDay, ...reaches.filter(isCalendarDate)].sort()[0];
 }
@@ -58,19 +64,18 @@ export function withPatternsReachingBack(draft, firstDay, today) {
   function patternBefore({ id }) {
     const step = original.steps.find((each) => each.id === id);
     const schedule = id === routine.id ? original.routine.defaultSchedule : step?.scheduleOverride;
-    if (schedule?.kind !== 'everyNDays') return null;
-    const start = step ? patternStartOf(step, original.steps) : schedule.anchorDate;
-    return { start, length: schedule.intervalDays };
+    if (!isPattern(schedule)) return null;
+    return step ? { ...schedule, anchorDate: patternStartOf(step, original.steps) } : schedule;
   }
-  const moved = withPatternsMoved(draft, ({ intervalDays }, start, record) => {
+  const moved = withPatternsMoved(draft, (pattern, start, record) => {
     const before = patternBefore(record);
     const keptPlace =
-      before?.length !== intervalDays &&
       before &&
-      start === startKeepingPlace(before, intervalDays, today);
-    if (!keptPlace) return 0;
-    const uncovered = Math.min(daysBetween(firstDay, start), daysBetween(before.start, start));
-    return -intervalDays * Math.max(0, Math.ceil(uncovered / intervalDays));
+      !pattern.fromLastDone &&
+      !haveSameLength(before, pattern) &&
+      start === startKeepingPlace(before, pattern, today);
+    const from = keptPlace && [firstDay, before.anchorDate].sort()[1];
+    return keptPlace && from < start ? roundStartOn(from, pattern, start) : start;
   });
   return { ...draft, ...moved };
 }

@@ -1,12 +1,6 @@
 // A duplicate or a shared copy starts on the day on which it is first switched on. Until then it
 // has an `originalStart`.
-import {
-  daysBetween,
-  effectiveSchedule,
-  startingOn,
-  startOf,
-  withPatternsMoved,
-} from '@selfcare/planner';
+import { anchorMoved, effectiveSchedule, roundStartOn, startingOn, startOf, withPatternsMoved } from '@selfcare/planner';
 
 export const isWaitingCopy = (routine) => Boolean(routine.originalStart) && !routine.isActive;
 
@@ -21,13 +15,6 @@ export function copyOf(blueprint, today, takenOn) {
 export const asOfToday = (today, whole) =>
   isWaitingCopy(whole.routine) ? { ...startingOn(whole, today), asStored: whole } : whole;
 
-/** Whether starting a copy today would put a pattern of it on other days than the original's. */
-export const wouldChangeRhythm = ({ routine, steps }, today) =>
-  steps
-    .map((step) => effectiveSchedule(routine, step))
-    .filter(({ kind }) => kind === 'everyNDays')
-    .some(({ intervalDays }) => daysBetween(routine.originalStart, today) % intervalDays !== 0);
-
 /** Whether saving this draft is what starts a copy. A start date that the person chose stays. */
 export const startsCopy = ({ original, routine }) =>
   isWaitingCopy(original.routine) &&
@@ -36,10 +23,19 @@ export const startsCopy = ({ original, routine }) =>
 
 /** Moves each pattern back by under a round, to the days on which the original has it. */
 const inOriginalRhythm = (copy, today) =>
-  withPatternsMoved(copy, ({ intervalDays }) => {
-    const daysIn = daysBetween(copy.routine.originalStart, today) % intervalDays;
-    return -((daysIn + intervalDays) % intervalDays);
+  withPatternsMoved(copy, (pattern, start) => {
+    if (pattern.fromLastDone) return start;
+    const original = anchorMoved({ ...pattern, anchorDate: start }, today, copy.routine.originalStart);
+    return roundStartOn(start, pattern, original);
   });
+
+/** Whether starting a copy today would put a pattern of it on other days than the original's. */
+export function wouldChangeRhythm(copy, today) {
+  const anchorsOf = ({ routine, steps }) =>
+    steps.map((step) => effectiveSchedule(routine, step).anchorDate).join();
+  const started = startingOn(copy, today);
+  return anchorsOf(started) !== anchorsOf(inOriginalRhythm(started, today));
+}
 
 /** The draft as it is saved. With `keepsRhythm`, a copy's patterns stay in step with the original. */
 export function withCopyStarted(draft, today) {

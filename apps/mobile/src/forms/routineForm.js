@@ -1,37 +1,25 @@
 import {
+  anchorMoved,
+  applyRamp,
   applyTurn,
+  identityOf,
   isCalendarDate,
   isInTurn,
-  KINDS,
+  isPattern,
+  readRamp,
   readTurn,
   startingOn,
-  startKeepingPlace,
 } from '@selfcare/planner';
 import { LIMITS, tidyLine, tidyParagraphs, TOO_MANY_STEPS } from '@selfcare/records';
 import { hasErrors, recordErrors } from './errors.js';
 import { stepTitlesIn } from './pastedSteps.js';
-
-export const newSchedule = (kind, anchorDate) => ({ kind, ...KINDS[kind].defaults, anchorDate });
-
-/** The fields that give the `placed` pattern another length, and the first day that suits them. */
-export function keepingPlace(placed, fields, today) {
-  const { anchorDate: start, intervalDays: length } = placed;
-  const areLengths = [length, fields.intervalDays].every(
-    (days) => Number.isInteger(days) && days > 1,
-  );
-  const moves = areLengths && length !== fields.intervalDays && isCalendarDate(start ?? '');
-  const anchorDate = moves
-    ? startKeepingPlace({ start, length }, fields.intervalDays, today)
-    : start;
-  return { ...fields, anchorDate };
-}
 
 export const newRoutine = (id, today) => ({
   id,
   name: '',
   category: 'skincare',
   timeSlot: 'morning',
-  defaultSchedule: newSchedule('daily', today),
+  defaultSchedule: { kind: 'daily', anchorDate: today },
   isActive: true,
   reminderEnabled: false,
   cyclePhases: [],
@@ -70,10 +58,16 @@ export const routineErrors = (routine) => allErrors('routine', tidyRoutine(routi
 export const stepErrors = (routineId, step) =>
   allErrors('step', stepRecord(routineId, tidyStep(step)));
 
+const isStepTimingValid = (routineId, step) =>
+  !hasErrors(timingErrors('step', stepRecord(routineId, step)));
+
 /** Whether the planner can be asked about a routine, and about its `step` if one is given. */
 export const canBePlanned = (routine, step) =>
-  !hasErrors(timingErrors('routine', routine)) &&
-  !(step && hasErrors(timingErrors('step', stepRecord(routine.id, step))));
+  !hasErrors(timingErrors('routine', routine)) && (!step || isStepTimingValid(routine.id, step));
+
+/** The steps that the planner can be asked about: a draft may hold some that are half typed. */
+export const plannableSteps = (routine, steps) =>
+  steps.filter((step) => isStepTimingValid(routine.id, step));
 
 /** The draft as it is saved. A step whose text was not edited stays exactly as it is stored. */
 export function tidyDraft(draft) {
@@ -96,11 +90,12 @@ export function withTypedSteps(steps, text, newId) {
   return { steps: [...steps, ...titles.map((title) => ({ id: newId(), title, productIds: [] }))] };
 }
 
-/** The steps without one. None is left taking its place, or taking turns alone. */
-export function withoutStep(steps, id) {
+/** The steps without one, or its whole ramp. None is left taking its place, or taking turns alone. */
+export function withoutStep(steps, removed) {
+  const ids = steps.filter((step) => identityOf(step) === identityOf(removed)).map(({ id }) => id);
   const kept = steps
-    .filter((step) => step.id !== id)
-    .map((step) => (step.insteadOf === id ? { ...step, insteadOf: null } : step));
+    .filter((step) => !ids.includes(step.id))
+    .map((step) => (ids.includes(step.insteadOf) ? { ...step, insteadOf: null } : step));
   const endsTurn = steps.filter(isInTurn).length === 2 && kept.filter(isInTurn).length === 1;
   return endsTurn ? applyTurn(kept, null, { keepsDays: true }) : kept;
 }
@@ -111,17 +106,30 @@ export function moved(items, from, to) {
   return reordered;
 }
 
-/** The step or routine that moves gives up its position, so that it is the one to get another. */
-export function withOneMoved(records, from, to) {
-  const { position, ...unplaced } = records[from];
-  return moved(records, from, to).map((record, i) => (i === to ? unplaced : record));
-}
+/** A step or routine that moves gives up its position, so that it is the one to get another. */
+export const unplaced = ({ position, ...record }) => record;
+
+/** The steps as they are put in order: one by one, but the stages of a ramp together. */
+export const groupsOf = (steps) =>
+  [...new Set(steps.map(identityOf))].map((id) => ({
+    id,
+    members: steps.filter((step) => identityOf(step) === id),
+  }));
+
+export const withGroupMoved = (groups, from, to) =>
+  moved(groups, from, to).flatMap(({ members }, i) => (i === to ? members.map(unplaced) : members));
 
 /** Where a new pattern begins: on the start date, if that lies ahead or the routine `isNew`. */
 export function firstDayFor({ routine, step = {}, isNew }, today) {
   const start = step.startDate ?? routine.startDate;
   return isCalendarDate(start ?? '') && (isNew || start > today) ? start : today;
 }
+
+/** A schedule that began on the date `from`, moved to `to`. Any other stays. */
+const following = (schedule, from, to) =>
+  from && schedule?.anchorDate === from
+    ? { ...schedule, anchorDate: anchorMoved(schedule, from, to) }
+    : schedule;
 
 /**
  * The draft's `routine` and `steps` with another start date. Until a routine is first saved, the
@@ -131,15 +139,21 @@ export function firstDayFor({ routine, step = {}, isNew }, today) {
 export function withStart({ routine, steps, isNew, patternStart = routine.startDate }, startDate) {
   if (!isNew || !isCalendarDate(startDate ?? ''))
     return { routine: { ...routine, startDate }, patternStart };
-  const follow = (schedule) =>
-    schedule?.anchorDate === patternStart ? { ...schedule, anchorDate: startDate } : schedule;
+  const follow = (schedule) => following(schedule, patternStart, startDate);
   const turn = readTurn(steps);
   const turned =
     turn?.startDate === patternStart ? applyTurn(steps, { ...turn, startDate }) : steps;
+  const ramped = steps
+    .filter((step) => step.rampId && step.startDate === patternStart)
+    .map(({ rampId }) => readRamp(steps, rampId))
+    .filter((ramp) => ramp.startDate === patternStart)
+    .reduce((all, ramp) => applyRamp(all, { ...ramp, startDate }), turned);
   return {
     routine: { ...routine, startDate, defaultSchedule: follow(routine.defaultSchedule) },
-    steps: turned.map((step) =>
-      isInTurn(step) ? step : { ...step, scheduleOverride: follow(step.scheduleOverride) },
+    steps: ramped.map((step) =>
+      isInTurn(step) || step.rampId
+        ? step
+        : { ...step, scheduleOverride: follow(step.scheduleOverride) },
     ),
     patternStart: startDate,
   };
@@ -151,14 +165,11 @@ export function withStepStart(draft, step, startDate, today) {
   const [before, anchorDate] = [step, started].map((each) =>
     firstDayFor({ ...draft, step: each }, today),
   );
-  const follows = step.scheduleOverride?.anchorDate === before && !isInTurn(step);
-  return follows
-    ? { ...started, scheduleOverride: { ...step.scheduleOverride, anchorDate } }
-    : started;
+  if (isInTurn(step)) return started;
+  return { ...started, scheduleOverride: following(step.scheduleOverride, before, anchorDate) };
 }
 
 function hasDatesToMove({ routine, steps }) {
-  const isPattern = (schedule) => schedule?.kind === 'everyNDays';
   const isDated = (step) => step.startDate || step.endDate || isPattern(step.scheduleOverride);
   return routine.endDate || isPattern(routine.defaultSchedule) || steps.some(isDated);
 }
@@ -168,7 +179,7 @@ function hasDatesToMove({ routine, steps }) {
  * far; else null. `datesStart` is the start that those dates belong to.
  */
 export function datesMovedAlong(draft) {
-  const { routine, isNew, datesStart = draft.original.routine.startDate } = draft;
+  const { routine, steps, isNew, datesStart = draft.original.routine.startDate } = draft;
   const { startDate, endDate, defaultSchedule } = routine;
   const dates = [
     startDate,
@@ -178,6 +189,7 @@ export function datesMovedAlong(draft) {
   ];
   if (isNew || startDate === datesStart || !hasDatesToMove(draft)) return null;
   if (!dates.every((date) => isCalendarDate(date ?? ''))) return null;
+  if (plannableSteps(routine, steps).length < steps.length) return null;
   const asItWas = { ...draft, ...withStart(draft, datesStart) };
   return { ...startingOn(asItWas, startDate), patternStart: startDate, datesStart: startDate };
 }

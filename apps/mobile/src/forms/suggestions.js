@@ -1,7 +1,12 @@
 // Until the person sets a field themselves, it follows the name and the other fields: "Evening
 // vitamins" is in Supplements, in the evening, and so its reminder is at 21:00.
+import { canCountFromLastDone, isPattern, roundLength } from '@selfcare/planner';
+import isEqual from 'lodash/isEqual.js';
+import omit from 'lodash/omit.js';
+import union from 'lodash/union.js';
 import { slotAt } from '../text/dates.js';
 import { folded } from '../text/search.js';
+import { isValidSchedule } from './scheduleForm.js';
 
 export const DEFAULT_REMINDER_TIME = { morning: '08:00', afternoon: '13:00', evening: '21:00' };
 
@@ -54,4 +59,47 @@ export function withSuggestedFields({ original, routine, untouched = [] }) {
       : null;
   }
   return suggested;
+}
+
+const STAYS_FROM_DAYS = 14;
+
+// A dose that stayed on Today could be taken days late, just before the next.
+const NEVER_STAY = ['medications', 'supplements'];
+
+/** Whether a schedule stays until done, unless the person says otherwise. */
+function staysByDefault(schedule, category) {
+  if (!isPattern(schedule) || NEVER_STAY.includes(category) || schedule.fromLastDone) return false;
+  // One due day in each round: a run of days, or chosen days of a week, does not stay.
+  const isPlain = canCountFromLastDone({ ...schedule, week: null });
+  return isPlain && isValidSchedule(schedule) && roundLength(schedule) >= STAYS_FROM_DAYS;
+}
+
+const schedulesIn = ({ routine, steps }) =>
+  new Map([[routine.id, routine.defaultSchedule], ...steps.map((step) => [step.id, step.scheduleOverride])]);
+
+/**
+ * The `routine` and `steps` of a `changed` draft, with "Stays until done" set on each schedule that
+ * is new or edited. `ownStays` lists the routine and the steps on which the person has set it.
+ */
+export function withSuggestedStays(before, changed) {
+  const [saved, last] = [changed.original, before].map(schedulesIn);
+  const [lastCategory, category] = [before, changed].map(({ routine }) => routine.category);
+  const setByHand = [...last]
+    .filter(([, each]) => each && Boolean(each.staysUntilDone) !== staysByDefault(each, lastCategory))
+    .map(([id]) => id);
+  const ownStays = union(before.ownStays, setByHand);
+
+  function suggested(record, field) {
+    const { staysUntilDone, ...schedule } = record[field] ?? {};
+    const isAsIn = (schedules) => isEqual(omit(schedules.get(record.id), 'staysUntilDone'), schedule);
+    const hasChanged = !isAsIn(last) || (category !== lastCategory && !isAsIn(saved));
+    if (!record[field] || !hasChanged || ownStays.includes(record.id)) return record;
+    const stays = staysByDefault(schedule, category);
+    return { ...record, [field]: stays ? { ...schedule, staysUntilDone: true } : schedule };
+  }
+  return {
+    routine: suggested(changed.routine, 'defaultSchedule'),
+    steps: changed.steps.map((step) => suggested(step, 'scheduleOverride')),
+    ownStays,
+  };
 }

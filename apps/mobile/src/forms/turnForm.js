@@ -1,4 +1,4 @@
-import { startKeepingPlace, turnLength, turnProblem } from '@selfcare/planner';
+import { roundOf, startKeepingPlace, turnProblem } from '@selfcare/planner';
 import { findProblems } from '@selfcare/validation/app';
 import { byField, hasErrors } from './errors.js';
 
@@ -25,6 +25,6 @@ export function withParts(placed, parts, today) {
   if ([placed, { startDate, parts }].some((turn) => hasErrors(turnErrors(turn)))) {
     return { startDate, parts };
   }
-  const round = { start: startDate, length: turnLength(placed) };
-  return { startDate: startKeepingPlace(round, turnLength({ parts }), today), parts };
+  const [before, after] = [placed, { startDate, parts }].map(roundOf);
+  return { startDate: startKeepingPlace(before, after, today), parts };
 }

@@ -23,6 +23,7 @@ export const linking = {
       RoutineEditor: 'edit/routine/:routineId?',
       StepEditor: 'edit/step/:stepId',
       Turns: 'edit/turns',
+      Ramp: 'edit/stages/:stepId?',
       RoutineOrder: 'edit/order',
       Pause: 'pause/:routineId?',
       ShareRoutine: 'routines/:routineId/share',

@@ -3,6 +3,7 @@ export { NewPasswordScreen as NewPassword } from '../screens/auth/NewPasswordScr
 export { CalendarScreen as Calendar } from '../screens/calendar/CalendarScreen';
 export { CycleScreen as Cycle } from '../screens/cycle/CycleScreen';
 export { PauseScreen as Pause } from '../screens/routines/PauseScreen';
+export { RampScreen as Ramp } from '../screens/routines/RampScreen';
 export { RoutineDetailScreen as RoutineDetail } from '../screens/routines/RoutineDetailScreen';
 export { RoutineEditorScreen as RoutineEditor } from '../screens/routines/RoutineEditorScreen';
 export { RoutineOrderScreen as RoutineOrder } from '../screens/routines/RoutineOrderScreen';

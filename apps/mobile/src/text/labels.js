@@ -24,13 +24,6 @@ export const PHASE = {
   luteal: { label: 'Luteal', icon: 'moon' },
 };
 
-export const SCHEDULE_KIND = {
-  daily: { label: 'Daily' },
-  weekdays: { label: 'Chosen days' },
-  timesPerWeek: { label: 'Times a week' },
-  everyNDays: { label: 'Every few days' },
-};
-
 export const PRODUCT_STATUS = {
   using: { label: 'Using' },
   loved: { label: 'Loved' },

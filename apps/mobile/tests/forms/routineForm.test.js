@@ -5,12 +5,11 @@ import {
   canBePlanned,
   firstDayFor,
   isDraftValid,
-  keepingPlace,
   newRoutine,
-  newSchedule,
   withoutStep,
   withStart,
 } from '../../src/forms/routineForm.js';
+import { keepingPlace, newSchedule } from '../../src/forms/scheduleForm.js';
 import { march } from '../store/support/person.js';
 
 const TODAY = march(10);
@@ -81,7 +80,7 @@ describe('a pattern that gets another length', () => {
     ['has its first day again with its old length', 28, march(10), pill.anchorDate],
     ['keeps its first day while the length is half typed', null, march(10), pill.anchorDate],
   ])('%s', (_, intervalDays, today, anchorDate) => {
-    expect(keepingPlace(pill, { intervalDays }, today)).toEqual({ intervalDays, anchorDate });
+    expect(keepingPlace(pill, { ...pill, intervalDays }, today)).toEqual({ ...pill, intervalDays, anchorDate });
   });
 });
 
@@ -98,15 +97,15 @@ test('a half-typed pattern is not previewed, even while the name is still empty'
 describe('removing a step', () => {
   test('leaves the last of a turn with its days, as a schedule of its own', () => {
     const { steps } = skinCycling();
-    const two = withoutStep(steps, steps[1].id);
+    const two = withoutStep(steps, steps[1]);
     expect(readTurn(two).parts.filter(({ stepId }) => stepId)).toHaveLength(2);
-    const one = withoutStep(two, steps[2].id);
+    const one = withoutStep(two, steps[2]);
     expect(readTurn(one)).toBeNull();
     expect(one[1].scheduleOverride).toEqual(steps[3].scheduleOverride);
   });
 
   test('leaves no step taking its place', () => {
     const steps = [{ id: 'a' }, { id: 'b', insteadOf: 'a' }, { id: 'c', insteadOf: 'b' }];
-    expect(withoutStep(steps, 'a').map(({ insteadOf }) => insteadOf)).toEqual([null, 'b']);
+    expect(withoutStep(steps, steps[0]).map(({ insteadOf }) => insteadOf)).toEqual([null, 'b']);
   });
 });

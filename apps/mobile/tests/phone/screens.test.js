@@ -15,6 +15,7 @@ const SCREENS = [
   ['RoutineEditor', 'Edit routine', 'edit/routine/:routine'],
   ['StepEditor', 'Edit step', 'edit/routine/:routine', 'Edit Apply'],
   ['Turns', 'Take turns', 'edit/routine/:routine', /Take turns/],
+  ['Ramp', 'Build up slowly', 'edit/routine/:routine', /Build up slowly/],
   ['RoutineOrder', 'Order of routines', 'edit/order'],
   ['Pause', 'Pause Skincare', 'pause/:routine'],
   ['ShareRoutine', 'Share routine', 'routines/:routine/share'],

@@ -68,7 +68,7 @@ const SHEETS = [
     'Where should the copy start?',
     [
       visit('edit/routine/:routine'),
-      () => tap('Every few days', 'radio'),
+      () => tap('Every…', 'radio'),
       'Save routine',
       () => goToMarch(2),
       'Duplicate',

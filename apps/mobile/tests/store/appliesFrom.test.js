@@ -1,5 +1,6 @@
 import { applyTurn, datesFrom, readTurn } from '@selfcare/planner';
-import { datesMovedAlong, keepingPlace } from '../../src/forms/routineForm.js';
+import { datesMovedAlong } from '../../src/forms/routineForm.js';
+import { keepingPlace } from '../../src/forms/scheduleForm.js';
 import { withParts } from '../../src/forms/turnForm.js';
 import { changeCycleSettings, logPeriod } from '../../src/store/edits/cycle.js';
 import { saveRoutine } from '../../src/store/edits/routines.js';
@@ -112,7 +113,7 @@ describe('a pattern of another length', () => {
     const { id } = addRoutine(device, ['Pill'], { defaultSchedule: pack });
     const [packStart, today] = ['2027-05-24', '2027-06-02'];
     device.goTo(`${today}T12:00Z`);
-    const defaultSchedule = { ...pack, ...keepingPlace(pack, { intervalDays: 25 }, today) };
+    const defaultSchedule = keepingPlace(pack, { ...pack, intervalDays: 25 }, today);
     editRoutine(device, id, { defaultSchedule, appliesFrom });
     const days = await linesFrom(device, packStart, datesFrom(packStart, 26).at(-1));
     expect(days).toEqual([...Array(21).fill('Pill'), '', '', '', '', 'Pill']);

@@ -96,3 +96,48 @@ test('a draft outlasts another being opened over it', () => {
   open();
   expect(routine().name).toBe('Underneath');
 });
+
+describe('"Stays until done"', () => {
+  const every = (intervalDays, fields) => ({
+    kind: 'everyNDays',
+    intervalDays,
+    anchorDate: march(1),
+    ...fields,
+  });
+  const stays = () => Boolean(routine().defaultSchedule.staysUntilDone);
+  const edit = (fields) => change({ defaultSchedule: { ...routine().defaultSchedule, ...fields } });
+
+  test.each([
+    [false, every(13)],
+    [true, every(14)],
+    [false, every(28, { daysOn: 21 })],
+    [true, { kind: 'everyNWeeks', intervalWeeks: 2, anchorDate: march(1) }],
+    [false, { kind: 'everyNWeeks', intervalWeeks: 2, weekdays: [1, 4], anchorDate: march(1) }],
+    [true, { kind: 'monthly', intervalMonths: 1, week: 1, anchorDate: march(7) }],
+  ])('starts as %s for %j, and never for medicines', (expected, defaultSchedule) => {
+    open();
+    change({ defaultSchedule });
+    expect(stays()).toBe(expected);
+    change({ name: 'B12 injection' });
+    expect(stays()).toBe(false);
+  });
+
+  test('follows the interval until the person sets it, even past a half-typed one', () => {
+    open();
+    change({ defaultSchedule: every(20) });
+    edit({ intervalDays: 3 });
+    expect(stays()).toBe(false);
+    edit({ intervalDays: 30 });
+    edit({ staysUntilDone: false });
+    edit({ intervalDays: '' });
+    edit({ intervalDays: 40 });
+    expect(stays()).toBe(false);
+  });
+
+  test('is not added to a saved schedule by another edit', () => {
+    open(addRoutine(device, ['A'], { defaultSchedule: every(20), category: 'medications' }).id);
+    change({ category: 'other' });
+    change({ name: 'Filter' });
+    expect(stays()).toBe(false);
+  });
+});

@@ -1,6 +1,6 @@
 import { byPosition, RANGES } from '@selfcare/records';
 import fc from 'fast-check';
-import { withOneMoved } from '../../src/forms/routineForm.js';
+import { groupsOf, withGroupMoved } from '../../src/forms/routineForm.js';
 import { positioned } from '../../src/store/edits/positions.js';
 
 const { maximum } = RANGES.position;
@@ -30,7 +30,7 @@ test.each([
     [...'abcd'].map((id) => ({ id })),
     () => false,
   );
-  const after = positioned(withOneMoved(before, from, to), () => true);
+  const after = positioned(withGroupMoved(groupsOf(before), from, to), () => true);
   const isAsItWas = (step) =>
     before.some(({ id, position }) => id === step.id && position === step.position);
   expect(ids(after.filter((step) => !isAsItWas(step)))).toEqual([before[from].id]);

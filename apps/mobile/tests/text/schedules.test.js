@@ -13,6 +13,18 @@ const TODAY = march(1);
 const on = (...weekdays) => ({ kind: 'weekdays', weekdays });
 const every = (intervalDays, daysOn) => ({ kind: 'everyNDays', intervalDays, daysOn });
 const times = (timesPerWeek) => ({ kind: 'timesPerWeek', timesPerWeek });
+const weeks = (intervalWeeks, fields) => ({
+  kind: 'everyNWeeks',
+  intervalWeeks,
+  anchorDate: TODAY,
+  ...fields,
+});
+const months = (intervalMonths, anchorDate, fields) => ({
+  kind: 'monthly',
+  intervalMonths,
+  anchorDate,
+  ...fields,
+});
 
 test.each([
   ['Daily', { kind: 'daily' }],
@@ -26,6 +38,24 @@ test.each([
   ['Every other day', every(2)],
   ['Every 4 days', every(4, 1)],
   ['21 days on, 7 off', every(28, 21)],
+  ['4 days after the last time', { ...every(4), fromLastDone: true, staysUntilDone: true }],
+  ['Every week, on Mondays', weeks(1)],
+  ['Every 24 weeks, on Mondays, stays until done', weeks(24, { staysUntilDone: true })],
+  ['Every other week, on Mondays and Thursdays', weeks(2, { weekdays: [1, 4] })],
+  ['Every 4 weeks for 5 days, from a Monday', weeks(4, { daysOn: 5 })],
+  ['Every 4 weeks for 21 days, on Fridays', weeks(4, { daysOn: 21, weekdays: [5] })],
+  ['6 weeks after the last time', weeks(6, { fromLastDone: true })],
+  ['Every month, on the 1st', months(1, march(1))],
+  ['Every other month, on the 12th', months(2, march(12))],
+  ['Every 3 months, on the 30th, or the last day of February', months(3, march(30))],
+  ['Every month, on the last day', months(1, march(31))],
+  ['Every month, on the first Sunday', months(1, march(7), { week: 1 })],
+  ['Every month, on the last Friday', months(1, march(26), { week: -1 })],
+  ['1 month after the last time', months(1, march(1), { fromLastDone: true })],
+  ['Every other time', { kind: 'everyNthTime', intervalTimes: 2 }],
+  ['Every 23rd time', { kind: 'everyNthTime', intervalTimes: 23 }],
+  ['As needed', { kind: 'asNeeded' }],
+  ['Update the app to see this', { kind: 'byTheMoon' }],
 ])('a schedule reads "%s"', (words, schedule) => {
   expect(describeSchedule(schedule)).toBe(words);
 });
@@ -35,8 +65,13 @@ test.each([
   ['Same as routine: daily · Evening', { timeSlotOverride: 'evening' }],
   ['Own schedule: Mondays and Thursdays', { scheduleOverride: on(1, 4) }],
   ['Own schedule: every other day', { scheduleOverride: every(2) }],
+  [
+    'Own schedule: every month, on the 15th · Instead of Retinal',
+    { scheduleOverride: months(1, march(15)), insteadOf: 'retinal' },
+  ],
 ])('a step reads "%s"', (words, step) => {
-  expect(describeStep({ defaultSchedule: { kind: 'daily' } }, step, TODAY)).toBe(words);
+  const steps = [{ id: 'retinal', title: 'Retinal' }];
+  expect(describeStep({ defaultSchedule: { kind: 'daily' } }, step, TODAY, steps)).toBe(words);
 });
 
 test("a start and an end read as a span, in the device's language", () => {

@@ -35,5 +35,6 @@ export const everyNDays = {
     while (firstRound.length < daysOn) firstRound.push(anchor + firstRound.length);
     return repeating(firstRound, intervalDays, Math.max(first, anchor), last);
   },
+  interval: 'intervalDays',
   later: ({ intervalDays }, day, repeats) => day + intervalDays * repeats,
 };

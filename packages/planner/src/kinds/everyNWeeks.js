@@ -24,4 +24,10 @@ export const everyNWeeks = {
     return weekdays ? days.filter((day) => weekdays.includes(weekdayOf(day))) : days;
   },
   later: ({ intervalWeeks }, day, repeats) => day + 7 * intervalWeeks * repeats,
+  interval: 'intervalWeeks',
+  anchorMoved({ weekdays }, anchor, from, to) {
+    if (!weekdays) return anchor + to - from;
+    const nextWeekFrom = (day) => Math.ceil((day - anchor) / 7);
+    return anchor + 7 * (nextWeekFrom(to) - nextWeekFrom(from));
+  },
 };

@@ -4,6 +4,7 @@ import { mod, toDayNumber, weekdayOf } from '../dates.js';
 const { unless, wholeNumber } = fields;
 
 const LAST_WEEK = -1;
+const WEEKS = [1, 2, 3, 4, LAST_WEEK];
 
 // Months are counted from January 1970.
 const firstDayOf = (month) => Date.UTC(1970, month, 1) / DAY_MS;
@@ -23,6 +24,15 @@ function sameWeekdayIn(month, day, week) {
   return earliest + mod(weekdayOf(day) - weekdayOf(earliest), 7);
 }
 
+const sameDayIn = (month, day, week) =>
+  week ? sameWeekdayIn(month, day, week) : sameDateIn(month, day);
+
+/** The values of `week` with which a monthly schedule is due on a date: one, or 4 and the last. */
+export function weeksOfMonth(date) {
+  const day = toDayNumber(date);
+  return WEEKS.filter((week) => sameWeekdayIn(monthOf(day), day, week) === day);
+}
+
 /** On its anchor's date every few months or, with `week`, on the anchor's weekday in that week. */
 export const monthly = {
   fields: {
@@ -31,7 +41,7 @@ export const monthly = {
       title: 'Week',
       description: '1, 2, 3, 4, or -1 for the last',
       type: 'integer',
-      enum: [1, 2, 3, 4, LAST_WEEK],
+      enum: WEEKS,
     },
   },
   defaults: { intervalMonths: 1 },
@@ -45,11 +55,19 @@ export const monthly = {
     const days = [];
     let month = monthOf(from) + mod(monthOf(anchor) - monthOf(from), intervalMonths);
     for (; firstDayOf(month) <= last; month += intervalMonths) {
-      const day = week ? sameWeekdayIn(month, anchor, week) : sameDateIn(month, anchor);
+      const day = sameDayIn(month, anchor, week);
       if (day >= from && day <= last) days.push(day);
     }
     return days;
   },
-  later: ({ intervalMonths }, day, repeats) =>
-    sameDateIn(monthOf(day) + intervalMonths * repeats, day),
+  later: ({ intervalMonths, week }, day, repeats) =>
+    sameDayIn(monthOf(day) + intervalMonths * repeats, day, week),
+  interval: 'intervalMonths',
+  anchorMoved({ week }, anchor, from, to) {
+    if (!week) return anchor + to - from;
+    const nextMonthFrom = (day) =>
+      monthOf(day) + (sameWeekdayIn(monthOf(day), anchor, week) < day ? 1 : 0);
+    const months = nextMonthFrom(to) - nextMonthFrom(from);
+    return months === 0 ? anchor : sameWeekdayIn(monthOf(anchor) + months, anchor, week);
+  },
 };

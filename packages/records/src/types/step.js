@@ -22,6 +22,7 @@ const shared = [
   'scheduleOverride',
   'timeSlotOverride',
   'takesTurns',
+  'rampId',
   'cyclePhases',
   'cycleDays',
   'startDate',
@@ -41,6 +42,8 @@ export const step = {
     takesTurns: flag('takesTurns'),
     // While it takes turns: its own schedule from before, which it can go back to.
     scheduleBeforeTurn: optional(schedule),
+    // The same on all the steps of its routine that are stages of one ramp or taper.
+    rampId: optional(uuid('rampId')),
     // The step of its routine whose place it takes, on the days that list it.
     insteadOf: optional(uuid('insteadOf')),
     ...cycleTies,

@@ -40,28 +40,36 @@ export function ListRow({
   );
 }
 
-/** A card whose fields stay out of the way until it is opened, or one of them has an error. */
-export function FoldedCard({ icon, category, title, summary, hasError, children }) {
-  const [isOpen, setIsOpen] = useState(false);
+/**
+ * Fields that stay out of the way until they are opened, or one of them has an error. `inCard` is
+ * for a place among the other fields of a padded card.
+ */
+export function Fold({ summary, hasError, startsOpen = false, inCard, children, ...heading }) {
+  const [isOpen, setIsOpen] = useState(startsOpen);
   if (hasError && !isOpen) setIsOpen(true);
   return (
-    <Card flush>
+    <Stack gap="none" style={inCard && styles.inCard}>
       <ListRow
-        icon={icon}
-        category={category}
-        title={title}
+        {...heading}
         description={summary}
         aria-expanded={isOpen}
         endIcon={isOpen ? 'chevron-up' : 'chevron-down'}
         onPress={() => setIsOpen(!isOpen)}
       />
       {isOpen && <Stack style={styles.fields}>{children}</Stack>}
-    </Card>
+    </Stack>
   );
 }
+
+export const FoldedCard = (props) => (
+  <Card flush>
+    <Fold {...props} />
+  </Card>
+);
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(size.word) },
+  inCard: { marginHorizontal: -space.lg, marginVertical: -space.sm },
   fields: { padding: space.lg, paddingTop: space.xs },
 });

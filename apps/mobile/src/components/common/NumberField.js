@@ -9,13 +9,13 @@ import { Text } from './Text';
 import { Input } from './TextField';
 
 /** A whole number to type or to step through `range`. `onChange` gets text if it isn't one. */
-export function NumberField({ label, name = label, unit, value, range, error, onChange }) {
+export function NumberField({ label, name = label, unit, value, range, hint, error, onChange }) {
   const step = (by) => {
     const next = Number.isInteger(value) ? value + by : range.minimum;
     onChange(Math.min(range.maximum, Math.max(range.minimum, next)));
   };
   return (
-    <Field error={error}>
+    <Field hint={hint} error={error}>
       <Row gap="sm" wrap>
         <Stack gap="none" style={styles.label}>
           <Text variant="strong">{unit ? `${label} (${unit})` : label}</Text>

@@ -10,17 +10,17 @@ import { Tappable } from '../common/Tappable';
 import { Hint, Text } from '../common/Text';
 
 /** `timing` is the routine's schedule, dates and phases, or null while one of them is invalid. */
-export const DraftStepRow = memo(function DraftStepRow({ routineId, timing, step, onOpen }) {
+export const DraftStepRow = memo(function DraftStepRow({ routineId, timing, step, steps, onOpen }) {
   const today = useSelector(selectToday);
   const cycleSettings = useSelector(selectCycleSettings);
   const [error] = Object.values(stepErrors(routineId, step));
   const isDescribed = timing && !error;
-  const never = isDescribed && whyNeverDue({ routine: timing, step, cycleSettings }, today);
+  const never = isDescribed && whyNeverDue({ routine: timing, step, steps, cycleSettings }, today);
   return (
     <Stack gap="none">
       <Tappable label={`Edit ${titleOf(step)}`} onPress={() => onOpen(step.id)}>
         <Text variant="strong">{titleOf(step)}</Text>
-        {isDescribed && <Hint>{describeStep(timing, step, today)}</Hint>}
+        {isDescribed && <Hint>{describeStep(timing, step, today, steps)}</Hint>}
         {never && (
           <Text variant="label" tone="accentText">
             {NEVER_DUE[never]}

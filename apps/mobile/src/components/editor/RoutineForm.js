@@ -150,7 +150,7 @@ export function RoutineForm({ draft }) {
             onChange={(defaultSchedule) => change({ defaultSchedule })}
           />
         </Field>
-        {isTimingValid && <SchedulePreview routine={routine} />}
+        {isTimingValid && <SchedulePreview routine={routine} steps={steps} />}
       </Card>
       <BoundsCard
         record={routine}

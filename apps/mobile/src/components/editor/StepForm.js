@@ -1,13 +1,7 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { errorsWithin, hasErrors } from '../../forms/errors';
-import {
-  canBePlanned,
-  firstDayFor,
-  stepErrors,
-  withoutStep,
-  withStepStart,
-} from '../../forms/routineForm';
+import { firstDayFor, stepErrors, withoutStep, withStepStart } from '../../forms/routineForm';
 import { useKeptState } from '../../hooks/useKeptState';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { changeDraftStep } from '../../store/edits/changeDraft';
@@ -22,6 +16,7 @@ import { Screen } from '../common/Screen';
 import { TextField } from '../common/TextField';
 import { BoundsCard } from '../schedule/BoundsCard';
 import { CycleCard } from './CycleCard';
+import { InsteadOfCard } from './InsteadOfCard';
 import { ProductsCard } from './ProductsCard';
 import { StepScheduleCard } from './StepScheduleCard';
 
@@ -44,7 +39,7 @@ export function StepForm({ draft, step }) {
     hasErrors(errors) || hasTypedProduct ? setFailedSaves(failedSaves + 1) : leave();
 
   function remove() {
-    dispatch(draftChanged({ steps: withoutStep(steps, step.id) }));
+    dispatch(draftChanged({ steps: withoutStep(steps, step) }));
     leave();
   }
 
@@ -65,19 +60,27 @@ export function StepForm({ draft, step }) {
       <SectionTitle icon="repeat-outline" title="Schedule" />
       <StepScheduleCard
         routine={routine}
+        steps={steps}
         step={step}
         saved={draft.original.steps.find(({ id }) => id === step.id)?.scheduleOverride}
         errors={errorsWithin(errors, 'scheduleOverride')}
-        hasPreview={canBePlanned(routine, step)}
         firstDay={firstDayFor({ ...draft, step }, today)}
         onChange={(scheduleOverride) => change({ scheduleOverride })}
       />
-      <BoundsCard
-        record={step}
-        errors={errors}
-        unbounded="Runs as long as the routine does"
-        onStart={(startDate) => change(withStepStart(draft, step, startDate, today))}
-        onEnd={(endDate) => change({ endDate })}
+      {!step.rampId && (
+        <BoundsCard
+          record={step}
+          errors={errors}
+          unbounded="Runs as long as the routine does"
+          onStart={(startDate) => change(withStepStart(draft, step, startDate, today))}
+          onEnd={(endDate) => change({ endDate })}
+        />
+      )}
+      <InsteadOfCard
+        routine={routine}
+        steps={steps}
+        step={step}
+        onChange={(insteadOf) => change({ insteadOf })}
       />
       <FoldedCard
         title="Time of day"
@@ -109,7 +112,11 @@ export function StepForm({ draft, step }) {
           onChange={(text) => change({ note: text })}
         />
       </Card>
-      <Button label="Remove step" tone="danger" onPress={remove} />
+      <Button
+        label={step.rampId ? 'Remove step, with all its stages' : 'Remove step'}
+        tone="danger"
+        onPress={remove}
+      />
     </Screen>
   );
 }

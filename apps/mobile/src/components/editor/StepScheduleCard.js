@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { isInTurn } from '@selfcare/planner';
+import { isInTurn, isPattern } from '@selfcare/planner';
 import { useState } from 'react';
+import { canBePlanned } from '../../forms/routineForm';
+import { newSchedule } from '../../forms/scheduleForm';
 import { Button } from '../common/Button';
 import { Card, Divider } from '../common/Card';
 import { Choice } from '../common/Chips';
@@ -13,45 +15,76 @@ const SOURCES = [
   { value: true, label: 'Custom' },
 ];
 
-export function StepScheduleCard({ routine, step, hasPreview, onChange, ...picker }) {
+const SET_BY_TURN = {
+  why: 'This step takes turns, so the turn sets its days.',
+  action: 'Change the turn',
+  route: 'Turns',
+};
+const SET_BY_RAMP = {
+  why: 'This step is one of several stages, which set its days.',
+  action: 'Change the stages',
+  route: 'Ramp',
+};
+
+function SetElsewhere({ why, action, route, stepId }) {
   const navigation = useNavigation();
-  const { scheduleOverride } = step;
-  const [lastOwn, setLastOwn] = useState(routine.defaultSchedule);
+  return (
+    <>
+      <Hint>{why}</Hint>
+      <Button
+        label={action}
+        tone="outline"
+        onPress={() => navigation.navigate(route, stepId && { stepId })}
+      />
+    </>
+  );
+}
+
+function OwnSchedule({ routine, schedule, onChange, ...picker }) {
+  const [lastOwn, setLastOwn] = useState(null);
 
   function choose(isCustom) {
-    setLastOwn(scheduleOverride ?? lastOwn);
-    onChange(isCustom ? (scheduleOverride ?? lastOwn) : null);
+    setLastOwn(schedule ?? lastOwn);
+    // Days of the week are handy to start from. A pattern would bring options that are out of sight.
+    const first = isPattern(routine.defaultSchedule)
+      ? newSchedule('daily', picker.firstDay)
+      : routine.defaultSchedule;
+    onChange(isCustom ? (schedule ?? lastOwn ?? first) : null);
   }
 
   return (
-    <Card>
-      {isInTurn(step) ? (
+    <>
+      <Choice
+        label="Schedule"
+        layout="pairs"
+        options={SOURCES}
+        value={Boolean(schedule)}
+        onChange={choose}
+      />
+      {schedule && (
         <>
-          <Hint>This step takes turns, so the turn sets its days.</Hint>
-          <Button
-            label="Change the turn"
-            tone="outline"
-            onPress={() => navigation.navigate('Turns')}
-          />
-        </>
-      ) : (
-        <>
-          <Choice
-            label="Schedule"
-            layout="pairs"
-            options={SOURCES}
-            value={Boolean(scheduleOverride)}
-            onChange={choose}
-          />
-          {scheduleOverride && (
-            <>
-              <Divider />
-              <SchedulePicker schedule={scheduleOverride} {...picker} onChange={onChange} />
-            </>
-          )}
+          <Divider />
+          <SchedulePicker isOfStep schedule={schedule} {...picker} onChange={onChange} />
         </>
       )}
-      {hasPreview && <SchedulePreview routine={routine} step={step} />}
+    </>
+  );
+}
+
+export function StepScheduleCard({ routine, steps, step, ...picker }) {
+  const elsewhere = isInTurn(step)
+    ? SET_BY_TURN
+    : step.rampId && { ...SET_BY_RAMP, stepId: step.id };
+  return (
+    <Card>
+      {elsewhere ? (
+        <SetElsewhere {...elsewhere} />
+      ) : (
+        <OwnSchedule routine={routine} schedule={step.scheduleOverride} {...picker} />
+      )}
+      {canBePlanned(routine, step) && (
+        <SchedulePreview routine={routine} steps={steps} step={step} />
+      )}
     </Card>
   );
 }

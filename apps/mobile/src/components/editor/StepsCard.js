@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { isInTurn } from '@selfcare/planner';
 import { useCallback, useMemo } from 'react';
 import { useDispatch } from 'react-redux';
-import { titleOf, withOneMoved } from '../../forms/routineForm';
+import { groupsOf, plannableSteps, titleOf, withGroupMoved } from '../../forms/routineForm';
 import { draftChanged } from '../../store/slices/draft';
 import { Card } from '../common/Card';
-import { ListRow } from '../common/ListRow';
 import { Sortable } from '../common/Sortable';
+import { Stack } from '../common/Stack';
 import { DraftStepRow } from './DraftStepRow';
 import { StepEntry } from './StepEntry';
+import { StepHelpers } from './StepHelpers';
 
 export function StepsCard({ routine, steps, isTimingValid, entry }) {
   const navigation = useNavigation();
@@ -19,34 +19,38 @@ export function StepsCard({ routine, steps, isTimingValid, entry }) {
     [cycleDays, cyclePhases, defaultSchedule, endDate, isTimingValid, startDate],
   );
   const open = useCallback((stepId) => navigation.navigate('StepEditor', { stepId }), [navigation]);
-
-  const hasTurn = steps.some(isInTurn);
+  const groups = groupsOf(steps);
+  const siblings = useMemo(() => plannableSteps({ id: routine.id }, steps), [routine.id, steps]);
 
   return (
     <>
       <Card>
         {steps.length > 0 && (
           <Sortable
-            items={steps}
-            nameOf={titleOf}
-            renderItem={(step) => (
-              <DraftStepRow routineId={routine.id} timing={timing} step={step} onOpen={open} />
+            items={groups}
+            nameOf={({ members }) => titleOf(members[0])}
+            renderItem={({ members }) => (
+              <Stack gap="sm">
+                {members.map((step) => (
+                  <DraftStepRow
+                    key={step.id}
+                    routineId={routine.id}
+                    timing={timing}
+                    step={step}
+                    steps={siblings}
+                    onOpen={open}
+                  />
+                ))}
+              </Stack>
             )}
-            onMove={(from, to) => dispatch(draftChanged({ steps: withOneMoved(steps, from, to) }))}
+            onMove={(from, to) =>
+              dispatch(draftChanged({ steps: withGroupMoved(groups, from, to) }))
+            }
           />
         )}
         <StepEntry entry={entry} stepCount={steps.length} />
       </Card>
-      {(steps.length > 1 || hasTurn) && (
-        <Card flush>
-          <ListRow
-            icon="sync-outline"
-            title={hasTurn ? 'Change the turn' : 'Take turns'}
-            description="Such as exfoliate one night, retinoid the next"
-            onPress={() => navigation.navigate('Turns')}
-          />
-        </Card>
-      )}
+      <StepHelpers steps={steps} />
     </>
   );
 }

@@ -11,6 +11,7 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { hasErrors } from '../../forms/errors';
 import { canBePlanned, firstDayFor, titleOf } from '../../forms/routineForm';
+import { isValidSchedule } from '../../forms/scheduleForm';
 import { turnErrors, withMembers, withParts } from '../../forms/turnForm';
 import { useDialog } from '../../hooks/useDialog';
 import { useKeptState } from '../../hooks/useKeptState';
@@ -98,7 +99,13 @@ export function TurnForm({ draft }) {
     const leaving = steps.filter((step) => isInTurn(step) && !staying.includes(step.id));
     const answer = leaving.length > 0 ? await ask(leavingQuestion(leaving)) : {};
     if (!answer) return;
-    dispatch(draftChanged({ steps: applyTurn(steps, chosen, answer) }));
+    // A half-typed schedule is not one to go back to.
+    const isUnfinished = ({ id, scheduleOverride: own }) =>
+      staying.includes(id) && own && !isValidSchedule(own);
+    const joining = steps.map((step) =>
+      isUnfinished(step) ? { ...step, scheduleOverride: null } : step,
+    );
+    dispatch(draftChanged({ steps: applyTurn(joining, chosen, answer) }));
     leave();
   }
 
@@ -120,7 +127,9 @@ export function TurnForm({ draft }) {
             label="Steps that take turns"
             multiple
             layout="natural"
-            options={steps.map((step) => ({ value: step.id, label: titleOf(step) }))}
+            options={steps
+              .filter(({ rampId }) => !rampId)
+              .map((step) => ({ value: step.id, label: titleOf(step) }))}
             value={memberIds}
             onChange={(ids) => setParts(withMembers(turn, ids).parts)}
           />

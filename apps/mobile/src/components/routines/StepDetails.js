@@ -39,13 +39,13 @@ function Aside({ icon, children }) {
 }
 
 /** A step with its effective schedule. `dates` and `products` are lines of text, if it has any. */
-export function StepSummary({ routine, step, dates, products }) {
+export function StepSummary({ routine, step, steps, dates, products }) {
   const today = useSelector(selectToday);
   const run = describeRun(routine, step, today);
   return (
     <Stack gap="hair">
       <Text variant="strong">{step.title}</Text>
-      <Hint>{describeStep(routine, step, today)}</Hint>
+      <Hint>{describeStep(routine, step, today, steps)}</Hint>
       {run && <Hint>{run}</Hint>}
       {dates ? <Hint>{dates}</Hint> : null}
       {products ? <Aside icon="flask-outline">{products}</Aside> : null}
@@ -71,7 +71,7 @@ function NextTimeMenu({ routine, step, date, onClose }) {
   return <StepMenu {...{ entry, date, onClose }} moves={sortBy(ahead, 'date')} />;
 }
 
-function StepDetail({ routine, step, lastDone }) {
+function StepDetail({ routine, step, steps, lastDone }) {
   const input = useSelector(selectPlanInput);
   const shelf = useSelector((state) => selectByKey(state, 'product'));
   const { today } = input;
@@ -93,7 +93,7 @@ function StepDetail({ routine, step, lastDone }) {
     <Row gap="none" style={styles.step}>
       <Stack grow>
         <StepSummary
-          {...{ routine, step, dates }}
+          {...{ routine, step, steps, dates }}
           products={step.productIds.map((id) => shelf[id].name).join(', ')}
         />
       </Stack>
@@ -119,7 +119,7 @@ export function StepDetails({ routine, steps }) {
   return (
     <Card gap="lg">
       {steps.map((step) => (
-        <StepDetail key={step.id} {...{ routine, step }} lastDone={lastDone?.[step.id]} />
+        <StepDetail key={step.id} {...{ routine, step, steps }} lastDone={lastDone?.[step.id]} />
       ))}
     </Card>
   );

@@ -1,12 +1,27 @@
-import { spreadOverWeek } from '@selfcare/planner';
+import { isPattern, spreadOverWeek } from '@selfcare/planner';
 import { RANGES } from '@selfcare/records';
 import { useState } from 'react';
-import { newSchedule } from '../../forms/routineForm';
-import { optionsOf, SCHEDULE_KIND } from '../../text/labels';
+import { newSchedule } from '../../forms/scheduleForm';
 import { Button } from '../common/Button';
 import { Choice } from '../common/Chips';
-import { IntervalFields } from './IntervalFields';
+import { NumberField } from '../common/NumberField';
+import { PatternFields } from './PatternFields';
+import { MoreOptions } from './MoreOptions';
 import { WeekdayPicker } from './WeekdayPicker';
+
+// Days, weeks and months share one choice, and a new pattern starts in days.
+const PATTERN = 'everyNDays';
+
+const CHOICES = [
+  { value: 'daily', label: 'Daily' },
+  { value: 'weekdays', label: 'Chosen days' },
+  { value: 'timesPerWeek', label: 'Times a week' },
+  { value: PATTERN, label: 'Every…' },
+  { value: 'everyNthTime', label: 'Every few times' },
+  { value: 'asNeeded', label: 'As needed' },
+];
+
+const ROUTINE_CHOICES = CHOICES.filter(({ value }) => value !== 'everyNthTime');
 
 const TIMES = Array.from({ length: RANGES.timesPerWeek.maximum }, (_, i) => ({
   value: i + 1,
@@ -14,14 +29,15 @@ const TIMES = Array.from({ length: RANGES.timesPerWeek.maximum }, (_, i) => ({
 }));
 
 /** For routines and steps alike. `saved` is the stored schedule; a new pattern begins on `firstDay`. */
-export function SchedulePicker({ schedule, saved, errors, firstDay, onChange }) {
+export function SchedulePicker({ schedule, saved, isOfStep, errors, firstDay, onChange }) {
   const change = (fields) => onChange({ ...schedule, ...fields });
+  const chosen = isPattern(schedule) ? PATTERN : schedule.kind;
   // A look at another kind must not wipe a pattern that took work to enter.
   const [setAside, putAside] = useState({});
 
-  function chooseKind(kind) {
-    if (kind === schedule.kind) return;
-    putAside({ ...setAside, [schedule.kind]: schedule });
+  function choose(kind) {
+    if (kind === chosen) return;
+    putAside({ ...setAside, [chosen]: schedule });
     onChange(setAside[kind] ?? newSchedule(kind, firstDay));
   }
 
@@ -30,18 +46,18 @@ export function SchedulePicker({ schedule, saved, errors, firstDay, onChange }) 
       <Choice
         label="How often"
         layout="pairs"
-        options={optionsOf(SCHEDULE_KIND)}
-        value={schedule.kind}
-        onChange={chooseKind}
+        options={isOfStep ? CHOICES : ROUTINE_CHOICES}
+        value={chosen}
+        onChange={choose}
       />
-      {schedule.kind === 'weekdays' && (
+      {chosen === 'weekdays' && (
         <WeekdayPicker
           value={schedule.weekdays}
           error={errors.weekdays}
           onChange={(weekdays) => change({ weekdays })}
         />
       )}
-      {schedule.kind === 'timesPerWeek' && (
+      {chosen === 'timesPerWeek' && (
         <>
           <Choice
             label="How many times a week"
@@ -61,12 +77,26 @@ export function SchedulePicker({ schedule, saved, errors, firstDay, onChange }) 
           />
         </>
       )}
-      {schedule.kind === 'everyNDays' && (
-        <IntervalFields
+      {(chosen === 'weekdays' || chosen === 'timesPerWeek') && (
+        <MoreOptions schedule={schedule} onChange={onChange} />
+      )}
+      {chosen === PATTERN && (
+        <PatternFields
           schedule={schedule}
           errors={errors}
-          isRunning={saved?.kind === schedule.kind}
-          onChange={change}
+          isRunning={isPattern(saved)}
+          onChange={onChange}
+        />
+      )}
+      {chosen === 'everyNthTime' && (
+        <NumberField
+          label="Once in every"
+          name="Number of times"
+          hint="Counted in the times that you do the routine: 4 is every 4th wash."
+          range={RANGES.intervalTimes}
+          value={schedule.intervalTimes}
+          error={errors.intervalTimes}
+          onChange={(intervalTimes) => change({ intervalTimes })}
         />
       )}
     </>

@@ -1,4 +1,5 @@
 import { nextDates } from '@selfcare/planner';
+import { withStepIds } from '@selfcare/records';
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
@@ -27,9 +28,10 @@ const DATES_SHOWN = 3;
 function SharedRoutine({ share }) {
   const today = useSelector(selectToday);
   const cycleSettings = useSelector(selectCycleSettings);
-  const { routine, steps } = copyOf(share.snapshot, today, share.sharedOn);
+  const { routine, steps: unlinked } = copyOf(share.snapshot, today, share.sharedOn);
+  const steps = withStepIds(unlinked, (index) => `step ${index}`);
   const datesOf = (step) =>
-    describeDates(nextDates({ routine, step, cycleSettings }, today, DATES_SHOWN), today);
+    describeDates(nextDates({ routine, step, steps, cycleSettings }, today, DATES_SHOWN), today);
   return (
     <>
       <Card>
@@ -47,8 +49,8 @@ function SharedRoutine({ share }) {
       <SectionTitle icon="list-outline" title="Steps" />
       <Card gap="lg">
         {steps.length === 0 && <Hint>This routine has no steps.</Hint>}
-        {steps.map((step, index) => (
-          <StepSummary key={index} routine={routine} step={step} dates={datesOf(step)} />
+        {steps.map((step) => (
+          <StepSummary key={step.id} {...{ routine, step, steps }} dates={datesOf(step)} />
         ))}
       </Card>
     </>

@@ -21,18 +21,30 @@ export async function readLastStored(disk, state, { stepId, before, count }) {
   }
 }
 
-/** Resolves to a step's latest check up to today, synced or not, or to undefined. */
-export async function readLastCheck(disk, state, stepId) {
+/** Resolves to at least a step's last `count` checks up to today, synced or not. */
+async function readChecks(disk, state, stepId, count) {
   const before = addDays(state.clock.date, 1);
-  const stored = await readLastStored(disk, state, { stepId, before, count: 1 });
+  const stored = await readLastStored(disk, state, { stepId, before, count });
   const queued = selectQueued(state, 'completion')
     .map(({ record }) => record)
     .filter((record) => record.stepId === stepId && record.date < before);
-  return maxBy(
-    [...stored.map((change) => asShown(state, change)), ...queued].filter(isLive),
-    'date',
-  );
+  return [...stored.map((change) => asShown(state, change)), ...queued].filter(isLive);
 }
+
+/** Resolves to a step's latest check up to today, or to undefined. */
+export const readLastCheck = async (disk, state, stepId) =>
+  maxBy(await readChecks(disk, state, stepId, 1), 'date');
+
+/** At least the last `count` checks of each of these steps, in one list. */
+export const readLastChecks =
+  (stepIds, count) =>
+  (_, getState, { account: { disk } }) =>
+    disk.oneAtATime(async () => {
+      const checks = await Promise.all(
+        stepIds.map((id) => readChecks(disk, getState(), id, count)),
+      );
+      return checks.flat();
+    });
 
 /** Resolves to the record of the very last time that a step was done, or to null. */
 async function readLastTime(disk, state, stepId) {

@@ -1,5 +1,5 @@
 import difference from 'lodash/difference.js';
-import { withSuggestedFields } from '../../forms/suggestions.js';
+import { withSuggestedFields, withSuggestedStays } from '../../forms/suggestions.js';
 import { draftChanged } from '../slices/draft.js';
 
 /** Changes the open draft. `touched` names the fields that the person set, which the others follow. */
@@ -8,7 +8,8 @@ export const changeDraft =
   (dispatch, getState) => {
     const { draft } = getState();
     const changed = { ...draft, ...changes, untouched: difference(draft.untouched, touched) };
-    dispatch(draftChanged({ ...changed, routine: withSuggestedFields(changed) }));
+    const suggested = { ...changed, routine: withSuggestedFields(changed) };
+    dispatch(draftChanged({ ...suggested, ...withSuggestedStays(draft, suggested) }));
   };
 
 export const changeDraftRoutine = (fields) => (dispatch, getState) =>

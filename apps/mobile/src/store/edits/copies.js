@@ -1,4 +1,4 @@
-import { blueprintOf } from '@selfcare/records';
+import { blueprintOf, withStepIds } from '@selfcare/records';
 import { copyOf } from '../../forms/copies.js';
 import { copyName } from '../../text/copyName.js';
 import { readClock } from '../slices/clock.js';
@@ -10,7 +10,7 @@ const saveCopy =
     dispatch(
       saveRoutine({
         routine: { cyclePhases: [], reminderEnabled: false, ...routine, ...fields, id: newId() },
-        steps: steps.map((step) => ({ ...step, id: newId() })),
+        steps: withStepIds(steps, () => newId()),
       }),
     );
 

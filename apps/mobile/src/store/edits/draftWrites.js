@@ -5,7 +5,7 @@ import { changedFields } from '@selfcare/records';
 import isEmpty from 'lodash/isEmpty.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
-import { firstDayOfDates } from '../../forms/appliesFrom.js';
+import { firstDayOfDates, hasMovedStart } from '../../forms/appliesFrom.js';
 import { selectLive, selectRecord } from '../selectors/records.js';
 import { backdate, create, remove, update } from './commit.js';
 import { positioned } from './positions.js';
@@ -42,16 +42,29 @@ function newStepWrites(state, { productIds, ...step }, days) {
   ];
 }
 
-function storedStepWrites(state, original, { productIds, ...step }, days, hasTurnChanged) {
-  const values = changedFields(original, step);
-  // A turn's schedules only fit each other, so another device's turn must replace all or none.
-  if ('scheduleOverride' in values || (hasTurnChanged && isInTurn(step))) {
-    values.scheduleOverride = step.scheduleOverride;
-    values.takesTurns = Boolean(step.takesTurns);
+// The steps of a turn or a ramp only fit each other, so another device's must replace all or none.
+const GROUPS = [
+  { groupOf: isInTurn, fields: ['scheduleOverride', 'takesTurns'] },
+  { groupOf: ({ rampId }) => rampId, fields: ['startDate', 'endDate', 'rampId'] },
+];
+
+/** The fields to write of a stored step: those that changed, and those that go with them. */
+function valuesOf(step, steps, changesOf) {
+  const { productIds, ...values } = changesOf(step);
+  for (const { groupOf, fields } of GROUPS) {
+    const group = steps.filter((each) => groupOf(each) && groupOf(each) === groupOf(step));
+    if (!group.some((each) => fields.some((field) => field in changesOf(each)))) continue;
+    for (const field of fields) values[field] = step[field] ?? null;
   }
+  if ('scheduleOverride' in values) values.takesTurns = Boolean(step.takesTurns);
+  return values;
+}
+
+function storedStepWrites(state, original, { productIds, ...step }, values, days) {
+  const isBackdated = step.startDate && hasMovedStart(original, step);
   return [
     ...fieldWrites('step', step, values, days),
-    ...(values.startDate ? [backdate('step', step, earlier(days.first, values.startDate))] : []),
+    ...(isBackdated ? [backdate('step', step, earlier(days.first, step.startDate))] : []),
     ...tagWrites(state, step, { before: original.productIds, after: productIds }, days.first),
   ];
 }
@@ -62,20 +75,18 @@ export function draftWrites(state, draft, firstDay) {
   const isStored = Boolean(selectRecord(state, 'routine', routine));
   const days = isStored ? { first: firstDay, firstOfDates: firstDayOfDates(draft, firstDay) } : {};
   const originals = new Map((isStored ? original.steps : []).map((step) => [step.id, step]));
-  const hasTurnChanged = steps
-    .filter(isInTurn)
-    .some((step) => 'scheduleOverride' in changedFields(originals.get(step.id) ?? {}, step));
+  const placed = positioned(steps, ({ id }) => originals.has(id)).map((step) => ({ ...step, routineId: routine.id }));
+  const originalOf = ({ id }) => originals.get(id) ?? {};
+  const changesOf = (step) => changedFields(originalOf(step), step);
   const kept = new Set(steps.map(({ id }) => id));
 
   return [
     ...(isStored
       ? fieldWrites('routine', routine, changedFields(original.routine, routine), days)
       : [create('routine', routine)]),
-    ...positioned(steps, ({ id }) => originals.has(id))
-      .map((step) => ({ ...step, routineId: routine.id }))
-      .flatMap((step) =>
+    ...placed.flatMap((step) =>
         selectRecord(state, 'step', step)
-          ? storedStepWrites(state, originals.get(step.id) ?? {}, step, days, hasTurnChanged)
+          ? storedStepWrites(state, originalOf(step), step, valuesOf(step, placed, changesOf), days)
           : newStepWrites(state, step, days),
       ),
     ...[...originals.values()]

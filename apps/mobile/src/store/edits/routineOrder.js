@@ -1,5 +1,5 @@
 import { byDayOrder } from '@selfcare/planner';
-import { withOneMoved } from '../../forms/routineForm.js';
+import { moved, unplaced } from '../../forms/routineForm.js';
 import { selectLive, selectRoutines } from '../selectors/records.js';
 import { commit, update } from './commit.js';
 import { positioned } from './positions.js';
@@ -10,7 +10,8 @@ export const moveRoutine = (id, toPlaceOf) => (dispatch, getState) => {
   const routines = [...selectRoutines(state)].sort(byDayOrder);
   const [from, to] = [id, toPlaceOf].map((each) => routines.findIndex((one) => one.id === each));
   if (from < 0 || to < 0) return;
-  const writes = positioned(withOneMoved(routines, from, to), () => true)
+  const inOrder = moved(routines, from, to).map((each) => (each.id === id ? unplaced(each) : each));
+  const writes = positioned(inOrder, () => true)
     .filter((routine) => routine.position !== selectLive(state, 'routine', routine).position)
     .map((routine) => update('routine', routine, { position: routine.position }));
   dispatch(commit(writes));

@@ -7,7 +7,7 @@ import { createSlice } from '@reduxjs/toolkit';
  *
  *   entry                   The text in "Add a step".
  *   appliesFrom, chosenOn   From when the changes apply, and the day on which the person chose that.
- *   untouched               The fields that still follow the others: see forms/suggestions.js.
+ *   untouched, ownStays     Which fields still follow the others: see forms/suggestions.js.
  *   wasLeft                 It was cut short once, and has been opened again.
  */
 export const draft = createSlice({
