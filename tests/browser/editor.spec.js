@@ -85,7 +85,14 @@ test('a product is added on the spot, and the shelf search ignores case and acce
   world,
 }) => {
   const made = routine('Skin', ['Cream']);
-  const app = await world.signedIn({ changes: [...made, ...taggedProduct(made[1], 'Oil')] });
+  const app = await world.signedIn({
+    changes: [
+      ...made,
+      ...taggedProduct(made[1], 'Oil', { brand: 'Plain' }),
+      ...taggedProduct(made[1], 'Oil', { brand: 'Rich' }),
+    ],
+  });
+  await expect(app.button(/^Cream .*Oil \(Rich\)/)).toContainText('Oil (Plain)');
   await app.openRoutine('Skin');
   await app.tap('Edit');
   await app.editStep('Cream', async () => {

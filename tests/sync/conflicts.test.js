@@ -94,7 +94,9 @@ test('saving a move does not bring back a step whose removal arrived meanwhile',
   const original = b.select(selectWholeRoutine, routine.id);
   removeStep(a, tone);
   await sync(a, b);
-  b.dispatch(saveRoutine({ ...original, original, steps: withGroupMoved(groupsOf(original.steps), 1, 0) }));
+  b.dispatch(
+    saveRoutine({ ...original, original, steps: withGroupMoved(groupsOf(original.steps), 1, 0) }),
+  );
   await expectOnBoth(both, titles(1), ['Cleanse']);
 });
 

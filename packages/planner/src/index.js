@@ -40,7 +40,18 @@ export { byDayOrder, byListOrder, reminderTimeOf } from './order.js';
 export { entriesOf, hasEntries, planDays } from './plan.js';
 export { applyRamp, datesOfStages, identityOf, readRamp, stagesOf } from './ramps.js';
 export { planReminders } from './reminders.js';
-export { anchorMoved, haveSameLength, intervalOf, isPattern, patternStartOf, roundLength, roundStartOn, startKeepingPlace, withInterval, withPatternsMoved } from './rounds.js';
+export {
+  anchorMoved,
+  haveSameLength,
+  intervalOf,
+  isPattern,
+  patternStartOf,
+  roundLength,
+  roundStartOn,
+  startKeepingPlace,
+  withInterval,
+  withPatternsMoved,
+} from './rounds.js';
 export {
   canCountFromLastDone,
   dependsOnChecks,

@@ -10,7 +10,10 @@ import { anchorMoved } from './rounds.js';
 
 /** The steps that are the stages of a ramp, first to last. */
 export const stagesOf = (steps, rampId) =>
-  sortBy(steps.filter((step) => rampId && step.rampId === rampId), 'startDate');
+  sortBy(
+    steps.filter((step) => rampId && step.rampId === rampId),
+    'startDate',
+  );
 
 /** The same for a step and for all other stages of its ramp. */
 export const identityOf = (step) => step.rampId ?? step.id;
@@ -53,11 +56,14 @@ function scheduleFrom(startDate, schedule, was) {
 export function applyRamp(steps, ramp) {
   const { id, stages } = ramp;
   const dates = datesOfStages(ramp);
-  const isDropped = (step) => step?.rampId === id && !stages.some(({ stepId }) => stepId === step.id);
+  const isDropped = (step) =>
+    step?.rampId === id && !stages.some(({ stepId }) => stepId === step.id);
   const written = steps
     .filter((step) => !isDropped(step))
     .map((step) =>
-      isDropped(steps.find((each) => each.id === step.insteadOf)) ? { ...step, insteadOf: stages[0].stepId } : step,
+      isDropped(steps.find((each) => each.id === step.insteadOf))
+        ? { ...step, insteadOf: stages[0].stepId }
+        : step,
     );
   let place;
   stages.forEach(({ stepId, title, schedule }, i) => {

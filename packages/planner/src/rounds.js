@@ -59,7 +59,9 @@ export function startKeepingPlace(before, after, today) {
 /** A schedule's first day once the date `from` has become `to`. The weekdays that it names stay. */
 export function anchorMoved(schedule, from, to) {
   const [anchor, was, is] = [schedule.anchorDate, from, to].map(toDayNumber);
-  return toDate(KINDS[schedule.kind]?.anchorMoved?.(schedule, anchor, was, is) ?? anchor + is - was);
+  return toDate(
+    KINDS[schedule.kind]?.anchorMoved?.(schedule, anchor, was, is) ?? anchor + is - was,
+  );
 }
 
 /** The day on which a step's pattern begins. All the steps of a turn begin with its first. */

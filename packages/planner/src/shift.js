@@ -31,7 +31,9 @@ const isDated = ({ startDate, endDate }) => startDate || endDate;
 function withRampsFrom(steps, start, sharedOn) {
   const [began] = steps.flatMap((step) => (step.rampId && step.startDate) || []).sort();
   if (!(began > start && began <= sharedOn)) return steps;
-  return steps.map((step) => (step.rampId ? shifted(step, 'scheduleOverride', began, start) : step));
+  return steps.map((step) =>
+    step.rampId ? shifted(step, 'scheduleOverride', began, start) : step,
+  );
 }
 
 /**
@@ -44,7 +46,9 @@ function underWay({ routine, steps }, start, sharedOn) {
   const whole = { routine, steps: isCourse ? steps : withRampsFrom(steps, start, sharedOn) };
   return withPatternsMoved(whole, (pattern, began, record) => {
     const isFree = isInTurn(record) || !(isCourse || record.rampId);
-    return isFree && began > start && began <= sharedOn ? roundStartFrom(start, pattern, began) : began;
+    return isFree && began > start && began <= sharedOn
+      ? roundStartFrom(start, pattern, began)
+      : began;
   });
 }
 

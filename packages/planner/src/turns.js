@@ -6,7 +6,11 @@ import { addDays, daysBetween } from './dates.js';
 export const turnLength = ({ parts }) => parts.reduce((sum, { days }) => sum + days, 0);
 
 /** The schedule on which each round of a turn begins. */
-export const roundOf = (turn) => ({ kind: 'everyNDays', intervalDays: turnLength(turn), anchorDate: turn.startDate });
+export const roundOf = (turn) => ({
+  kind: 'everyNDays',
+  intervalDays: turnLength(turn),
+  anchorDate: turn.startDate,
+});
 
 export const isInTurn = (step) =>
   Boolean(step.takesTurns) && step.scheduleOverride?.kind === 'everyNDays';

@@ -1,6 +1,13 @@
 // A duplicate or a shared copy starts on the day on which it is first switched on. Until then it
 // has an `originalStart`.
-import { anchorMoved, effectiveSchedule, roundStartOn, startingOn, startOf, withPatternsMoved } from '@selfcare/planner';
+import {
+  anchorMoved,
+  effectiveSchedule,
+  roundStartOn,
+  startingOn,
+  startOf,
+  withPatternsMoved,
+} from '@selfcare/planner';
 
 export const isWaitingCopy = (routine) => Boolean(routine.originalStart) && !routine.isActive;
 
@@ -25,7 +32,11 @@ export const startsCopy = ({ original, routine }) =>
 const inOriginalRhythm = (copy, today) =>
   withPatternsMoved(copy, (pattern, start) => {
     if (pattern.fromLastDone) return start;
-    const original = anchorMoved({ ...pattern, anchorDate: start }, today, copy.routine.originalStart);
+    const original = anchorMoved(
+      { ...pattern, anchorDate: start },
+      today,
+      copy.routine.originalStart,
+    );
     return roundStartOn(start, pattern, original);
   });
 

@@ -75,7 +75,10 @@ function staysByDefault(schedule, category) {
 }
 
 const schedulesIn = ({ routine, steps }) =>
-  new Map([[routine.id, routine.defaultSchedule], ...steps.map((step) => [step.id, step.scheduleOverride])]);
+  new Map([
+    [routine.id, routine.defaultSchedule],
+    ...steps.map((step) => [step.id, step.scheduleOverride]),
+  ]);
 
 /**
  * The `routine` and `steps` of a `changed` draft, with "Stays until done" set on each schedule that
@@ -85,13 +88,16 @@ export function withSuggestedStays(before, changed) {
   const [saved, last] = [changed.original, before].map(schedulesIn);
   const [lastCategory, category] = [before, changed].map(({ routine }) => routine.category);
   const setByHand = [...last]
-    .filter(([, each]) => each && Boolean(each.staysUntilDone) !== staysByDefault(each, lastCategory))
+    .filter(
+      ([, each]) => each && Boolean(each.staysUntilDone) !== staysByDefault(each, lastCategory),
+    )
     .map(([id]) => id);
   const ownStays = union(before.ownStays, setByHand);
 
   function suggested(record, field) {
     const { staysUntilDone, ...schedule } = record[field] ?? {};
-    const isAsIn = (schedules) => isEqual(omit(schedules.get(record.id), 'staysUntilDone'), schedule);
+    const isAsIn = (schedules) =>
+      isEqual(omit(schedules.get(record.id), 'staysUntilDone'), schedule);
     const hasChanged = !isAsIn(last) || (category !== lastCategory && !isAsIn(saved));
     if (!record[field] || !hasChanged || ownStays.includes(record.id)) return record;
     const stays = staysByDefault(schedule, category);

@@ -80,7 +80,11 @@ describe('a pattern that gets another length', () => {
     ['has its first day again with its old length', 28, march(10), pill.anchorDate],
     ['keeps its first day while the length is half typed', null, march(10), pill.anchorDate],
   ])('%s', (_, intervalDays, today, anchorDate) => {
-    expect(keepingPlace(pill, { ...pill, intervalDays }, today)).toEqual({ ...pill, intervalDays, anchorDate });
+    expect(keepingPlace(pill, { ...pill, intervalDays }, today)).toEqual({
+      ...pill,
+      intervalDays,
+      anchorDate,
+    });
   });
 });
 

@@ -9,7 +9,8 @@ import { lightTap } from '../../services/haptics';
 import { toggleDone } from '../../store/edits/completions';
 import { selectLastDoneBefore, selectTimesDone } from '../../store/selectors/checks';
 import { selectClockSettings, selectTonight } from '../../store/selectors/plan';
-import { selectByKey, selectRecord } from '../../store/selectors/records';
+import { selectProductLine } from '../../store/selectors/productNames';
+import { selectRecord } from '../../store/selectors/records';
 import {
   describeArrivals,
   describeLastDone,
@@ -31,14 +32,13 @@ function selectDetails(state, { entry, date }) {
   const { routine, step, stepId, productIds, left, arrivals, isWaiting } = entry;
   const today = state.clock.date;
   if (left) return describeMove(left, today);
-  const shelf = selectByKey(state, 'product');
   const times = selectTimesDone(state, { stepId, date });
   const isPlain = isDaily(routine, step);
   const isAhead = times.length === 0 && date >= selectTonight(state) && date <= today;
   const lastDate = isAhead && !isPlain && selectLastDoneBefore(state, { stepId, date });
   const replaced = step.insteadOf && selectRecord(state, 'step', { id: step.insteadOf })?.title;
   return dotted(
-    productIds.flatMap((id) => shelf[id]?.name ?? []).join(', '),
+    selectProductLine(state, productIds),
     replaced && `Instead of ${replaced}`,
     arrivals && describeArrivals(arrivals, today),
     isWaiting && isAhead && WHEN_YOU_CAN,

@@ -6,6 +6,7 @@ import { useEdit } from '../../hooks/useEdit';
 import { useProductSearch } from '../../hooks/useProductSearch';
 import { useServices } from '../../hooks/useServices';
 import { saveProduct } from '../../store/edits/products';
+import { selectDistinctNames, selectProductLine } from '../../store/selectors/productNames';
 import { selectByKey } from '../../store/selectors/records';
 import { folded } from '../../text/search';
 import { Button } from '../common/Button';
@@ -24,6 +25,13 @@ export function ProductsCard({ productIds, category, query, isUnfinished, onQuer
   const [error, setError] = useState(null);
   const matches = useProductSearch(query);
   const tagged = productIds.map((id) => shelf[id]).filter(isLive);
+  const names = useSelector(selectDistinctNames);
+  const summary = useSelector((state) =>
+    selectProductLine(
+      state,
+      tagged.map(({ id }) => id),
+    ),
+  );
   const offered = [...new Set([...matches.slice(0, MOST_OFFERED), ...tagged])];
   const name = tidyLine(query);
   const isNamed = (product) => isLive(product) && folded(product.name) === folded(name);
@@ -46,11 +54,7 @@ export function ProductsCard({ productIds, category, query, isUnfinished, onQuer
   }
 
   return (
-    <FoldedCard
-      title="Products"
-      hasError={isUnfinished}
-      summary={tagged.map((product) => product.name).join(', ') || 'None'}
-    >
+    <FoldedCard title="Products" hasError={isUnfinished} summary={summary || 'None'}>
       <TextField
         label="Find or add a product"
         icon="search-outline"
@@ -67,7 +71,7 @@ export function ProductsCard({ productIds, category, query, isUnfinished, onQuer
           layout="natural"
           options={offered.map((product) => ({
             value: product.id,
-            label: product.name,
+            label: names[product.id]?.name ?? product.name,
             detail: product.brand,
           }))}
           value={productIds}

@@ -16,7 +16,7 @@ import { useLoaded } from '../../hooks/useTask';
 import { readLastDone } from '../../store/device/lastDone';
 import { selectIsDone } from '../../store/selectors/checks';
 import { selectPlanInput, selectToday } from '../../store/selectors/plan';
-import { selectByKey } from '../../store/selectors/records';
+import { selectProductLine } from '../../store/selectors/productNames';
 import { relativeDate } from '../../text/dates';
 import { describeNextDate, describeRun, describeStep } from '../../text/schedules';
 import { dotted } from '../../text/words';
@@ -73,7 +73,7 @@ function NextTimeMenu({ routine, step, date, onClose }) {
 
 function StepDetail({ routine, step, steps, lastDone }) {
   const input = useSelector(selectPlanInput);
-  const shelf = useSelector((state) => selectByKey(state, 'product'));
+  const products = useSelector((state) => selectProductLine(state, step.productIds));
   const { today } = input;
   const isDoneToday = useSelector((state) => selectIsDone(state, { stepId: step.id, date: today }));
   const [hasMenu, setHasMenu] = useState(false);
@@ -92,10 +92,7 @@ function StepDetail({ routine, step, steps, lastDone }) {
   return (
     <Row gap="none" style={styles.step}>
       <Stack grow>
-        <StepSummary
-          {...{ routine, step, steps, dates }}
-          products={step.productIds.map((id) => shelf[id].name).join(', ')}
-        />
+        <StepSummary {...{ routine, step, steps, dates, products }} />
       </Stack>
       <IconButton
         icon="ellipsis-horizontal"

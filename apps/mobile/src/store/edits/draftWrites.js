@@ -75,7 +75,10 @@ export function draftWrites(state, draft, firstDay) {
   const isStored = Boolean(selectRecord(state, 'routine', routine));
   const days = isStored ? { first: firstDay, firstOfDates: firstDayOfDates(draft, firstDay) } : {};
   const originals = new Map((isStored ? original.steps : []).map((step) => [step.id, step]));
-  const placed = positioned(steps, ({ id }) => originals.has(id)).map((step) => ({ ...step, routineId: routine.id }));
+  const placed = positioned(steps, ({ id }) => originals.has(id)).map((step) => ({
+    ...step,
+    routineId: routine.id,
+  }));
   const originalOf = ({ id }) => originals.get(id) ?? {};
   const changesOf = (step) => changedFields(originalOf(step), step);
   const kept = new Set(steps.map(({ id }) => id));
@@ -85,10 +88,10 @@ export function draftWrites(state, draft, firstDay) {
       ? fieldWrites('routine', routine, changedFields(original.routine, routine), days)
       : [create('routine', routine)]),
     ...placed.flatMap((step) =>
-        selectRecord(state, 'step', step)
-          ? storedStepWrites(state, originalOf(step), step, valuesOf(step, placed, changesOf), days)
-          : newStepWrites(state, step, days),
-      ),
+      selectRecord(state, 'step', step)
+        ? storedStepWrites(state, originalOf(step), step, valuesOf(step, placed, changesOf), days)
+        : newStepWrites(state, step, days),
+    ),
     ...[...originals.values()]
       .filter((step) => !kept.has(step.id) && selectLive(state, 'step', step))
       .map((step) => remove('step', step, days.first)),
