@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { get } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { LIMITS, TYPES } from '@selfcare/records';
+import chunk from 'lodash/chunk.js';
 import { ACCOUNT_LIMITS } from '../src/accountLimits.js';
 import { ENGINES } from './support/databases.js';
 import { expectRefusal, PASSWORD } from './support/people.js';
@@ -20,6 +21,7 @@ import {
   step,
   tag,
   times,
+  withFields,
 } from './support/records.js';
 import { useApi } from './support/useApi.js';
 
@@ -90,6 +92,24 @@ describe.each(ENGINES)('limits on $engine', (engine) => {
     ).toEqual([
       { index: 1, code: 'limit_reached', message: `This record holds at most ${named} edits.` },
     ]);
+  });
+
+  test('a batch that changes megabytes of stored records lands whole, in several writes', async () => {
+    const products = times(120, () => product({ notes: heavyText(LIMITS.productNotes) }));
+    for (const some of chunk(products, 60)) await mia.push(...some);
+    await mia.pull();
+    const before = await countOf('sync_marks');
+
+    const rated = products.map((each) =>
+      withFields(edited(each, -1, { notes: '' }), 1, { rating: 5 }),
+    );
+    const reply = await mia.push(...rated, product({ rating: 6 }));
+    expect(reply).toMatchObject({ hasMore: true, rejected: [{ index: 120 }] });
+    const pulled = [...reply.changes, ...(await mia.pull())];
+    expect(pulled.map(({ record }) => [record.id, record.rating, record.notes.length])).toEqual(
+      products.map(({ record }) => [record.id, 5, LIMITS.productNotes]),
+    );
+    expect(await countOf('sync_marks')).toBe(before + 3);
   });
 
   test('a check far in the future is rejected', async () => {

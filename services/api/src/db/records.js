@@ -19,6 +19,11 @@ const starting = (db, userId, prefix) =>
 
 export const findRows = (db, userId, names) => recordsOf(db, userId).whereIn('name', names);
 
+export async function countBytes(db, userId, names) {
+  const sum = db.raw('coalesce(sum(octet_length(body)), 0) as bytes');
+  return (await findRows(db, userId, names).first(sum)).bytes;
+}
+
 export const findRowsStarting = (db, userId, prefix) => starting(db, userId, prefix).select();
 
 export async function findRecord(db, userId, type, identity) {

@@ -1,16 +1,18 @@
 import { setImmediate as letOthersIn } from 'node:timers/promises';
 import {
   CYCLE_DATA_PREFIXES,
+  LIMITS,
   merge,
   mergeAll,
   nameOf,
   namesToConsult,
   purgedOwnerOf,
 } from '@selfcare/records';
+import chunk from 'lodash/chunk.js';
 import uniq from 'lodash/uniq.js';
 import { dropDeletedPages } from '../db/connection.js';
 import { toChange, toRow } from '../db/recordRows.js';
-import { findRows, findRowsStarting } from '../db/records.js';
+import { countBytes, findRows, findRowsStarting } from '../db/records.js';
 import { revokeShares } from '../db/shares.js';
 import { withUserLocked } from '../db/users.js';
 import { commitWrite, latestWriteOf } from '../db/writes.js';
@@ -92,15 +94,36 @@ async function pushUnderLock(trx, user, sent, now) {
   return { write, written, rejected, erased, tombstones };
 }
 
-/** Applies valid changes in one write. Resolves to what commitWrite does, and what was `rejected`. */
-export async function pushChanges(db, sender, sent, now) {
-  if (sent.length === 0) return { write: latestWriteOf(sender), written: [], rejected: [] };
-  const { erased, tombstones, ...pushed } = await withUserLocked(db, sender.id, (trx, user) =>
+async function pushPart(db, userId, sent, now) {
+  const { erased, tombstones, ...pushed } = await withUserLocked(db, userId, (trx, user) =>
     pushUnderLock(trx, user, sent, now),
   );
   // A large write is as much as others should wait for, without what follows it.
-  if (sent.length + erased.length > SMALL_WRITE) await letOthersIn();
-  for (const tombstone of tombstones) await purgeContents(db, sender.id, tombstone);
+  if (sent.length + erased.length >= SMALL_WRITE) await letOthersIn();
+  for (const tombstone of tombstones) await purgeContents(db, userId, tombstone);
   if (erased.length + tombstones.length > 0) await dropDeletedPages(db);
   return pushed;
+}
+
+/** An erasure, or small changes to very long records, can rewrite far more than was sent. */
+async function isTooHeavy(db, userId, sent) {
+  if (sent.length <= SMALL_WRITE) return false;
+  if (sent.some(({ change }) => change.type === 'cycleErasure')) return true;
+  const names = sent.map(({ name }) => name);
+  return (await countBytes(db, userId, names)) > LIMITS.requestBytes;
+}
+
+/**
+ * Applies valid changes, in one write unless that would hold others up. Resolves to what commitWrite
+ * does, and what was `rejected`.
+ */
+export async function pushChanges(db, sender, sent, now) {
+  const size = (await isTooHeavy(db, sender.id, sent)) ? SMALL_WRITE : sent.length;
+  const parts = [];
+  for (const part of chunk(sent, size)) parts.push(await pushPart(db, sender.id, part, now));
+  return {
+    write: parts.at(-1)?.write ?? latestWriteOf(sender),
+    written: parts.flatMap(({ written }) => written),
+    rejected: parts.flatMap(({ rejected }) => rejected),
+  };
 }
