@@ -34,7 +34,8 @@ test('signing in, building a routine, checking and deleting', async ({ world }) 
   await open('Create routine');
   await type('Name', 'Keys');
   await type('Add a step', 'One\nTwo\nThree\n');
-  await press(app.button('Move Two'), 'ArrowUp');
+  await press(app.button('Move Two'), 'ArrowDown');
+  await open('Move Two', 'Move to the top');
   await open(/Take turns/);
   await press(app.checkbox('Three'), 'Space');
   await open('Add rest days', 'A day later', 'Save turn');

@@ -84,6 +84,12 @@ test('a retinoid is built up in under 12 taps, held for a week, and gives way to
     '2027-04-14': ['Retinoid'],
     '2027-04-15': ['Peel'],
   });
+
+  await world.travelTo('2027-03-15T21:00:00Z');
+  await other.page.goto('/today');
+  await other.tap('More for Peel');
+  await other.tap(/^Skip this time/);
+  await other.expectSteps(['Retinoid']);
 });
 
 test('medicines: monthly, every 3 months, every 24 weeks, 84 days on and 7 off, and as needed', async ({
@@ -123,6 +129,30 @@ test('medicines: monthly, every 3 months, every 24 weeks, 84 days on and 7 off, 
     '2028-02-29': ['Pill', 'Quarterly'],
     '2028-05-30': ['Pill', 'Quarterly'],
   });
+});
+
+test('a taper is typed as doses and lengths, and a wrong length is named', async ({ world }) => {
+  const app = await world.signedIn();
+  await app.startRoutine('Taper', ['30 mg']);
+  await app.tap(/Build up slowly/);
+  await app.radio(/^The dose/).click();
+  await app.field('Title of stage 2').fill('20 mg');
+  await app.field('Title of stage 3').fill('10 mg');
+  await app.field('Length of stage 1').fill('0');
+  await app.tap('Save stages');
+  await expect(app.page.getByRole('alert')).toHaveText(/^Length must be a whole number/);
+  await app.field('Length of stage 1').fill('3');
+  await app.radio('days').first().click();
+  await app.tap('Save stages');
+
+  await app.tap('Edit 20 mg');
+  await app.tap('Change the stages');
+  await app.tap(/Stage 2: /);
+  await app.tap('Remove stage 2');
+  await app.tap('Save stages');
+  await app.setDates('2027-03-02');
+  await app.saveRoutine();
+  await expectDays(app, { '2027-03-04': ['30 mg'], '2027-03-05': ['10 mg'], '2027-03-12': [] });
 });
 
 test('a wash counts from the last one, and every 4th is clarifying instead', async ({ world }) => {
@@ -181,6 +211,7 @@ test('at home: the first Sunday, two days of every other week, and a job that wa
   await world.travelTo('2027-03-03T09:00:00Z');
   const other = await secondDevice(world, app);
   await other.expectSteps(['Brush head']);
+  await expect(other.text('When you can')).toBeVisible();
   await expectDays(other, {
     '2027-03-04': ['Towels'],
     '2027-03-07': ['Wash brushes'],

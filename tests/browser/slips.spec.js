@@ -118,6 +118,29 @@ test('lengthening a running turn keeps the place in its round', async ({ world }
   await expect(app.text('Today: Recovery')).toBeVisible();
 });
 
+test('a Sunday step gets its Sundays back when its turn stops, and the last of a turn is editable', async ({
+  world,
+}) => {
+  const mask = { title: 'Mask', scheduleOverride: { kind: 'weekdays', weekdays: [0] } };
+  const app = await world.signedIn({ changes: routine('Night', [mask, 'Acid']) });
+  async function takeTurns() {
+    await app.tap(/Take turns/);
+    for (const title of ['Mask', 'Acid']) await app.checkbox(title).click();
+    await app.tap('Save turn');
+  }
+  await app.openEditor('Night');
+  await takeTurns();
+  for (const name of ['Save routine', 'Edit', /Change the turn/, 'Stop taking turns'])
+    await app.tap(name);
+  await expect(app.text('Mask: Sundays Acid: Same as routine')).toBeVisible();
+  await app.tap('Go back to those days');
+  await expect(app.button('Edit Mask')).toContainText('Own schedule: Sundays');
+
+  await takeTurns();
+  for (const name of ['Edit Acid', 'Remove step', 'Edit Mask']) await app.tap(name);
+  await expect(app.field('Repeat interval')).toHaveValue('2');
+});
+
 test("a step's pattern begins on its start, and a typed product is not dropped", async ({
   world,
 }) => {

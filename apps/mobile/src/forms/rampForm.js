@@ -67,6 +67,16 @@ export const inDays = (ramp) => ({
   stages: ramp.stages.map((stage) => ({ ...stage, days: daysOf(stage) })),
 });
 
+/** A draft's steps with the ramp in them. One stage alone is no ramp, and keeps its saved start. */
+export function stepsWithRamp({ original, steps }, ramp) {
+  const written = applyRamp(steps, inDays(ramp));
+  const saved =
+    ramp.stages.length === 1 && original.steps.find(({ id }) => id === ramp.stages[0].stepId);
+  return written.map((step) =>
+    step.id === saved?.id ? { ...step, startDate: saved.startDate ?? null } : step,
+  );
+}
+
 export const withStage = (ramp, index, fields) => ({
   ...ramp,
   stages: ramp.stages.map((stage, i) => (i === index ? { ...stage, ...fields } : stage)),

@@ -36,12 +36,12 @@ export function useFormScroll(failedSaves) {
       /** Gives `onTop` how far down the content a view begins. */
       measure: (view, onTop) => view.measureLayout(content.current, (_, y) => onTop(y)),
 
-      /** Scrolls a little if the content from `top` to `bottom` is at an edge. Returns how far. */
-      scrollToward(top, bottom) {
+      /** Scrolls a little up (-1) or down (1), if the content at `y` is near that edge. Returns how far. */
+      scrollToward(y, direction) {
         const { top: from, height, contentHeight } = shown.current;
-        const [above, below] = [from + size.touch - top, bottom + size.touch - from - height];
-        const by = above > 0 ? -Math.min(above, space.sm) : below > 0 && Math.min(below, space.sm);
-        if (!by) return 0;
+        const room = direction < 0 ? y - from : from + height - y;
+        if (!(room < size.touch)) return 0;
+        const by = direction * Math.min(size.touch - room, space.sm);
         shown.current.top = Math.max(0, Math.min(from + by, contentHeight - height));
         scrollTo(shown.current.top);
         return shown.current.top - from;

@@ -40,9 +40,12 @@ function useDrag(list, onDrop) {
 
   const scroll = useEffectEvent(() => {
     if (!held.current) return;
-    const { from, heights, listTop, moved } = held.current;
+    const { from, heights, listTop, moved, pulled } = held.current;
     const top = listTop + sum(heights.slice(0, from)) + moved;
-    held.current.scrolled += scrollToward(top, top + heights[from]);
+    held.current.scrolled += scrollToward(
+      pulled < 0 ? top : top + heights[from],
+      Math.sign(pulled),
+    );
     follow();
   });
   const isDragging = Boolean(drag);

@@ -1,4 +1,4 @@
-import { applyRamp, datesOfStages } from '@selfcare/planner';
+import { datesOfStages } from '@selfcare/planner';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { errorsWithin, hasErrors } from '../../forms/errors';
@@ -7,6 +7,7 @@ import {
   newRamp,
   rampErrors,
   reopenRamp,
+  stepsWithRamp,
   withoutStage,
   withStage,
   withStageAdded,
@@ -78,7 +79,7 @@ export function RampForm({ draft, step }) {
 
   function save() {
     if (hasErrors(errors)) return setFailedSaves(failedSaves + 1);
-    dispatch(draftChanged({ steps: applyRamp(steps, inDays(ramp)) }));
+    dispatch(draftChanged({ steps: stepsWithRamp(draft, ramp) }));
     leave();
   }
 

@@ -3,7 +3,7 @@ import { TIME_SLOTS } from '@selfcare/records';
 import { Fragment } from 'react';
 import { useSelector } from 'react-redux';
 import { Card, SectionTitle } from '../../components/common/Card';
-import { IconDisc } from '../../components/common/Icon';
+import { CategoryDisc } from '../../components/common/CategoryDisc';
 import { Screen } from '../../components/common/Screen';
 import { Sortable } from '../../components/common/Sortable';
 import { Row, Stack } from '../../components/common/Stack';
@@ -12,11 +12,11 @@ import { useEdit } from '../../hooks/useEdit';
 import { useGate } from '../../hooks/useGate';
 import { moveRoutine } from '../../store/edits/routineOrder';
 import { selectRoutines, selectStepsByRoutine } from '../../store/selectors/records';
-import { CATEGORY, labelIn, SLOT } from '../../text/labels';
+import { SLOT } from '../../text/labels';
 
 const renderRoutine = ({ name, category, isActive }) => (
   <Row>
-    <IconDisc name={labelIn(CATEGORY, category).icon} />
+    <CategoryDisc category={category} />
     <Stack grow gap="none">
       <Text variant="strong">{name}</Text>
       {!isActive && <Hint>Switched off</Hint>}

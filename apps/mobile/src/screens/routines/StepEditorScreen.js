@@ -1,14 +1,20 @@
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { Missing } from '../../components/common/Missing';
 import { StepForm } from '../../components/editor/StepForm';
 import { useSharedDraft } from '../../hooks/useDraft';
 
-export function StepEditorScreen({ route }) {
+export function StepEditorScreen({ navigation, route }) {
   const { stepId } = route.params;
   const draft = useSharedDraft();
   const current = draft?.steps.find(({ id }) => id === stepId);
   // A removed step stays on its screen while that slides away.
   const [opened] = useState(current);
   const step = current ?? opened;
+  // The stages' screen, above this one, can remove it too.
+  const hasGone = useIsFocused() && Boolean(draft && opened && !current);
+  useEffect(() => {
+    if (hasGone && navigation.isFocused()) navigation.goBack();
+  }, [hasGone, navigation]);
   return draft && step ? <StepForm draft={draft} step={step} /> : <Missing what="step" />;
 }
