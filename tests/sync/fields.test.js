@@ -1,5 +1,5 @@
 // Two devices edit one record, each unaware of the other.
-import { applyTurn, loggedCycles, readTurn } from '@selfcare/planner';
+import { applyRamp, applyTurn, loggedCycles, readTurn } from '@selfcare/planner';
 import {
   changeCycleSettings,
   eraseCycleData,
@@ -92,6 +92,33 @@ test('a turn that is moved keeps one step a night, though one of them gets a not
     ...['Cleanse', 'Tone'],
     ...['Tone', 'Cleanse', 'Tone', 'Cleanse'],
   ]);
+});
+
+test('a taper that two devices change in different stages still has one dose a day', async () => {
+  const ramp = { id: a.services.newId(), startDate: march(1) };
+  const stepIds = [cleanse, a.services.newId(), a.services.newId()];
+  const taper =
+    (...lengths) =>
+    (steps) =>
+      applyRamp(
+        steps.filter(({ id }) => id !== tone),
+        {
+          ...ramp,
+          stages: lengths.map((days, i) => ({
+            stepId: stepIds[i],
+            title: 'ABC'[i],
+            schedule: null,
+            days,
+          })),
+        },
+      );
+  editRoutine(a, routine.id, {}, taper(3, 2, 2));
+  await sync(a, b);
+  world.goTo(march(2));
+  editRoutine(a, routine.id, {}, taper(5, 2, 2));
+  world.wait(1);
+  editRoutine(b, routine.id, {}, taper(3, 3, 2));
+  await expectOnBoth(both, (device) => linesFrom(device, march(1), march(9)), [...'AAABBBCC', '']);
 });
 
 test('a program that sends a whole record without stamps replaces every field', async () => {

@@ -95,11 +95,12 @@ export function withSuggestedStays(before, changed) {
   const ownStays = union(before.ownStays, setByHand);
 
   function suggested(record, field) {
-    const { staysUntilDone, ...schedule } = record[field] ?? {};
+    if (!record[field] || ownStays.includes(record.id)) return record;
+    const { staysUntilDone, ...schedule } = record[field];
     const isAsIn = (schedules) =>
       isEqual(omit(schedules.get(record.id), 'staysUntilDone'), schedule);
     const hasChanged = !isAsIn(last) || (category !== lastCategory && !isAsIn(saved));
-    if (!record[field] || !hasChanged || ownStays.includes(record.id)) return record;
+    if (!hasChanged) return record;
     const stays = staysByDefault(schedule, category);
     return { ...record, [field]: stays ? { ...schedule, staysUntilDone: true } : schedule };
   }

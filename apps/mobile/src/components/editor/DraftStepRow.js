@@ -9,7 +9,6 @@ import { Stack } from '../common/Stack';
 import { Tappable } from '../common/Tappable';
 import { Hint, Text } from '../common/Text';
 
-/** `timing` is the routine's schedule, dates and phases, or null while one of them is invalid. */
 export const DraftStepRow = memo(function DraftStepRow({ routineId, timing, step, steps, onOpen }) {
   const today = useSelector(selectToday);
   const cycleSettings = useSelector(selectCycleSettings);

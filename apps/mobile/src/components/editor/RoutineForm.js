@@ -18,6 +18,7 @@ import { useEdit } from '../../hooks/useEdit';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRhythmQuestion } from '../../hooks/useRhythmQuestion';
 import { useServices } from '../../hooks/useServices';
+import { useSteady } from '../../hooks/useSteady';
 import { changeDraft, changeDraftRoutine } from '../../store/edits/changeDraft';
 import { restoreRoutine, saveRoutine } from '../../store/edits/routines';
 import { isDraftEdited } from '../../store/selectors/draft';
@@ -57,7 +58,9 @@ export function RoutineForm({ draft }) {
   const leave = useLeaveGuard(isDraftEdited(draft));
 
   const errors = routineErrors(routine);
-  const isTimingValid = canBePlanned(routine);
+  const { name: _, ...unnamed } = routine;
+  const timing = useSteady(canBePlanned(routine) ? unnamed : null);
+  const shownSteps = useSteady(steps);
   const movedAlong = datesMovedAlong(draft);
   const isDeleted = useSelector((state) => !isNew && !selectLive(state, 'routine', routine));
   const firstDay = firstDayFor(draft, today);
@@ -125,9 +128,9 @@ export function RoutineForm({ draft }) {
 
       <SectionTitle icon="list-outline" title="Steps" />
       <StepsCard
-        routine={routine}
-        steps={steps}
-        isTimingValid={isTimingValid}
+        routineId={routine.id}
+        timing={timing}
+        steps={shownSteps}
         entry={{ text: entry, error: entryError, change: typeStep, add: addSteps }}
       />
 
@@ -150,7 +153,7 @@ export function RoutineForm({ draft }) {
             onChange={(defaultSchedule) => change({ defaultSchedule })}
           />
         </Field>
-        {isTimingValid && <SchedulePreview routine={routine} steps={steps} />}
+        {timing && <SchedulePreview routine={timing} steps={shownSteps} />}
       </Card>
       <BoundsCard
         record={routine}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import { groupsOf, plannableSteps, titleOf, withGroupMoved } from '../../forms/routineForm';
 import { draftChanged } from '../../store/slices/draft';
@@ -10,44 +10,39 @@ import { DraftStepRow } from './DraftStepRow';
 import { StepEntry } from './StepEntry';
 import { StepHelpers } from './StepHelpers';
 
-export function StepsCard({ routine, steps, isTimingValid, entry }) {
+const StepList = memo(function StepList({ routineId, timing, steps }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const { defaultSchedule, startDate, endDate, cyclePhases, cycleDays } = routine;
-  const timing = useMemo(
-    () => (isTimingValid ? { defaultSchedule, startDate, endDate, cyclePhases, cycleDays } : null),
-    [cycleDays, cyclePhases, defaultSchedule, endDate, isTimingValid, startDate],
-  );
   const open = useCallback((stepId) => navigation.navigate('StepEditor', { stepId }), [navigation]);
   const groups = groupsOf(steps);
-  const siblings = useMemo(() => plannableSteps({ id: routine.id }, steps), [routine.id, steps]);
+  const siblings = useMemo(() => plannableSteps({ id: routineId }, steps), [routineId, steps]);
+  return (
+    <Sortable
+      items={groups}
+      nameOf={({ members }) => titleOf(members[0])}
+      renderItem={({ members }) => (
+        <Stack gap="sm">
+          {members.map((step) => (
+            <DraftStepRow
+              key={step.id}
+              {...{ routineId, timing, step }}
+              steps={siblings}
+              onOpen={open}
+            />
+          ))}
+        </Stack>
+      )}
+      onMove={(from, to) => dispatch(draftChanged({ steps: withGroupMoved(groups, from, to) }))}
+    />
+  );
+});
 
+/** `timing` is the routine without its name, or null while it cannot be planned. */
+export function StepsCard({ routineId, timing, steps, entry }) {
   return (
     <>
       <Card>
-        {steps.length > 0 && (
-          <Sortable
-            items={groups}
-            nameOf={({ members }) => titleOf(members[0])}
-            renderItem={({ members }) => (
-              <Stack gap="sm">
-                {members.map((step) => (
-                  <DraftStepRow
-                    key={step.id}
-                    routineId={routine.id}
-                    timing={timing}
-                    step={step}
-                    steps={siblings}
-                    onOpen={open}
-                  />
-                ))}
-              </Stack>
-            )}
-            onMove={(from, to) =>
-              dispatch(draftChanged({ steps: withGroupMoved(groups, from, to) }))
-            }
-          />
-        )}
+        {steps.length > 0 && <StepList routineId={routineId} timing={timing} steps={steps} />}
         <StepEntry entry={entry} stepCount={steps.length} />
       </Card>
       <StepHelpers steps={steps} />

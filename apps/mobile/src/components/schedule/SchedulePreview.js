@@ -1,4 +1,5 @@
 import { effectiveSchedule, nextDates, whyNeverDue } from '@selfcare/planner';
+import { memo } from 'react';
 import { useDraftInput } from '../../hooks/useDraftInput';
 import { describeNext, describeRun, describeSchedule, NEVER_DUE } from '../../text/schedules';
 import { Callout } from '../common/Card';
@@ -7,7 +8,7 @@ import { Hint, Text } from '../common/Text';
 const DATES_SHOWN = 4;
 
 /** A valid schedule of a draft in plain words, with its next dates from the planner. */
-export function SchedulePreview({ routine, steps, step = {} }) {
+export const SchedulePreview = memo(function SchedulePreview({ routine, steps, step = {} }) {
   const { today, ...input } = useDraftInput(routine, steps);
   const subject = { ...input, routine, step };
   const schedule = effectiveSchedule(routine, step);
@@ -20,4 +21,4 @@ export function SchedulePreview({ routine, steps, step = {} }) {
       {run && <Hint>{run}</Hint>}
     </Callout>
   );
-}
+});
