@@ -1,5 +1,5 @@
 import { cycleOn, datesFrom, expectedPeriod, loggedCycles } from '@selfcare/planner';
-import { PHASES } from '@selfcare/records';
+import { isLive, PHASES } from '@selfcare/records';
 import { duplicateRoutine } from '../../src/store/edits/copies.js';
 import {
   changeCycleSettings,
@@ -14,6 +14,7 @@ import {
   selectCycleGaps,
   selectCyclePauses,
   selectCycleSettings,
+  selectPeriods,
 } from '../../src/store/selectors/plan.js';
 import { selectWholeRoutine } from '../../src/store/selectors/records.js';
 import { aloneDevice } from './support/aloneDevice.js';
@@ -156,7 +157,22 @@ describe('a period that has not started', () => {
     return device.dispatch(setRunsOn(expectedPeriod(settings(), date).before, true));
   }
 
+  const storedStarts = () =>
+    device
+      .select(selectPeriods)
+      .filter(isLive)
+      .map(({ start }) => start)
+      .sort();
+
   beforeEach(() => void log(march(1)));
+
+  test('leaves no estimate behind when the only period is removed', () => {
+    answerOn('2027-05-27');
+    const undo = device.dispatch(changePeriods({ remove: march(1) }));
+    expect(storedStarts()).toEqual([]);
+    device.dispatch(undo);
+    expect(storedStarts()).toEqual([march(1), '2027-04-26']);
+  });
 
   test('needs one answer, which the next period ends and a correction keeps', async () => {
     answerOn(march(29));
@@ -194,6 +210,7 @@ describe('a period that has not started', () => {
       answerOn('2027-05-27');
       const undo = log(start);
       await sync(device);
+      expect(storedStarts()).toEqual([march(1), start]);
       expect(cycleOn(settings(), '2027-05-27')).toEqual({ ...cycles()[1], start, runsOn: true });
       device.dispatch(undo);
       await sync(device);

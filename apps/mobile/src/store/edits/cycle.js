@@ -2,6 +2,7 @@ import {
   addDays,
   addMonths,
   cycleOn,
+  cycleSettingsFrom,
   DEFAULT_LENGTHS,
   daysBetween,
   isSamePeriod,
@@ -19,6 +20,7 @@ import {
   updatedMs,
 } from '@selfcare/records';
 import isEmpty from 'lodash/isEmpty.js';
+import partition from 'lodash/partition.js';
 import { dayAndMonth } from '../../text/dates.js';
 import {
   selectCycleChange,
@@ -33,6 +35,8 @@ import { commit, create, NotAllowed, NOW, update } from './commit.js';
 
 // Anything earlier is a slip in the year.
 const YEARS_BACK = 10;
+
+const startOf = ({ start }) => start;
 
 function requireSettings(state) {
   const settings = selectCycleSettings(state);
@@ -81,11 +85,11 @@ function derivedPeriodWrite(state, { runsOn, ...cycle }) {
 
 function periodWrites(state, cycles, removed) {
   const stored = new Map(selectPeriods(state).map((period) => [period.start, period]));
-  const { lastPeriodStart: named } = heldSettings(state).record;
+  const { lastPeriodStart } = heldSettings(state).record;
   // This also fixes the lengths of a cycle that has just ended, which were the settings' till now.
   const writesFor = (cycle) => {
     const period = stored.get(cycle.start);
-    if (!period && (cycle.estimated || cycle.start === named))
+    if (!period && (cycle.estimated || cycle.start === lastPeriodStart))
       return derivedPeriodWrite(state, cycle);
     if (!isLive(period)) return create('period', cycle);
     const values = changedFields(period, { runsOn: false, estimated: false, ...cycle });
@@ -94,7 +98,7 @@ function periodWrites(state, cycles, removed) {
   // Another device may have logged the same period on a day nearby. That one goes too.
   const doubles = [...stored.values()]
     .filter((period) => isLive(period) && !period.estimated)
-    .map(({ start }) => start)
+    .map(startOf)
     .filter((start) => removed.some((other) => isSamePeriod(start, other)));
   const gone = [...new Set([...removed, ...doubles])].filter(
     (start) => !cycles.some((cycle) => cycle.start === start),
@@ -115,12 +119,17 @@ const replaceCycles =
     const state = getState();
     const settings = requireSettings(state);
     const before = [...loggedCycles(settings), ...settings.estimatedCycles];
-    const touched = [...remove, ...put.map(({ start }) => start)];
-    const cycles = [...before.filter(({ start }) => !touched.includes(start)), ...put];
-    const logged = cycles.filter(({ estimated }) => !estimated).map(({ start }) => start);
-    const lastPeriodStart = logged.sort().at(-1) ?? null;
+    const named = [...remove, ...put.map(startOf)];
+    const wanted = [...before.filter(({ start }) => !named.includes(start)), ...put];
+    const { lastPeriodStart, estimatedCycles } = cycleSettingsFrom({}, wanted);
+    // An estimate that no longer counts must not stay on as a date that nobody can see or remove.
+    const counts = ({ start, estimated }) =>
+      !estimated || (lastPeriodStart && estimatedCycles.map(startOf).includes(start));
+    const [cycles, spent] = partition(wanted, counts);
+    const touched = [...named, ...spent.map(startOf)];
     const writes = [
       ...periodWrites(state, cycles, remove),
+      ...spent.map(({ start }) => create('period', { start, deletedAt: NOW })),
       ...settingsWrites(state, { lastPeriodStart, runsOn: false }),
     ];
     dispatch(commit(writes, { after: [selectErasure(state), ...selectPeriods(state)] }));
