@@ -7,7 +7,10 @@ import { usePlannedDays } from './usePlannedDays';
 export function useLastEvening() {
   const date = useSelector(selectTonight);
   const isNight = date !== useSelector(selectToday);
-  const asOfThen = useMemo(() => ({ today: date, keepsMoved: true }), [date]);
+  const asOfThen = useMemo(
+    () => (isNight ? { today: date, keepsMoved: true } : { routines: [], steps: [] }),
+    [date, isNight],
+  );
   const { days } = usePlannedDays(date, date, asOfThen);
   return isNight ? days?.[0] : null;
 }
