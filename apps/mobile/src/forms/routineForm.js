@@ -14,18 +14,6 @@ import { LIMITS, tidyLine, tidyParagraphs, TOO_MANY_STEPS } from '@selfcare/reco
 import { hasErrors, recordErrors } from './errors.js';
 import { stepTitlesIn } from './pastedSteps.js';
 
-export const newRoutine = (id, today) => ({
-  id,
-  name: '',
-  category: 'skincare',
-  timeSlot: 'morning',
-  defaultSchedule: { kind: 'daily', anchorDate: today },
-  isActive: true,
-  reminderEnabled: false,
-  cyclePhases: [],
-  startDate: today,
-});
-
 const tidyRoutine = (routine) => ({ ...routine, name: tidyLine(routine.name) });
 
 const tidyStep = (step) => ({

@@ -1,11 +1,11 @@
 import { randomUUID as newId } from 'node:crypto';
 import { readTurn } from '@selfcare/planner';
 import { EXAMPLES, fromExample } from '../../src/forms/examples.js';
+import { newRoutine } from '../../src/forms/newRoutine.js';
 import {
   canBePlanned,
   firstDayFor,
   isDraftValid,
-  newRoutine,
   withoutStep,
   withStart,
 } from '../../src/forms/routineForm.js';

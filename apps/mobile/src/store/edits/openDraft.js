@@ -1,4 +1,4 @@
-import { newRoutine } from '../../forms/routineForm.js';
+import { newRoutine } from '../../forms/newRoutine.js';
 import { selectIsLocked } from '../selectors/account.js';
 import { isDraftEdited } from '../selectors/draft.js';
 import { selectToday } from '../selectors/plan.js';
