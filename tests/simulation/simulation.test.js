@@ -112,7 +112,11 @@ async function simulate(seed) {
 
   faults.areOn = false;
   world.wait(MINUTES_APART[0]);
-  for (const device of devices) device.skewMs = 0;
+  for (const device of devices) {
+    device.skewMs = 0;
+    // It may have crashed in work that outlasted its last action, such as an erasure.
+    await device.survive(async () => {});
+  }
   await sync(...devices, ...devices, ...devices);
   for (const device of devices) model.noteSync(device, world.time);
   return { devices, model };
