@@ -97,7 +97,7 @@ function walk(stretch, context, progress, note) {
     const states = readDue(day).map((due, i) =>
       withMoves(due, owns[i], day, isRunning && rows[i].isOn),
     );
-    const isChecked = (i) => owns[i].checks.has(day) && context.showsChecks(routine, day);
+    const isChecked = (i) => owns[i].checks.has(day) && day <= context.lastDayWithChecks(routine);
     const isListed = (i) => isChecked(i) || (states[i].isWanted && !replacers[i].some(isListed));
 
     const listed = new Set();

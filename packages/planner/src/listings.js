@@ -25,8 +25,9 @@ function hasExceptions({ rows, first, last }, happenings) {
 }
 
 /** Strides from one due day to the next: testing each step on each day is far slower on a phone. */
-function listByCalendar(stretch, { happenings, positionOn, showsChecks }, list) {
+function listByCalendar(stretch, { happenings, positionOn, lastDayWithChecks }, list) {
   const { routine, rows, first, last } = stretch;
+  const lastWithChecks = Math.min(last, lastDayWithChecks(routine));
   let routineDays;
   for (const { isOn, slot, entry } of rows) {
     if (isOn && sharesRoutineDays(entry.step)) {
@@ -35,8 +36,12 @@ function listByCalendar(stretch, { happenings, positionOn, showsChecks }, list) 
       list(slot, entry, calendarDays(routine, entry.step, stretch, positionOn));
     }
     const checks = happenings.get(entry.stepId)?.checks;
-    const isShown = (day) => day >= first && day <= last && showsChecks(routine, day);
-    if (checks) list(slot, entry, checks.filter(isShown));
+    if (checks)
+      list(
+        slot,
+        entry,
+        checks.filter((day) => day >= first && day <= lastWithChecks),
+      );
   }
 }
 
@@ -59,11 +64,11 @@ export function findListings(input, { from, to }, positionOn, list) {
   const context = {
     happenings: happeningsByStep(input),
     positionOn,
-    showsChecks: (routine, day) => routine.isActive || day < today,
+    lastDayWithChecks: (routine) => (routine.isActive ? Infinity : today - 1),
   };
   const stretches = stretchesIn(input, { from, to });
 
-  const byRoutine = groupBy(stretches, 'routine.id');
+  const byRoutine = groupBy(stretches, ({ routine }) => routine.id);
   const walked = new Map();
   for (const routine of input.routines) {
     const own = byRoutine[routine.id] ?? [];

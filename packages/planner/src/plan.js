@@ -30,10 +30,14 @@ export function planDays(input, from, to) {
     afternoon: [],
     evening: [],
   }));
+  const listsBySlot = Object.fromEntries(
+    TIME_SLOTS.map((slot) => [slot, days.map((day) => day[slot])]),
+  );
   findListings(input, { from, to }, positionOn, (slot, entry, listed) => {
+    const lists = listsBySlot[slot];
     // Index loops: callbacks are slow on Hermes.
     for (let i = 0; i < listed.length; i += 1) {
-      const entries = days[listed[i] - origin][slot];
+      const entries = lists[listed[i] - origin];
       if (entries[entries.length - 1] !== entry) entries.push(entry);
     }
   });
