@@ -112,7 +112,7 @@ describe('a crash in drawing', () => {
   });
 
   test('in the screen above the editor offers the way back to the draft', async () => {
-    await crashDuring('describeBounds', () => tap('Edit Cleanse'));
+    await crashDuring('describeNext', () => tap('Edit Cleanse'));
     await tap('Go back');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Glow');
   });
