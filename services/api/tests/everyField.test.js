@@ -57,28 +57,26 @@ describe.each(ENGINES)('spoiled values on $engine', (engine) => {
     };
   }
 
-  test(
-    'in any field of any request cause no fault, and the oversized ones are refused',
-    async () => {
-      for (const route of ROUTES.filter(({ schema }) => schema.body)) {
-        const schema = route.schema.body;
-        let { headers, valid } = await setUp(route);
-        let cases = spoiledValues(schema, valid);
-        for (let index = 0; index < cases.length; index += 1) {
-          const { path, value, isOversized } = cases[index];
-          const status = await send(route, value, headers);
-          if (isOversized && !NEVER_REFUSED.includes(path)) {
-            expect([route.url, path, status]).toEqual([route.url, path, 400]);
-          }
-          // Otherwise the remaining cases would all stop at a full counter or a spent code.
-          if (status === 429 || (status === 200 && valid.code)) {
-            ({ headers, valid } = await setUp(route));
-            cases = spoiledValues(schema, valid);
-          }
+  test.each(ROUTES.filter(({ schema }) => schema.body))(
+    'in any field of $method $url cause no fault, and the oversized ones are refused',
+    async (route) => {
+      const schema = route.schema.body;
+      let { headers, valid } = await setUp(route);
+      let cases = spoiledValues(schema, valid);
+      for (let index = 0; index < cases.length; index += 1) {
+        const { path, value, isOversized } = cases[index];
+        const status = await send(route, value, headers);
+        if (isOversized && !NEVER_REFUSED.includes(path)) {
+          expect([route.url, path, status]).toEqual([route.url, path, 400]);
         }
-        ({ headers, valid } = await setUp(route));
-        expect([route.url, await send(route, valid, headers)]).toEqual([route.url, 200]);
+        // Otherwise the remaining cases would all stop at a full counter or a spent code.
+        if (status === 429 || (status === 200 && valid.code)) {
+          ({ headers, valid } = await setUp(route));
+          cases = spoiledValues(schema, valid);
+        }
       }
+      ({ headers, valid } = await setUp(route));
+      expect([route.url, await send(route, valid, headers)]).toEqual([route.url, 200]);
     },
     SLOW_MS,
   );
