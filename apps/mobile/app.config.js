@@ -38,6 +38,7 @@ export default {
   web: { name: 'Self Care Routine Planner', output: 'single', favicon: './assets/icon.png' },
   plugins: [
     './plugins/withoutBackups.cjs',
+    'expo-background-task',
     'expo-font',
     'expo-localization',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

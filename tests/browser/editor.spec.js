@@ -112,6 +112,7 @@ test('a reminder rings while the app is open, and a tap on it opens Today', asyn
   await app.toggle('Reminder').click();
   await expect(app.text('reminders ring only while this app is open')).toBeVisible();
   await app.field('Reminder time').fill('09:30');
+  await app.radio('Routines').click();
   await app.tap('Save routine');
   await app.page.clock.runFor('01:00');
   expect(await shownBodies(app)).toEqual([]);

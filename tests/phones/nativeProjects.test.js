@@ -54,11 +54,11 @@ describe('iOS', () => {
     expect(launch).toMatch(/isExcludedFromBackup = true\s+try databases\.setResourceValues/);
   });
 
-  test('asks for no private data and no background work', () => {
-    const keys = keysOf('ios/SelfCare/Info.plist');
-    expect(keys.filter((key) => /UsageDescription|BackgroundModes|FileSharing/.test(key))).toEqual(
-      [],
-    );
+  test('asks for no private data, and for background work only to renew reminders', () => {
+    const plist = 'ios/SelfCare/Info.plist';
+    expect(keysOf(plist).filter((key) => /UsageDescription|FileSharing/.test(key))).toEqual([]);
+    const [, modes] = read(plist).match(/UIBackgroundModes<\/key>(.*?)<\/array>/s);
+    expect(modes.match(/(?<=<string>)\w+/g).sort()).toEqual(['fetch', 'processing']);
   });
 
   test("is entitled only to open the server's links", () => {

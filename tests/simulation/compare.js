@@ -24,8 +24,19 @@ function shownOf(device, day, stepId) {
   if (!slot) return { isListed: false };
   const { routine, step, productIds } = day[slot].find((entry) => entry.stepId === stepId);
   const isDone = device.select(selectLive, 'completion', { stepId, date: day.date }) && true;
-  const [{ name, category, reminderTime }, { title, note }] = [routine, step];
-  return { isListed: true, isDone, slot, name, category, reminderTime, title, note, productIds };
+  const [{ name, category, reminderTime }, { title, note, waitSeconds }] = [routine, step];
+  return {
+    isListed: true,
+    isDone,
+    slot,
+    name,
+    category,
+    reminderTime,
+    title,
+    note,
+    waitSeconds,
+    productIds,
+  };
 }
 
 function tagsShown(model, device, { stepId, date, productIds }) {

@@ -56,7 +56,7 @@ const NEW_ROUTINE = {
   endDate: null,
   pause: null,
 };
-const NEW_STEP = { note: null, scheduleOverride: null, timeSlotOverride: null };
+const NEW_STEP = { note: null, waitSeconds: null, scheduleOverride: null, timeSlotOverride: null };
 
 // Each edit returns what the person meant by it, for the model: writes, some with `firstValues`.
 
@@ -112,6 +112,7 @@ function valuesFrom(random, recentDay) {
     ofStep: someOf({
       title: text,
       note: orNull(text),
+      waitSeconds: orNull(random.between(1, 600)),
       scheduleOverride: orNull(schedule),
       timeSlotOverride: orNull(random.pick(TIME_SLOTS)),
     }),

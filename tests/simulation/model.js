@@ -119,5 +119,6 @@ export function allowedEntry(model, { stepId, routineId }, date, today) {
     reminderTime: ofRoutine('reminderTime'),
     title: ofStep('title'),
     note: ofStep('note'),
+    waitSeconds: ofStep('waitSeconds'),
   };
 }

@@ -15,7 +15,7 @@ import {
   saveRoutine,
   setRoutineActive,
 } from '../../apps/mobile/src/store/edits/routines.js';
-import { refreshReminders } from '../../apps/mobile/src/store/reminders.js';
+import { refreshReminders } from '../../apps/mobile/src/store/reminders/refresh.js';
 import {
   selectCyclePauses,
   selectCycleSettings,

@@ -7,7 +7,7 @@ import {
 } from '../../apps/mobile/src/store/edits/cycle.js';
 import { saveProduct } from '../../apps/mobile/src/store/edits/products.js';
 import { setRoutineActive } from '../../apps/mobile/src/store/edits/routines.js';
-import { refreshReminders } from '../../apps/mobile/src/store/reminders.js';
+import { refreshReminders } from '../../apps/mobile/src/store/reminders/refresh.js';
 import { selectCycleSettings } from '../../apps/mobile/src/store/selectors/plan.js';
 import { selectLive } from '../../apps/mobile/src/store/selectors/records.js';
 import {

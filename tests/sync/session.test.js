@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { startBackgroundWork } from '../../apps/mobile/src/store/backgroundWork.js';
 import { hasDeletionNotice } from '../../apps/mobile/src/store/device/deletionNotice.js';
 import { collectExport } from '../../apps/mobile/src/store/exportData.js';
-import { refreshReminders } from '../../apps/mobile/src/store/reminders.js';
+import { refreshReminders } from '../../apps/mobile/src/store/reminders/refresh.js';
 import { selectHasUnsynced } from '../../apps/mobile/src/store/selectors/account.js';
 import { selectProducts, selectRoutines } from '../../apps/mobile/src/store/selectors/records.js';
 import {

@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { fontFiles, ThemeProvider } from '../styles';
@@ -13,10 +13,10 @@ import { ServicesContext } from './hooks/useServices';
 import { Root } from './navigation/Root';
 import { services as deviceServices } from './services';
 import { startBackgroundWork } from './store/backgroundWork';
-import { createAppStore } from './store/createAppStore';
+import { storeOf } from './store/createAppStore';
 
 export function App({ services = deviceServices }) {
-  const [store] = useState(() => createAppStore(services));
+  const store = storeOf(services);
   const [hasFonts, fontError] = useFonts({ ...fontFiles, ...iconFont });
   useEffect(() => startBackgroundWork(store, services), [services, store]);
 

@@ -2,7 +2,7 @@ export const space = { hair: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radius = { sm: 8, md: 12, card: 18, hero: 28, tabBar: 16, round: 999 };
 
-export const stroke = { thin: 1, thick: 2 };
+export const stroke = { thin: 1, thick: 2, ring: 12 };
 
 export const size = {
   touch: 44,
@@ -28,6 +28,7 @@ export const size = {
   word: 104,
   shortLabel: 120,
   weekPanel: 180,
+  timerRing: 232,
   revealMargin: 120,
 };
 

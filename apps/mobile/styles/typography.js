@@ -21,6 +21,8 @@ const face = (fontFamily, size, line) => ({
 });
 
 export const type = {
+  // It does not grow with the text size: it is large already, and must fit its ring.
+  countdown: { fontFamily: BOLD, fontSize: 48, lineHeight: 56, fontVariant: ['tabular-nums'] },
   display: face(BOLD, 28, 36),
   title: face(BOLD, 22, 28),
   heading: face(BOLD, 18, 24),

@@ -39,7 +39,7 @@ export {
 export { byDayOrder, byListOrder, reminderTimeOf } from './order.js';
 export { entriesOf, hasEntries, planDays } from './plan.js';
 export { applyRamp, datesOfStages, identityOf, readRamp, stagesOf } from './ramps.js';
-export { planReminders } from './reminders.js';
+export { MAX_PENDING_REMINDERS, planReminders, remindersBetween } from './reminders.js';
 export {
   anchorMoved,
   haveSameLength,
@@ -62,6 +62,7 @@ export {
   isPausedOn,
   SCHEDULE_OPTIONS,
   scheduleProblems,
+  slotAt,
   slotsOf,
   timesBetween,
 } from './schedule.js';

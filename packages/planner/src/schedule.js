@@ -45,6 +45,12 @@ export const effectiveSchedule = (routine, step) =>
 
 export const effectiveSlot = (routine, step) => step.timeSlotOverride ?? routine.timeSlot;
 
+/** The part of the day that a time (HH:mm) lies in. */
+export function slotAt(time, nightEnds) {
+  if (time < nightEnds || time >= '18:00') return 'evening';
+  return time < '12:00' ? 'morning' : 'afternoon';
+}
+
 /** The times of day at which a routine has steps or, with no steps, its own. */
 export const slotsOf = (routine, steps) =>
   TIME_SLOTS.filter((slot) =>

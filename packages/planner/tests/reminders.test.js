@@ -81,7 +81,7 @@ test('routines of one minute share a reminder, also where a change of clocks joi
     ringing('03:30', { id: 'c' }),
   );
   const reminders = remindersOf(input, '2027-03-26T12:00Z', '2027-03-28T12:00Z', 'Europe/Berlin');
-  expect(reminders.map(({ routines }) => routines.map(({ id }) => id))).toEqual([
+  expect(reminders.map(({ entries }) => entries.map(({ routineId }) => routineId))).toEqual([
     ['a'],
     ['b', 'c'],
     ['a', 'b', 'c'],
@@ -111,4 +111,60 @@ test.each([
   ['Australia/Lord_Howe', '2027-10-03', '02:15', '02:45'],
 ])('in %s, %s at %s is when the clocks show %s', (zone, date, time, shown) => {
   expect(wallClockAt(instantOf({ date, time }, zone), zone)).toEqual({ date, time: shown });
+});
+
+const at = (reminderTime, fields) => ({ reminderEnabled: true, reminderTime, ...fields });
+const stepsRung = (...args) =>
+  remindersOf(...args).map(
+    ({ wallTime, entries }) => `${wallTime.slice(8)} ${entries.map(({ stepId }) => stepId)}`,
+  );
+
+test("a step with its own time rings then, or not at all, and never with its routine's", () => {
+  const steps = stepsOf({ A: {}, B: at('15:00'), C: { reminderTime: '16:00' }, D: at('08:00') });
+  expect(stepsRung({ routines: [ringing('08:00')], steps }, '2027-03-01', '2027-03-02')).toEqual([
+    '01T08:00 A,D',
+    '01T15:00 B',
+  ]);
+});
+
+test("a morning's reminder is about evening steps only on a day with no others", () => {
+  const steps = stepsOf({
+    A: { scheduleOverride: onWeekdays(1) },
+    B: { timeSlotOverride: 'evening' },
+  });
+  const routines = [ringing('08:00', { timeSlot: 'morning' })];
+  expect(stepsRung({ routines, steps }, '2027-03-01', '2027-03-03')).toEqual([
+    '01T08:00 A',
+    '02T08:00 B',
+  ]);
+});
+
+test("a step's reminder after midnight is for the evening before, its last night too", () => {
+  const steps = stepsOf({ A: at('00:30', { timeSlotOverride: 'evening' }) });
+  const routines = [routineOf({ startDate: '2027-03-01', endDate: '2027-03-14' })];
+  const reminders = remindersOf({ routines, steps }, '2027-03-01', '2027-04-01');
+  expect(reminders).toHaveLength(14);
+  expect(reminders.at(-1)).toMatchObject({
+    wallTime: '2027-03-15T00:30',
+    entries: [{ date: '2027-03-14' }],
+  });
+});
+
+test('daily reminders do not crowd out a rare one, and each after the gap is marked', () => {
+  const steps = stepsOf({
+    ...Object.fromEntries(['07', '11', '15', '19', '21', '23'].map((h) => [h, at(`${h}:00`)])),
+    injection: at('10:00', { scheduleOverride: every(90, '2027-02-28') }),
+    peel: at('21:00', { scheduleOverride: every(30, '2027-02-27') }),
+    ended: at('12:00', { endDate: '2027-02-01' }),
+  });
+  const args = [{ routines: [routineOf()], steps }, '2027-03-01', '2028-03-01'];
+  expect(stepsRung(...args).slice(57)).toEqual([
+    '10T19:00 19',
+    '29T21:00 21,peel',
+    '29T10:00 injection',
+  ]);
+  expect(remindersOf(...args).map(({ isLast }) => isLast)).toEqual([
+    ...Array(57).fill(false),
+    ...Array(3).fill(true),
+  ]);
 });

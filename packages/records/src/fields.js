@@ -31,6 +31,13 @@ export const instant = (title) => ({
 
 export const flag = (title) => ({ title, description: 'true or false', type: 'boolean' });
 
+export const timeOfDay = (title) => ({
+  title,
+  description: 'a time from 00:00 to 23:59',
+  type: 'string',
+  pattern: '^([01]\\d|2[0-3]):[0-5]\\d$',
+});
+
 export const requiredText = (title, maxLength) => ({
   title,
   description: `1 to ${maxLength} characters long`,

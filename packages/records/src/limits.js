@@ -29,6 +29,8 @@ export const RANGES = {
   intervalWeeks: { minimum: 1, maximum: 52 },
   intervalMonths: { minimum: 1, maximum: 24 },
   intervalTimes: { minimum: 2, maximum: 30 },
+  timerSeconds: { minimum: 1, maximum: 24 * 60 * 60 },
+  reminderMinutes: { minimum: 1, maximum: 180 },
   utcOffset: { minimum: -16 * 60, maximum: 16 * 60 },
   cycleLength: { minimum: 21, maximum: 40 },
   irregularCycleLength: { minimum: 21, maximum: 90 },

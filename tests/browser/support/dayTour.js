@@ -25,7 +25,12 @@ export function busyAccount() {
   ]);
   const night = routine(
     'Skin cycling',
-    ['Cleanse', turn('Retinoid', '2027-02-26'), turn('Exfoliate', '2027-02-27'), 'Night cream'],
+    [
+      { title: 'Cleanse', durationSeconds: 60, waitSeconds: 1200 },
+      turn('Retinoid', '2027-02-26'),
+      turn('Exfoliate', '2027-02-27'),
+      'Night cream',
+    ],
     { timeSlot: 'evening' },
   );
   const check = ({ record }, date) => ({
@@ -50,6 +55,10 @@ export async function dayTour(app, look) {
   const { visit, tab } = visitor(app, look);
 
   await visit('busy-today', app.button(/^Morning skin Done/));
+  await visit('start', app.button('Stop the timer'), 'Start Skin cycling', 'Time 1 min');
+  await visit('wait', app.button('Go on now'), 'Done');
+  await visit('waiting-row', app.text(/^Wait \d/), 'Close');
+  await app.step('Cleanse').click();
   await visit('step-menu', app.button(/^Rest tonight/), 'More for Retinoid');
   await visit('move-to', app.button('Move to tomorrow'), 'Pick a day');
   await visit(
@@ -75,5 +84,23 @@ export async function dayTour(app, look) {
     'Back',
     tab('Settings'),
     /^End of the night/,
+  );
+  await visit('reminders', app.radio('Steps too'), 'Cancel', /^Reminders/);
+  await visit(
+    'several-times',
+    app.field('Time 3'),
+    'Back',
+    tab('Routines'),
+    /^Pain Evening/,
+    'Edit',
+    app.toggle('Several times a day'),
+  );
+  await visit(
+    'step-timers',
+    app.field('Wait'),
+    'Edit Painkiller',
+    /^Time of day/,
+    /^Timer and wait/,
+    app.toggle('Wait after it'),
   );
 }

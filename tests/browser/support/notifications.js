@@ -10,8 +10,12 @@ export const withNotifications = (answer) => (context) =>
         return permission;
       }
 
-      constructor(title, { body }) {
-        window.shown.push(Object.assign(this, { title, body }));
+      constructor(title, options) {
+        window.shown.push(Object.assign(this, { title, ...options }));
+      }
+
+      close() {
+        this.isClosed = true;
       }
     };
   }, answer);

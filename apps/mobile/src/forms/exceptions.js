@@ -10,6 +10,7 @@ import {
   timesBetween,
 } from '@selfcare/planner';
 import { isLive } from '@selfcare/records';
+import { areTimesOfOneStep } from './stepTimes.js';
 
 export const isMedicine = ({ category }) => ['medications', 'supplements'].includes(category);
 
@@ -39,6 +40,8 @@ export function patternMovedBy(days, { routine, steps }, stepId) {
   });
   if (!step || !isPattern(effectiveSchedule(routine, step))) return [];
   if (!step.scheduleOverride) return [moved('routine', routine, 'defaultSchedule')];
+  // One time of several must not drift off the days of the others.
+  if (steps.some((other) => areTimesOfOneStep(step, other))) return [];
   const together = isInTurn(step) ? steps.filter(isInTurn) : [step];
   return together.map((each) => moved('step', each, 'scheduleOverride'));
 }

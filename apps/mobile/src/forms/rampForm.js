@@ -33,7 +33,7 @@ const FIRST_STAGES = {
 /** The steps that can have stages, with one step for each ramp that there is. */
 export const stepsForRamps = (steps) =>
   uniqBy(
-    steps.filter((step) => !isInTurn(step)),
+    steps.filter((step) => !isInTurn(step) && !step.times),
     identityOf,
   );
 

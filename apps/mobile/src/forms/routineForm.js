@@ -13,6 +13,7 @@ import {
 import { LIMITS, tidyLine, tidyParagraphs, TOO_MANY_STEPS } from '@selfcare/records';
 import { hasErrors, recordErrors } from './errors.js';
 import { stepTitlesIn } from './pastedSteps.js';
+import { stepFromName, timeProblem, timesOf } from './stepTimes.js';
 
 const tidyRoutine = (routine) => ({ ...routine, name: tidyLine(routine.name) });
 
@@ -28,7 +29,7 @@ export const titleOf = ({ title }) => tidyLine(title) || 'Step with no title';
 // A value for each field that says nothing of when a routine or a step is due.
 const UNTIMED = {
   routine: { name: 'Any', reminderEnabled: false, reminderTime: null },
-  step: { title: 'Any', note: null },
+  step: { title: 'Any', note: null, reminderTime: null, waitSeconds: null, durationSeconds: null },
 };
 
 /** What is wrong with a record's schedule, dates or cycle, even while its name is wrong too. */
@@ -39,12 +40,22 @@ const allErrors = (type, record) => ({
   ...recordErrors(type, record),
 });
 
-const stepRecord = (routineId, { productIds, ...step }) => ({ position: 0, ...step, routineId });
+const stepRecord = (routineId, { productIds, times, ...step }) => ({
+  position: 0,
+  ...step,
+  routineId,
+});
 
 export const routineErrors = (routine) => allErrors('routine', tidyRoutine(routine));
 
-export const stepErrors = (routineId, step) =>
-  allErrors('step', stepRecord(routineId, tidyStep(step)));
+export function stepErrors(routineId, step) {
+  const times = timesOf(step);
+  const reminderTime = times.map((_, i) => timeProblem(times, i)).find(Boolean);
+  return {
+    ...allErrors('step', stepRecord(routineId, { ...tidyStep(step), reminderTime: null })),
+    ...(reminderTime && { reminderTime }),
+  };
+}
 
 const isStepTimingValid = (routineId, step) =>
   !hasErrors(timingErrors('step', stepRecord(routineId, step)));
@@ -77,6 +88,12 @@ export function withTypedSteps(steps, text, newId) {
   if (steps.length + titles.length > LIMITS.stepsPerRoutine) return { error: TOO_MANY_STEPS };
   return { steps: [...steps, ...titles.map((title) => ({ id: newId(), title, productIds: [] }))] };
 }
+
+/** The steps that a routine is saved with: a reminder needs at least one. */
+export const stepsToSave = (routine, steps, newId) =>
+  steps.length === 0 && routine.reminderEnabled && tidyLine(routine.name)
+    ? [stepFromName(routine, newId())]
+    : steps;
 
 /** The steps without one, or its whole ramp. None is left taking its place, or taking turns alone. */
 export function withoutStep(steps, removed) {

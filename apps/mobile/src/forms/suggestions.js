@@ -1,10 +1,9 @@
 // Until the person sets a field themselves, it follows the name and the other fields: "Evening
 // vitamins" is in Supplements, in the evening, and so its reminder is at 21:00.
-import { canCountFromLastDone, isPattern, roundLength } from '@selfcare/planner';
+import { canCountFromLastDone, isPattern, roundLength, slotAt } from '@selfcare/planner';
 import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
 import union from 'lodash/union.js';
-import { slotAt } from '../text/dates.js';
 import { folded } from '../text/search.js';
 import { isValidSchedule } from './scheduleForm.js';
 

@@ -1,9 +1,9 @@
+import { slotAt } from '@selfcare/planner';
 import { TIME_SLOTS } from '@selfcare/records';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectOpenEntries } from '../store/selectors/checks';
 import { selectNightEnds } from '../store/selectors/plan';
-import { slotAt } from '../text/dates';
 
 const STEPS_ON_A_SCREEN = 6;
 

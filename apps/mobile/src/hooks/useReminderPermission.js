@@ -1,17 +1,24 @@
 import { useCallback, useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { registerForPush } from '../store/account';
-import { refreshReminders } from '../store/reminders';
+import { refreshReminders } from '../store/reminders/refresh';
 import { useNotice } from './useNotice';
 import { useServices } from './useServices';
 import { useLoaded } from './useTask';
 
-/** A system setting, read again whenever the person comes back to the app. */
+// Several parts of a screen can show the permission, and any of them can ask for it.
+const reloads = new Set();
+
+/** A system setting, read again whenever the person comes back to the app or has been asked. */
 function useSystemSetting(read) {
   const { appEvents } = useServices();
   const { data, reload } = useLoaded(read);
   useEffect(() => appEvents.onForeground(reload), [appEvents, reload]);
-  return [data, reload];
+  useEffect(() => {
+    reloads.add(reload);
+    return () => reloads.delete(reload);
+  }, [reload]);
+  return data;
 }
 
 /** The `permission` to notify, a way to `request` it, and whether reminders `mayBeDelayed`. */
@@ -19,14 +26,14 @@ export function useReminderPermission() {
   const { reminders } = useServices();
   const dispatch = useDispatch();
   const notify = useNotice();
-  const [permission, reload] = useSystemSetting(reminders.permission);
-  const [mayBeDelayed] = useSystemSetting(reminders.mayBeDelayed);
+  const permission = useSystemSetting(reminders.permission);
+  const mayBeDelayed = useSystemSetting(reminders.mayBeDelayed);
 
   const request = useCallback(async () => {
     await reminders.requestPermission().catch((error) => notify(error.message));
-    reload();
+    reloads.forEach((reload) => reload());
     // Both run again when the app is next opened.
     await Promise.allSettled([dispatch(refreshReminders()), dispatch(registerForPush())]);
-  }, [dispatch, notify, reload, reminders]);
+  }, [dispatch, notify, reminders]);
   return { permission, request, mayBeDelayed: permission === 'granted' && mayBeDelayed };
 }

@@ -46,10 +46,11 @@ export function SignedIn({ initialState }) {
 
   useEffect(
     () =>
-      reminders.onOpened(
-        () =>
-          navigation.isReady() && navigation.navigate('Tabs', { screen: 'Today' }, { pop: true }),
-      ),
+      reminders.onOpened((reminder) => {
+        if (!navigation.isReady()) return;
+        if (reminder?.opens) navigation.navigate('Start', reminder.opens, { pop: true });
+        else navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
+      }),
     [navigation, reminders],
   );
 

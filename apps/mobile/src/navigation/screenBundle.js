@@ -14,6 +14,7 @@ export { EmailScreen as Email } from '../screens/settings/EmailScreen';
 export { PaywallScreen as Paywall } from '../screens/settings/PaywallScreen';
 export { PrivacyScreen as Privacy } from '../screens/settings/PrivacyScreen';
 export { RecentlyDeletedScreen as RecentlyDeleted } from '../screens/settings/RecentlyDeletedScreen';
+export { RemindersScreen as Reminders } from '../screens/settings/RemindersScreen';
 export { SetAsideScreen as SetAside } from '../screens/settings/SetAsideScreen';
 export { SettingsScreen as Settings } from '../screens/settings/SettingsScreen';
 export { LinksScreen as Links } from '../screens/sharing/LinksScreen';
@@ -22,3 +23,4 @@ export { ShareRoutineScreen as ShareRoutine } from '../screens/sharing/ShareRout
 export { ProductDetailScreen as ProductDetail } from '../screens/shelf/ProductDetailScreen';
 export { ProductEditorScreen as ProductEditor } from '../screens/shelf/ProductEditorScreen';
 export { ShelfScreen as Shelf } from '../screens/shelf/ShelfScreen';
+export { StartScreen as Start } from '../screens/today/StartScreen';

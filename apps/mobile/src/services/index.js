@@ -7,12 +7,13 @@ import { clock } from './clock';
 import { API_URL } from './config';
 import { hourCycle } from './hourCycle';
 import { createLocalPushChannel } from './pushChannel';
-import { reminders } from './reminders';
+import { createReminders } from './reminders';
 import { forgetExport } from './saveFile';
 import { sessionToken } from './sessionToken';
 import { format1Storage, storage } from './storage';
 
 takeHourCycleFrom(hourCycle);
+const reminders = createReminders();
 
 /** All of the device and the network that the store uses. Tests pass their own. */
 export const services = {
@@ -26,7 +27,11 @@ export const services = {
   clock,
   /** `onForeground`, `onBackground`, `onConnectionChange`: each takes a listener and returns its stop. */
   appEvents,
-  /** `replace(planned, overdue)`, two lists of `{ at, timeZone, title, body }`; and permissions. */
+  /**
+   * `replace(planned, overdue)` takes two lists of `{ key, at, title, body }`, which
+   * store/reminders/wanted.js makes. Also `shown()`, `dismiss(key)`, `ringNow(reminder)`, `onOpened`,
+   * `onAnswer`, and permissions.
+   */
   reminders,
   /** Removes the last export, which the app holds on to while it is shared or saved. */
   forgetExport,

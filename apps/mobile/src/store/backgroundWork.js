@@ -1,10 +1,11 @@
 import debounce from 'lodash.debounce';
 import { refreshAccount, registerForPush } from './account.js';
 import { retryFailedWrite } from './device/keepOutbox.js';
-import { refreshReminders } from './reminders.js';
+import { refreshReminders } from './reminders/refresh.js';
+import { answerReminder } from './reminders/wakeUp.js';
 import { selectAccount, selectOutbox } from './selectors/account.js';
-import { selectNightEnds, selectPlanInput } from './selectors/plan.js';
-import { selectConfirmed, selectQueued } from './selectors/records.js';
+import { selectPlanInput } from './selectors/plan.js';
+import { selectConfirmed, selectLive, selectQueued } from './selectors/records.js';
 import { sendWaitingSignOuts } from './signOuts.js';
 import { readClock } from './slices/clock.js';
 import { syncNow } from './sync/syncNow.js';
@@ -50,13 +51,15 @@ const reminderInputs = (state) => [
   state.clock.timeZone,
   selectAccount(state),
   selectPlanInput(state),
-  selectNightEnds(state),
+  selectLive(state, 'preferences', {}),
+  state.timers,
   selectConfirmed(state, 'completion'),
   selectQueued(state, 'completion'),
+  selectQueued(state, 'addition'),
 ];
 
 /** Keeps the clock, the sync and the reminders going. Returns the function that stops them. */
-export function startBackgroundWork(store, { appEvents, pushChannel }) {
+export function startBackgroundWork(store, { appEvents, pushChannel, reminders }) {
   // Each of these runs again on the next occasion, so a failure needs no more than that.
   const attempt = (thunk) => store.dispatch(thunk).catch(() => {});
   const sync = syncLoop(store);
@@ -97,6 +100,7 @@ export function startBackgroundWork(store, { appEvents, pushChannel }) {
     appEvents.onConnectionChange(catchUp),
     appEvents.onBackground(finishUp),
     pushChannel.onMessage(catchUp),
+    reminders.onAnswer((answer) => attempt(answerReminder(answer))),
     () => clearInterval(ticker),
     sync.stop,
     syncSoon.cancel,

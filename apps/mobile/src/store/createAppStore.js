@@ -1,4 +1,6 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import memoize from 'lodash/memoize.js';
+import pLimit from 'p-limit';
 import { keepDrafts } from './device/keepDrafts.js';
 import { keepOutbox } from './device/keepOutbox.js';
 import { clock, readClock } from './slices/clock.js';
@@ -10,6 +12,7 @@ import { outbox } from './slices/outbox.js';
 import { reminderFailure } from './slices/reminderFailure.js';
 import { accountClosed, session } from './slices/session.js';
 import { sync } from './slices/sync.js';
+import { timers } from './slices/timers.js';
 
 const slices = combineSlices(
   clock,
@@ -21,6 +24,7 @@ const slices = combineSlices(
   reminderFailure,
   session,
   sync,
+  timers,
 );
 
 // Nothing of one person may stay in memory for the next.
@@ -35,7 +39,7 @@ const reducer = (state, action) =>
  * `{ services, account }`, where `account` is the signed-in person's storage and API client.
  */
 export function createAppStore(services) {
-  const context = { services, account: null };
+  const context = { services, account: null, reminderQueue: pLimit(1), answerQueue: pLimit(1) };
   const store = configureStore({
     reducer,
     devTools: false,
@@ -49,3 +53,6 @@ export function createAppStore(services) {
   store.dispatch(readClock());
   return store;
 }
+
+/** The screens and the work in the background share a store: two would overwrite each other's data. */
+export const storeOf = memoize(createAppStore);

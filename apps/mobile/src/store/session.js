@@ -75,8 +75,7 @@ const openAccount =
 
 const giveUpLoading = (error) => closeAccount(isDamage(error) ? 'damaged' : 'loadFailed');
 
-/** Loads what is on the device. If that fails, nothing is written, and it can be tried again. */
-export const startApp =
+const loadDevice =
   () =>
   async (dispatch, _, { services }) => {
     dispatch(closeAccount('loading'));
@@ -91,6 +90,13 @@ export const startApp =
       dispatch(giveUpLoading(error));
     }
   };
+
+/**
+ * Loads what is on the device. If that fails, nothing is written, and it can be tried again. The
+ * screens and a background task may both ask at once, and then share one load.
+ */
+export const startApp = () => (dispatch, _, context) =>
+  (context.starting ??= dispatch(loadDevice()).finally(() => (context.starting = null)));
 
 const signInApi = async (services) =>
   services.createApi({ deviceKey: await deviceKeyOf(services) });

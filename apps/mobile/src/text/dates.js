@@ -2,11 +2,6 @@ import { addDays, datesFrom, daysBetween } from '@selfcare/planner';
 import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
 
-export function slotAt(time, nightEnds) {
-  if (time < nightEnds || time >= '18:00') return 'evening';
-  return time < '12:00' ? 'morning' : 'afternoon';
-}
-
 const A_SUNDAY = '2023-01-01';
 
 /**

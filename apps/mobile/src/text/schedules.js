@@ -11,6 +11,7 @@ import { describeCycleTies } from './cycle.js';
 import { dateRange, dayAndMonth, relativeDate } from './dates.js';
 import { describePause } from './days.js';
 import { NEEDS_UPDATE, PHASE, SLOT } from './labels.js';
+import { describeOwnTimes, describeTimers } from './timers.js';
 import { capitalized, dotted, listed, lowerFirst, ordinal, plural, unbroken } from './words.js';
 
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
@@ -118,7 +119,8 @@ export const describeStep = (routine, step, today, steps = []) =>
   dotted(
     whoseSchedule(routine, step, steps),
     describeInsteadOf(step, steps),
-    SLOT[step.timeSlotOverride]?.label,
+    describeOwnTimes(step) || SLOT[step.timeSlotOverride]?.label,
+    describeTimers(step),
     describeBounds(step, today),
     describeCycleTies(step),
   );

@@ -144,7 +144,7 @@ test('a tap on a reminder opens Today, from wherever the app was', async () => {
   await tap('Back');
   await tap('Settings', 'tab');
   await tap(/Cycle/);
-  act(notifications.tap);
+  await act(() => notifications.tap());
   await settle();
   expect(control('Today', 'tab')).toBeSelected();
 });

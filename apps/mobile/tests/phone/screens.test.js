@@ -8,6 +8,8 @@ import { pick } from './support/picker';
 // The route, its heading, the link that leads there, and a button to tap after that.
 const SCREENS = [
   ['Today', 'Morning', 'today'],
+  ['Start', 'Apply', 'start/:routine/2027-03-01/morning'],
+  ['Start', 'Nothing to go through', 'start/gone/2027-13-01/never'],
   ['Calendar', 'Calendar', 'calendar/2027-02-14'],
   ['Routines', 'Routines', 'routines'],
   ['RoutineDetail', 'Skincare', 'routines/:routine'],
@@ -25,6 +27,7 @@ const SCREENS = [
   ['ProductEditor', 'Edit product', 'edit/product/:product'],
   ['Settings', 'Settings', 'settings'],
   ['Cycle', 'Cycle', 'settings/cycle'],
+  ['Reminders', 'Reminders', 'settings/reminders'],
   ['Links', 'Shared links', 'settings/links'],
   ['Email', 'Your email', 'settings/email'],
   ['NewPassword', 'Change password', 'settings/password'],

@@ -2,7 +2,7 @@
 import { jest } from '@jest/globals';
 import { isDraftValid } from '../../src/forms/routineForm.js';
 import { collectExport } from '../../src/store/exportData.js';
-import { refreshReminders } from '../../src/store/reminders.js';
+import { refreshReminders } from '../../src/store/reminders/refresh.js';
 import { selectQueued, selectWholeRoutine } from '../../src/store/selectors/records.js';
 import { selectNeedsUpdate } from '../../src/store/selectors/plan.js';
 import { describeStep } from '../../src/text/schedules.js';

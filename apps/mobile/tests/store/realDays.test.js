@@ -10,7 +10,7 @@ import {
   restStep,
 } from '../../src/store/edits/moves.js';
 import { setPauses } from '../../src/store/edits/pauses.js';
-import { refreshReminders } from '../../src/store/reminders.js';
+import { refreshReminders } from '../../src/store/reminders/refresh.js';
 import { selectIsDone, selectTimesDone } from '../../src/store/selectors/checks.js';
 import { selectClockSettings, selectPlanInput } from '../../src/store/selectors/plan.js';
 import { selectAllOf, selectWholeRoutine } from '../../src/store/selectors/records.js';

@@ -1,5 +1,6 @@
 import { changeCycleSettings, logPeriod } from '../../src/store/edits/cycle.js';
-import { refreshReminders } from '../../src/store/reminders.js';
+import { setPreferences } from '../../src/store/edits/preferences.js';
+import { refreshReminders } from '../../src/store/reminders/refresh.js';
 import { selectAccess, selectIsLocked } from '../../src/store/selectors/account.js';
 import { signOut, startApp } from '../../src/store/session.js';
 import { aloneDevice } from './support/aloneDevice.js';
@@ -11,6 +12,8 @@ let device;
 const refresh = () => device.dispatch(refreshReminders()).then(() => device.reminders);
 const times = async () =>
   (await refresh()).map(({ at }) => new Date(at).toISOString().slice(5, 16));
+
+const show = (reminderNames) => device.dispatch(setPreferences({ reminderNames }));
 
 beforeEach(async () => (device = await aloneDevice()));
 
@@ -56,6 +59,7 @@ test('R6: the last of 60 says to open the app', async () => {
 test.each([{ category: 'medications' }, { category: 'supplements' }, { cyclePhases: ['luteal'] }])(
   'R7: the lock screen names nothing of a routine with %j',
   async (fields) => {
+    show('routines');
     addRoutine(device, ['Sertraline 50 mg'], { ...AT_NINE, name: 'Sertraline', ...fields });
     addRoutine(device, ['Cleanse'], AT_NINE);
     const [{ title, body }] = await refresh();
@@ -66,13 +70,31 @@ test.each([{ category: 'medications' }, { category: 'supplements' }, { cyclePhas
 test.each([{ cyclePhases: ['luteal'] }, { cycleDays: { first: 14, last: 25 } }])(
   'one step with %j keeps the name off the lock screen on every day',
   async (ties) => {
+    show('steps');
     device.dispatch(changeCycleSettings({ enabled: true }));
     device.dispatch(logPeriod('2027-03-01'));
     addRoutine(device, ['Cleanse', { title: 'Spot gel', ...ties }], AT_NINE);
-    const bodies = (await refresh()).slice(0, 28).map(({ body }) => body);
-    expect(new Set(bodies)).toEqual(new Set(['Open Today to see what is planned.']));
+    const bodies = (await refresh()).map(({ body }) => body.split('.')[0]);
+    expect(new Set(bodies)).toEqual(new Set(['Open Today to see what is planned']));
   },
 );
+
+test('a notification carries no name at all, until the person chooses to see steps', async () => {
+  addRoutine(device, ['Levothyroxine 75'], { ...AT_NINE, name: 'Levothyroxine 75' });
+  addRoutine(device, ['Cleanse', 'Cream'], { ...AT_NINE, reminderTime: '22:00' });
+  expect(JSON.stringify(await refresh())).not.toMatch(/Levo|Skincare|Cleanse/i);
+  show('steps');
+  expect((await refresh()).slice(0, 2).map(({ body }) => body)).toEqual([
+    'Levothyroxine 75.',
+    'Skincare: Cleanse, Cream.',
+  ]);
+});
+
+test('the last reminder before access ends asks to open the app', async () => {
+  addRoutine(device, ['A'], AT_NINE);
+  const asksToOpen = (await refresh()).map(({ body }) => body.includes('Open the app'));
+  expect(asksToOpen).toEqual([...Array(13).fill(false), true]);
+});
 
 test('reminders follow the time zone', async () => {
   addRoutine(device, ['A'], AT_NINE);

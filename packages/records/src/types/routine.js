@@ -11,6 +11,7 @@ import {
   optional,
   requiredText,
   schedule,
+  timeOfDay,
   unless,
   uuid,
   wholeNumber,
@@ -39,12 +40,7 @@ export const routine = {
     defaultSchedule: schedule,
     isActive: flag('isActive'),
     reminderEnabled: flag('reminderEnabled'),
-    reminderTime: optional({
-      title: 'Reminder time',
-      description: 'a time from 00:00 to 23:59',
-      type: 'string',
-      pattern: '^([01]\\d|2[0-3]):[0-5]\\d$',
-    }),
+    reminderTime: optional(timeOfDay('Reminder time')),
     ...cycleTies,
     // Its place among the routines, once the person has put them in order. It holds on every day.
     position: optional(wholeNumber('position', RANGES.position)),

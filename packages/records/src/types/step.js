@@ -10,6 +10,7 @@ import {
   requiredText,
   schedule,
   text,
+  timeOfDay,
   uuid,
   wholeNumber,
 } from '../fields.js';
@@ -27,7 +28,11 @@ const shared = [
   'cycleDays',
   'startDate',
   'endDate',
+  'reminderTime',
+  'waitSeconds',
+  'durationSeconds',
 ];
+const copied = ['reminderEnabled'];
 
 export const step = {
   title: 'Step',
@@ -39,6 +44,11 @@ export const step = {
     note: optional(text('Note', LIMITS.stepNote)),
     scheduleOverride: optional(schedule),
     timeSlotOverride: optional(choice('Time of day', TIME_SLOTS)),
+    // A step with a time of its own rings then or not at all: the routine's reminder leaves it out.
+    reminderTime: optional(timeOfDay('Time')),
+    reminderEnabled: flag('reminderEnabled'),
+    waitSeconds: optional(wholeNumber('Wait', RANGES.timerSeconds)),
+    durationSeconds: optional(wholeNumber('Duration', RANGES.timerSeconds)),
     takesTurns: flag('takesTurns'),
     // While it takes turns: its own schedule from before, which it can go back to.
     scheduleBeforeTurn: optional(schedule),
@@ -55,8 +65,9 @@ export const step = {
   required: ['position', 'title'],
   problems: (record) => [...boundsProblems(record), ...cycleTiesProblems(record)],
   together: [Object.keys(bounds)],
-  history: [...shared, 'insteadOf', 'deletedAt'],
+  history: [...shared, ...copied, 'insteadOf', 'deletedAt'],
   owners: ({ routineId }) => ({ routine: routineId }),
   tombstone: ['id', 'routineId'],
   shared,
+  copied,
 };

@@ -1,7 +1,6 @@
-import { reminderTimeOf } from '@selfcare/planner';
 import { useSelector } from 'react-redux';
 import { useReminderPermission } from '../../hooks/useReminderPermission';
-import { selectRoutines } from '../../store/selectors/records';
+import { selectHasReminders } from '../../store/selectors/plan';
 import { ListRow } from '../common/ListRow';
 import { ReminderObstacle } from './ReminderObstacle';
 
@@ -10,9 +9,6 @@ const PERMISSION = {
   denied: 'Not allowed',
   undetermined: 'Tap to allow reminders',
 };
-
-const selectHasReminders = (state) =>
-  selectRoutines(state).some((routine) => routine.isActive && reminderTimeOf(routine));
 
 export function NotificationsRow() {
   const { permission, request, mayBeDelayed } = useReminderPermission();

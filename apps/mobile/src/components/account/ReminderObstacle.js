@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../../hooks/useServices';
 import { useTask } from '../../hooks/useTask';
-import { refreshReminders } from '../../store/reminders';
+import { refreshReminders } from '../../store/reminders/refresh';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Card';
 import { ErrorText } from '../common/Field';

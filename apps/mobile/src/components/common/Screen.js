@@ -12,7 +12,7 @@ import { Text } from './Text';
 const LONGEST_FIXED_TITLE = 24;
 
 /** A screen above the tabs: a back chevron, a centred title, and a `footer` that stays in view. */
-export function Screen({ title, footer, failedSaves = 0, children }) {
+export function Screen({ title, footer, closes, failedSaves = 0, children }) {
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const { form, scroller, content, ...listeners } = useFormScroll(failedSaves);
@@ -20,10 +20,10 @@ export function Screen({ title, footer, failedSaves = 0, children }) {
   const header = (
     <Row gap="none" style={[pageStyles.column, styles.header]}>
       <IconButton
-        icon="chevron-back"
+        icon={closes ? 'close' : 'chevron-back'}
         scale="lg"
         tone="text"
-        label="Back"
+        label={closes ? 'Close' : 'Back'}
         onPress={navigation.goBack}
       />
       <Text variant="title" level={1} centered style={styles.title}>

@@ -4,13 +4,14 @@ import maxBy from 'lodash/maxBy';
 import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { size, space } from '../../../styles';
+import { size, space, textWidth } from '../../../styles';
 import { useUndoableEdit } from '../../hooks/useEdit';
 import { lightTap } from '../../services/haptics';
 import { checkAll } from '../../store/edits/completions';
 import { selectIsLocked } from '../../store/selectors/account';
 import { selectOpenEntries, selectTimesDone } from '../../store/selectors/checks';
-import { selectClockSettings, selectToday } from '../../store/selectors/plan';
+import { selectClockSettings, selectToday, selectTonight } from '../../store/selectors/plan';
+import { hasTimer } from '../../store/selectors/timers';
 import { timeOfDay, weekdayAndDate } from '../../text/dates';
 import { describeTimes } from '../../text/days';
 import { PHASE } from '../../text/labels';
@@ -20,6 +21,7 @@ import { CategoryDisc } from '../common/CategoryDisc';
 import { ListRow } from '../common/ListRow';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
+import { StartButton } from './StartButton';
 import { StepRow } from './StepRow';
 
 const useIsFinished = (entries, date) =>
@@ -77,18 +79,26 @@ function Unfolded({ entries, slot, date, phase, onOpen }) {
   const time = !isLocked && slot === routine.timeSlot && reminderTimeOf(routine);
   const context = date === today ? routine.name : `${routine.name}, ${weekdayAndDate(date, today)}`;
   const isFuture = date > today;
+  const isCurrent = useSelector((state) => date >= selectTonight(state)) && !isFuture;
+  // Steps at different times, such as two doses, are not done in one go.
+  const isOneSitting = new Set(entries.flatMap(({ step }) => step.reminderTime ?? [])).size < 2;
+  const hasSeveral = entries.length > 1 && isOneSitting;
+  const canStart = isCurrent && (hasSeveral || entries.some(({ step }) => hasTimer(step)));
   return (
     <Card flush style={styles.card}>
-      <Row style={styles.header}>
+      <Row gap="none" wrap style={styles.header}>
         <CategoryDisc category={routine.category} small />
-        <Row gap="xs" wrap grow style={styles.facts}>
+        <Row gap="xs" wrap style={styles.facts}>
           <Text variant="label" tone="muted" level={3} style={styles.name}>
             {routine.name}
           </Text>
           {routine.cyclePhases?.includes(phase) && <Badge label={PHASE[phase].label} />}
           {time && <Badge label={timeOfDay(time)} />}
         </Row>
-        {entries.length > 1 && !isFuture && <CheckAll {...{ entries, date, context }} />}
+        <Row gap="none" style={styles.actions}>
+          {hasSeveral && !isFuture && <CheckAll {...{ entries, date, context }} />}
+          {canStart && <StartButton routineId={routine.id} {...{ date, slot, context }} />}
+        </Row>
       </Row>
       {entries.map((entry) => (
         <StepRow key={entry.stepId} {...{ entry, date, context, isFuture, onOpen }} />
@@ -107,10 +117,18 @@ const styles = StyleSheet.create({
   card: { paddingBottom: space.md },
   header: {
     minHeight: size.control,
+    alignContent: 'center',
     paddingLeft: space.lg,
     paddingRight: space.sm,
     paddingTop: space.xs,
   },
-  facts: { paddingVertical: space.xs, paddingRight: space.xs },
+  facts: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: textWidth(size.word),
+    padding: space.xs,
+    paddingLeft: space.md,
+  },
+  actions: { marginLeft: 'auto' },
   name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -11,6 +11,8 @@ import { selectLastDoneBefore, selectTimesDone } from '../../store/selectors/che
 import { selectClockSettings, selectTonight } from '../../store/selectors/plan';
 import { selectProductLine } from '../../store/selectors/productNames';
 import { selectRecord } from '../../store/selectors/records';
+import { hasTimer } from '../../store/selectors/timers';
+import { timeOfDay } from '../../text/dates';
 import {
   describeArrivals,
   describeLastDone,
@@ -18,6 +20,7 @@ import {
   describeTimes,
   WHEN_YOU_CAN,
 } from '../../text/days';
+import { describeTimers, titleWithTime } from '../../text/timers';
 import { dotted } from '../../text/words';
 import { IconButton } from '../common/Button';
 import { Gradient } from '../common/Gradient';
@@ -26,6 +29,7 @@ import { Row } from '../common/Stack';
 import { Tappable } from '../common/Tappable';
 import { Hint, Text } from '../common/Text';
 import { StepMenu } from './StepMenu';
+import { TimerLine } from './TimerLine';
 
 /** The line under a step's title. For a plain daily step, it has only its products. */
 function selectDetails(state, { entry, date }) {
@@ -37,14 +41,18 @@ function selectDetails(state, { entry, date }) {
   const isAhead = times.length === 0 && date >= selectTonight(state) && date <= today;
   const lastDate = isAhead && !isPlain && selectLastDoneBefore(state, { stepId, date });
   const replaced = step.insteadOf && selectRecord(state, 'step', { id: step.insteadOf })?.title;
+  const doneAt =
+    (!isPlain || isMedicine(routine) || times.length > 1) &&
+    describeTimes(times, selectClockSettings(state));
   return dotted(
+    step.reminderTime && `At ${timeOfDay(step.reminderTime)}`,
     selectProductLine(state, productIds),
+    times.length === 0 && describeTimers(step),
     replaced && `Instead of ${replaced}`,
     arrivals && describeArrivals(arrivals, today),
     isWaiting && isAhead && WHEN_YOU_CAN,
     lastDate && describeLastDone({ date: lastDate }, today),
-    (!isPlain || isMedicine(routine) || times.length > 1) &&
-      describeTimes(times, selectClockSettings(state)),
+    step.reminderTime && doneAt ? `Done at ${doneAt}` : doneAt,
   );
 }
 
@@ -86,6 +94,7 @@ function Checkbox({ label, stepAndDay, timesDone, isFuture }) {
 export function StepRow({ entry, date, context, isFuture, onOpen }) {
   const { step, stepId, routineId, left } = entry;
   const { title = 'Removed step', note } = step;
+  const titleAndTime = titleWithTime({ ...step, title });
   const styles = useStyles();
   const colors = useColors();
   const [showsNote, setShowsNote] = useState(false);
@@ -103,7 +112,7 @@ export function StepRow({ entry, date, context, isFuture, onOpen }) {
           </View>
         ) : (
           <Checkbox
-            label={`${title}, ${context}`}
+            label={`${titleAndTime}, ${context}`}
             stepAndDay={{ stepId, routineId, date }}
             {...{ timesDone, isFuture }}
           />
@@ -113,6 +122,7 @@ export function StepRow({ entry, date, context, isFuture, onOpen }) {
             {title}
           </Text>
           {details ? <Hint>{details}</Hint> : null}
+          {hasTimer(step) && <TimerLine {...{ entry, date }} />}
         </Tappable>
         {note ? (
           <IconButton
@@ -124,7 +134,11 @@ export function StepRow({ entry, date, context, isFuture, onOpen }) {
           />
         ) : null}
         {openMenu && (
-          <IconButton icon="ellipsis-horizontal" label={`More for ${title}`} onPress={openMenu} />
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={`More for ${titleAndTime}`}
+            onPress={openMenu}
+          />
         )}
       </Row>
       {showsNote && <Hint style={styles.note}>{note}</Hint>}

@@ -31,7 +31,7 @@ export function InsteadOfCard({ routine, steps, step, onChange }) {
   const replaced = steps.find(({ id }) => id === step.insteadOf);
   const others = uniqBy(steps, identityOf)
     .map((other) => (replaced && identityOf(other) === identityOf(replaced) ? replaced : other))
-    .filter((other) => other === replaced || canReplace(step, other, steps));
+    .filter((other) => other === replaced || (!other.times && canReplace(step, other, steps)));
   if (others.length === 0) return null;
   return (
     <FoldedCard

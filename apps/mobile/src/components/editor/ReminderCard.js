@@ -1,18 +1,29 @@
 import { effectiveSlot } from '@selfcare/planner';
+import { useDispatch } from 'react-redux';
+import { canHaveTimes, timesOf } from '../../forms/stepTimes';
 import { DEFAULT_REMINDER_TIME } from '../../forms/suggestions';
 import { useReminderPermission } from '../../hooks/useReminderPermission';
-import { useServices } from '../../hooks/useServices';
-import { ReminderObstacle } from '../account/ReminderObstacle';
-import { Button } from '../common/Button';
+import { changeDraftStep, setSeveralTimes } from '../../store/edits/changeDraft';
 import { Card } from '../common/Card';
 import { DateField } from '../common/DateField';
 import { SwitchRow } from '../common/Switch';
 import { Hint } from '../common/Text';
+import { ReminderSetUp } from './ReminderSetUp';
+import { TimesFields } from './TimesFields';
 
-export function ReminderCard({ routine, steps, error, onChange }) {
-  const { reminders } = useServices();
-  const { permission, request, mayBeDelayed } = useReminderPermission();
-  const hasOtherSlots = steps.some((step) => effectiveSlot(routine, step) !== routine.timeSlot);
+function hintFor(routine, steps, covered) {
+  if (steps.length === 0) return 'With no steps, the routine’s name becomes its one step.';
+  if (covered.length < steps.length) return 'It leaves out the steps that have their own time.';
+  return (
+    covered.some((step) => effectiveSlot(routine, step) !== routine.timeSlot) &&
+    'It rings once a day. For a step at another time of day to ring too, give it its own time.'
+  );
+}
+
+function RoutineReminder({ routine, steps, error, onChange }) {
+  const { request } = useReminderPermission();
+  const covered = steps.filter((step) => timesOf(step).length === 0);
+  const hint = hintFor(routine, steps, covered);
 
   function toggle(reminderEnabled) {
     // A half-typed time must not stay behind, out of sight.
@@ -22,7 +33,7 @@ export function ReminderCard({ routine, steps, error, onChange }) {
   }
 
   return (
-    <Card>
+    <>
       <SwitchRow
         label="Reminder"
         description="On days when a step is due"
@@ -34,25 +45,49 @@ export function ReminderCard({ routine, steps, error, onChange }) {
           <DateField
             mode="time"
             label="Reminder time"
-            hint={
-              reminders.ringOnlyWhileOpen &&
-              'In a browser, reminders ring only while this app is open.'
-            }
             value={routine.reminderTime}
             error={error}
             onChange={(reminderTime) => onChange({ reminderTime })}
           />
-          {hasOtherSlots && (
-            <Hint>
-              It rings once a day. For steps at another time of day to ring too, give them a routine
-              of their own.
-            </Hint>
-          )}
-          <ReminderObstacle permission={permission} mayBeDelayed={mayBeDelayed} />
-          {permission === 'undetermined' && (
-            <Button label="Allow notifications" tone="outline" onPress={request} />
-          )}
+          {hint && <Hint>{hint}</Hint>}
+          <ReminderSetUp routine={routine} steps={steps} about={covered} />
         </>
+      )}
+    </>
+  );
+}
+
+/** A routine's reminder or, for a routine that is one step, that step's times. */
+export function ReminderCard({ routine, steps, error, onChange }) {
+  const dispatch = useDispatch();
+  const { request } = useReminderPermission();
+  const isOneStep = steps.length <= 1 && steps.every(canHaveTimes);
+  const timed = isOneStep && steps.find((step) => timesOf(step).length > 0);
+
+  function toggleSeveral(isOn) {
+    dispatch(setSeveralTimes(isOn));
+    if (isOn) request();
+  }
+
+  return (
+    <Card>
+      {(!timed || routine.reminderEnabled) && (
+        <RoutineReminder {...{ routine, steps, error, onChange }} />
+      )}
+      {isOneStep && (
+        <SwitchRow
+          label="Several times a day"
+          description="Each time has its own check and reminder"
+          value={Boolean(timed) && timesOf(timed).length > 1}
+          onChange={toggleSeveral}
+        />
+      )}
+      {timed && (
+        <TimesFields
+          {...{ routine, steps }}
+          step={timed}
+          onChange={(fields) => dispatch(changeDraftStep(timed.id, fields))}
+        />
       )}
     </Card>
   );

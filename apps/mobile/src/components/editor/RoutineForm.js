@@ -10,6 +10,7 @@ import {
   firstDayFor,
   isDraftValid,
   routineErrors,
+  stepsToSave,
   tidyDraft,
   withStart,
   withTypedSteps,
@@ -80,7 +81,8 @@ export function RoutineForm({ draft }) {
 
   function save() {
     const allSteps = addSteps(entry);
-    const edited = allSteps && tidyDraft({ ...draft, steps: allSteps });
+    const edited =
+      allSteps && tidyDraft({ ...draft, steps: stepsToSave(routine, allSteps, newId) });
     if (!edited || !isDraftValid(edited)) return setFailedSaves(failedSaves + 1);
     withRhythm(edited, (rhythm) => {
       if (isDeleted && !edit(restoreRoutine(routine.id))) return;

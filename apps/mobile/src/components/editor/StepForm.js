@@ -7,11 +7,8 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { changeDraftStep } from '../../store/edits/changeDraft';
 import { selectToday } from '../../store/selectors/plan';
 import { draftChanged } from '../../store/slices/draft';
-import { SLOT, SLOT_OPTIONS } from '../../text/labels';
 import { Button } from '../common/Button';
 import { Card, SectionTitle } from '../common/Card';
-import { Choice } from '../common/Chips';
-import { FoldedCard } from '../common/ListRow';
 import { Screen } from '../common/Screen';
 import { TextField } from '../common/TextField';
 import { BoundsCard } from '../schedule/BoundsCard';
@@ -19,8 +16,8 @@ import { CycleCard } from './CycleCard';
 import { InsteadOfCard } from './InsteadOfCard';
 import { ProductsCard } from './ProductsCard';
 import { StepScheduleCard } from './StepScheduleCard';
-
-const SLOTS = [{ value: null, label: 'Same as routine' }, ...SLOT_OPTIONS];
+import { StepTimeCard } from './StepTimeCard';
+import { StepTimersCard } from './StepTimersCard';
 
 /** Edits one step of the draft. Each change goes into the draft at once. */
 export function StepForm({ draft, step }) {
@@ -82,18 +79,8 @@ export function StepForm({ draft, step }) {
         step={step}
         onChange={(insteadOf) => change({ insteadOf })}
       />
-      <FoldedCard
-        title="Time of day"
-        summary={SLOT[step.timeSlotOverride]?.label ?? `Same as routine: ${routine.timeSlot}`}
-      >
-        <Choice
-          label="Time of day"
-          layout="pairs"
-          options={SLOTS}
-          value={step.timeSlotOverride ?? null}
-          onChange={(timeSlotOverride) => change({ timeSlotOverride })}
-        />
-      </FoldedCard>
+      <StepTimeCard {...{ routine, steps, step }} error={errors.reminderTime} onChange={change} />
+      <StepTimersCard step={step} errors={errors} onChange={change} />
       <CycleCard routine={routine} step={step} errors={errors} onChange={change} />
       <ProductsCard
         query={productQuery}

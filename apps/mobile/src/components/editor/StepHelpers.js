@@ -8,10 +8,10 @@ import { ListRow } from '../common/ListRow';
 export function StepHelpers({ steps }) {
   const navigation = useNavigation();
   const hasTurn = steps.some(isInTurn);
-  const canTurn = hasTurn || steps.filter(({ rampId }) => !rampId).length > 1;
+  const canTurn = hasTurn || steps.filter(({ rampId, times }) => !rampId && !times).length > 1;
   const forRamps = stepsForRamps(steps);
   const only = forRamps.length === 1 ? forRamps[0] : undefined;
-  if (steps.length === 0) return null;
+  if (!canTurn && forRamps.length === 0) return null;
   return (
     <Card flush>
       {canTurn && (

@@ -128,7 +128,7 @@ export function TurnForm({ draft }) {
             multiple
             layout="natural"
             options={steps
-              .filter(({ rampId }) => !rampId)
+              .filter(({ rampId, times }) => !rampId && !times)
               .map((step) => ({ value: step.id, label: titleOf(step) }))}
             value={memberIds}
             onChange={(ids) => setParts(withMembers(turn, ids).parts)}

@@ -5,7 +5,7 @@ import { timeOfDay } from '../../text/dates';
 import { dotted } from '../../text/words';
 import { Hint } from '../common/Text';
 
-/** When a routine's reminder rings, and what keeps it from ringing. */
+/** When a routine's reminder rings or, with no `time`, that its steps have their own; and what keeps it from ringing. */
 export function ReminderLine({ time }) {
   const isLocked = useSelector(selectIsLocked);
   const failure = useSelector((state) => state.reminderFailure);
@@ -15,5 +15,9 @@ export function ReminderLine({ time }) {
     (permission !== 'granted' && 'Not allowed on this device') ||
     (failure && 'May not ring: see Settings') ||
     (mayBeDelayed && 'May be delayed: see Settings');
-  return <Hint>{dotted(`Reminder at ${timeOfDay(time)}`, obstacle)}</Hint>;
+  return (
+    <Hint>
+      {dotted(time ? `Reminder at ${timeOfDay(time)}` : 'Reminders at its steps’ times', obstacle)}
+    </Hint>
+  );
 }

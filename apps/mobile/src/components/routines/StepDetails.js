@@ -19,6 +19,7 @@ import { selectPlanInput, selectToday } from '../../store/selectors/plan';
 import { selectProductLine } from '../../store/selectors/productNames';
 import { relativeDate } from '../../text/dates';
 import { describeNextDate, describeRun, describeStep } from '../../text/schedules';
+import { titleWithTime } from '../../text/timers';
 import { dotted } from '../../text/words';
 import { IconButton } from '../common/Button';
 import { Card } from '../common/Card';
@@ -96,7 +97,7 @@ function StepDetail({ routine, step, steps, lastDone }) {
       </Stack>
       <IconButton
         icon="ellipsis-horizontal"
-        label={`More for ${step.title}`}
+        label={`More for ${titleWithTime(step)}`}
         onPress={() => setHasMenu(true)}
       />
       {hasMenu && (

@@ -17,6 +17,7 @@ import { usePlannedDays } from '../../hooks/usePlannedDays';
 import { selectIsDone } from '../../store/selectors/checks';
 import { selectToday } from '../../store/selectors/plan';
 import { dateRange, dayOfMonth, shortWeekday, weekdayAndDate } from '../../text/dates';
+import { titleWithTime } from '../../text/timers';
 import { listed } from '../../text/words';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -31,7 +32,8 @@ const FITTED = fitting('caption', 3);
 /** A row for each title that these days have, in the order of the steps. Those ahead also get their empty rows. */
 function rowsOf(steps, days, isPast) {
   const rows = new Map();
-  function rowOf({ id, title, position }) {
+  function rowOf({ id, position, ...step }) {
+    const title = titleWithTime(step);
     const key = `${id}/${title}`;
     if (!rows.has(key)) rows.set(key, { key, id, title, position, dates: [] });
     return rows.get(key);

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { reminderTimeOf } from '@selfcare/planner';
 import { DAY_MS } from '@selfcare/records';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectAccess, selectAccount } from '../../store/selectors/account';
-import { selectRoutines } from '../../store/selectors/records';
+import { selectHasReminders } from '../../store/selectors/plan';
 import { offerEnded } from '../../store/slices/session';
 import { describeAccess } from '../../text/access';
 import { Button, IconButton } from '../common/Button';
@@ -17,10 +16,7 @@ const WARNING_DAYS = 3;
 function selectAccessLine(state) {
   const access = selectAccess(state);
   if (access.status === 'expired') {
-    const hasReminders = selectRoutines(state).some(
-      (each) => each.isActive && reminderTimeOf(each),
-    );
-    return hasReminders && 'Your reminders have stopped, since they need Premium.';
+    return selectHasReminders(state) && 'Your reminders have stopped, since they need Premium.';
   }
   const isEnding = access.status === 'trial' && access.endsAt - access.now <= WARNING_DAYS * DAY_MS;
   return (

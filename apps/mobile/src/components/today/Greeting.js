@@ -1,7 +1,8 @@
+import { slotAt } from '@selfcare/planner';
 import { useSelector } from 'react-redux';
 import { selectAccount } from '../../store/selectors/account';
 import { selectNightEnds, selectToday } from '../../store/selectors/plan';
-import { fullDate, slotAt } from '../../text/dates';
+import { fullDate } from '../../text/dates';
 import { Row, Stack } from '../common/Stack';
 import { Text } from '../common/Text';
 

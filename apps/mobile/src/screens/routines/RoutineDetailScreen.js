@@ -31,7 +31,7 @@ export function RoutineDetailScreen({ navigation, route }) {
       <Card>
         <Row>
           <RoutineFacts routine={routine} steps={steps}>
-            {reminderTime && <ReminderLine time={reminderTime} />}
+            {(reminderTime || steps.some(reminderTimeOf)) && <ReminderLine time={reminderTime} />}
             <RoutineStatus routine={routine} steps={steps} />
           </RoutineFacts>
           <Switch

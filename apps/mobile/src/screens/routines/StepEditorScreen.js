@@ -7,7 +7,11 @@ import { useSharedDraft } from '../../hooks/useDraft';
 export function StepEditorScreen({ navigation, route }) {
   const { stepId } = route.params;
   const draft = useSharedDraft();
-  const current = draft?.steps.find(({ id }) => id === stepId);
+  // The address can name any time of a step that has several.
+  const [id] = useState(
+    () => draft?.steps.find(({ times }) => times?.some((time) => time.id === stepId))?.id ?? stepId,
+  );
+  const current = draft?.steps.find((each) => each.id === id);
   // A removed step stays on its screen while that slides away.
   const [opened] = useState(current);
   const step = current ?? opened;

@@ -73,6 +73,13 @@ export function SettingsScreen({ navigation }) {
             <Divider />
             <NotificationsRow />
             <Divider />
+            <ListRow
+              icon="alarm-outline"
+              title="Reminders"
+              description="What rings next, and what it shows"
+              onPress={() => navigation.navigate('Reminders')}
+            />
+            <Divider />
             <NightRow />
             <Divider />
             <ListRow

@@ -20,7 +20,7 @@ export function ShareRoutineScreen({ route }) {
           <Message
             icon="link-outline"
             title="Share it as a link"
-            text="Anyone with the link sees your display name and the routine as it is now: its steps, notes, schedules, and any phases or cycle days. Products, reminders, check-offs and cycle dates stay private."
+            text="Anyone with the link sees your display name and the routine as it is now: its steps, notes, schedules, times, waits, and any phases or cycle days. Products, reminders, check-offs and cycle dates stay private."
           >
             <Button
               label={links.length > 0 ? 'Create another link' : 'Create link'}

@@ -6,6 +6,8 @@ import { isDamage, readValue, rowOf, startingWith, storedChange, valueIn } from 
 export const CHECKPOINT = 'checkpoint';
 export const DRAFTS = 'drafts';
 export const DELETED_ELSEWHERE = 'deletedElsewhere';
+export const REMINDER_TIMES = 'reminderTimes';
+export const TIMERS = 'timers';
 export const RECORDS = 'record/';
 export const OUTBOX = 'outbox/';
 

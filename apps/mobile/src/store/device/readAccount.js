@@ -6,7 +6,8 @@ import { confirmed, recordsLoaded } from '../slices/confirmed.js';
 import { leftDraftsLoaded } from '../slices/leftDrafts.js';
 import { outboxLoaded } from '../slices/outbox.js';
 import { checkpointReached, deletedElsewhereChanged } from '../slices/sync.js';
-import { CHECKPOINT, DELETED_ELSEWHERE, DRAFTS, openAccountDisk } from './accountDisk.js';
+import { timersChanged } from '../slices/timers.js';
+import { CHECKPOINT, DELETED_ELSEWHERE, DRAFTS, openAccountDisk, TIMERS } from './accountDisk.js';
 import { readForDays, readLookBack, recentDays } from './loadDays.js';
 
 const readTypes = async (disk, types) =>
@@ -35,14 +36,16 @@ export const readAccount =
     const range = recentDays(today);
     // The outbox first: what leaves it meanwhile, in a tab that is being replaced, is in the rest.
     const [outbox, checkpoint] = await Promise.all([disk.outbox.load(), fileNewTypes(disk)]);
-    const [drafts = {}, deletedElsewhere, current, ofCycle, recent] = await Promise.all([
-      disk.readValue(DRAFTS),
-      disk.readValue(DELETED_ELSEWHERE),
-      readTypes(disk, CURRENT_TYPES),
-      // These are few, and say since when the cycle has been paused.
-      disk.readStarting(CYCLE_EDITS_PREFIX),
-      readForDays(disk, { outbox, confirmed: confirmed.getInitialState() }, range),
-    ]);
+    const [drafts = {}, timers = {}, deletedElsewhere, current, ofCycle, recent] =
+      await Promise.all([
+        disk.readValue(DRAFTS),
+        disk.readValue(TIMERS),
+        disk.readValue(DELETED_ELSEWHERE),
+        readTypes(disk, CURRENT_TYPES),
+        // These are few, and say since when the cycle has been paused.
+        disk.readStarting(CYCLE_EDITS_PREFIX),
+        readForDays(disk, { outbox, confirmed: confirmed.getInitialState() }, range),
+      ]);
     const loaded = recordsLoaded({ changes: [...current, ...ofCycle, ...recent], range });
     const state = { outbox, confirmed: confirmed.reducer(undefined, loaded) };
     const actions = [
@@ -52,6 +55,7 @@ export const readAccount =
       loaded,
       recordsLoaded(await readLookBack(disk, state, range, today)),
       leftDraftsLoaded(drafts),
+      timersChanged(timers),
     ];
     return { disk, actions };
   };

@@ -1,5 +1,14 @@
 import difference from 'lodash/difference.js';
+import { withTypedSteps } from '../../forms/routineForm.js';
+import {
+  fieldsForTimes,
+  stepFromName,
+  stepsFollowingName,
+  threeTimesFor,
+} from '../../forms/stepTimes.js';
 import { withSuggestedFields, withSuggestedStays } from '../../forms/suggestions.js';
+import { isTimeOfDay } from '../../forms/timesDone.js';
+import { selectNightEnds } from '../selectors/plan.js';
 import { draftChanged } from '../slices/draft.js';
 
 /** Changes the open draft. `touched` names the fields that the person set, which the others follow. */
@@ -8,7 +17,11 @@ export const changeDraft =
   (dispatch, getState) => {
     const { draft } = getState();
     const changed = { ...draft, ...changes, untouched: difference(draft.untouched, touched) };
-    const suggested = { ...changed, routine: withSuggestedFields(changed) };
+    const suggested = {
+      ...changed,
+      routine: withSuggestedFields(changed),
+      steps: stepsFollowingName(draft.routine, changed),
+    };
     dispatch(draftChanged({ ...suggested, ...withSuggestedStays(draft, suggested) }));
   };
 
@@ -23,3 +36,26 @@ export const changeDraftStep = (id, fields) => (dispatch, getState) =>
       steps: getState().draft.steps.map((step) => (step.id === id ? { ...step, ...fields } : step)),
     }),
   );
+
+/** For a routine of one step at most. With none yet, what is typed in "Add a step" or its name is it. */
+export const setSeveralTimes =
+  (isOn) =>
+  (dispatch, getState, { services: { newId } }) => {
+    const { routine, steps, entry = '' } = getState().draft;
+    const typed = steps.length === 0 && withTypedSteps([], entry, newId).steps;
+    const [step = stepFromName(routine, newId()), ...others] = typed || steps;
+    const nightEnds = selectNightEnds(getState());
+    const fields = isOn ? threeTimesFor(step, { newId, nightEnds }) : fieldsForTimes(step, []);
+    dispatch(
+      changeDraft({
+        // The step's times take the place of the routine's reminder.
+        routine: {
+          ...routine,
+          reminderEnabled: false,
+          ...(!isTimeOfDay(routine.reminderTime) && { reminderTime: null }),
+        },
+        steps: [{ ...step, ...fields }, ...others],
+        ...(typed && { entry: '' }),
+      }),
+    );
+  };

@@ -4,7 +4,7 @@ import { doneAt, instantOnDay } from '../../forms/timesDone.js';
 import { selectAdditions, selectIsDone, selectTimesDone } from '../selectors/checks.js';
 import { selectAreDaysLoaded } from '../selectors/days.js';
 import { selectClockSettings } from '../selectors/plan.js';
-import { selectLive } from '../selectors/records.js';
+import { selectLive, selectRecord } from '../selectors/records.js';
 import { readClock } from '../slices/clock.js';
 import { commitWithUndo, create, NotAllowed, remove, update } from './commit.js';
 import { moveWrites } from './moves.js';
@@ -54,6 +54,27 @@ export const checkAll = (entries, date) =>
       .filter((stepAndDay) => !selectIsDone(state, stepAndDay))
       .map((stepAndDay) => newTime('completion', stepAndDay, now)),
   );
+
+/**
+ * Checks steps, each `{ stepId, date }` on a loaded day, at the instant of a tap on their reminder.
+ * After a flight west, such a day can be the device's tomorrow.
+ */
+export const checkFromReminder =
+  (steps, at) =>
+  (dispatch, getState, { services: { newId } }) => {
+    const state = getState();
+    const timeDone = doneAt(at, state.clock.timeZone);
+    const writes = steps.flatMap(({ stepId, date }) => {
+      const step = selectRecord(state, 'step', { id: stepId });
+      if (!step || step.purged || selectIsDone(state, { stepId, date })) return [];
+      return newTime(
+        'completion',
+        { stepId, routineId: step.routineId, date },
+        { timeDone, newId },
+      );
+    });
+    return dispatch(commitWithUndo(writes));
+  };
 
 /**
  * Notes that a step was done on a day, for the first time or once more. `standsFor` is the planned

@@ -1,4 +1,5 @@
 import { newRoutine } from '../../forms/newRoutine.js';
+import { withTimesJoined } from '../../forms/stepTimes.js';
 import { selectIsLocked } from '../selectors/account.js';
 import { isDraftEdited } from '../selectors/draft.js';
 import { selectToday } from '../selectors/plan.js';
@@ -24,7 +25,7 @@ function draftFor(state, { routineId, resumesNew, newId }) {
   const fresh = routineId
     ? selectWholeRoutine(state, routineId)
     : { routine: newRoutine(newId(), selectToday(state)), steps: [], isNew: true };
-  return fresh && { ...fresh, untouched: untouchedIn(fresh) };
+  return fresh && { ...fresh, steps: withTimesJoined(fresh.steps), untouched: untouchedIn(fresh) };
 }
 
 /**

@@ -1,6 +1,7 @@
 import { isLive, isRestorable, LIMITS, toInstant, TOO_MANY_STEPS } from '@selfcare/records';
 import { withPatternsReachingBack } from '../../forms/appliesFrom.js';
 import { withCopyStarted } from '../../forms/copies.js';
+import { draftWithTimesApart, withTimesApart } from '../../forms/stepTimes.js';
 import { selectFirstDay } from '../selectors/draft.js';
 import {
   selectLive,
@@ -28,7 +29,8 @@ export const saveRoutine =
   (dispatch, getState, { services }) => {
     const today = dispatch(readClock());
     const state = getState();
-    const { routine, steps } = draft;
+    const { routine } = draft;
+    const steps = withTimesApart(draft.steps);
     const stored = selectRecord(state, 'routine', routine);
     if (stored?.purged) throw new NotAllowed(ERASED);
     if (steps.length > LIMITS.stepsPerRoutine) throw new NotAllowed(TOO_MANY_STEPS);
@@ -36,7 +38,7 @@ export const saveRoutine =
       const original = draft.original.asStored ?? draft.original;
       const firstDay = selectFirstDay(state, draft);
       const saved = withPatternsReachingBack(withCopyStarted(draft, today), firstDay, today);
-      dispatch(commit(draftWrites(state, { ...saved, original }, firstDay)));
+      dispatch(commit(draftWrites(state, draftWithTimesApart({ ...saved, original }), firstDay)));
     } else {
       checkRoomForRoutine(state);
       // By the device's clock, like every date: it tells whether the routine was made today.

@@ -3,6 +3,7 @@ import { changedFields } from '@selfcare/records';
 import isEmpty from 'lodash/isEmpty.js';
 import { alteredSteps, choiceAsOf, firstDayOf } from '../../forms/appliesFrom.js';
 import { isWaitingCopy } from '../../forms/copies.js';
+import { draftWithTimesApart } from '../../forms/stepTimes.js';
 import { selectLive } from './records.js';
 
 const isChanged = (before, after) => !isEmpty(changedFields(before, after));
@@ -15,7 +16,7 @@ export const isDraftEdited = ({ original, routine, steps, entry = '' }) =>
 
 /** A step that the draft changes or removes although it is checked today, if there is one. */
 export const selectAlteredCheckedStep = (state, draft) =>
-  alteredSteps(draft).find(({ id }) =>
+  alteredSteps(draftWithTimesApart(draft)).find(({ id }) =>
     selectLive(state, 'completion', { stepId: id, date: state.clock.date }),
   );
 

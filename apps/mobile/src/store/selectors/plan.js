@@ -7,6 +7,7 @@ import {
   effectiveSchedule,
   gapsWithEstimates,
   KINDS,
+  reminderTimeOf,
 } from '@selfcare/planner';
 import { afterErasure, DEFAULT_PREFERENCES, isLive } from '@selfcare/records';
 import zipObject from 'lodash/zipObject.js';
@@ -19,6 +20,7 @@ import {
   selectLive,
   selectRecord,
   selectRoutines,
+  selectSteps,
 } from './records.js';
 
 export const selectToday = (state) => state.clock.date;
@@ -73,8 +75,16 @@ const selectPlannedTags = createSelector(
   (tags, products) => tags.filter((tag) => !isLive(tag) || isLive(products[tag.productId])),
 );
 
-export const selectNightEnds = (state) =>
-  selectLive(state, 'preferences', {})?.nightEnds ?? DEFAULT_PREFERENCES.nightEnds;
+export const selectHasReminders = (state) =>
+  selectRoutines(state).some(
+    (routine) =>
+      routine.isActive && [routine, ...selectSteps(state, routine.id)].some(reminderTimeOf),
+  );
+
+export const selectPreference = (state, name) =>
+  selectLive(state, 'preferences', {})?.[name] ?? DEFAULT_PREFERENCES[name];
+
+export const selectNightEnds = (state) => selectPreference(state, 'nightEnds');
 
 /** The day whose evening is the current one: until the night ends, that is yesterday. */
 export function selectTonight(state) {

@@ -2,7 +2,8 @@ import { createSlice } from '@reduxjs/toolkit';
 
 /**
  * The routine being edited, shared by the editor's screens: `{ original, routine, steps }`, where
- * each step carries its `productIds` and `original` is `{ routine, steps }` as the editor opened.
+ * each step carries its `productIds` (and any `times`: see forms/stepTimes.js) and
+ * `original` is `{ routine, steps }` as the editor opened.
  * It may also have:
  *
  *   entry                   The text in "Add a step".

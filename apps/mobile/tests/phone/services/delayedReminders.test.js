@@ -1,6 +1,6 @@
 // The app is opened after a reminder's time, and the phone has not rung it yet.
-import { reminders } from '../../../src/services/reminders';
-import { refreshReminders } from '../../../src/store/reminders';
+import { createReminders } from '../../../src/services/reminders';
+import { refreshReminders } from '../../../src/store/reminders/refresh';
 import { signOut } from '../../../src/store/session';
 import { aloneDevice, marchNoon } from '../../store/support/aloneDevice';
 import { addRoutine, editRoutine, toggle } from '../../store/support/person';
@@ -27,7 +27,7 @@ beforeEach(async () => {
   jest.setSystemTime(marchNoon(1));
   notifications.permission = 'granted';
   device = await aloneDevice({ now: () => Date.now() });
-  device.services.reminders = reminders;
+  device.services.reminders = createReminders();
   routine = addRoutine(device, ['Cleanse'], AT_ELEVEN);
 });
 

@@ -1,14 +1,21 @@
 import { Platform } from 'react-native';
 import { createLocalPushChannel } from '../../../src/services/pushChannel';
-import { reminders } from '../../../src/services/reminders';
-import { refreshReminders } from '../../../src/store/reminders';
+import { createReminders } from '../../../src/services/reminders';
+import { refreshReminders } from '../../../src/store/reminders/refresh';
 import { aloneDevice, marchNoon } from '../../store/support/aloneDevice';
 import { addRoutine } from '../../store/support/person';
 import { nativeModules, notifications } from '../support/notifications';
 
+let reminders;
 const pending = () => [...notifications.pending.values()];
 const pendingBodies = () => pending().map(({ content }) => content.body);
-const reminder = (body) => ({ at: Date.UTC(2027, 2, 1, 20), timeZone: 'UTC', title: 'Time', body });
+const reminder = (body) => ({
+  key: body,
+  at: Date.UTC(2027, 2, 1, 20),
+  timeZone: 'UTC',
+  title: 'Time',
+  body,
+});
 
 /** Android is given the instant; iOS the wall time with no zone, which travels with the person. */
 const triggerOf = (instant, [month, day, hour, minute]) =>
@@ -28,6 +35,7 @@ async function triggersFor(routine, { now, timeZone }) {
 }
 
 beforeEach(() => {
+  reminders = createReminders();
   jest.setSystemTime(marchNoon(1));
   notifications.permission = 'granted';
 });
@@ -71,9 +79,10 @@ test('what is no longer planned is cancelled, and the latest of two quick plans 
   expect(pendingBodies()).toEqual(['Kept', 'New']);
 });
 
-test('an unchanged reminder is left on iOS, and set again on Android, which may have dropped it', async () => {
+test('an unchanged reminder is set again only on Android, by a new run of the app', async () => {
   await reminders.replace([reminder('Kept')]);
   await reminders.replace([reminder('Kept')]);
+  await createReminders().replace([reminder('Kept')]);
   expect(nativeModules.ExpoNotificationScheduler.scheduleNotificationAsync).toHaveBeenCalledTimes(
     Platform.select({ ios: 1, android: 2 }),
   );
@@ -113,7 +122,7 @@ test('a reminder that fails is reported, and the ones behind it are scheduled', 
 });
 
 describe('the local PushChannel', () => {
-  const channel = createLocalPushChannel({ reminders });
+  const channel = createLocalPushChannel({ reminders: createReminders() });
 
   test('has a token when notifications are allowed, and none when they are not', async () => {
     expect(await channel.register()).toBe(`local-${Platform.OS}`);

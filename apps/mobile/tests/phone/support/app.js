@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../../src/App';
 import { createLocalBilling } from '../../../src/services/billing';
 import { createLocalPushChannel } from '../../../src/services/pushChannel';
-import { reminders } from '../../../src/services/reminders';
+import { createReminders } from '../../../src/services/reminders';
 import { aloneDevice, marchNoon } from '../../store/support/aloneDevice';
 import { ADA } from '../../store/support/device';
 import { launchWith, receiveLink } from './links';
@@ -35,6 +35,7 @@ export const goToMarch = (day) => jest.setSystemTime(marchNoon(day));
 export async function openApp(phone, { link = null, billing } = {}) {
   await phone.storage.settled();
   launchWith(link);
+  const reminders = createReminders();
   Object.assign(phone.services, {
     reminders,
     pushChannel: createLocalPushChannel({ reminders }),

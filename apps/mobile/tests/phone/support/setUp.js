@@ -3,12 +3,21 @@ import { format } from 'node:util';
 import { nativeModules as notificationModules, notifications } from './notifications';
 import { nativeModule as ExpoSQLite, sqlite } from './sqlite';
 import { nativeModules as systemModules, system } from './system';
+import { nativeModules as taskModules, tasks } from './tasks';
 
 // Where Expo's libraries look for their native halves.
-Object.assign(globalThis.expo.modules, { ExpoSQLite }, notificationModules, systemModules);
+Object.assign(
+  globalThis.expo.modules,
+  { ExpoSQLite },
+  notificationModules,
+  systemModules,
+  taskModules,
+);
 beforeEach(() => {
   notifications.reset();
+  notifications.stopApp();
   system.reset();
+  tasks.reset();
 });
 afterAll(() => sqlite.reset());
 

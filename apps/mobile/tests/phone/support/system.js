@@ -12,6 +12,7 @@ export const system = {
       isKeychainLocked: false,
       keychain: new Map(),
       impacts: [],
+      wakeLocks: new Set(),
       /** Each shared file, as `{ uri, text, mimeType }`, when the share sheet opened. */
       sharedFiles: [],
     }),
@@ -41,6 +42,10 @@ export const nativeModules = {
     getValueWithKeyAsync: async (key) => keychain().get(key)?.value ?? null,
     setValueWithKeyAsync: async (value, key, options) => keychain().set(key, { value, ...options }),
     deleteValueWithKeyAsync: async (key) => keychain().delete(key),
+  },
+  ExpoKeepAwake: {
+    activate: async (tag) => system.wakeLocks.add(tag),
+    deactivate: async (tag) => system.wakeLocks.delete(tag),
   },
   ExpoSharing: { shareAsync: share },
   ExpoHaptics: {

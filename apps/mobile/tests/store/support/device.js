@@ -53,7 +53,11 @@ export function createDevice({ now, createApi, newId = randomUUID }) {
           onBackground: createEvent(),
           onConnectionChange: createEvent(),
         },
-        reminders: { replace: async (reminders) => (device.reminders = reminders) },
+        reminders: {
+          replace: async (reminders) => (device.reminders = reminders),
+          shown: async () => [],
+          onAnswer: createEvent(),
+        },
         forgetExport: () => (device.hasExport = false),
         billing: {},
         pushChannel: { platform: 'ios', register: async () => 'token', onMessage: createEvent() },

@@ -1,0 +1,2 @@
+/** A browser runs none of the app while it is closed. */
+export function whenWoken() {}
