@@ -1,3 +1,4 @@
+import { addDays } from '@selfcare/planner';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { selectToday, selectTonight } from '../store/selectors/plan';
@@ -11,6 +12,8 @@ export function useLastEvening() {
     () => (isNight ? { today: date, keepsMoved: true } : { routines: [], steps: [] }),
     [date, isNight],
   );
-  const { days } = usePlannedDays(date, date, asOfThen);
+  // By day it looks at tomorrow, which has no checks: one of today's would redraw the whole screen.
+  const planned = isNight ? date : addDays(date, 1);
+  const { days } = usePlannedDays(planned, planned, asOfThen);
   return isNight ? days?.[0] : null;
 }
