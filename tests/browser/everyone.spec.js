@@ -2,6 +2,7 @@ import { axeViolations } from './support/axe.js';
 import { busyAccount, dayTour } from './support/dayTour.js';
 import { EMAIL, expect, test } from './support/fixtures.js';
 import { routine } from './support/records.js';
+import { accountWithPast, recordTour } from './support/recordTour.js';
 import { sideTour } from './support/sideTour.js';
 import { fullAccount, tour } from './support/tour.js';
 
@@ -42,6 +43,10 @@ const TOURS = {
   async 'a busy day'(world, options, look) {
     const app = await world.signedIn({ changes: busyAccount(), ...options });
     await dayTour(app, (screen) => look(app.page, screen));
+  },
+  async 'a record of months'(world, options, look) {
+    const app = await world.signedIn({ changes: accountWithPast(), ...options });
+    await recordTour(app, (screen) => look(app.page, screen));
   },
   async 'a new account and its troubles'(world, options, look) {
     const app = await world.openBrowser(options);

@@ -89,7 +89,9 @@ test('the arrow keys change tabs and cross the Calendar, which is one Tab stop',
   await open('Previous month');
   await press(app.button(/^Monday 1 February/), 'ArrowDown', 'ArrowRight', 'Enter');
   await expect(app.step('A')).toHaveAccessibleName(/9 Feb/);
-  await press(app.button(/^Tuesday 9 February/), 'Tab', 'Space');
+  await press(app.button(/^Tuesday 9 February/), 'Tab');
+  await expect(app.button('Add a note')).toBeFocused();
+  await press(app.button('Add a note'), 'Tab', 'Space');
   await app.expectSteps(['✓ A']);
 });
 

@@ -238,7 +238,7 @@ test('one daily routine has no week strip and no times, and with it off Today sa
 }) => {
   const app = await world.signedIn({ changes: routine('Skin', ['Cream']) });
   await app.step('Cream').click();
-  await expect(app.page.getByRole('button')).toHaveText([/^.$/, 'Cream', /^.$/]);
+  await expect(app.page.getByRole('button')).toHaveText([/^.$/, 'Cream', /^.$/, /Add a note$/]);
   await app.tab('Routines');
   await app.toggle('Skin').click();
   await app.tab('Today');

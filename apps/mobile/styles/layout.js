@@ -18,6 +18,7 @@ export const size = {
   switchWidth: 52,
   switchHeight: 32,
   gridCircle: 24,
+  dayCircle: 34,
   cycleBar: 28,
   marker: 16,
   swatch: 10,

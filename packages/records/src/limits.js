@@ -13,6 +13,7 @@ export const LIMITS = {
   productName: 80,
   productBrand: 80,
   productNotes: 2000,
+  dayNote: 4000,
   displayName: 60,
   email: 254,
 };
@@ -36,6 +37,7 @@ export const RANGES = {
   irregularCycleLength: { minimum: 21, maximum: 90 },
   cycleDay: { minimum: 1, maximum: 120 },
   periodLength: { minimum: 2, maximum: 10 },
+  monthsAfterOpening: { minimum: 1, maximum: 60 },
   rating: { minimum: 1, maximum: 5 },
   position: { minimum: 0, maximum: 2 ** 31 - 1 },
   passwordLength: { minimum: 8, maximum: 200 },

@@ -37,3 +37,20 @@ export const cycle = (lastPeriodStart, lengths = {}) => ({
   type: 'cycleSettings',
   record: { enabled: true, lastPeriodStart, cycleLength: 28, periodLength: 5, ...lengths },
 });
+
+export const check = (stepChange, date, time) => ({
+  type: 'completion',
+  record: { stepId: stepChange.record.id, date, completedAt: `${date}T${time}:00Z` },
+});
+
+/** The edits by which a step had the title `before`, until its own began on `firstDay`. */
+export function retitled({ record }, before, firstDay) {
+  const edit = (value, fields) => ({
+    type: 'edit',
+    record: { of: 'step', key: record.id, field: 'title', value, ...fields },
+  });
+  return [
+    edit(before, { editedAt: '2026-01-01T00:00:00Z' }),
+    edit(record.title, { editedAt: '2026-01-02T00:00:00Z', firstDay }),
+  ];
+}

@@ -1,3 +1,4 @@
+import { addMonths } from '@selfcare/planner';
 import { tidyLine, tidyParagraphs } from '@selfcare/records';
 import { recordErrors } from './errors.js';
 
@@ -17,3 +18,9 @@ export const tidyProduct = (product) => ({
 });
 
 export const productErrors = (product) => recordErrors('product', tidyProduct(product));
+
+/** The day by which to use a product, if it has one. */
+export const lastDayOf = ({ openedOn, monthsAfterOpening, useBy }) =>
+  [useBy, openedOn && monthsAfterOpening && addMonths(openedOn, monthsAfterOpening)]
+    .filter(Boolean)
+    .sort()[0];

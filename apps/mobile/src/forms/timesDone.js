@@ -1,6 +1,7 @@
 // When a step was done. A check keeps the instant, and the offset that the clock had then.
 import { addDays, instantOf, wallClockAt } from '@selfcare/planner';
-import { toInstant } from '@selfcare/records';
+import { DAY_MS, toInstant } from '@selfcare/records';
+import memoize from 'lodash/memoize.js';
 
 const MINUTE_MS = 60_000;
 
@@ -18,15 +19,29 @@ export const instantOnDay = ({ date, time, slot }, { timeZone, nightEnds }) =>
     timeZone,
   );
 
-/** A check's time of day, or null if it was only entered on a later day. */
-export function timeOf({ date, completedAt, utcOffset }, { timeZone, nightEnds }) {
+const offsetAtStartOf = memoize(
+  (day, timeZone) => doneAt(day * DAY_MS, timeZone).utcOffset,
+  (day, timeZone) => `${day} ${timeZone}`,
+);
+
+// Intl is too slow for each check of a year, so it is asked once a day, unless the clocks changed.
+function offsetAt(ms, timeZone) {
+  const day = Math.floor(ms / DAY_MS);
+  const offset = offsetAtStartOf(day, timeZone);
+  return offset === offsetAtStartOf(day + 1, timeZone) ? offset : doneAt(ms, timeZone).utcOffset;
+}
+
+/** The `date` and `time` on the clock when a step was done, or null if it was entered on a later day. */
+export function momentOf({ date, completedAt, utcOffset }, { timeZone, nightEnds }) {
   if (!completedAt) return null;
   const ms = Date.parse(completedAt);
-  const offset = utcOffset ?? doneAt(ms, timeZone).utcOffset;
-  const [day, time] = toInstant(ms + offset * MINUTE_MS)
-    .slice(0, 16)
-    .split('T');
-  return day === date || (day === addDays(date, 1) && time < nightEnds) ? time : null;
+  const shown = toInstant(ms + (utcOffset ?? offsetAt(ms, timeZone)) * MINUTE_MS);
+  const clock = { date: shown.slice(0, 10), time: shown.slice(11, 16) };
+  const isItsDay =
+    clock.date === date || (clock.date === addDays(date, 1) && clock.time < nightEnds);
+  return isItsDay ? clock : null;
 }
+
+export const timeOf = (done, clockSettings) => momentOf(done, clockSettings)?.time ?? null;
 
 export const isTimeOfDay = (text) => /^\d\d:\d\d$/.test(text);

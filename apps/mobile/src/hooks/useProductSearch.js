@@ -6,7 +6,7 @@ import { selectProducts } from '../store/selectors/records';
 import { searchIndexOf, searchProducts } from '../text/search';
 
 const PAUSE_MS = 120;
-const selectSearchIndex = createSelector(selectProducts, searchIndexOf);
+export const selectSearchIndex = createSelector(selectProducts, searchIndexOf);
 
 /** The products that match `query`, by name, once the typing pauses. */
 export function useProductSearch(query) {

@@ -32,6 +32,8 @@ export function useRoutineActions() {
           navigation.navigate('RoutineEditor', { routineId });
           navigation.navigate('StepEditor', { stepId });
         }),
+      tag: (routineId) => gate(() => navigation.navigate('TagProducts', { routineId })),
+      showHistory: (stepId) => navigation.navigate('StepHistory', { stepId }),
       pause: (routineId) => navigation.navigate('Pause', { routineId }),
       share: (routineId) => gate(() => navigation.navigate('ShareRoutine', { routineId })),
       setActive(original, isActive) {

@@ -2,6 +2,10 @@
 export { NewPasswordScreen as NewPassword } from '../screens/auth/NewPasswordScreen';
 export { CalendarScreen as Calendar } from '../screens/calendar/CalendarScreen';
 export { CycleScreen as Cycle } from '../screens/cycle/CycleScreen';
+export { StepHistoryScreen as StepHistory } from '../screens/history/StepHistoryScreen';
+export { NoteScreen as Note } from '../screens/notes/NoteScreen';
+export { NotesScreen as Notes } from '../screens/notes/NotesScreen';
+export { ReportScreen as Report } from '../screens/report/ReportScreen';
 export { PauseScreen as Pause } from '../screens/routines/PauseScreen';
 export { RampScreen as Ramp } from '../screens/routines/RampScreen';
 export { RoutineDetailScreen as RoutineDetail } from '../screens/routines/RoutineDetailScreen';
@@ -9,6 +13,7 @@ export { RoutineEditorScreen as RoutineEditor } from '../screens/routines/Routin
 export { RoutineOrderScreen as RoutineOrder } from '../screens/routines/RoutineOrderScreen';
 export { RoutinesScreen as Routines } from '../screens/routines/RoutinesScreen';
 export { StepEditorScreen as StepEditor } from '../screens/routines/StepEditorScreen';
+export { TagProductsScreen as TagProducts } from '../screens/routines/TagProductsScreen';
 export { TurnsScreen as Turns } from '../screens/routines/TurnsScreen';
 export { EmailScreen as Email } from '../screens/settings/EmailScreen';
 export { PaywallScreen as Paywall } from '../screens/settings/PaywallScreen';
@@ -22,5 +27,6 @@ export { SharePreviewScreen as SharePreview } from '../screens/sharing/SharePrev
 export { ShareRoutineScreen as ShareRoutine } from '../screens/sharing/ShareRoutineScreen';
 export { ProductDetailScreen as ProductDetail } from '../screens/shelf/ProductDetailScreen';
 export { ProductEditorScreen as ProductEditor } from '../screens/shelf/ProductEditorScreen';
+export { ReplaceProductScreen as ReplaceProduct } from '../screens/shelf/ReplaceProductScreen';
 export { ShelfScreen as Shelf } from '../screens/shelf/ShelfScreen';
 export { StartScreen as Start } from '../screens/today/StartScreen';

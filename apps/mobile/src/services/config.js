@@ -4,6 +4,15 @@ import { Platform } from 'react-native';
 export const API_URL =
   Platform.OS === 'web' ? '' : process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '');
 
-export const EXPORT_FILE_NAME = 'self-care-export.json';
+/** The files that the app saves for a person. */
+export const EXPORT_FILES = {
+  json: { name: 'self-care-export.json', mimeType: 'application/json', UTI: 'public.json' },
+  csv: {
+    name: 'self-care-record.csv',
+    mimeType: 'text/csv',
+    UTI: 'public.comma-separated-values-text',
+  },
+  pdf: { name: 'self-care-record.pdf', mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
+};
 
 export const APP_SCHEME = 'selfcare';

@@ -1,18 +1,20 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { EXPORT_FILE_NAME } from './config';
+import { EXPORT_FILES } from './config';
 
-const exportFile = () => new File(Paths.cache, EXPORT_FILE_NAME);
-
-export async function saveExport(text) {
-  const file = exportFile();
+/** `content` is text or bytes. */
+export async function saveExport(content, kind = 'json') {
+  const { name, ...type } = EXPORT_FILES[kind];
+  const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  await file.write(text);
-  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  await file.write(content);
+  await shareAsync(file.uri, type);
 }
 
-/** On Android the receiving app reads the file later, so it stays until the person leaves. */
+/** On Android the receiving app reads a file later, so they stay until the person leaves. */
 export function forgetExport() {
-  const file = exportFile();
-  if (file.exists) file.delete();
+  for (const { name } of Object.values(EXPORT_FILES)) {
+    const file = new File(Paths.cache, name);
+    if (file.exists) file.delete();
+  }
 }

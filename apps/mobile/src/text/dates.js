@@ -41,6 +41,14 @@ export const weekdayAndFullDate = withYearIfNeeded({
 });
 export const dateWithYear = formatter({ day: 'numeric', month: 'long', year: 'numeric' });
 export const monthAndYear = formatter({ month: 'long', year: 'numeric' });
+export const shortMonth = formatter({ month: 'short' });
+export const weekdayAndDay = formatter({ weekday: 'short', day: 'numeric' });
+export const weekdayAndDateWithYear = formatter({
+  weekday: 'short',
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+});
 const [longWeekday, abbreviatedWeekday, weekdayLetter] = ['long', 'short', 'narrow'].map(
   (weekday) => formatter({ weekday }),
 );

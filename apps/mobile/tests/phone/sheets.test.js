@@ -32,6 +32,11 @@ const SHEETS = [
     'Show in the Calendar',
     [visit('routines/:routine'), 'Duplicate', visit('calendar'), 'Showing All routines'],
   ],
+  [
+    'ShelfChoices',
+    'Sort',
+    [visit('edit/product'), () => type('Name', 'Oil'), 'Save product', visit('shelf'), /^Sort/],
+  ],
   ['StepMenu', 'Apply', ['More for Apply']],
   ['AppliesFromSheet', 'Apply the changes from', [visit('edit/routine/:routine'), /^Applies from/]],
   ['CycleRows', 'Your last period', [visit('settings/cycle'), /Last period start/]],

@@ -17,6 +17,7 @@ import { addition } from './addition.js';
 import { completion } from './completion.js';
 import { cycleErasure } from './cycleErasure.js';
 import { cycleSettings } from './cycleSettings.js';
+import { dayNote } from './dayNote.js';
 import { edit } from './edit.js';
 import { move } from './move.js';
 import { period } from './period.js';
@@ -40,6 +41,7 @@ export const TYPES = {
   move,
   completion,
   addition,
+  dayNote,
 };
 
 export const RECORD_TYPES = Object.keys(TYPES);

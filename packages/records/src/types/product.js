@@ -1,5 +1,5 @@
 import { CATEGORIES, PRODUCT_STATUSES } from '../choices.js';
-import { choice, optional, requiredText, text, uuid, wholeNumber } from '../fields.js';
+import { choice, date, optional, requiredText, text, uuid, wholeNumber } from '../fields.js';
 import { LIMITS, RANGES } from '../limits.js';
 
 export const product = {
@@ -12,6 +12,10 @@ export const product = {
     rating: optional(wholeNumber('Rating', RANGES.rating)),
     status: choice('Status', PRODUCT_STATUSES),
     notes: optional(text('Notes', LIMITS.productNotes)),
+    openedOn: optional(date('The day of opening')),
+    // It keeps until the earlier of these two.
+    monthsAfterOpening: optional(wholeNumber('The number of months', RANGES.monthsAfterOpening)),
+    useBy: optional(date('The use-by date')),
   },
   limit: { most: 10_000, things: 'products' },
   key: ['id'],

@@ -14,7 +14,7 @@ const FITTED = fitting('label', 4.6);
 export function DayCell({ date, marking = {}, onPress }) {
   const styles = useStyles();
   const { accessibilityLabel, dots = [], isSelected, isTabStop, isToday } = marking;
-  const { phase, isEstimate } = marking;
+  const { phase, isEstimate, hasNote } = marking;
   const tone = isSelected ? 'onAccent' : 'text';
   return (
     <Tappable
@@ -42,6 +42,11 @@ export function DayCell({ date, marking = {}, onPress }) {
         )}
         <DayDots dots={dots} isOnAccent={isSelected} />
       </View>
+      {hasNote && (
+        <View style={styles.note}>
+          <Icon name="chatbox" scale="tiny" tone={isSelected ? tone : 'accentText'} />
+        </View>
+      )}
     </Tappable>
   );
 }
@@ -59,5 +64,6 @@ const useStyles = themed((colors) => ({
   estimate: { borderStyle: 'dashed', borderColor: colors.phase.menstrual },
   today: { borderColor: colors.accentText },
   selected: { ...ownColors, backgroundColor: colors.accent, borderColor: colors.onAccent },
+  note: { position: 'absolute', top: -stroke.thin, right: 0 },
   marks: { height: space.md, flexDirection: 'row', alignItems: 'center' },
 }));

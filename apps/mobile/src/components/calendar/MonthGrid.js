@@ -9,6 +9,7 @@ import { fitting, space } from '../../../styles';
 import { usePlannedDays } from '../../hooks/usePlannedDays';
 import { firstWeekday } from '../../services/firstWeekday';
 import { focus } from '../../services/focus';
+import { selectNotesByDate } from '../../store/selectors/dayNotes';
 import { selectCycleSettings, selectHasPhases } from '../../store/selectors/plan';
 import { fullDate, weekFrom } from '../../text/dates';
 import { PHASE } from '../../text/labels';
@@ -27,16 +28,18 @@ const THEME = {
   'stylesheet.calendar.main': { container: {}, monthView: {} },
 };
 
-function markingFor(date, day, { from, selected, today, cycleSettings }) {
+function markingFor(date, day, { from, selected, today, cycleSettings, notes }) {
   const phase = day?.position?.phase;
   const isEstimate = phase === 'menstrual' && cycleOn(cycleSettings, date)?.estimated;
   const dots = dotsOf(day);
+  const hasNote = date in notes;
   const isToday = date === today;
   const accessibilityLabel = [
     fullDate(date, today),
     isToday && 'today',
     isEstimate ? ESTIMATE : phase && `${PHASE[phase].label} phase`,
     describeDots(dots),
+    hasNote && 'has a note',
   ]
     .filter(Boolean)
     .join(', ');
@@ -46,13 +49,14 @@ function markingFor(date, day, { from, selected, today, cycleSettings }) {
     phase,
     isEstimate,
     dots,
+    hasNote,
     isToday,
     isTabStop,
     isSelected: date === selected,
   };
 }
 
-function WeekdayNames() {
+export function WeekdayNames() {
   return (
     <Row aria-hidden gap="none" style={styles.weekdays}>
       {weekFrom(firstWeekday()).map(({ weekday, short }) => (
@@ -97,16 +101,17 @@ export const MonthGrid = memo(function MonthGrid({ from, selected, today, only, 
   // While history loads, this keeps the legend's place, so that the list below does not jump.
   const hasPhases = useSelector(selectHasPhases);
   const cycleSettings = useSelector(selectCycleSettings);
+  const notes = useSelector(selectNotesByDate);
 
   const markedDates = useMemo(() => {
     const dates = datesFrom(from, daysBetween(from, to) + 1);
     return Object.fromEntries(
       dates.map((date, i) => [
         date,
-        markingFor(date, days?.[i], { from, selected, today, cycleSettings }),
+        markingFor(date, days?.[i], { from, selected, today, cycleSettings, notes }),
       ]),
     );
-  }, [cycleSettings, days, from, selected, to, today]);
+  }, [cycleSettings, days, from, notes, selected, to, today]);
   const select = useCallback(({ dateString }) => onSelect(dateString), [onSelect]);
 
   return (

@@ -31,17 +31,18 @@ export function Swipe({ onPage, children }) {
 }
 
 /** The same by buttons. `unit` is what one page is, such as "month". */
-export function PagerTitle({ title, unit, onPage }) {
+export function PagerTitle({ title, variant = 'heading', unit, isFirst, isLast, onPage }) {
   return (
     <Row gap="none">
       <IconButton
         icon="chevron-back"
         tone="accentText"
         label={`Previous ${unit}`}
+        disabled={isFirst}
         onPress={() => onPage(-1)}
       />
       <View aria-live="polite" style={styles.title}>
-        <Text variant="heading" centered>
+        <Text variant={variant} centered>
           {title}
         </Text>
       </View>
@@ -49,6 +50,7 @@ export function PagerTitle({ title, unit, onPage }) {
         icon="chevron-forward"
         tone="accentText"
         label={`Next ${unit}`}
+        disabled={isLast}
         onPress={() => onPage(1)}
       />
     </Row>

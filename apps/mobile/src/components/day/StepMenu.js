@@ -23,7 +23,7 @@ import { OpenStepActions } from './OpenStepActions';
  */
 export function StepMenu({ entry, date, moves = [], onClose }) {
   const { routine, step, stepId, routineId, left } = entry;
-  const { editStep } = useRoutineActions();
+  const { editStep, showHistory } = useRoutineActions();
   const act = useSheetAction(onClose);
   const today = useSelector(selectToday);
   const timesDone = useSelector((state) => selectTimesDone(state, { stepId, date }));
@@ -45,16 +45,17 @@ export function StepMenu({ entry, date, moves = [], onClose }) {
           <BringBack key={move.date} move={move} act={act} />
         ))}
       </View>
-      {!isRemoved && (
-        <>
-          <Divider />
+      <Divider />
+      <View>
+        <MenuRow icon="time-outline" title="History" onPress={() => showHistory(stepId)} />
+        {!isRemoved && (
           <MenuRow
             icon="create-outline"
             title="Edit step"
             onPress={() => editStep(routineId, stepId)}
           />
-        </>
-      )}
+        )}
+      </View>
     </Sheet>
   );
 }

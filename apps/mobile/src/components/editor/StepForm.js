@@ -83,6 +83,7 @@ export function StepForm({ draft, step }) {
       <StepTimersCard step={step} errors={errors} onChange={change} />
       <CycleCard routine={routine} step={step} errors={errors} onChange={change} />
       <ProductsCard
+        title={step.title}
         query={productQuery}
         onQuery={setProductQuery}
         isUnfinished={failedSaves > 0 && hasTypedProduct}

@@ -25,6 +25,7 @@ import { Failure } from '../common/Message';
 import { PagerTitle, Swipe } from '../common/Pager';
 import { Row } from '../common/Stack';
 import { Hint, Text } from '../common/Text';
+import { PrintWeek } from '../report/PrintWeek';
 
 const WEEK = 7;
 const FITTED = fitting('caption', 3);
@@ -32,16 +33,18 @@ const FITTED = fitting('caption', 3);
 /** A row for each title that these days have, in the order of the steps. Those ahead also get their empty rows. */
 function rowsOf(steps, days, isPast) {
   const rows = new Map();
-  function rowOf({ id, position, ...step }) {
+  function rowOf(step, productIds) {
+    const { id, position } = step;
     const title = titleWithTime(step);
     const key = `${id}/${title}`;
     if (!rows.has(key)) rows.set(key, { key, id, title, position, dates: [] });
-    return rows.get(key);
+    return Object.assign(rows.get(key), { step, productIds });
   }
   for (const day of days ?? [])
-    for (const { step } of entriesOf(day)) rowOf(step).dates.push(day.date);
+    for (const { step, productIds } of entriesOf(day)) rowOf(step, productIds).dates.push(day.date);
   const shown = new Set([...rows.values()].map(({ id }) => id));
-  if (!isPast) steps.filter(({ id }) => !shown.has(id)).forEach(rowOf);
+  if (!isPast)
+    steps.filter(({ id }) => !shown.has(id)).forEach((step) => rowOf(step, step.productIds));
   return [...rows.values()].sort((a, b) => a.position - b.position);
 }
 
@@ -146,6 +149,7 @@ export function WeekGrid({ routine, steps }) {
           </Hint>
         )}
       </Swipe>
+      {days && week >= 0 && <PrintWeek {...{ routine, dates, rows }} />}
     </Card>
   );
 }

@@ -14,14 +14,19 @@ import { OnceArrived } from '../../components/account/OnceArrived';
 import { MonthCard } from '../../components/calendar/MonthCard';
 import { RoutineFilter } from '../../components/calendar/RoutineFilter';
 import { IconButton } from '../../components/common/Button';
+import { Card, Divider } from '../../components/common/Card';
+import { ListRow } from '../../components/common/ListRow';
 import { Failure, Message } from '../../components/common/Message';
 import { ListPage, TabTitle } from '../../components/common/Page';
 import { Row, Stack } from '../../components/common/Stack';
 import { Hint, Text } from '../../components/common/Text';
 import { AddToDay } from '../../components/day/AddToDay';
 import { dayItems, renderDayItem } from '../../components/day/dayItems';
+import { DayNote } from '../../components/notes/DayNote';
+import { ReportRow } from '../../components/report/ReportRow';
 import { usePlannedDays } from '../../hooks/usePlannedDays';
 import { useRoutineActions } from '../../hooks/useRoutineActions';
+import { selectNotesOn } from '../../store/selectors/dayNotes';
 import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
 import { selectLive } from '../../store/selectors/records';
 import { describePosition } from '../../text/cycle';
@@ -120,6 +125,7 @@ export function CalendarScreen({ navigation, route }) {
     day?.position && describePosition(day.position, isEstimate),
     selected > today && 'A preview of what is planned',
   );
+  const hasNote = useSelector((state) => selectNotesOn(state, selected).length > 0);
   const isShort = useWindowDimensions().height < HEIGHT_FOR_TITLE;
 
   return (
@@ -134,8 +140,17 @@ export function CalendarScreen({ navigation, route }) {
               </Text>
               {remark ? <Hint>{remark}</Hint> : null}
             </Stack>
+            {day && selected <= today && !hasNote && (
+              <IconButton
+                icon="chatbox-outline"
+                tone="accentText"
+                label="Add a note"
+                onPress={() => navigation.navigate('Note', { date: selected })}
+              />
+            )}
             {selected <= today && <AddToDay day={day} only={only} />}
           </Row>
+          {hasNote && <DayNote date={selected} />}
         </>
       }
       items={items}
@@ -143,16 +158,24 @@ export function CalendarScreen({ navigation, route }) {
       startsAt={isShort ? TITLE_HEIGHT : 0}
       renderItem={renderDayItem}
       footer={
-        error ? (
-          <Failure error={error} onRetry={reload} />
-        ) : (
-          day &&
-          !hasEntries(day) && (
+        <>
+          {error && <Failure error={error} onRetry={reload} />}
+          {day && !hasEntries(day) && (
             <OnceArrived>
               <Message icon="cafe-outline" title="Nothing planned on this day" />
             </OnceArrived>
-          )
-        )
+          )}
+          <Card flush>
+            <ListRow
+              icon="search-outline"
+              title="Your notes"
+              description="Read and search them"
+              onPress={() => navigation.navigate('Notes')}
+            />
+            <Divider />
+            <ReportRow />
+          </Card>
+        </>
       }
     />
   );

@@ -1,11 +1,13 @@
 import { reminderTimeOf } from '@selfcare/planner';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
-import { Card, SectionTitle } from '../../components/common/Card';
+import { Card, Divider, SectionTitle } from '../../components/common/Card';
+import { ListRow } from '../../components/common/ListRow';
 import { Missing } from '../../components/common/Missing';
 import { Screen } from '../../components/common/Screen';
 import { Row } from '../../components/common/Stack';
 import { Switch } from '../../components/common/Switch';
+import { ReportRow } from '../../components/report/ReportRow';
 import { ReminderLine } from '../../components/routines/ReminderLine';
 import { RoutineFacts } from '../../components/routines/RoutineFacts';
 import { RoutineStatus } from '../../components/routines/RoutineStatus';
@@ -46,6 +48,16 @@ export function RoutineDetailScreen({ navigation, route }) {
           <WeekGrid routine={routine} steps={steps} />
           <SectionTitle icon="list-outline" title="Steps" />
           <StepDetails routine={routine} steps={steps} />
+          <Card flush>
+            <ListRow
+              icon="flask-outline"
+              title="Tag products"
+              description="Say what you use, for all steps at once"
+              onPress={() => actions.tag(routineId)}
+            />
+            <Divider />
+            <ReportRow routineId={routineId} />
+          </Card>
         </>
       )}
 

@@ -15,6 +15,7 @@ const KINDS = {
   stepProduct: 'A product tag',
   completion: 'A check-off',
   addition: 'An added time',
+  dayNote: 'A note',
   move: 'A skip or a move',
   preferences: 'A setting',
   edit: 'The history of a routine',

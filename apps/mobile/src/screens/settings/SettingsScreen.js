@@ -10,6 +10,7 @@ import { Card, Divider } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
 import { ListPage, TabTitle } from '../../components/common/Page';
 import { Hint } from '../../components/common/Text';
+import { ReportRow } from '../../components/report/ReportRow';
 import { selectAccess, selectAccount } from '../../store/selectors/account';
 import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
 import { describeAccess } from '../../text/access';
@@ -95,6 +96,8 @@ export function SettingsScreen({ navigation }) {
               description="Restore a routine or a product"
               onPress={() => navigation.navigate('RecentlyDeleted')}
             />
+            <Divider />
+            <ReportRow />
             <Divider />
             <ExportRow />
           </Card>

@@ -10,6 +10,7 @@ import { Field } from '../../components/common/Field';
 import { Screen } from '../../components/common/Screen';
 import { Hint } from '../../components/common/Text';
 import { TextField } from '../../components/common/TextField';
+import { ProductDatesCard } from '../../components/shelf/ProductDatesCard';
 import { RatingField } from '../../components/shelf/Rating';
 import { hasErrors } from '../../forms/errors';
 import { newProduct, productErrors, tidyProduct } from '../../forms/productForm';
@@ -36,14 +37,15 @@ export function ProductEditorScreen({ route }) {
   const product = { ...opened, ...typed };
   const [failedSaves, setFailedSaves] = useState(0);
   const leave = useLeaveGuard(!isEmpty(changedFields(opened, product)));
-  const errors = failedSaves > 0 ? productErrors(product) : {};
+  const problems = productErrors(product);
+  const errors = failedSaves > 0 ? problems : {};
   const field = (name) => ({
     value: product[name],
     onChange: (value) => setTyped({ ...typed, [name]: value }),
   });
 
   function save() {
-    if (hasErrors(productErrors(product))) return setFailedSaves(failedSaves + 1);
+    if (hasErrors(problems)) return setFailedSaves(failedSaves + 1);
     if (isDeleted && !edit(restoreProduct(product.id))) return;
     if (!edit(saveProduct(tidyProduct(product), opened))) return;
     if (isNew) notify('Added to your shelf');
@@ -77,7 +79,10 @@ export function ProductEditorScreen({ route }) {
           />
         </Field>
       </Card>
-
+      <ProductDatesCard
+        {...{ product, problems, errors }}
+        onChange={(dates) => setTyped({ ...typed, ...dates })}
+      />
       <Card>
         <TextField label="Notes" paragraphs error={errors.notes} {...field('notes')} />
       </Card>

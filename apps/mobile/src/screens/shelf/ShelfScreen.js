@@ -1,40 +1,56 @@
+import orderBy from 'lodash/orderBy';
 import { useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { OnceArrived } from '../../components/account/OnceArrived';
 import { AddButton, Button } from '../../components/common/Button';
 import { CategoryFilter } from '../../components/common/CategoryFilter';
-import { Message } from '../../components/common/Message';
+import { Failure, Message } from '../../components/common/Message';
 import { ListPage, TabTitle } from '../../components/common/Page';
 import { Input } from '../../components/common/TextField';
+import { HistoryComing } from '../../components/history/HistoryComing';
 import { ProductRow } from '../../components/shelf/ProductRow';
+import { ShelfChoices } from '../../components/shelf/ShelfChoices';
 import { useCategoryFilter } from '../../hooks/useCategoryFilter';
+import { usePast } from '../../hooks/usePast';
 import { useProductSearch } from '../../hooks/useProductSearch';
+import { readLastUses } from '../../store/history/productUse';
 import { selectProducts } from '../../store/selectors/records';
+import { SHELF_ORDERS } from '../../text/products';
+
+const LAST_USES = readLastUses();
 
 export function ShelfScreen({ navigation }) {
   const products = useSelector(selectProducts);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useCategoryFilter(products);
   const matches = useProductSearch(query);
-  const items = useMemo(
-    () =>
-      matches
-        .filter(({ category }) => !filter || category === filter)
-        .map((product) => ({ key: product.id, product })),
-    [filter, matches],
-  );
+  const [status, setStatus] = useState(null);
+  const [order, setOrder] = useState('name');
+  const isByUse = order === 'lastUse';
+  const { data, error, reload } = usePast(isByUse ? LAST_USES : null);
+  const lastUses = isByUse ? data : undefined;
+  const items = useMemo(() => {
+    const shown = matches.filter(
+      (product) =>
+        (!filter || product.category === filter) && (!status || product.status === status),
+    );
+    return orderBy(shown, (product) => SHELF_ORDERS[order].rankOf(product, lastUses), 'desc').map(
+      (product) => ({ key: product.id, product, lastUse: lastUses?.[product.id] }),
+    );
+  }, [filter, lastUses, matches, order, status]);
   const open = useCallback(
     (productId) => navigation.navigate('ProductDetail', { productId }),
     [navigation],
   );
   const renderItem = useCallback(
-    ({ item }) => <ProductRow product={item.product} onOpen={open} />,
+    ({ item }) => <ProductRow product={item.product} lastUse={item.lastUse} onOpen={open} />,
     [open],
   );
 
   function add() {
     // Or the new product might be filtered out of sight.
     setQuery('');
+    setStatus(null);
     navigation.navigate('ProductEditor');
   }
 
@@ -43,7 +59,7 @@ export function ShelfScreen({ navigation }) {
       <Message
         icon="search-outline"
         title="No product matches"
-        text="Try other words, or another category."
+        text="Try other words, or another category or status."
       />
     ) : (
       <Message
@@ -72,6 +88,11 @@ export function ShelfScreen({ navigation }) {
             />
           )}
           <CategoryFilter records={products} value={filter} onChange={setFilter} />
+          {(products.length > 1 || status) && (
+            <ShelfChoices {...{ status, order }} onStatus={setStatus} onOrder={setOrder} />
+          )}
+          {isByUse && <HistoryComing />}
+          {isByUse && error && <Failure error={error} onRetry={reload} />}
         </>
       }
       items={items}

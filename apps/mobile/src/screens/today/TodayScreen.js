@@ -9,6 +9,7 @@ import { Row } from '../../components/common/Stack';
 import { PhaseChip } from '../../components/cycle/PhaseChip';
 import { AddToDay } from '../../components/day/AddToDay';
 import { renderDayItem, todayItems } from '../../components/day/dayItems';
+import { DayNote } from '../../components/notes/DayNote';
 import { SignInOffer, TrialLine } from '../../components/today/AccountNotices';
 import { DataNotices } from '../../components/today/DataNotices';
 import { EmptyToday } from '../../components/today/EmptyToday';
@@ -79,7 +80,16 @@ export function TodayScreen() {
       firstItems={6 + folds.length}
       renderItem={renderDayItem}
       footer={
-        error ? <Failure error={error} onRetry={reload} /> : day && !hasEntries(day) && whenEmpty
+        error ? (
+          <Failure error={error} onRetry={reload} />
+        ) : (
+          day && (
+            <>
+              {!hasEntries(day) && whenEmpty}
+              <DayNote date={today} />
+            </>
+          )
+        )
       }
     />
   );

@@ -8,17 +8,22 @@ const asShown = (state, change) =>
   merge(change, itemIn(state.outbox, change.type, change.record)?.change).record;
 
 /**
- * Resolves to the stored changes that hold a step's last `count` checks before a day, newest first.
- * It looks further back only while too many of the latest rows are unchecked ones.
+ * Resolves to the stored changes that hold the first `count` live records `from` one name `to` another
+ * or, `backwards`, the last. It reads further only while too many of the rows are deleted ones.
  */
-export async function readLastStored(disk, state, { stepId, before, count }) {
-  const prefix = `completion/${stepId}/`;
-  const names = { from: prefix, to: prefix + addDays(before, -1) };
+export async function readLiveStored(disk, state, { count, ...range }) {
   for (let limit = count; ; limit *= 8) {
-    const stored = await disk.readBetween({ ...names, limit, backwards: true });
+    const stored = await disk.readBetween({ ...range, limit });
     const live = stored.filter((change) => isLive(asShown(state, change)));
     if (stored.length < limit || live.length >= count) return stored;
   }
+}
+
+/** The same for a step's last `count` checks before a day, newest first. */
+export function readLastStored(disk, state, { stepId, before, count }) {
+  const from = `completion/${stepId}/`;
+  const to = from + addDays(before, -1);
+  return readLiveStored(disk, state, { from, to, count, backwards: true });
 }
 
 /** Resolves to at least a step's last `count` checks up to today, synced or not. */

@@ -17,14 +17,15 @@ const selectAdditionsByDay = createSelector(
 export const selectAdditions = (state, { stepId, date }) =>
   selectAdditionsByDay(state)[`${stepId}/${date}`] ?? NONE;
 
-// The check itself may be the first of the added times.
-const inOrder = weakMapMemoize((check, additions) =>
+/** A day's check and added times, earliest first. The check itself may be the first added time. */
+export const timesInOrder = (check, additions) =>
   check || additions.length > 0
     ? uniqBy([...additions, ...(check ? [check] : [])], 'completedAt').sort((a, b) =>
         compareInstants(a.completedAt ?? '', b.completedAt ?? ''),
       )
-    : NONE,
-);
+    : NONE;
+
+const inOrder = weakMapMemoize(timesInOrder);
 
 /** A record for each time that a step was done on a loaded day, earliest first. */
 export const selectTimesDone = (state, stepAndDay) =>

@@ -70,7 +70,7 @@ export function selectHasPhases(state) {
 }
 
 // A tag outlives its product if another device added it before hearing of the deletion.
-const selectPlannedTags = createSelector(
+export const selectPlannedTags = createSelector(
   [selectAllTags, (state) => selectByKey(state, 'product')],
   (tags, products) => tags.filter((tag) => !isLive(tag) || isLive(products[tag.productId])),
 );

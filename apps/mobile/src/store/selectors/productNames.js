@@ -4,10 +4,11 @@ import { selectByKey, selectProducts } from './records.js';
 
 export const selectDistinctNames = createSelector(selectProducts, distinctNames);
 
-/** The names of some products, on one line. */
-export const selectProductLine = (state, ids) =>
-  ids
-    .flatMap(
-      (id) => selectDistinctNames(state)[id]?.full ?? selectByKey(state, 'product')[id]?.name ?? [],
-    )
-    .join(', ');
+/** Gives `nameProducts(ids)`: the names of some products, on one line. */
+export const selectProductNamer = createSelector(
+  [selectDistinctNames, (state) => selectByKey(state, 'product')],
+  (names, shelf) => (ids) =>
+    ids.flatMap((id) => names[id]?.full ?? shelf[id]?.name ?? []).join(', '),
+);
+
+export const selectProductLine = (state, ids) => selectProductNamer(state)(ids);

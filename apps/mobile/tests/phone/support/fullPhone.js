@@ -9,16 +9,16 @@ export async function openFullPhone() {
   const phone = await newPhone();
   const product = addProduct(phone, 'Serum', { brand: 'Plain', rating: 4, notes: 'Mild' });
   const steps = [{ title: 'Apply', note: 'Two drops', productIds: [product] }, 'Rest'];
-  const routine = addRoutine(phone, steps, { cyclePhases: ['luteal'] }).id;
+  const { id: routine, stepIds } = addRoutine(phone, steps, { cyclePhases: ['luteal'] });
   phone.dispatch(changeCycleSettings({ enabled: true }));
   for (const start of ['2027-01-16', '2027-02-13']) phone.dispatch(logPeriod(start));
   phone.api.getShare = async () => SHARE;
   await phone.dispatch(shareRoutine(routine));
   await openApp(phone);
 
-  const ids = { product, routine, share: SHARE.id };
+  const ids = { product, routine, step: stepIds[0], share: SHARE.id };
   return Object.assign(phone, {
-    /** Follows a link, in which `:routine`, `:product` and `:share` stand for their ids. */
+    /** Follows a link, in which `:routine`, `:step`, `:product` and `:share` stand for their ids. */
     visit: (path) => follow(`selfcare://${path.replace(/:(\w+)/, (_, name) => ids[name])}`),
 
     async makeRejectedChange() {

@@ -15,6 +15,9 @@ export const system = {
       wakeLocks: new Set(),
       /** Each shared file, as `{ uri, text, mimeType }`, when the share sheet opened. */
       sharedFiles: [],
+      /** The HTML of each print dialog that opened. */
+      printed: [],
+      cancelsPrinting: false,
     }),
 };
 system.reset();
@@ -36,7 +39,25 @@ async function share(uri, { mimeType }) {
   isSharing = false;
 }
 
+async function print({ html }) {
+  system.printed.push(html);
+  // Android resolves as soon as its dialog opens.
+  if (system.cancelsPrinting && Platform.OS === 'ios') {
+    throw Object.assign(new Error('Printing did not complete'), { code: 'ERR_PRINT_INCOMPLETE' });
+  }
+}
+
+/** The file holds the HTML, in place of a PDF of it. */
+async function printToFileAsync({ html }) {
+  const { File, Paths } = require('expo-file-system');
+  const file = new File(Paths.cache, 'random-name.pdf');
+  file.create();
+  await file.write(html);
+  return { uri: file.uri, numberOfPages: 1 };
+}
+
 export const nativeModules = {
+  ExpoPrint: { print, printToFileAsync },
   ExpoSecureStore: {
     AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
     getValueWithKeyAsync: async (key) => keychain().get(key)?.value ?? null,
