@@ -4,7 +4,7 @@ import { changeCycleSettings, logPeriod } from '../../src/store/edits/cycle.js';
 import { saveDayNote } from '../../src/store/edits/dayNotes.js';
 import { collectReport } from '../../src/store/history/report.js';
 import { checkpointReached } from '../../src/store/slices/sync.js';
-import { dateWithYear, dayAndMonth } from '../../src/text/dates.js';
+import { dateWithYear, dayAndMonth, timeOfDay } from '../../src/text/dates.js';
 import { reportCsv } from '../../src/text/print/reportCsv.js';
 import { MAY_LACK, reportPage } from '../../src/text/print/reportPage.js';
 import { aloneDevice, OFFLINE } from './support/aloneDevice.js';
@@ -73,6 +73,12 @@ test('a report has what the chosen routines did by day, with the titles and time
   expect(wordsOn(report)).not.toMatch(/Cleanse|Skincare/);
   const oneDay = await reportOf(device, { from: march(2), to: march(2) });
   expect(rowsOf(oneDay)).toEqual([done(2, '2027-03-03 00:20', '10 mg')]);
+});
+
+test('its list gives the time of a step that has one', async () => {
+  const device = await aloneDevice();
+  addRoutine(device, [{ title: 'Antibiotic', reminderTime: '15:00' }]);
+  expect(wordsOn(await reportOf(device))).toContain(`Antibiotic, ${timeOfDay('15:00')}`);
 });
 
 test("its list is today's, in words, and says what is planned to change", async () => {

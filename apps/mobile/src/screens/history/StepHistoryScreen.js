@@ -23,6 +23,7 @@ import { selectProductNamer } from '../../store/selectors/productNames';
 import { selectLive, selectRecord } from '../../store/selectors/records';
 import { describeChanges, describeDay } from '../../text/history';
 import { dotted } from '../../text/words';
+import { titleWithTime } from '../../text/timers';
 
 const FIRST_DAYS = 7;
 const MORE_DAYS = 30;
@@ -39,7 +40,7 @@ function History({ history, onPage, onEarlier }) {
           <CategoryDisc category={routine.category} />
           <Stack grow gap="none">
             <Text variant="heading" level={2}>
-              {step.title}
+              {titleWithTime(step)}
             </Text>
             <Hint>{dotted(routine.name, !isLive(timeline.at(-1).step) && 'Removed')}</Hint>
           </Stack>

@@ -8,6 +8,7 @@ import { describeCycleTies } from '../cycle.js';
 import { describeChanges } from '../history.js';
 import { CATEGORY, labelIn, SLOT } from '../labels.js';
 import { describeBounds, describeSchedule } from '../schedules.js';
+import { titleWithTime } from '../timers.js';
 import { dotted } from '../words.js';
 import { aside, markup, typed } from './html.js';
 
@@ -41,7 +42,7 @@ function stepRow(timeline, titleOf, report) {
   const leftOut = ['pause', 'isActive', !withNotes && 'note'];
   const ahead = describeChanges(timeline, report).filter(({ of }) => !leftOut.includes(of));
   return markup`<tr>
-<td>${typed(step.title)}${aside(withNotes && typed(step.note))}</td>
+<td>${typed(titleWithTime(step))}${aside(withNotes && typed(step.note))}</td>
 <td>${describeWhen(routine, step, today)}${[
     aside(replaced && markup`Instead of ${typed(replaced)}`),
     ahead.map(({ text }) => aside(markup`Planned: ${typed(text)}`)),

@@ -3,6 +3,7 @@ import { TIME_SLOTS } from '@selfcare/records';
 import { dateWithYear, dayOfMonth, shortWeekday } from '../dates.js';
 import { SLOT } from '../labels.js';
 import { describeSchedule } from '../schedules.js';
+import { titleWithTime } from '../timers.js';
 import { dotted } from '../words.js';
 import { aside, markup, typed } from './html.js';
 
@@ -33,7 +34,7 @@ export function weekPage({ routine, dates, rows }) {
   const lines = rows
     .filter((row) => !isOfAnotherWeek(row))
     .map(({ step, products, dates: planned }) => ({
-      title: step.title,
+      title: titleWithTime(step),
       slot: effectiveSlot(routine, step),
       detail: dotted(
         products,
