@@ -1,6 +1,6 @@
 import { createStandIn } from '@selfcare/api/stand-in';
 import { createClient } from '@selfcare/client';
-import { changesInExport } from '../../apps/mobile/src/store/exportData.js';
+import { changesInExport } from '@selfcare/records';
 import { signIn } from '../../apps/mobile/src/store/session.js';
 import { ADA, createDevice } from '../../apps/mobile/tests/store/support/device.js';
 import { byName } from './deviceRecords.js';

@@ -1,6 +1,7 @@
 export * from './access.js';
 export * from './accountFields.js';
 export * from './blueprint.js';
+export * from './changesInExport.js';
 export * from './choices.js';
 export * from './erasure.js';
 export * as fields from './fields.js';

@@ -1,5 +1,7 @@
 const INVISIBLE = /[\u00ad\u200b\u2060\ufeff]/g;
 
+export const LINE_BREAK = /\r\n|[\r\n\v\u2028\u2029]/;
+
 /** One line as a person meant it, however it was typed or pasted. */
 export const tidyLine = (text) =>
   text

@@ -1,15 +1,13 @@
-import { EXPORT_FORMAT, mergeAll, nameOf, RECORD_TYPES, toInstant } from '@selfcare/records';
+import {
+  changesInExport,
+  EXPORT_FORMAT,
+  mergeAll,
+  nameOf,
+  RECORD_TYPES,
+  toInstant,
+} from '@selfcare/records';
 import { callApi } from './account.js';
 import { selectAccount, selectOutboxEntries } from './selectors/account.js';
-
-/** The changes that an export holds. */
-export const changesInExport = ({ records, stamps }) =>
-  Object.entries(records).flatMap(([type, list]) =>
-    list.map(({ userId, ...record }) => {
-      const own = stamps[nameOf(type, record)];
-      return { type, record, ...(own && { stamps: own }) };
-    }),
-  );
 
 /** An export of `changes`, merged, with the fields of `summary` beside them. */
 export function exportOf(summary, changes, clock) {

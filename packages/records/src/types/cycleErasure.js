@@ -4,4 +4,5 @@ export const cycleErasure = {
   fields: {},
   limit: { most: 1, things: 'cycle erasure' },
   key: [],
+  isNotImported: true,
 };

@@ -13,12 +13,14 @@
 //                   start with the id of the nearer one.
 //   tombstone       The fields that outlast its purge. With none, the whole record goes.
 //   shared, copied  What a share takes of it, and what a duplicate takes besides.
+//   isNotImported   It is about its own account, so the import of an export leaves it out.
 import { addition } from './addition.js';
 import { completion } from './completion.js';
 import { cycleErasure } from './cycleErasure.js';
 import { cycleSettings } from './cycleSettings.js';
 import { dayNote } from './dayNote.js';
 import { edit } from './edit.js';
+import { importUndoing } from './importUndoing.js';
 import { move } from './move.js';
 import { period } from './period.js';
 import { preferences } from './preferences.js';
@@ -30,6 +32,7 @@ import { stepProduct } from './stepProduct.js';
 /** In the order in which they are sent: each before the types that it helps to read. */
 export const TYPES = {
   cycleErasure,
+  importUndoing,
   edit,
   routine,
   step,

@@ -1,0 +1,36 @@
+// What ties a step to another: "instead of the retinal", "on non-tret nights".
+import { pattern, phrase, slotsIn, WEEKDAY } from './words.js';
+
+const NAME = pattern`([a-z][a-z\d'-]{0,24}(?: (?!on |at |in |every |once |twice |and |for |if |when )[a-z][a-z\d'-]{0,24}){0,3})`;
+const WORD = pattern`((?!${WEEKDAY} |alt|week|most|some|all |both |these |those |cycle |period )[a-z][a-z-]{1,24}(?: [a-z]{1,24})??)`;
+const THE = '(?:the |my |your )?';
+const DAYS = '(days|nights|evenings|mornings)';
+
+const offDays = (name, days) => ({ follows: { name, isOff: true }, ...slotsIn(days) });
+
+export const OTHER_STEPS = [
+  phrase(`(?:instead of|in place of|replaces|replacing|rather than) ${THE}${NAME}`, ([, name]) => ({
+    insteadOf: name,
+  })),
+  phrase(
+    `(?:on |for )?(?:all )?(?:the )?(?<!every )(?:other|off|remaining|in-between)[ -]${DAYS}|(?:on )?the ${DAYS} in between|(?:the )?rest of the week`,
+    ([, days, between]) => offDays(null, days ?? between),
+  ),
+  phrase(
+    `(?:(?:on )?(?:non|no)[ -]|(?:skip|not|except|never)(?: it)? on )${WORD} ${DAYS}`,
+    ([, name, days]) => offDays(name, days),
+  ),
+  phrase(
+    `(?:on )?(?:the )?${DAYS} (?:when |that )?(?:(?:i|you)(?: do not| don't|'m not| am not| skip)(?: use| using| do| doing)?|without) ${THE}([a-z-]{1,24})`,
+    ([, days, name]) => offDays(name, days),
+  ),
+  phrase(
+    `(?:only )?on ${THE}${WORD} ${DAYS}|^(wash|rest|training|workout|gym) (days?)`,
+    ([, ...groups]) => {
+      const [name, days] = groups.filter(Boolean);
+      return { follows: { name }, ...slotsIn(days) };
+    },
+    { stays: true },
+  ),
+  phrase('(?:stopped|discontinued|no longer (?:taking|using)|paused|on hold)', { isStopped: true }),
+];

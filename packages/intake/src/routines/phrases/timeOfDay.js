@@ -1,0 +1,77 @@
+// What time: "at night", "with breakfast", "AM", "7:30 pm".
+import { DAILY } from './frequency.js';
+import { AND, pattern, phrase, slotsIn } from './words.js';
+
+const PART = pattern`(?:(?:early |late |mid-?)?(?:mornings?|afternoons?|evenings?)|night ?-?time|nights?|nite|bed ?time|daytime|mid-?day|noon|lunch ?time|[ap]\.?m\.?)`;
+const MEAL = '(?:breakfast|lunch|dinner|supper|(?:morning|evening|midday) meal)';
+const MERIDIEM = pattern`(?: ?([ap])\.?m\.?)`;
+const CLOCK = pattern`(\d{1,2})(?:[:.]([0-5]\d))?`;
+const UNTIL = pattern`(?: ?- ?\d{1,2}(?::\d\d(?: ?[ap]m)?| ?[ap]m))?`;
+
+/** "9:30" may be at either end of the day; "09:30", "21:30" and "9:30 pm" may not. */
+function clockTime([, hours, minutes = 0, meridiem]) {
+  // "0:45" is a place in a video.
+  if (hours === '0' || hours > (meridiem ? 12 : 23)) return null;
+  const hour = meridiem ? (hours % 12) + (meridiem === 'p' ? 12 : 0) : Number(hours);
+  const isExact = Boolean(meridiem) || hour >= 12 || hours.startsWith('0');
+  return { times: [{ minute: hour * 60 + Number(minutes), isExact }] };
+}
+
+const named = ([words]) => slotsIn(words);
+
+export const TIME_OF_DAY = [
+  phrase(
+    pattern`(?:at |@ ?|around |by )?${CLOCK}(?: ?- ?\d{1,2}(?::\d\d)?(?= ?[ap]m))?${MERIDIEM}${UNTIL}`,
+    clockTime,
+  ),
+  phrase(pattern`(?:at |@ ?|around |^)(\d{1,2}):([0-5]\d)${UNTIL}(?! ?min)`, clockTime),
+  phrase(pattern`(0\d|1[3-9]|2[0-3]|(?<=\x01.{1,5})\d\d?):([0-5]\d)(?! ?min)`, clockTime),
+  phrase(
+    '(?<!in )the (?:night|evening|morning|day) (?:before|after)',
+    { isUnclear: true },
+    { stays: true },
+  ),
+  phrase('(?<=(?:mc?g|tablet|tab) )o([mn])$', ([, letter]) =>
+    slotsIn(letter === 'm' ? 'mane' : 'nocte'),
+  ),
+  phrase(
+    '(before|after) (?:work|school)',
+    ([, side]) => slotsIn(side === 'before' ? 'morning' : 'evening'),
+    { stays: true },
+  ),
+  phrase('(?<=\\()day(?=\\))', { slots: ['morning'] }),
+  phrase('(?<=\\()both(?=\\))|(?:both )?day (?:and|&) night|night (?:and|&) day', {
+    slots: ['morning', 'evening'],
+  }),
+  phrase(
+    `(?:every|each) (?:single )?${PART}(?:${AND}(?:every |each )?${PART}){0,2}`,
+    ([words]) => ({
+      often: [DAILY],
+      ...slotsIn(words),
+    }),
+  ),
+  phrase(
+    `(?:with|before|after|at) (?:my |your |the )?${MEAL}(?:${AND}${MEAL}){0,2}|(?:(?:up)?on|after|when i) (?:waking(?: up)?|wake up|get up|rising)`,
+    named,
+    { stays: true },
+  ),
+  phrase('(?:with|before|after) (?:each|every|all) meals?', { perDay: [3] }, { stays: true }),
+  phrase(
+    pattern`(?<=(?:min(?:ute)?s?|hours?|hrs?|\dh) )before (?:going to )?(?:bed(?:time)?|sleep)`,
+    named,
+    { stays: true },
+  ),
+  phrase(
+    `(?:only |first thing |last thing )?(?:in the|in|at|during the|for the) ${PART}(?:${AND}(?:in the |at )?${PART}){0,2}(?! (?:cream|serum))|(?:right |just )?before (?:going to |i go to |you go to )?(?:bed(?:time)?|sleep(?:ing)?)|q\\.?h\\.?s\\.?|q[ap]m|nocte|(?<=\\d |[gs] )(?:mane|hs)`,
+    named,
+  ),
+  phrase(`(?:both )?${PART}(?:${AND}${PART}){1,2}`, named),
+  phrase(`${PART} or ${PART}`, ([words]) => ({ slots: slotsIn(words).slots.slice(0, 1) }), {
+    stays: true,
+  }),
+  phrase(
+    `(?<!\\bi )(?!am i\\b)${PART}|${MEAL}|overnight|^bed|tea ?time|pre-?bed|^wak(?:e[- ]?up|ing)`,
+    named,
+    { mayBeName: true },
+  ),
+];

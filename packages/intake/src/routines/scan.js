@@ -1,0 +1,115 @@
+// Finds the phrases in a piece of text, and parts what they say from the words around them.
+import memoize from 'lodash/memoize.js';
+import { GROUPS } from './phrases/index.js';
+import { combined } from './when.js';
+
+// In a mask, these stand for each character of a phrase, and of one that may be part of a name.
+const [PHRASE, MAYBE] = ['\x01', '\x02'];
+const REACH = 40;
+
+const PLAIN = { '–': '-', '—': '-', '−': '-', '‑': '-', '×': 'x', '’': "'", '：': ':' };
+
+/** Lower case with plain dashes, and of the same length, so that places in it hold in the text. */
+export const plain = (text) =>
+  text.replace(/[A-Z]+|[–—−‑×’：]/g, (letters) => PLAIN[letters] ?? letters.toLowerCase());
+
+const APART_BEFORE =
+  /(?:^|[\x01,;:.([)\]/|=>+&-]|\b(?:only|and|so|then|take|use|apply|mg|iu))[\x02 ]*$/;
+const APART_AFTER =
+  /^[\x02 ]*(?:$|[\x01,;:.!?([)\]/|=>+&]|-(?![a-z])|(?:only|with|for|after|before|i|and|to|until|if|as|in|on|at|then|is|are|it'?s)\b)/;
+
+/** A phrase is `firm` where it stands apart, a `hint` at either end of a name, or else `inName`. */
+function standingOf({ start, end, when }, mask, text) {
+  const isApartBefore = APART_BEFORE.test(mask.slice(Math.max(0, start - REACH), start));
+  const isApartAfter = APART_AFTER.test(mask.slice(end, end + REACH));
+  const words = text.slice(start, end);
+  // "Floss daily" and "Retinal Wed" are clear, but "Tylenol PM" and "Relief Sun" are names.
+  const isClearAtEnd = when.weekdays
+    ? !/^sun\.?$/i.test(words)
+    : when.often && /^[a-z]|[A-Z]$/.test(words);
+  if (isApartAfter && (isApartBefore || isClearAtEnd)) return 'firm';
+  const isTitleCase = /^[A-Z][a-z]/.test(isApartAfter ? words : text.slice(end + 1, end + 3));
+  const isName = /^(?:sun|sat)$/i.test(words) || (isTitleCase && !when.weekdays);
+  return (isApartBefore || isApartAfter) && !isName ? 'hint' : 'inName';
+}
+
+function findPhrases(text) {
+  const found = [];
+  let mask = plain(text);
+  function find({ words, read, stays, mayBeName }) {
+    let [masked, from] = ['', 0];
+    words.lastIndex = 0;
+    for (let match; (match = words.exec(mask));) {
+      // The full stop of "at 9 p.m." also ends its sentence.
+      const endsSentence = /^\. [A-Z]/.test(text.slice(words.lastIndex - 1, words.lastIndex + 2));
+      const [start, end] = [match.index, words.lastIndex - Number(endsSentence)];
+      const when = read(match, mask.slice(Math.max(0, start - REACH), start));
+      if (when) {
+        found.push({ start, end, when, stays, mayBeName });
+        masked += mask.slice(from, start) + (mayBeName ? MAYBE : PHRASE).repeat(end - start);
+        from = end;
+      } else words.lastIndex = start + 1;
+    }
+    if (from > 0) mask = masked + mask.slice(from);
+  }
+  for (const [phrases, cue] of GROUPS) if (cue.test(mask)) phrases.forEach(find);
+  return found
+    .sort((a, b) => a.start - b.start)
+    .map((each) => ({ ...each, standing: each.mayBeName ? standingOf(each, mask, text) : 'firm' }));
+}
+
+function masking(text, phrases) {
+  let [masked, from] = ['', 0];
+  for (const { start, end } of phrases) {
+    masked += text.slice(from, start) + PHRASE.repeat(end - start);
+    from = end;
+  }
+  return masked + text.slice(from);
+}
+
+/** The words around the phrases, without the commas and brackets that only held those. */
+const withoutPhrases = (masked) =>
+  masked
+    .replace(/\x01+(?:(?:[ ,;/&+-]|and\b|but\b|only\b){1,6}\x01+)*(?: only\b)?/gi, PHRASE)
+    .replace(/ ?[([] ?(?:(?:use|take|only|start|\x01,?) ){0,3}\x01 ?[)\]]/gi, '')
+    .replace(/([([])\x01[ ,;:–—-]{0,3}/g, '$1')
+    .replace(/(?: ?[,;:]| [–—=-])? ?\x01(?= ?(?:$|[).,;:!\]]|[–—-] ))/g, '')
+    .replace(/ ?\x01 ?/g, ' ');
+
+const wordsLeft = (masked) =>
+  (masked.includes(PHRASE) ? withoutPhrases(masked) : masked).replace(
+    /^(?:[ ,;:=–—]|[.-](?!\d)){1,8}|[ ,;:.!=–—-]{1,8}$/g,
+    '',
+  );
+
+const whenOf = (phrases) => phrases.reduce((all, { when }) => combined(all, when), {});
+
+/**
+ * For "Zinc with dinner, Mondays": `when` has the evening and Monday, `title` is "Zinc with
+ * dinner", and `rest` is "Zinc". `mask` is the text with its phrases blanked out. `hint` is what
+ * the ends of a name suggest. `asHeading` reads every phrase as firm, as "Morning routine" needs.
+ */
+function scanAnew(text) {
+  const phrases = findPhrases(text);
+  const firm = phrases.filter(({ standing }) => standing === 'firm');
+  const mask = masking(text, firm);
+  const rest = wordsLeft(mask);
+  const restOf = (some) => (some.length === firm.length ? rest : wordsLeft(masking(text, some)));
+  const gone = firm.filter(({ stays }) => !stays);
+  return {
+    text,
+    mask,
+    when: whenOf(firm),
+    hint: whenOf(phrases.filter(({ standing }) => standing === 'hint')),
+    title: restOf(gone),
+    rest,
+    opensWithPhrase: /^(?:(?:and|then|but|also|ok|so|for),? ){0,3}\x01/i.test(mask),
+    asHeading: { when: whenOf(phrases), rest: restOf(phrases) },
+  };
+}
+
+// Most pieces of a text are looked at by several stages.
+export const scan = memoize(scanAnew);
+
+/** Called when a text has been read, so that none of it stays in memory. */
+export const forgetScans = () => scan.cache.clear();

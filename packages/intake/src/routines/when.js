@@ -1,0 +1,67 @@
+// A `when` is all that some words say of when a step is done. The files in phrases/ make them:
+//
+//   slots, times, perDay             The time of day
+//   often, weekdays, exceptDays, dayOfMonth, isAsNeeded, isOccasional, follows    The days
+//   days, daysOff, span, isLater     A course, or a stage of one
+//   cycleDays, cyclePhases           The place in the cycle
+//   waitSeconds, durationSeconds, insteadOf, alternates, isLimit, isStopped, isUnclear
+import isEqual from 'lodash/isEqual.js';
+import unionWith from 'lodash/unionWith.js';
+
+const ASPECTS = {
+  time: ['slots', 'times', 'perDay'],
+  days: ['often', 'weekdays', 'exceptDays', 'dayOfMonth', 'isAsNeeded', 'isOccasional', 'follows'],
+  stage: ['span', 'days', 'daysOff', 'isLater'],
+  cycle: ['cycleDays', 'cyclePhases'],
+};
+
+const LONGEST_LIST = 12;
+
+export const says = (when, aspect) => ASPECTS[aspect].some((fact) => when[fact]);
+
+export const aspectsOf = (when) => Object.keys(ASPECTS).filter((aspect) => says(when, aspect));
+
+const TIMING = new Set(Object.values(ASPECTS).flat());
+
+export function isTimed(when) {
+  for (const fact in when) if (when[fact] && TIMING.has(fact)) return true;
+  return false;
+}
+
+export function without(when, ...aspects) {
+  const left = { ...when };
+  for (const aspect of aspects) for (const fact of ASPECTS[aspect]) delete left[fact];
+  return left;
+}
+
+/** What two phrases about one step say together. If they disagree, it is unclear. */
+export function combined(when, other) {
+  const both = { ...when };
+  for (const [fact, value] of Object.entries(other)) {
+    const held = both[fact];
+    if (!held) both[fact] = value;
+    else if (Array.isArray(held))
+      both[fact] = unionWith(held, value, isEqual).slice(0, LONGEST_LIST);
+    else if (value && !isEqual(held, value)) both.isUnclear = true;
+  }
+  return both;
+}
+
+/** Under "Sunday", "every 2 weeks" still means a Sunday, and the other way round. */
+function daysKept({ weekdays, often }, own) {
+  const isEach = (schedules, kinds) => schedules?.every(({ kind }) => kinds.test(kind));
+  if (own.weekdays) return !own.often && isEach(often, /everyNWeeks/) && { often };
+  return isEach(own.often, /Week|monthly/) && { weekdays };
+}
+
+/** What a step says itself, and for the rest what its heading says. */
+export function within(outer, own) {
+  const hasOwnDays = ASPECTS.days.some((fact) => fact !== 'exceptDays' && own[fact]);
+  const kept = hasOwnDays ? { ...without(outer, 'days'), ...daysKept(outer, own) } : { ...outer };
+  if (own.slots) delete kept.times;
+  // "Twice a day" under "Morning" may well stand under "Evening" too.
+  const isAtOdds = own.perDay?.at(-1) > 1 && !own.slots && outer.slots?.length === 1;
+  for (const fact in own) if (own[fact]) kept[fact] = own[fact];
+  kept.isUnclear ||= isAtOdds;
+  return kept;
+}
