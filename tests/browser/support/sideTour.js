@@ -51,6 +51,19 @@ export async function sideTour(world, app, look) {
   for (const name of ['Continue editing', 'Save routine', 'Share', 'Create link'])
     await app.tap(name);
   await expect(app.button('Copy link')).toBeVisible();
+  await page.goto('/import');
+  await visit('imports', app.heading('Bring it in'));
+  await visit('import-export', app.button('Choose a file'), /^An export/);
+  await visit('import-products', app.button('Choose a file'), 'Back', /^Products/);
+  await visit('import-periods', app.button('Choose a file'), 'Back', /^Periods/);
+  await app.field('Or paste the first days').fill('3 Sep 2026\n1 Oct 2026\nHeavy');
+  await visit('import-preview', app.button('Add 2 periods'), 'Read this');
+  await page.goto('/edit/routine');
+  await app.field('Add a step').fill('PM: balm\nMask 1-2x a week\nAny advice?');
+  await visit('paste-steps', app.button('Twice a week'));
+  await visit('pasted-step', app.button('Leave this step out'), /^Balm/);
+  await page.goto('/import/routine');
+  await visit('paste-routine', app.field('Your routine'));
   await page.goto('/settings/links');
   await visit('links', app.button('Revoke'));
 

@@ -10,9 +10,8 @@ import {
   readTurn,
   startingOn,
 } from '@selfcare/planner';
-import { LIMITS, tidyLine, tidyParagraphs, TOO_MANY_STEPS } from '@selfcare/records';
+import { LIMITS, LINE_BREAK, tidyLine, tidyParagraphs, TOO_MANY_STEPS } from '@selfcare/records';
 import { hasErrors, recordErrors } from './errors.js';
-import { stepTitlesIn } from './pastedSteps.js';
 import { stepFromName, timeProblem, timesOf } from './stepTimes.js';
 
 const tidyRoutine = (routine) => ({ ...routine, name: tidyLine(routine.name) });
@@ -82,11 +81,15 @@ export const isDraftValid = ({ routine, steps }) =>
   !hasErrors(routineErrors(routine)) &&
   !steps.some((step) => hasErrors(stepErrors(routine.id, step)));
 
-/** The steps with one more for each line of `text`, or an `error` if they would be too many. */
-export function withTypedSteps(steps, text, newId) {
-  const titles = stepTitlesIn(text);
-  if (steps.length + titles.length > LIMITS.stepsPerRoutine) return { error: TOO_MANY_STEPS };
-  return { steps: [...steps, ...titles.map((title) => ({ id: newId(), title, productIds: [] }))] };
+/** Whether "Add a step" holds a list for the reader. One line is one step, exactly as typed. */
+export const isList = (text) => LINE_BREAK.test(text.trim()) || /→|->/.test(text);
+
+/** The steps with the one that was typed, if any, or an `error` if they would be too many. */
+export function withTypedStep(steps, text, newId) {
+  const title = tidyLine(text);
+  if (!title) return { steps };
+  if (steps.length >= LIMITS.stepsPerRoutine) return { error: TOO_MANY_STEPS };
+  return { steps: [...steps, { id: newId(), title, productIds: [] }] };
 }
 
 /** The steps that a routine is saved with: a reminder needs at least one. */

@@ -10,14 +10,17 @@ import {
 } from '@selfcare/planner';
 import pick from 'lodash/pick.js';
 import { NIL } from 'uuid';
-import { hasErrors, recordErrors } from './errors.js';
+import { errorsWithin, hasErrors, recordErrors } from './errors.js';
 
 export const newSchedule = (kind, anchorDate) => ({ kind, ...KINDS[kind].defaults, anchorDate });
 
-export const isValidSchedule = (scheduleOverride) =>
-  !hasErrors(
+export const scheduleErrors = (scheduleOverride) =>
+  errorsWithin(
     recordErrors('step', { id: NIL, routineId: NIL, position: 0, title: 'Any', scheduleOverride }),
+    'scheduleOverride',
   );
+
+export const isValidSchedule = (schedule) => !hasErrors(scheduleErrors(schedule));
 
 /** A pattern in days, weeks or months instead, with the same number. */
 export const inUnit = (pattern, kind) =>

@@ -1,5 +1,6 @@
 // Until the person sets a field themselves, it follows the name and the other fields: "Evening
 // vitamins" is in Supplements, in the evening, and so its reminder is at 21:00.
+import { categoryNamedIn } from '@selfcare/intake/categories';
 import { canCountFromLastDone, isPattern, roundLength, slotAt } from '@selfcare/planner';
 import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
@@ -12,44 +13,25 @@ export const DEFAULT_REMINDER_TIME = { morning: '08:00', afternoon: '13:00', eve
 // A reminder in the small hours belongs to the evening before.
 const MORNING_BEGINS = '04:00';
 
-// The first that fits wins: "Vitamin C serum" is skincare, and "Hair vitamins" are supplements.
-const CATEGORY_WORDS = [
-  ['skincare', /\b(serums?|retin\w+|sunscreen|spf|skin ?care)\b/],
-  ['supplements', /\b(\w*vitamins?|supplements?|magnesium|iron|zinc|omega|probiotics?|creatine)\b/],
-  [
-    'medications',
-    /\b(meds|medic\w+|pills?|tablets?|doses?|injections?|inhaler|antibiotics?|painkillers?|thyroid|insulin)\b/,
-  ],
-  ['hair_care', /\b(hair\w*|shampoo|scalp|curls?|beard|wash day)\b/],
-  ['nail_care', /\b(nails?|manicure|pedicure|cuticles?)\b/],
-  ['oral_care', /\b(teeth|tooth\w*|floss\w*|mouthwash|dental|retainer)\b/],
-  [
-    'exercise',
-    /\b(exercises?|workouts?|gym|run|running|jog|walk|swim|yoga|pilates|stretch\w*|physio)\b/,
-  ],
-  ['body_care', /\b(body|shower|bath|shave|shaving|feet|foot|hands?)\b/],
-  ['wellness', /\b(meditat\w+|journal\w*|breath\w*|sleep|relax\w*|wind down)\b/],
-];
-
 const SLOT_WORDS = [
   ['morning', /\b(mornings?|breakfast|wake|waking)\b|(?<!\bi )\bam\b/],
   ['afternoon', /\b(afternoons?|lunch\w*|midday|noon)\b/],
   ['evening', /\b(evenings?|\w*night\w*|bed|bedtime|dinner|sleep|wind down)\b|(?<!\d ?)\bpm\b/],
 ];
 
-const namedIn = (words, name) => words.find(([, pattern]) => pattern.test(folded(name)))?.[0];
+const slotNamedIn = (name) => SLOT_WORDS.find(([, pattern]) => pattern.test(folded(name)))?.[0];
 
 /** A draft's routine with a value for each of its `untouched` fields. */
 export function withSuggestedFields({ original, routine, untouched = [] }) {
   const follows = (field) => untouched.includes(field);
   const suggested = { ...routine };
   if (follows('category')) {
-    suggested.category = namedIn(CATEGORY_WORDS, routine.name) ?? original.routine.category;
+    suggested.category = categoryNamedIn(folded(routine.name)) ?? original.routine.category;
   }
   if (follows('timeSlot')) {
     const chosenTime = routine.reminderEnabled && !follows('reminderTime') && routine.reminderTime;
     suggested.timeSlot =
-      namedIn(SLOT_WORDS, routine.name) ??
+      slotNamedIn(routine.name) ??
       (chosenTime ? slotAt(chosenTime, MORNING_BEGINS) : original.routine.timeSlot);
   }
   if (follows('reminderTime')) {
@@ -71,6 +53,18 @@ function staysByDefault(schedule, category) {
   // One due day in each round: a run of days, or chosen days of a week, does not stay.
   const isPlain = canCountFromLastDone({ ...schedule, week: null });
   return isPlain && isValidSchedule(schedule) && roundLength(schedule) >= STAYS_FROM_DAYS;
+}
+
+/** A routine and steps that were not made in the editor, with "Stays until done" as it would set it. */
+export function withDefaultStays({ routine, steps }) {
+  const suggested = (record, field) =>
+    record[field] && staysByDefault(record[field], routine.category)
+      ? { ...record, [field]: { staysUntilDone: true, ...record[field] } }
+      : record;
+  return {
+    routine: suggested(routine, 'defaultSchedule'),
+    steps: steps.map((step) => suggested(step, 'scheduleOverride')),
+  };
 }
 
 const schedulesIn = ({ routine, steps }) =>

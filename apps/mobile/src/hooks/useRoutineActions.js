@@ -22,6 +22,7 @@ export function useRoutineActions() {
   return useMemo(
     () => ({
       create: () => gate(() => navigation.navigate('RoutineEditor')),
+      paste: () => gate(() => navigation.navigate('PasteRoutine')),
       open: (routineId) => navigation.navigate('RoutineDetail', { routineId }),
       edit: (routineId) => gate(() => navigation.navigate('RoutineEditor', { routineId })),
       order: () => gate(() => navigation.navigate('RoutineOrder')),

@@ -3,6 +3,12 @@ export { NewPasswordScreen as NewPassword } from '../screens/auth/NewPasswordScr
 export { CalendarScreen as Calendar } from '../screens/calendar/CalendarScreen';
 export { CycleScreen as Cycle } from '../screens/cycle/CycleScreen';
 export { StepHistoryScreen as StepHistory } from '../screens/history/StepHistoryScreen';
+export { ImportExportScreen as ImportExport } from '../screens/imports/ImportExportScreen';
+export { ImportPeriodsScreen as ImportPeriods } from '../screens/imports/ImportPeriodsScreen';
+export { ImportShelfScreen as ImportShelf } from '../screens/imports/ImportShelfScreen';
+export { ImportsScreen as Imports } from '../screens/imports/ImportsScreen';
+export { PasteRoutineScreen as PasteRoutine } from '../screens/imports/PasteRoutineScreen';
+export { PasteStepsScreen as PasteSteps } from '../screens/imports/PasteStepsScreen';
 export { NoteScreen as Note } from '../screens/notes/NoteScreen';
 export { NotesScreen as Notes } from '../screens/notes/NotesScreen';
 export { ReportScreen as Report } from '../screens/report/ReportScreen';

@@ -1,11 +1,13 @@
 // Every screen, drawn with content as a phone would draw it. A new route needs a row in SCREENS.
 import { screen } from '@testing-library/react-native';
 import { linking } from '../../src/navigation/linking';
-import { control, heading, tap } from './support/app';
+import { control, heading, tap, type } from './support/app';
 import { openFullPhone } from './support/fullPhone';
 import { pick } from './support/picker';
 
-// The route, its heading, the link that leads there, and a button to tap after that.
+const pasteUnclearList = () => type('Add a step', 'Toner\nMask 1-2x a week');
+
+// The route, its heading, the link that leads there, and a button to tap or a function after that.
 const SCREENS = [
   ['Today', 'Morning', 'today'],
   ['Start', 'Apply', 'start/:routine/2027-03-01/morning'],
@@ -18,6 +20,7 @@ const SCREENS = [
   ['StepEditor', 'Edit step', 'edit/routine/:routine', 'Edit Apply'],
   ['Turns', 'Take turns', 'edit/routine/:routine', /Take turns/],
   ['Ramp', 'Build up slowly', 'edit/routine/:routine', /Build up slowly/],
+  ['PasteSteps', 'Paste steps', 'edit/routine/:routine', pasteUnclearList],
   ['RoutineOrder', 'Order of routines', 'edit/order'],
   ['Pause', 'Pause Skincare', 'pause/:routine'],
   ['ShareRoutine', 'Share routine', 'routines/:routine/share'],
@@ -39,6 +42,11 @@ const SCREENS = [
   ['NewPassword', 'Change password', 'settings/password'],
   ['SetAside', 'Changes set aside', 'settings/set-aside'],
   ['RecentlyDeleted', 'Recently deleted', 'settings/deleted'],
+  ['Imports', 'Bring it in', 'import'],
+  ['PasteRoutine', 'Paste a routine', 'import/routine'],
+  ['ImportPeriods', 'Bring in periods', 'import/periods'],
+  ['ImportShelf', 'Bring in products', 'import/products'],
+  ['ImportExport', 'Bring in an export', 'import/export'],
   ['Paywall', 'Premium', 'premium'],
   ['Privacy', 'What the server keeps', 'privacy'],
 ].map(([route, title, path, button]) => ({ route, title, path, button }));
@@ -54,7 +62,7 @@ test('every route has a row in SCREENS', () => {
 test.each(SCREENS)('$route opens, and shows "$title"', async ({ title, path, button }) => {
   const phone = await openFullPhone();
   await phone.visit(path);
-  if (button) await tap(button);
+  if (button) await (typeof button === 'function' ? button() : tap(button));
   expect(heading(title)).toBeVisible();
 });
 

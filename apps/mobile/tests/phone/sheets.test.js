@@ -60,6 +60,11 @@ const SHEETS = [
     [rejectedChange, visit('settings/set-aside'), 'Discard them'],
   ],
   ['PauseSheet', 'Pause your cycle', [visit('settings/cycle'), /For a pregnancy/]],
+  [
+    'PastedStepSheet',
+    'Toner',
+    [visit('import/routine'), () => type('Your routine', 'Toner'), /^Toner/],
+  ],
   ['RoutineRow', 'Skincare', [visit('routines'), 'Actions for Skincare']],
   [
     'TurnForm',

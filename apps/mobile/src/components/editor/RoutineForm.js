@@ -9,11 +9,12 @@ import {
   datesMovedAlong,
   firstDayFor,
   isDraftValid,
+  isList,
   routineErrors,
   stepsToSave,
   tidyDraft,
   withStart,
-  withTypedSteps,
+  withTypedStep,
 } from '../../forms/routineForm';
 import { useEdit } from '../../hooks/useEdit';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -21,7 +22,9 @@ import { useRhythmQuestion } from '../../hooks/useRhythmQuestion';
 import { useServices } from '../../hooks/useServices';
 import { useSteady } from '../../hooks/useSteady';
 import { changeDraft, changeDraftRoutine } from '../../store/edits/changeDraft';
+import { NotAllowed } from '../../store/edits/commit';
 import { restoreRoutine, saveRoutine } from '../../store/edits/routines';
+import { addListIfClear } from '../../store/imports/draftSteps';
 import { isDraftEdited } from '../../store/selectors/draft';
 import { selectToday } from '../../store/selectors/plan';
 import { selectLive } from '../../store/selectors/records';
@@ -72,8 +75,23 @@ export function RoutineForm({ draft }) {
     dispatch(draftChanged({ entry: text }));
   }
 
+  async function addList(text) {
+    typeStep(text);
+    try {
+      if (!(await dispatch(addListIfClear()))) navigation.navigate('PasteSteps');
+    } catch (error) {
+      setEntryError(
+        error instanceof NotAllowed
+          ? error.message
+          : 'Reading a list needs a connection the first time.',
+      );
+    }
+  }
+
+  /** Returns the steps as they then are, unless they must be looked at first. */
   function addSteps(text) {
-    const typed = withTypedSteps(steps, text, newId);
+    if (isList(text)) return void addList(text);
+    const typed = withTypedStep(steps, text, newId);
     setEntryError(typed.error);
     dispatch(draftChanged(typed.error ? { entry: text } : { entry: '', steps: typed.steps }));
     return typed.steps;

@@ -1,9 +1,11 @@
+import { LINE_BREAK } from '@selfcare/records';
 import { useContext, useEffect, useEffectEvent, useRef } from 'react';
-import { LINE_BREAK } from '../../forms/pastedSteps';
 import { FormContext } from '../../hooks/useFormScroll';
 import { IconButton } from '../common/Button';
 import { Field } from '../common/Field';
 import { Input } from '../common/TextField';
+
+const lineCount = (text) => text.split(LINE_BREAK).length;
 
 /** The field for new steps. `entry` has its `text` and `error`, `change(text)` and `add(text)`. */
 export function StepEntry({ entry, stepCount }) {
@@ -30,7 +32,9 @@ export function StepEntry({ entry, stepCount }) {
         multiline
         value={entry.text}
         error={entry.error}
-        onChange={(text) => (LINE_BREAK.test(text) ? entry.add(text) : entry.change(text))}
+        onChange={(text) =>
+          lineCount(text) > lineCount(entry.text) ? entry.add(text) : entry.change(text)
+        }
         end={
           <IconButton
             icon="add-circle"

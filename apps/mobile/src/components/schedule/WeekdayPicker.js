@@ -12,7 +12,8 @@ const FITTED = fitting('label', 3.6);
 
 export function WeekdayPicker({ value, error, onChange }) {
   const styles = useStyles();
-  const { hasSaveFailed } = useContext(FormContext);
+  // A sheet has no form around it, and shows its errors at once.
+  const { hasSaveFailed } = useContext(FormContext) ?? { hasSaveFailed: true };
   const toggle = (weekday) =>
     onChange(
       value.includes(weekday) ? value.filter((day) => day !== weekday) : [...value, weekday].sort(),

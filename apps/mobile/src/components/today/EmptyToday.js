@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { addDays, entriesOf, nextPlannedDate, planDays } from '@selfcare/planner';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
+import { useGate } from '../../hooks/useGate';
 import { selectPlanInput } from '../../store/selectors/plan';
 import { relativeDate } from '../../text/dates';
 import { listed } from '../../text/words';
@@ -24,6 +25,7 @@ function whatComesNext(input) {
 
 export function EmptyToday({ onCreate }) {
   const navigation = useNavigation();
+  const gate = useGate();
   const input = useSelector(selectPlanInput);
   const next = useMemo(() => whatComesNext(input), [input]);
   const areAllOff = input.routines.length > 0 && !input.routines.some(({ isActive }) => isActive);
@@ -37,6 +39,13 @@ export function EmptyToday({ onCreate }) {
         <Button label="See my routines" onPress={() => navigation.navigate('Routines')} />
       ) : (
         <Button label="Create routine" onPress={onCreate} />
+      )}
+      {input.routines.length === 0 && (
+        <Button
+          label="Paste a routine"
+          tone="outline"
+          onPress={() => gate(() => navigation.navigate('PasteRoutine'))}
+        />
       )}
     </Message>
   );

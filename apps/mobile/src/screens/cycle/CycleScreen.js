@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
+import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { SwitchRow } from '../../components/common/Switch';
 import { Hint } from '../../components/common/Text';
@@ -31,7 +32,7 @@ function FirstPeriodCard() {
   );
 }
 
-export function CycleScreen() {
+export function CycleScreen({ navigation }) {
   const dispatch = useDispatch();
   const edit = useEdit();
   const confirm = useConfirm();
@@ -64,6 +65,13 @@ export function CycleScreen() {
       )}
       {isOn && !settings.lastPeriodStart && <FirstPeriodCard />}
       {isOn && <CycleRows settings={settings} today={today} />}
+      <Card flush>
+        <ListRow
+          title="Bring in periods"
+          description="From drip, Clue, Flo, or your own list"
+          onPress={() => navigation.navigate('ImportPeriods')}
+        />
+      </Card>
       <Hint centered>Phases are estimates for planning, not for contraception or diagnosis.</Hint>
       {(settings || hasPeriods) && (
         <Button label="Erase cycle data" tone="danger" onPress={erase} />

@@ -48,23 +48,34 @@ export function RoutinesScreen() {
       header={
         <>
           <TabTitle title="Routines">
-            {routines.length > 1 && (
-              <Row gap="xs">
+            <Row gap="xs">
+              {routines.length > 0 && (
                 <IconButton
-                  icon="swap-vertical"
+                  icon="clipboard-outline"
                   tone="accentText"
                   scale="lg"
-                  label="Change the order"
-                  onPress={actions.order}
+                  label="Paste a routine"
+                  onPress={actions.paste}
                 />
-                <Chip
-                  icon="pause"
-                  label="Pause"
-                  aria-label="Pause routines"
-                  onPress={() => actions.pause()}
-                />
-              </Row>
-            )}
+              )}
+              {routines.length > 1 && (
+                <>
+                  <IconButton
+                    icon="swap-vertical"
+                    tone="accentText"
+                    scale="lg"
+                    label="Change the order"
+                    onPress={actions.order}
+                  />
+                  <Chip
+                    icon="pause"
+                    label="Pause"
+                    aria-label="Pause routines"
+                    onPress={() => actions.pause()}
+                  />
+                </>
+              )}
+            </Row>
           </TabTitle>
           <CategoryFilter records={routines} value={filter} onChange={setFilter} />
         </>
@@ -81,6 +92,7 @@ export function RoutinesScreen() {
               text="Write your own, or start from an example."
             >
               <Button label="Create routine" onPress={actions.create} />
+              <Button label="Paste a routine" tone="outline" onPress={actions.paste} />
             </Message>
           </OnceArrived>
         )

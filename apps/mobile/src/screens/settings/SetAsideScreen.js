@@ -18,6 +18,7 @@ const KINDS = {
   dayNote: 'A note',
   move: 'A skip or a move',
   preferences: 'A setting',
+  importUndoing: 'An undone import',
   edit: 'The history of a routine',
 };
 

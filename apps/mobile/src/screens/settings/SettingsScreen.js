@@ -97,6 +97,13 @@ export function SettingsScreen({ navigation }) {
               onPress={() => navigation.navigate('RecentlyDeleted')}
             />
             <Divider />
+            <ListRow
+              icon="enter-outline"
+              title="Bring it in"
+              description="A routine, periods, products or an export"
+              onPress={() => navigation.navigate('Imports')}
+            />
+            <Divider />
             <ReportRow />
             <Divider />
             <ExportRow />

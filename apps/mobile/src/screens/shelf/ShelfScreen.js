@@ -68,6 +68,11 @@ export function ShelfScreen({ navigation }) {
         text="Keep the products you use here, rate them, and tag them to steps."
       >
         <Button label="Add product" onPress={add} />
+        <Button
+          label="Bring in a spreadsheet"
+          tone="outline"
+          onPress={() => navigation.navigate('ImportShelf')}
+        />
       </Message>
     );
 

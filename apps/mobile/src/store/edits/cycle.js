@@ -139,6 +139,18 @@ const replaceCycles =
     return replaceCycles({ remove: added, put: back });
   };
 
+function newCycle(settings, start) {
+  const estimate = settings.estimatedCycles.find((cycle) => isSamePeriod(cycle.start, start));
+  const runsOn = settings.irregular || estimate?.runsOn;
+  return { start, ...lengthsOf(settings), ...(runsOn && { runsOn: true }) };
+}
+
+/** Logs periods that are not logged yet, all at once. Returns the thunk that undoes it. */
+export const logEarlierPeriods = (starts) => (dispatch, getState) => {
+  const settings = requireSettings(getState());
+  return dispatch(replaceCycles({ put: starts.map((start) => newCycle(settings, start)) }));
+};
+
 /**
  * Removes the period that starts on `remove`, logs the period `put`, or both. `put` needs only a
  * `start`. Returns the thunk that undoes it.
@@ -156,11 +168,7 @@ export const changePeriods =
       throw new NotAllowed('A period that starts on or near that day is already logged.');
     }
     // What was said of a cycle stays with it when its start is corrected, or no longer an estimate.
-    const estimate = settings.estimatedCycles.find(({ start }) => isSamePeriod(start, put.start));
-    const cycle = logged.find(({ start }) => start === remove) ?? {
-      ...lengthsOf(settings),
-      ...((settings.irregular || estimate?.runsOn) && { runsOn: true }),
-    };
+    const cycle = logged.find(({ start }) => start === remove) ?? newCycle(settings, put.start);
     return dispatch(replaceCycles({ remove: remove ? [remove] : [], put: [{ ...cycle, ...put }] }));
   };
 

@@ -49,7 +49,8 @@ function purgedBy(updated, state) {
   };
 }
 
-async function mergeIntoStored(disk, state, changes) {
+async function mergeIntoStored(disk, state, changes, areNew) {
+  if (areNew) return { updated: changes, gone: [], removed: [] };
   const { updated, erased } = mergeAll(await readHeld(disk, changes), changes);
   const { gone, removed } = purgedBy(updated, state);
   return {
@@ -91,16 +92,17 @@ async function neededInMemory(disk, state, updated) {
 /**
  * Merges changes into the confirmed records: on the device, in one transaction with `values`, and
  * then in memory. With `replacesAll`, nothing that was there before stays. With `isUnconfirmed`,
- * the changes have their effect on other records, but are not stored themselves.
+ * the changes have their effect on other records, but are not stored themselves. With `areNew`,
+ * the caller has made sure that none of them is stored yet.
  */
 export const absorb =
-  (changes, { values, replacesAll, isUnconfirmed } = {}) =>
+  (changes, { values, replacesAll, isUnconfirmed, areNew } = {}) =>
   (dispatch, getState, { account: { disk } }) =>
     disk.oneAtATime(async () => {
       const state = await disk.whileOpen(getState);
       const { gone, removed, ...merged } = replacesAll
         ? replaceStored(state, changes)
-        : await mergeIntoStored(disk, state, changes);
+        : await mergeIntoStored(disk, state, changes, areNew);
       const updated = merged.updated.filter(
         ({ type }) => !isUnconfirmed || type !== 'cycleErasure',
       );

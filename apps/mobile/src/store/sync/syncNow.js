@@ -39,3 +39,14 @@ export const syncNow =
     account.syncing ??= exchangeAll(dispatch, account);
     return account.syncing;
   };
+
+/** Runs `work` while no sync does, and syncs after it. Resolves when the work is done. */
+export const betweenSyncs =
+  (work) =>
+  async (dispatch, _, { account }) => {
+    while (account.syncing) await account.syncing;
+    const working = work();
+    account.wantsSync = true;
+    account.syncing = working.catch(() => {}).then(() => exchangeAll(dispatch, account));
+    return working;
+  };

@@ -1,0 +1,51 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { LONGEST_PASTE, productMatcher, reviewOf, rowsIn } from '../forms/pastedRoutines';
+import { selectToday } from '../store/selectors/plan';
+import { selectProducts, selectRoutines, selectStepsByRoutine } from '../store/selectors/records';
+
+const NO_CHOICES = { answers: {}, untagged: [] };
+
+/** The review of a text. What the person chose in it holds until the text changes. */
+export function usePastedRoutines({ readRoutines }, typed, { isForDraft }) {
+  const text = useDeferredValue(typed);
+  const today = useSelector(selectToday);
+  const products = useSelector(selectProducts);
+  const routines = useSelector(selectRoutines);
+  const steps = useSelector(selectStepsByRoutine);
+  const [chosen, setChosen] = useState(NO_CHOICES);
+  const choices = chosen.text === text ? chosen : NO_CHOICES;
+  const productFor = useMemo(() => productMatcher(products), [products]);
+
+  const review = useMemo(() => {
+    const { answers, untagged } = choices;
+    const read = readRoutines(text.length > LONGEST_PASTE ? '' : text, { today, answers });
+    const stored = (isForDraft ? [] : routines).map((routine) => ({
+      routine,
+      steps: steps.get(routine.id) ?? [],
+    }));
+    return { ...read, routines: reviewOf(read.routines, { stored, productFor, untagged, today }) };
+  }, [choices, isForDraft, productFor, readRoutines, routines, steps, text, today]);
+
+  const answer = (answers, untagged = choices.untagged) =>
+    setChosen({ text, answers: { ...choices.answers, ...answers }, untagged });
+
+  return {
+    ...review,
+    today,
+    isCurrent: text === typed,
+
+    /** Settles a step, and the others that are unsure because of the same heading. */
+    settle({ id, questionId }, reading) {
+      const alike = rowsIn(review.routines)
+        .filter(({ step, origin }) => step.unsure && origin.questionId === questionId)
+        .map(({ origin }) => [origin.id, { ...origin.reading, schedule: reading.schedule }]);
+      answer({ ...Object.fromEntries(alike), [id]: reading });
+    },
+
+    change({ id }, reading, isTagged) {
+      const others = choices.untagged.filter((each) => each !== id);
+      answer({ [id]: reading }, isTagged ? others : [...others, id]);
+    },
+  };
+}
