@@ -49,16 +49,20 @@ const timingOf = (routine, step) => [
  */
 export function reviewOf(read, { stored, productFor, untagged = [], today }) {
   return read.map(({ routine, steps, origins }) => {
-    const same = stored.find(
+    const namesakes = stored.filter(
       (each) =>
         each.routine.isActive &&
         !(each.routine.endDate < today) &&
-        folded(each.routine.name) === folded(routine.name) &&
-        each.steps.length + steps.length <= LIMITS.stepsPerRoutine,
+        folded(each.routine.name) === folded(routine.name),
     );
-    const held = (same?.steps ?? [])
-      .filter(({ endDate }) => !(endDate < today))
-      .map((step) => timingOf(same.routine, step));
+    const same = namesakes.find(
+      (each) => each.steps.length + steps.length <= LIMITS.stepsPerRoutine,
+    );
+    const held = namesakes.flatMap((each) =>
+      each.steps
+        .filter(({ endDate }) => !(endDate < today))
+        .map((step) => timingOf(each.routine, step)),
+    );
     const rows = steps.map((step, i) => ({
       step,
       origin: origins[i],

@@ -1,6 +1,7 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { LONGEST_PASTE, productMatcher, reviewOf, rowsIn } from '../forms/pastedRoutines';
+import { firstDayFor } from '../forms/routineForm';
 import { selectToday } from '../store/selectors/plan';
 import { selectProducts, selectRoutines, selectStepsByRoutine } from '../store/selectors/records';
 
@@ -9,7 +10,9 @@ const NO_CHOICES = { answers: {}, untagged: [] };
 /** The review of a text. What the person chose in it holds until the text changes. */
 export function usePastedRoutines({ readRoutines }, typed, { isForDraft }) {
   const text = useDeferredValue(typed);
-  const today = useSelector(selectToday);
+  const today = useSelector((state) =>
+    isForDraft && state.draft ? firstDayFor(state.draft, selectToday(state)) : selectToday(state),
+  );
   const products = useSelector(selectProducts);
   const routines = useSelector(selectRoutines);
   const steps = useSelector(selectStepsByRoutine);

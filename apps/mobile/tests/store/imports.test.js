@@ -77,6 +77,11 @@ describe('a pasted routine', () => {
     expect(await days()).toEqual(['Rinse, SPF 50', 'Rinse, SPF 50']);
   });
 
+  test('that gives two routines of one name is not added twice either', () => {
+    for (let times = 0; times < 2; times += 1) paste('Skin\nAM: toner\n\nFace\nAM: serum');
+    expect(wholeRoutines().map(({ steps }) => steps.length)).toEqual([1, 1]);
+  });
+
   test('is tagged with the products that it names beyond doubt', () => {
     const add = (name, fields) => addProduct(device, name, fields);
     const [gel, , , fernly, bha] = [

@@ -15,6 +15,7 @@ const MEAL =
   /\b(?:\d{1,2} ?[a-z]{1,7} before \w+|(?:with|before|after) (?:breakfast|lunch|dinner|supper))\b/i;
 const SOME_DAYS = /(?<!\b(?:at|every|each|my|the|per|a|and)|&) (?:nights?|days?):?$/i;
 
+const LONGEST_HEADING = 300;
 const NO_PRODUCTS = [undefined, 'exercise', 'body_care'];
 
 const wordCount = (text) => text.split(' ', 40).length;
@@ -114,7 +115,8 @@ function isPlainHeading(line, { above, next, afterNext, hasHeadings }) {
 }
 
 export function isHeading(line, around) {
-  if (line.isRow || line.isAside || !around.next) return false;
+  if (line.isRow || line.isAside || line.text.length > LONGEST_HEADING || !around.next)
+    return false;
   if (line.text.endsWith(':')) return true;
   if (line.labelled) return isNamedDay(line, around);
   if (line.level && !line.isNumbered) return true;

@@ -19,7 +19,7 @@ function linesThatLostDose({ lines, routines }, listed) {
     routine.name,
     ...steps.flatMap(({ title, note }) => [title, note]),
   ]);
-  const shown = new Set([...texts, ...listed].flatMap((text) => dosesOf(text)));
+  const shown = new Set(uniq([...texts, ...listed]).flatMap((text) => dosesOf(text)));
   return lines.filter(({ text }) => dosesOf(text).some((dose) => !shown.has(dose)));
 }
 

@@ -24,8 +24,6 @@ import {
   titleFrom,
 } from './wording.js';
 
-const LONGEST_TITLE = 2000;
-
 /** Whether commas part steps here, as in "AM: wash, tone", and not remarks, as in "Balm, if dry". */
 function listsSteps({ line, label, isSentence }, clauses) {
   if (label || line.isRow) return Boolean(label);
@@ -133,11 +131,7 @@ function continues(clause, at) {
     if (isNothing) list.skip(line, clause);
     return isNothing;
   }
-  const isSameSentence =
-    current?.line === line &&
-    !clause.opensSentence &&
-    clause.joint !== 'then' &&
-    entry.title.length < LONGEST_TITLE;
+  const isSameSentence = current?.line === line && !clause.opensSentence && clause.joint !== 'then';
   // Is "Cleanser, retinol on Tuesdays" one step? Is a line below a whole list about its last step?
   const isDoubtful = current
     ? namesStep(withoutBrackets(clause.rest))

@@ -54,6 +54,7 @@ function nextOf(entry, clause, relation, doses) {
   };
 }
 
+const LONGEST_TITLE = 500;
 const LEFT_OVER = /[a-z]{2}/i;
 
 /**
@@ -85,7 +86,8 @@ export function continued(entry, clause, isSameSentence) {
     ...clause.when,
     isUnclear: clause.when.isUnclear || isUnclear,
   });
-  if (isSameSentence) entry.title += clause.title && clause.joinedBy + clause.title;
+  if (entry.title.length > LONGEST_TITLE) entry.notes.push(clause.text);
+  else if (isSameSentence) entry.title += clause.title && clause.joinedBy + clause.title;
   else {
     const isDirection = aspectsOf(clause.when).length > 0 || !saysMore;
     if (isDirection && doses.length > 0)

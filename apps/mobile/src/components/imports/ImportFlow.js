@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { useGate } from '../../hooks/useGate';
 import { useImport } from '../../hooks/useImport';
 import { dayAndMonth } from '../../text/dates';
 import { Button } from '../common/Button';
@@ -59,14 +60,21 @@ function Source({ flow, help, paste, text, onType }) {
   );
 }
 
-function Footer({ flow, what }) {
+function Footer({ flow, what, isGated }) {
+  const gate = useGate();
   const navigation = useNavigation();
   if (flow.progress !== null)
     return <ImportProgress label={`Adding ${what}`} part={flow.progress} />;
   if (flow.isAdded) return <Button label="Done" onPress={navigation.goBack} />;
   return (
     <>
-      {!flow.preview.isEmpty && <Button label={`Add ${what}`} once onPress={flow.add} />}
+      {!flow.preview.isEmpty && (
+        <Button
+          label={`Add ${what}`}
+          once
+          onPress={() => (isGated ? gate(flow.add) : flow.add())}
+        />
+      )}
       <Button label="Choose something else" tone="plain" onPress={flow.clear} />
     </>
   );
@@ -115,7 +123,10 @@ export function ImportFlow({ title, kind, thunks, help, paste, Preview, whatIn }
   const isAsking = error?.code === 'ambiguous_dates';
   return (
     <WithIntake title={title} intake={flow.intake}>
-      <Screen title={title} footer={preview && <Footer flow={flow} what={what} />}>
+      <Screen
+        title={title}
+        footer={preview && <Footer flow={flow} what={what} isGated={kind === 'export'} />}
+      >
         {error && !isAsking && (
           <Message
             role="alert"

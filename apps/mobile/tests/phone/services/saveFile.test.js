@@ -1,4 +1,6 @@
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { pickFile } from '../../../src/services/pickFile';
 import { forgetExport, saveExport } from '../../../src/services/saveFile';
 import { system } from '../support/system';
 
@@ -27,4 +29,16 @@ test('an export that could not be written is an error, and nothing is shared', a
   write.mockRejectedValueOnce(new Error('The disk is full.'));
   await expect(saveExport('{}')).rejects.toThrow('The disk is full.');
   expect(system.sharedFiles).toEqual([]);
+});
+
+test("a picked file is read, and only iOS's copy of it is deleted", async () => {
+  const file = { name: 'data.csv', size: 10, text: async () => 'Name', delete: jest.fn() };
+  const picker = jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ result: file });
+  const checkSize = jest.fn();
+  expect(await pickFile(checkSize)).toEqual({ name: 'data.csv', text: 'Name' });
+  expect(checkSize).toHaveBeenCalledWith(10);
+  expect(file.delete).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
+
+  picker.mockResolvedValue({ result: null, canceled: true });
+  expect(await pickFile(checkSize)).toBeNull();
 });
