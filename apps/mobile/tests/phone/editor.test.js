@@ -25,6 +25,7 @@ beforeEach(async () => {
   await tap('Create routine');
   type('Name', 'Glow');
   type('Add a step', '• Cleanse\n• Exfoliate');
+  await settle();
 });
 
 test('a step with its own weekdays shows only on those, and is checked with a haptic', async () => {

@@ -1,11 +1,14 @@
 // Every screen, drawn with content as a phone would draw it. A new route needs a row in SCREENS.
 import { screen } from '@testing-library/react-native';
 import { linking } from '../../src/navigation/linking';
-import { control, heading, tap, type } from './support/app';
+import { control, heading, settle, tap, type } from './support/app';
 import { openFullPhone } from './support/fullPhone';
 import { pick } from './support/picker';
 
-const pasteUnclearList = () => type('Add a step', 'Toner\nMask 1-2x a week');
+async function pasteUnclearList() {
+  type('Add a step', 'Toner\nMask 1-2x a week');
+  await settle();
+}
 
 // The route, its heading, the link that leads there, and a button to tap or a function after that.
 const SCREENS = [
