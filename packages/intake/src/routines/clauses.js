@@ -3,7 +3,7 @@ import { matchesOf } from './phrases/words.js';
 import { scan } from './scan.js';
 
 const JOINTS = [
-  ['arrow', / ?(?:[→⇒➔➜➡⟶»▶]|[-=–—]{1,2}>|>{1,2}(?= |[a-z])) ?| [|•·] /iy],
+  ['arrow', / ?(?:[→⇒➔➜➡⟶»▶]|[-=–—]{1,2}>|(?<!<\/?\w{1,10})>{1,2}(?= |[a-z])) ?| [|•·] /iy],
   ['then', /[,;]? (?:and |& )?(?:then|followed by)(?:,? |$)/iy],
   [
     'stop',
