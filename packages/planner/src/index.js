@@ -76,4 +76,4 @@ export {
   whyNeverDue,
   whyNotToday,
 } from './upcoming.js';
-export { instantOf, slotAt, wallClockAt } from './wallClock.js';
+export { instantOf, wallClockAt } from './wallClock.js';

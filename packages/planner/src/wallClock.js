@@ -33,9 +33,3 @@ export function instantOf(wallTime, timeZone) {
   const late = withOffsetAt(wall + DAY_MS);
   return shown(late) === wall ? late : early;
 }
-
-/** The part of the day that a time such as "19:30" lies in. */
-export function slotAt(time, nightEnds) {
-  if (time < nightEnds || time >= '18:00') return 'evening';
-  return time < '12:00' ? 'morning' : 'afternoon';
-}
