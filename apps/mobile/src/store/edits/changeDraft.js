@@ -1,5 +1,5 @@
 import difference from 'lodash/difference.js';
-import { withTypedSteps } from '../../forms/routineForm.js';
+import { isList, withTypedStep } from '../../forms/routineForm.js';
 import {
   fieldsForTimes,
   stepFromName,
@@ -42,7 +42,7 @@ export const setSeveralTimes =
   (isOn) =>
   (dispatch, getState, { services: { newId } }) => {
     const { routine, steps, entry = '' } = getState().draft;
-    const typed = steps.length === 0 && withTypedSteps([], entry, newId).steps;
+    const typed = steps.length === 0 && !isList(entry) && withTypedStep([], entry, newId).steps;
     const [step = stepFromName(routine, newId()), ...others] = typed || steps;
     const nightEnds = selectNightEnds(getState());
     const fields = isOn ? threeTimesFor(step, { newId, nightEnds }) : fieldsForTimes(step, []);
