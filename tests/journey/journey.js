@@ -40,7 +40,7 @@ export async function journey(browser, url) {
 
   await browser.goTo(`${url}/health`);
   await sees(STEP, 0);
-  await browser.evaluate(() => void setTimeout(() => window.history.back()));
+  await browser.goBack();
   await sees(TODAY_IN_MONTH);
   await taps(CHECKED_STEP);
   await sees(`${STEP}[@aria-checked="false"]`);

@@ -7,6 +7,7 @@ export async function openWithPuppeteer(options) {
   return {
     goTo: (url) => page.goto(url),
     reload: () => page.reload(),
+    goBack: () => page.evaluate(() => void setTimeout(() => window.history.back())),
     evaluate: (script, ...args) => page.evaluate(script, ...args),
     click: (xpath) => page.click(`xpath/${xpath}`),
     type: (xpath, text) => page.type(`xpath/${xpath}`, text),

@@ -31,6 +31,8 @@ export async function openWebKit({ driverPath, xvfbPath, viewport }) {
   return {
     goTo: (url) => driver.get(url),
     reload: () => driver.navigate().refresh(),
+    // The driver must wait for this: a script sent to a page that is being left is never answered.
+    goBack: () => driver.navigate().back(),
     evaluate: (script, ...args) => driver.executeScript(script, ...args),
     click: (xpath) => driver.findElement({ xpath }).click(),
     type: (xpath, keys) => driver.findElement({ xpath }).sendKeys(keys),

@@ -85,7 +85,8 @@ export async function sideTour(world, app, look) {
   );
   // The device could not store that change, so it lasts only if the server gets it.
   await page.context().setOffline(false);
-  await app.sync();
+  // The first request after that can still fail as offline.
+  await expect(app.sync).toPass();
   await page.reload();
   await expect(app.heading('Routines')).toBeVisible();
 
