@@ -1,5 +1,6 @@
 // Two devices edit one record, each unaware of the other.
 import { applyRamp, applyTurn, loggedCycles, readTurn } from '@selfcare/planner';
+import memoize from 'lodash/memoize.js';
 import {
   changeCycleSettings,
   eraseCycleData,
@@ -9,7 +10,7 @@ import { saveProduct } from '../../apps/mobile/src/store/edits/products.js';
 import { setRoutineActive } from '../../apps/mobile/src/store/edits/routines.js';
 import { refreshReminders } from '../../apps/mobile/src/store/reminders/refresh.js';
 import { selectCycleSettings } from '../../apps/mobile/src/store/selectors/plan.js';
-import { selectLive } from '../../apps/mobile/src/store/selectors/records.js';
+import { selectLive, selectSteps } from '../../apps/mobile/src/store/selectors/records.js';
 import {
   addProduct,
   editRoutine,
@@ -94,31 +95,59 @@ test('a turn that is moved keeps one step a night, though one of them gets a not
   ]);
 });
 
-test('a taper that two devices change in different stages still has one dose a day', async () => {
-  const ramp = { id: a.services.newId(), startDate: march(1) };
-  const stepIds = [cleanse, a.services.newId(), a.services.newId()];
-  const taper =
-    (...lengths) =>
-    (steps) =>
-      applyRamp(
-        steps.filter(({ id }) => id !== tone),
-        {
-          ...ramp,
-          stages: lengths.map((days, i) => ({
-            stepId: stepIds[i],
-            title: 'ABC'[i],
-            schedule: null,
-            days,
-          })),
-        },
+describe('a taper that two devices change has one dose a day', () => {
+  // A stage is its title and its days, such as "A3". A title alone goes on for good.
+  let taper;
+
+  beforeEach(() => {
+    const ramp = { id: a.services.newId(), startDate: march(1) };
+    const idOf = memoize((title) => (title === 'A' ? cleanse : a.services.newId()));
+    const stageOf = ([title, days]) => ({
+      stepId: idOf(title),
+      title,
+      schedule: null,
+      days: Number(days) || null,
+    });
+    taper = (device, stages) =>
+      editRoutine(device, routine.id, {}, (steps) =>
+        applyRamp(
+          steps.filter(({ id }) => id !== tone),
+          { ...ramp, stages: stages.split(' ').map(stageOf) },
+        ),
       );
-  editRoutine(a, routine.id, {}, taper(3, 2, 2));
-  await sync(a, b);
-  world.goTo(march(2));
-  editRoutine(a, routine.id, {}, taper(5, 2, 2));
-  world.wait(1);
-  editRoutine(b, routine.id, {}, taper(3, 3, 2));
-  await expectOnBoth(both, (device) => linesFrom(device, march(1), march(9)), [...'AAABBBCC', '']);
+  });
+
+  const doses = async (device) => (await linesFrom(device, march(1), march(24))).join(',');
+  const daysOf = (titles) => [...titles.padEnd(24)].map((title) => title.trim()).join(',');
+
+  test.each([
+    ['each changes another stage', 'A3 B2 C2', 'A5 B2 C2', 'A3 B3 C2', 'AAABBBCC'],
+    ['a stage is added, and one grows', 'A3 B2 C2', 'A3 B2 C2 D1', 'A7 B2 C2', 'AAAAAAABBCCD'],
+    ['the later save has all the lengths', 'A3 B2 C2', 'A7 B2 C2', 'A3 B2 C2 D1', 'AAABBCCD'],
+    ['a stage is added, and one shrinks', 'A3 B4 C2', 'A3 B4 C2 D1', 'A3 B1 C2', 'AAABCCD'],
+    ['a stage is removed, and one grows', 'A3 B2 C2', 'A3 C2', 'A4 B2 C2', 'AAAACC'],
+    ['each adds a stage', 'A3 B2', 'A3 B2 C2', 'A3 B2 D2', /^A,A,A,B,B,(C,C,D,D|D,D,C,C),+$/],
+    ['a stage follows one without end', 'A3 B', 'A3 B2 C', 'A4 B', `AAAA${'B'.repeat(14)}CCCCCC`],
+  ])('%s', async (_, first, onA, onB, expected) => {
+    taper(a, first);
+    await sync(a, b);
+    world.goTo(march(2));
+    taper(a, onA);
+    world.wait(1);
+    taper(b, onB);
+    const days = expected.test ? expect.stringMatching(expected) : daysOf(expected);
+    await expectOnBoth(both, doses, days);
+  });
+
+  test('the editor has the dates that Today goes by', async () => {
+    taper(a, 'A3 B2');
+    await sync(a, b);
+    taper(a, 'A3 B2 C2');
+    world.wait(1);
+    taper(b, 'A5 B2');
+    const starts = (device) => device.select(selectSteps, routine.id).map((step) => step.startDate);
+    await expectOnBoth(both, starts, [1, 6, 8].map(march));
+  });
 });
 
 test('a program that sends a whole record without stamps replaces every field', async () => {

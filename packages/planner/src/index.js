@@ -38,7 +38,15 @@ export {
 } from './periods.js';
 export { byDayOrder, byListOrder, reminderTimeOf } from './order.js';
 export { entriesOf, hasEntries, planDays } from './plan.js';
-export { applyRamp, datesOfStages, identityOf, readRamp, stagesOf } from './ramps.js';
+export {
+  applyRamp,
+  datesOfStages,
+  identityOf,
+  readRamp,
+  stagesOf,
+  USUAL_STAGE_DAYS,
+  withStagesLinedUp,
+} from './ramps.js';
 export { MAX_PENDING_REMINDERS, planReminders, remindersBetween } from './reminders.js';
 export {
   anchorMoved,

@@ -3,10 +3,15 @@
 //
 // Here a ramp is `{ id, startDate, stages: [{ stepId, title, schedule, days }] }`. A stage with no
 // `schedule` follows the routine's, and the last one goes on for good if it has no `days`.
+import { byPosition, isLive } from '@selfcare/records';
+import groupBy from 'lodash/groupBy.js';
 import omit from 'lodash/omit.js';
 import sortBy from 'lodash/sortBy.js';
 import { addDays, daysBetween } from './dates.js';
 import { anchorMoved } from './rounds.js';
+
+/** How long a stage that went on for good lasts, once another follows it. */
+export const USUAL_STAGE_DAYS = 14;
 
 /** The steps that are the stages of a ramp, first to last. */
 export const stagesOf = (steps, rampId) =>
@@ -18,16 +23,19 @@ export const stagesOf = (steps, rampId) =>
 /** The same for a step and for all other stages of its ramp. */
 export const identityOf = (step) => step.rampId ?? step.id;
 
+const lengthOf = ({ startDate, endDate }) =>
+  startDate && endDate ? daysBetween(startDate, endDate) + 1 : null;
+
 export function readRamp(steps, rampId) {
   const members = stagesOf(steps, rampId);
   return {
     id: rampId,
     startDate: members[0].startDate,
-    stages: members.map(({ id, title, scheduleOverride, startDate, endDate }) => ({
-      stepId: id,
-      title,
-      schedule: scheduleOverride ?? null,
-      days: startDate && endDate ? daysBetween(startDate, endDate) + 1 : null,
+    stages: members.map((step) => ({
+      stepId: step.id,
+      title: step.title,
+      schedule: step.scheduleOverride ?? null,
+      days: lengthOf(step),
     })),
   };
 }
@@ -81,4 +89,34 @@ export function applyRamp(steps, ramp) {
     written.splice(place, was ? 1 : 0, stage);
   });
   return written;
+}
+
+const follows = (stage, before) =>
+  before.endDate && daysBetween(before.endDate, stage.startDate) === 1;
+
+/** New dates for the stages of one ramp, unless each begins the day after the one before it ends. */
+function lineUp(members) {
+  const byDate = sortBy(members, 'startDate');
+  if (byDate.every((stage, i) => i === 0 || follows(stage, byDate[i - 1]))) return [];
+  const inOrder = [...members].sort(byPosition);
+  const stages = inOrder.map((stage) => ({
+    days: lengthOf(stage) ?? (stage === inOrder.at(-1) ? null : USUAL_STAGE_DAYS),
+  }));
+  return datesOfStages({ startDate: byDate[0].startDate, stages }).map((dates, i) => {
+    const stage = inOrder[i];
+    const scheduleOverride = scheduleFrom(dates.startDate, stage.scheduleOverride, stage);
+    return { ...stage, ...dates, scheduleOverride };
+  });
+}
+
+/**
+ * A routine's steps, with one stage of each ramp at a time. Stored dates can overlap or leave a gap
+ * if one device added or removed a stage while another changed the lengths. Each stage then keeps
+ * its length, and waits for the one before it.
+ */
+export function withStagesLinedUp(steps) {
+  const stages = steps.filter((step) => step.rampId && step.startDate && isLive(step));
+  if (stages.length === 0) return steps;
+  const moved = Object.values(groupBy(stages, 'rampId')).flatMap(lineUp);
+  return steps.map((step) => moved.find(({ id }) => id === step.id) ?? step);
 }

@@ -1,6 +1,7 @@
 import { byPosition, historyOf, isLive, recordKey, TIME_SLOTS } from '@selfcare/records';
 import groupBy from 'lodash/groupBy.js';
 import { toDayNumber } from './dates.js';
+import { withStagesLinedUp } from './ramps.js';
 import { effectiveSlot } from './schedule.js';
 
 const NONE = [];
@@ -15,9 +16,8 @@ function productIdsOf(tags, stateOf) {
 
 /** A step that is off, removed or not there yet has a row too, for its checks. */
 function rowsOf(routine, { steps, tagsOf }, stateOf) {
-  const rows = steps.map((current) => {
-    const step = stateOf(current);
-    const productIds = productIdsOf(tagsOf(current), stateOf);
+  const rows = withStagesLinedUp(steps.map(stateOf)).map((step) => {
+    const productIds = productIdsOf(tagsOf(step), stateOf);
     const slot = effectiveSlot(routine, step);
     return {
       // A time of day from a later release must not hide the step.

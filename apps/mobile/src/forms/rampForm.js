@@ -1,6 +1,6 @@
 // The form holds a ramp (see the planner's ramps.js) whose stages have a `length` and a `unit` in
 // place of `days`, as the person types them. A last stage with no unit goes on for good.
-import { applyRamp, identityOf, isInTurn, readRamp } from '@selfcare/planner';
+import { applyRamp, identityOf, isInTurn, readRamp, USUAL_STAGE_DAYS } from '@selfcare/planner';
 import { LIMITS, RANGES, TOO_MANY_STEPS } from '@selfcare/records';
 import { findProblems } from '@selfcare/validation/app';
 import uniqBy from 'lodash/uniqBy.js';
@@ -89,7 +89,11 @@ export const withStageHeld = (ramp, index) =>
 /** One more stage, like the last. If that went on for good, the new one does so in its place. */
 export function withStageAdded(ramp, stepId) {
   const last = ramp.stages.at(-1);
-  const { stages } = withStage(ramp, ramp.stages.length - 1, last.unit ? {} : weeks(2));
+  const { stages } = withStage(
+    ramp,
+    ramp.stages.length - 1,
+    last.unit ? {} : lengthOf(USUAL_STAGE_DAYS),
+  );
   const { anchorDate, ...schedule } = last.schedule ?? {};
   return { ...ramp, stages: [...stages, { ...last, stepId, schedule: last.schedule && schedule }] };
 }

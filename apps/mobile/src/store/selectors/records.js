@@ -1,4 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { withStagesLinedUp } from '@selfcare/planner';
 import { byPosition, isLive, merge, recordKey } from '@selfcare/records';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
@@ -62,7 +63,13 @@ export const selectTags = createSelector(selectAllTags, (tags) => tags.filter(is
 
 export const selectStepsByRoutine = createSelector(
   liveOf('step'),
-  (steps) => new Map(Object.entries(groupBy([...steps].sort(byPosition), 'routineId'))),
+  (steps) =>
+    new Map(
+      Object.entries(groupBy([...steps].sort(byPosition), 'routineId')).map(([routineId, own]) => [
+        routineId,
+        withStagesLinedUp(own),
+      ]),
+    ),
 );
 
 export const selectSteps = (state, routineId) => selectStepsByRoutine(state).get(routineId) ?? NONE;
