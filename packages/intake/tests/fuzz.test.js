@@ -12,12 +12,12 @@ import {
   Unreadable,
 } from '../src/index.js';
 import { CLUE, DRIP, FLO, SHELF } from './support/files.js';
-import { labelledTexts, TODAY as today } from './support/score.js';
+import { ALL_TEXTS, TODAY as today } from './support/score.js';
 
 const RUNS = { seed: 18, numRuns: Number(process.env.FUZZ_RUNS ?? 400) };
 const ID = '6f1c2a9e-8b57-4c1d-9a43-0d2e7b5f3c18';
 const STORED = { id: ID, updatedAt: '2027-03-01T00:00:00.000Z' };
-const TEXTS = ['forms', 'moreForms', 'laterForms'].flatMap(labelledTexts).map(({ text }) => text);
+const TEXTS = ALL_TEXTS.map(({ text }) => text);
 
 /** Samples with pieces cut out, and with pieces of other samples, numbers and any text put in. */
 function spoilt(samples) {

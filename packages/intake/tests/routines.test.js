@@ -1,19 +1,16 @@
 import { isDue, planDays, readRamp, readTurn } from '@selfcare/planner';
 import { LIMITS, withStepIds } from '@selfcare/records';
 import { readRoutines } from '../src/index.js';
-import { labelledTexts, scoreOf, stepsIn, TODAY } from './support/score.js';
+import { ALL_TEXTS, scoreOf, stepsIn, TODAY } from './support/score.js';
 
 const read = (text, answers) => readRoutines(text, { today: TODAY, answers });
 const titlesIn = (text) => stepsIn(text).map(({ title }) => title);
 const withIds = ({ steps }) => withStepIds(steps, (i) => `step ${i}`);
 
-test.each(['forms', 'moreForms', 'laterForms'].flatMap(labelledTexts))(
-  'reads $form',
-  (labelled) => {
-    const { right, ...faults } = scoreOf(labelled);
-    expect(faults).toEqual({ asked: [], wrong: [], missed: [], invented: [] });
-  },
-);
+test.each(ALL_TEXTS)('reads $form', (labelled) => {
+  const { right, ...faults } = scoreOf(labelled);
+  expect(faults).toEqual({ asked: [], wrong: [], missed: [], invented: [] });
+});
 
 test.each([
   ['plain lines', 'Cleanse\nTone\nMoisturise'],
@@ -185,4 +182,49 @@ test('a long line keeps all its words, between title and note', () => {
 test('more steps than a routine holds make another routine', () => {
   const { routines } = read('- Floss\n'.repeat(LIMITS.stepsPerRoutine + 1));
   expect(routines.map(({ steps }) => steps.length)).toEqual([LIMITS.stepsPerRoutine, 1]);
+});
+
+describe('a step is sure only when all that bears on it is accounted for', () => {
+  const unsureIn = (text) => stepsIn(text).flatMap(({ title, unsure }) => (unsure ? title : []));
+
+  test.each([
+    [
+      'a word of time',
+      '- Zinc\n- Antihistamine in pollen season',
+      ['Antihistamine in pollen season'],
+    ],
+    ['an occasion', '- Zinc\n- Electrolytes after runs', ['Electrolytes after runs']],
+    ['a misspelt day', '- Zinc\n- Mask on wensday', ['Mask on wensday']],
+    ['a denial', '- Balm\n- Scrub, but not every day', ['Scrub, but not']],
+    ['a heading', 'AM\n- Zinc\n\nAfter the gym\n- Protein', ['Protein']],
+    ['a line that may be a heading', 'Morning\nSPF\nNigth\nRetinol', ['Nigth', 'Retinol']],
+    ['a label', 'Th - run\nF - weights\nS/S - hike', ['S/S - hike']],
+    [
+      'a remark that names steps',
+      'PM\n- Balm\n- Retinol\n- AHA\n\nI never use retinol and AHA on the same night.',
+      ['Retinol', 'AHA'],
+    ],
+    ['a remark about the list', '- Squats\n- Plank\n\nNot every day though.', ['Squats', 'Plank']],
+    ['a gap between stages', 'Retinol\nWeek 1: once a week\nWeek 4: daily', ['Retinol']],
+    ['a line that may be no step', '- Zinc\n- Iron\n\nToodle pip', ['Toodle pip']],
+  ])('it asks because of %s', (_, text, titles) => {
+    expect(unsureIn(text)).toEqual(titles);
+  });
+
+  test('the question offers what a remark says, and shows the remark', () => {
+    const remark = 'Note: the retinol stings, so twice a week is plenty';
+    const [origin] = read(`- Retinol\n\n${remark}`).routines[0].origins;
+    expect(origin.readings.map(({ schedule }) => schedule.kind)).toEqual(['daily', 'timesPerWeek']);
+    expect(origin.source).toContain(remark);
+  });
+
+  test.each([
+    ['Edit: the acid is only on weekends', 'Sat Sun'],
+    ['I skip the acid on Sundays.', 'Mon Tue Wed Thu Fri Sat'],
+    ['I used the acid twice a week when I was 20.', 'daily'],
+    ['If it stings, use the acid every other night.', 'daily'],
+  ])('it asks nothing about "%s"', (remark, when) => {
+    const text = `PM\n- Acid\n- Balm\n\n${remark}`;
+    expect([stepsIn(text).map((step) => step.when), unsureIn(text)]).toEqual([[when, 'daily'], []]);
+  });
 });

@@ -115,3 +115,18 @@ export function stepsForRoutine({ routine, steps }, pasted, newId) {
 }
 
 export const rowsIn = (routines) => routines.flatMap(({ rows }) => rows);
+
+/**
+ * The answers that one tap gives: for its step, and for the others that are unsure for the same
+ * reason. Those keep their own times of day, unless the tap changed the step's. Null leaves it out.
+ */
+export function answersFor(routines, asked, reading) {
+  const keepsTimes = reading && isEqual(reading.times, asked.reading.times);
+  const alike = rowsIn(routines)
+    .filter(({ step, origin }) => reading && step.unsure && origin.questionId === asked.questionId)
+    .map(({ origin }) => [
+      origin.id,
+      keepsTimes ? { ...reading, times: origin.reading.times } : reading,
+    ]);
+  return { ...Object.fromEntries(alike), [asked.id]: reading };
+}

@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { LONGEST_PASTE, productMatcher, reviewOf, rowsIn } from '../forms/pastedRoutines';
+import { answersFor, LONGEST_PASTE, productMatcher, reviewOf } from '../forms/pastedRoutines';
 import { firstDayFor } from '../forms/routineForm';
 import { selectToday } from '../store/selectors/plan';
 import { selectProducts, selectRoutines, selectStepsByRoutine } from '../store/selectors/records';
@@ -38,13 +38,7 @@ export function usePastedRoutines({ readRoutines }, typed, { isForDraft }) {
     today,
     isCurrent: text === typed,
 
-    /** Settles a step, and the others that are unsure because of the same heading. */
-    settle({ id, questionId }, reading) {
-      const alike = rowsIn(review.routines)
-        .filter(({ step, origin }) => step.unsure && origin.questionId === questionId)
-        .map(({ origin }) => [origin.id, { ...origin.reading, schedule: reading.schedule }]);
-      answer({ ...Object.fromEntries(alike), [id]: reading });
-    },
+    settle: (origin, reading) => answer(answersFor(review.routines, origin, reading)),
 
     change({ id }, reading, isTagged) {
       const others = choices.untagged.filter((each) => each !== id);

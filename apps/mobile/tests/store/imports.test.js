@@ -2,7 +2,7 @@ import { loggedCycles } from '@selfcare/planner';
 import { readRoutines } from '@selfcare/intake';
 import { LIMITS } from '@selfcare/records';
 import { DRIP, SHELF, STARTS } from '../../../../packages/intake/tests/support/files.js';
-import { productMatcher, reviewOf } from '../../src/forms/pastedRoutines.js';
+import { answersFor, productMatcher, reviewOf } from '../../src/forms/pastedRoutines.js';
 import { isList, withTypedStep } from '../../src/forms/routineForm.js';
 import { changeCycleSettings, logPeriod } from '../../src/store/edits/cycle.js';
 import { openDraft } from '../../src/store/edits/openDraft.js';
@@ -199,4 +199,31 @@ describe('a shelf', () => {
       /5000 at most/,
     );
   });
+});
+
+test('one tap settles the steps that are unsure for one reason, and "Not a step" only its own', () => {
+  const today = march(1);
+  const text = 'Wash day (1-2x a week)\n- Shampoo\n- Oil at night\n\nToodle pip';
+  const reviewed = (answers) =>
+    reviewOf(readRoutines(text, { today, answers }).routines, {
+      stored: [],
+      productFor() {},
+      today,
+    });
+  const rowsFor = (answers) => reviewed(answers).flatMap(({ rows }) => rows);
+  const originOf = (title) => rowsFor().find(({ step }) => step.title === title).origin;
+  const [shampoo, goodbye] = ['Shampoo', 'Toodle pip'].map(originOf);
+  expect(goodbye.mayBeNoStep).toBe(true);
+
+  const answers = {
+    ...answersFor(reviewed(), shampoo, shampoo.readings[1]),
+    ...answersFor(reviewed(), goodbye, null),
+  };
+  const twice = { kind: 'timesPerWeek', timesPerWeek: 2 };
+  expect(
+    rowsFor(answers).map(({ step, origin }) => [step.title, step.unsure, origin.reading]),
+  ).toEqual([
+    ['Shampoo', undefined, { schedule: twice, times: [{}] }],
+    ['Oil', undefined, { schedule: twice, times: [{ slot: 'evening' }] }],
+  ]);
 });

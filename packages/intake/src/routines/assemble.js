@@ -109,12 +109,12 @@ const withoutRepeats = (parts) =>
 
 export function assembled(all, today) {
   const parts = withoutRepeats(all);
-  // A stage that names no time of day stays with the first stage of its ramp.
+  // A stage that names no time of day goes with the first stage of its ramp that does.
+  const staged = parts.filter(({ entry }) => entry.ramp);
   const firstSlots = new Map();
-  for (const part of parts.filter(({ entry }) => entry.ramp)) {
-    if (!firstSlots.has(part.entry.ramp)) firstSlots.set(part.entry.ramp, part.slot);
-    part.slot ??= firstSlots.get(part.entry.ramp);
-  }
+  for (const { entry, slot } of staged)
+    firstSlots.set(entry.ramp, firstSlots.get(entry.ramp) ?? slot);
+  for (const part of staged) part.slot ??= firstSlots.get(part.entry.ramp);
   // Steps with no time of day join the morning's, unless they have a heading beside the morning's.
   const hasTimeHeadings = parts.some(({ entry }) => says(entry.outer, 'time'));
   const slotOf = ({ slot }) => slot ?? (hasTimeHeadings ? 'any' : TIME_SLOTS[0]);

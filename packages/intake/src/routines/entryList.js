@@ -1,12 +1,14 @@
 // The entries found so far, and the ways in which later words can refer back to them. An entry is
-// one thing to do, with what says when: `own` from its line, and `outer` from its headings.
+// one thing to do, with what says when: `own` from its line, and `outer` from its headings. `leftOver`
+// has the words of its directions that no phrase took.
 import { isTimed, says, within, without } from './when.js';
 import { isPause, nameIn, namesStep, titleFrom } from './wording.js';
 
 /** How many entries away a reference can reach. */
 export const NEARBY = 40;
 
-const KIND_OF_PLAN = / (?:schedule|plan|instructions|taper|ramp(?:-up)?)$/i;
+const KIND_OF_PLAN =
+  /^(?:getting \w+|how|guide) (?:with|to)(?: use)? |^(?:starting|introducing) | (?:schedule|plan|instructions|taper|ramp(?:-up)?)$/gi;
 
 /** In "My weekly plan" with a morning and an evening, "weekly" is said of the plan. */
 export const whenUnder = (headings) =>
@@ -24,6 +26,7 @@ export const entryOf = ({ under, label, line }, fields) => ({
   own: {},
   hint: {},
   notes: [],
+  leftOver: [],
   sources: [],
   ...fields,
 });
@@ -40,6 +43,9 @@ export class EntryList {
   /** `{ line, text? }`: a line that is no step, or the part of it that is none. */
   skipped = [];
 
+  /** `{ line, text, entry }`: a remark that went into an entry's note. */
+  noted = [];
+
   listStart = 0;
 
   get last() {
@@ -53,13 +59,30 @@ export class EntryList {
   }
 
   /** A whole line or, with a `clause`, a part of it. Parts that follow each other stay together. */
-  skip(line, clause) {
+  skip(line, clause, isUnderAside) {
     const before = this.skipped.at(-1);
     const entryCount = this.entries.length;
     if (!clause && this.last) this.last.isOpen = false;
     if (clause && before?.line === line && before.entryCount === entryCount) {
       before.text += clause.joinedBy + clause.text;
-    } else this.skipped.push({ line, text: clause?.text, entryCount });
+    } else this.skipped.push({ line, text: clause?.text, entryCount, isUnderAside });
+  }
+
+  /** Puts a clause in an entry's note. Clauses that follow each other stay together. */
+  note(entry, line, { text, joinedBy, opensSentence }) {
+    const before = this.noted.at(-1);
+    if (
+      before?.line === line &&
+      before.entry === entry &&
+      entry.notes.at(-1) === before.text &&
+      (joinedBy || !opensSentence)
+    ) {
+      before.text += joinedBy + text;
+      entry.notes[entry.notes.length - 1] = before.text;
+    } else {
+      this.noted.push({ line, text, entry });
+      entry.notes.push(text);
+    }
   }
 
   /** The one step that "I use the acid twice a week" is about, if its days are still open. */
@@ -109,10 +132,11 @@ export class EntryList {
     if (isAbove && isAmount && ((line.isItem && last.line.isItem) || !namesStep(last.title)))
       return null;
     // In "AM: zinc" and "PM: 2 tablets", the second label does not go on about the zinc.
-    const isOtherLabel = label && last?.label && !last.isOfHeading && !label.when.span;
+    const isOtherLabel = label && last?.label && !last.isOfHeading && !says(label.when, 'stage');
     if (isAbove && last.isOpen && !isOtherLabel) return last;
 
     const named = headings.findLast(({ words }) => words);
+    if (!isTimed(when) && !/\d/.test(rest) && !label) return null;
     if (!named || (named.isTitle && !label?.when.span)) return null;
     named.isUsed = true;
     const title = titleFrom(named.words.replace(KIND_OF_PLAN, ''));

@@ -31,7 +31,7 @@ export function leftOutOf(reading) {
     withSteps.has(entry.line.index) ? { line: entry.line, text: entry.title } : wholeLines(entry);
   const parts = [
     ...unusedHeadings(reading),
-    ...reading.skipped,
+    ...reading.skipped.filter(({ isFollowed }) => !isFollowed),
     ...reading.dropped.flatMap(ofDropped),
     ...reading.parts.filter(({ isCut }) => isCut).flatMap(({ entry }) => wholeLines(entry)),
   ].map(({ line, text, source }) => ({

@@ -31,13 +31,12 @@ const MAYBE_NUMBERING = new RegExp(
 // Markers can stack, as in "- [ ] 1.".
 const MARKERS = new RegExp(`^(?:(?:${BULLET}|${NUMBERING}) ?){1,6}`, 'u');
 const PICTURES = /(?:(?![©®™↔➡▶])\p{Extended_Pictographic}|[\u{1f3fb}-\u{1f3ff}\ufe0f\u200d])+/gu;
-const PICTURE_OF_SLOT = {
-  '☀': 'Morning',
-  '🌞': 'Morning',
-  '🌅': 'Morning',
-  '🌙': 'Evening',
-  '🌜': 'Evening',
-};
+const SLOT_PICTURES = Object.entries({ morning: '☀🌞🌅🌄🌤🔆', evening: '🌙🌜🌛🌚🌃🌆🌌💤' });
+// "[14/03, 19:02] Sam: " is when a message was sent, and not when a step is due.
+const CHAT_STAMP =
+  /^\[?(?:\d[\d/.-]{3,9},? \d{1,2}:\d\d(?::\d\d)?(?: ?[ap]m)?|\d{1,2}:\d\d(?: ?[ap]m)?, \d[\d/.-]{3,9})(?:\]| -) [^:]{1,30}: /i;
+// A code fence, and the line by which Excel learns a file's delimiter.
+const FOR_PROGRAMS = /^(?:```[a-z]{0,10}|sep=.)$/;
 const HAS_WORDS = /[\p{L}\p{N}]/u;
 
 export const withoutMarkup = (text) =>
@@ -49,27 +48,38 @@ export const withoutMarkup = (text) =>
     .replace(/ #([a-z]{2,20})\b/g, ' ($1)')
     .replace(/(^|[ (])(_{1,2}|\*)([^\s_*][^_*]{0,200})\2(?![a-z\d])/gi, '$1$3');
 
-/** A sun or a moon in place of a heading is read as its word. */
-function withoutPictures(text) {
-  const [picture] = text;
-  const left = tidyLine(text.replace(PICTURES, ' '));
-  const slot = PICTURE_OF_SLOT[picture];
-  return slot && /^(?:$|:)/.test(left) ? slot + left : left;
+const slotsPictured = (pictures) =>
+  SLOT_PICTURES.filter(([, signs]) => [...pictures].some((sign) => signs.includes(sign))).map(
+    ([slot]) => slot,
+  );
+
+/** A sun or a moon in place of a heading is read as its word. Beside other words it is only a hint. */
+function withoutPictures(pictured) {
+  const pictures = pictured.match(PICTURES)?.join('');
+  if (!pictures) return { text: pictured };
+  const text = tidyLine(pictured.replace(PICTURES, ' '));
+  const slots = slotsPictured(pictures);
+  if (slots.length === 0) return { text };
+  return /^(?:$|[:–—-])/.test(text)
+    ? { text: slots.join(' and ') + text.replace(/^[^:]/, ' $&') }
+    : { text, pictured: { slots } };
 }
 
 function lineOf(raw, index) {
   const start = raw.trimStart();
   const source = tidyLine(raw);
   const hashes = /^#{1,6}(?= )/.exec(source)?.[0] ?? '';
-  const marked = tidyLine(withoutMarkup(start.replace(WORD_BULLET, '• ').slice(hashes.length)));
+  const marked = tidyLine(
+    withoutMarkup(start.replace(WORD_BULLET, '• ').slice(hashes.length)),
+  ).replace(CHAT_STAMP, '');
   const marker = MARKERS.exec(marked)?.[0] ?? '';
-  const pictured = marked.slice(marker.length);
-  const text = withoutPictures(pictured);
+  const { text, pictured } = withoutPictures(marked.slice(marker.length));
   const second = marker ? '' : (MARKERS.exec(text)?.[0] ?? '');
   return {
     index,
     raw: start.replace(WORD_BULLET, ''),
     source,
+    pictured,
     text: text.slice(second.length),
     indent: raw.slice(0, raw.length - start.length).replaceAll('\t', '    ').length,
     level: hashes.length,
@@ -93,7 +103,7 @@ export function linesOf(text) {
   const lines = [];
   let [opensBlock, loneMarker] = [true, null];
   for (const line of text.split(LINE_BREAK).map(lineOf)) {
-    if (HAS_WORDS.test(line.text)) {
+    if (HAS_WORDS.test(line.text) && !FOR_PROGRAMS.test(line.source)) {
       const { isItem, isNumbered } = loneMarker ?? line;
       lines.push({ ...line, isItem, isNumbered, opensBlock });
       [opensBlock, loneMarker] = [false, null];

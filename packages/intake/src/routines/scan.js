@@ -1,7 +1,8 @@
 // Finds the phrases in a piece of text, and parts what they say from the words around them.
-import memoize from 'lodash/memoize.js';
+import { remembered } from './memory.js';
 import { GROUPS } from './phrases/index.js';
-import { combined } from './when.js';
+import { isSmallWord, isThing, wordsOf } from './vocabulary.js';
+import { combined, isTimed } from './when.js';
 
 // In a mask, these stand for each character of a phrase, and of one that may be part of a name.
 const [PHRASE, MAYBE] = ['\x01', '\x02'];
@@ -84,6 +85,26 @@ const wordsLeft = (masked) =>
 
 const whenOf = (phrases) => phrases.reduce((all, { when }) => combined(all, when), {});
 
+const DENIED = /(?:\b(?:no|not|never|than)|n['’]t)(?: [a-z]+){0,2} \x01/i;
+
+/** "Not every day" is no frequency, and "on Monday or acid on Friday" is not one list of days. */
+function isMuddled(phrases, mask) {
+  const isRepeated = ({ when, start }, i) => {
+    const before = phrases[i - 1];
+    const between = before ? wordsOf(mask.slice(before.end, start)) : [];
+    if (between.every(isSmallWord)) return false;
+    const isOtherTime =
+      when.slots && before.when.slots && `${when.slots}` !== `${before.when.slots}`;
+    return (
+      (isOtherTime && between.some(isThing)) ||
+      [when, before.when].every((each) => each.weekdays || each.often?.[0].kind.startsWith('every'))
+    );
+  };
+  return (
+    phrases.some(({ when }) => isTimed(when)) && (DENIED.test(mask) || phrases.some(isRepeated))
+  );
+}
+
 /**
  * For "Zinc with dinner, Mondays": `when` has the evening and Monday, `title` is "Zinc with
  * dinner", and `rest` is "Zinc". `mask` is the text with its phrases blanked out. `hint` is what
@@ -99,17 +120,17 @@ function scanAnew(text) {
   return {
     text,
     mask,
-    when: whenOf(firm),
+    when: isMuddled(firm, mask) ? { ...whenOf(firm), isUnclear: true } : whenOf(firm),
     hint: whenOf(phrases.filter(({ standing }) => standing === 'hint')),
     title: restOf(gone),
     rest,
     opensWithPhrase: /^(?:(?:and|then|but|also|ok|so|for),? ){0,3}\x01/i.test(mask),
-    asHeading: { when: whenOf(phrases), rest: restOf(phrases) },
+    asHeading: {
+      when: whenOf(phrases),
+      rest: restOf(phrases),
+      opensWithPhrase: phrases[0]?.start === 0,
+    },
   };
 }
 
-// Most pieces of a text are looked at by several stages.
-export const scan = memoize(scanAnew);
-
-/** Called when a text has been read, so that none of it stays in memory. */
-export const forgetScans = () => scan.cache.clear();
+export const scan = remembered(scanAnew);

@@ -1,7 +1,8 @@
 // A clause that names no step goes with the one before. It adds to it ("with food"), is its next
 // stage ("then 20 mg for 3 days"), or is another dose of it ("and 10 mg at night").
+import { hasLooseFrequency } from './looseWords.js';
 import { aspectsOf, combined, says, within, without } from './when.js';
-import { dosesIn, hasLooseTiming, isPause } from './wording.js';
+import { dosesIn, isPause, isRest, nameIn } from './wording.js';
 
 /** The title with another dose in place of its own. It `isUnclear` which one, if the units differ. */
 function withDose(title, doses) {
@@ -19,7 +20,8 @@ function withDose(title, doses) {
 function relationOf({ own }, { when, joint, text }, doses) {
   const isLater = joint === 'then' || when.isLater || /^then\b/i.test(text);
   const isOtherwise = doses.length > 0 || says(when, 'days') || says(when, 'time');
-  if (when.span && own.span) return 'stage';
+  if (when.span && (own.span || (when.span.first > 1 && says(own, 'days') && isOtherwise)))
+    return 'stage';
   if ((own.days || own.span) && !when.daysOff && (when.days || (isLater && isOtherwise)))
     return 'stage';
   const repeated = aspectsOf(when).filter((aspect) => says(own, aspect));
@@ -32,23 +34,26 @@ function relationOf({ own }, { when, joint, text }, doses) {
 function nextOf(entry, clause, relation, doses) {
   const { title, isUnclear } = withDose(entry.title, doses);
   const isStage = relation === 'stage';
+  const saysTimeAnew = clause.when.perDay || (isStage && says(clause.when, 'time'));
   const before = without(
     entry.own,
     ...(isStage ? ['stage'] : []),
-    ...(clause.when.perDay ? ['time'] : []),
+    ...(saysTimeAnew ? ['time'] : []),
   );
+  // After "twice a day", "then every other day" is once on each of those days.
+  if (says(clause.when, 'days')) delete before.perDay;
   // "Then 30" has a number, but is it the dose?
-  const hasLooseNumber = doses.length === 0 && /\d/.test(clause.rest);
-  const own = within(
-    { ...before, isUnclear: isUnclear || hasLooseNumber || hasLooseTiming(clause.rest) },
-    clause.when,
-  );
+  const hasLooseNumber =
+    doses.length === 0 && /\d|\b(?:half|one|two|three|four)\b/i.test(clause.rest);
+  const own = within({ ...before, isUnclear: isUnclear || hasLooseNumber }, clause.when);
   if (isStage) entry.ramp ??= entry;
   return {
     ...entry,
     title,
     own,
+    isRest: isRest(clause.rest),
     notes: [],
+    leftOver: [isStage ? nameIn(clause.rest) : clause.rest],
     sources: [],
     ...(isStage ? { after: entry } : { besides: entry }),
   };
@@ -80,17 +85,19 @@ export function continued(entry, clause, isSameSentence) {
     if (saysMore) next.notes.push(clause.text);
     return next;
   }
-  const isUnclear =
-    hasLooseTiming(clause.rest) && (isSameSentence || aspectsOf(clause.when).length > 0);
-  entry.own = combined(entry.own, {
-    ...clause.when,
-    isUnclear: clause.when.isUnclear || isUnclear,
-  });
+  const isDirection = clause.saysWhen || aspectsOf(clause.when).length > 0;
+  if (isSameSentence || isDirection || hasLooseFrequency(clause.rest))
+    entry.leftOver.push(clause.rest);
+  // "Every evening. For the first week, every other day." has a later stage that it does not spell out.
+  const isEarlierStage =
+    says(clause.when, 'stage') &&
+    says(clause.when, 'days') &&
+    (entry.own.perDay || says(entry.own, 'days'));
+  entry.own = combined(entry.own, { ...clause.when, ...(isEarlierStage && { isUnclear: true }) });
   if (entry.title.length > LONGEST_TITLE) entry.notes.push(clause.text);
   else if (isSameSentence) entry.title += clause.title && clause.joinedBy + clause.title;
   else {
-    const isDirection = aspectsOf(clause.when).length > 0 || !saysMore;
-    if (isDirection && doses.length > 0)
+    if ((isDirection || !saysMore) && doses.length > 0)
       entry.title += `${/\d/.test(entry.title) ? ',' : ''} ${doses.map(({ words }) => words).join(', ')}`;
     if (saysMore || (doses.length === 0 && /\d/.test(clause.title))) entry.notes.push(clause.text);
   }

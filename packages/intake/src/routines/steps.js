@@ -64,8 +64,9 @@ function noteOf(entry, { subject, description, isUnsure }) {
   return uniq(parts.filter(Boolean)).join('\n');
 }
 
-/** Steps that are unsure only because of their heading share one question. */
-function questionIdOf({ id, own, label, under }) {
+/** Steps that are unsure only because of their heading, or of one remark, share one question. */
+function questionIdOf({ id, own, label, under, doubt, mayBeNoStep }) {
+  if (doubt) return doubt.line && !mayBeNoStep ? `line ${doubt.line.index}` : id;
   const heading = label ?? under.findLast(({ aspects }) => aspects.includes('days'));
   const isOwn = says(own, 'days') || own.perDay || own.isUnclear;
   return heading && !isOwn ? `line ${heading.line.index}` : id;
@@ -76,7 +77,7 @@ const timer = (seconds) => seconds <= LONGEST_TIMER && seconds;
 /** Each `step`, with what the next stage needs to know of it. `isCut` if its note lacks the end. */
 export function stepsOf(entry, { today, answers, clock }) {
   const { id, when, sources } = entry;
-  const { readings, isUnsure } = readingsOf(when, clock);
+  const { readings, isUnsure } = readingsOf(entry, clock);
   const reading = answers[id] ?? readings[0];
   const { times } = reading;
   const { schedule, ...dates } = datedFrom(today, reading.schedule, when);
@@ -87,6 +88,7 @@ export function stepsOf(entry, { today, answers, clock }) {
     id,
     questionId: questionIdOf(entry),
     source: sources.join('\n'),
+    mayBeNoStep: entry.mayBeNoStep,
     readings,
     reading,
     namesDays: Boolean(answers[id] || when.turn || when.daysOff) || says(when, 'days'),

@@ -146,7 +146,7 @@ function textsOf(cells, columns) {
   return [
     ...(ticked.length > 0 ? [labelled(ticked.join(', '), title)] : []),
     ...written.map(({ heading, text }) => labelled(heading, inCell(text))),
-  ].flatMap((text) => [{ text }, ...details]);
+  ].flatMap((text) => [{ text, isOneStep: Boolean(title) }, ...details]);
 }
 
 function rowsAsLines(rows, columns) {
@@ -174,7 +174,11 @@ function tableAt(lines, first) {
       continue;
     const rows = [];
     let end = columns ? first + 1 : first;
-    for (; isRow(lines[end], splitter) && (end === first || !lines[end].opensBlock); end += 1) {
+    // An empty row does not end a table that has headings, if the row after it is as wide.
+    const goesOn = (line) =>
+      !line.opensBlock ||
+      (columns && cellsOf(line).length === headings.length && !columnsOf(cellsOf(line)));
+    for (; isRow(lines[end], splitter) && (end === first || goesOn(lines[end])); end += 1) {
       rows.push({ line: lines[end], cells: cellsOf(lines[end]) });
     }
     if (rows.length > 0) return { end, lines: rowsAsLines(rows, columns ?? []) };

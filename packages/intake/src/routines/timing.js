@@ -5,6 +5,7 @@ import isEqual from 'lodash/isEqual.js';
 import uniqWith from 'lodash/uniqWith.js';
 import { AS_NEEDED, DAILY, onAndOff, timesAWeek } from './phrases/frequency.js';
 import { turnSchedule } from './links.js';
+import { within } from './when.js';
 
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
 const [NOON, HALF_DAY, DAY] = [12 * 60, 12 * 60, 24 * 60];
@@ -41,6 +42,7 @@ function schedulesSaid(when) {
   if (weekdays)
     return (often ?? [DAILY]).flatMap((each) => withWeekdays(each, [...weekdays].sort()));
   if (when.isOccasional) return [...(often ?? []), AS_NEEDED, timesAWeek(1)];
+  if (when.isOnCondition) return [...(often ?? []), AS_NEEDED];
   if (when.isLimit) return [...(often ?? []), AS_NEEDED];
   // "Daily, 21 days on and 7 off" is one pattern.
   const patterns = often?.filter(({ daysOn }) => daysOn);
@@ -69,7 +71,7 @@ function spreadOverDay(count) {
 }
 
 /** Each way of reading the times of day, as a list of `{ slot?, time? }`. */
-function timesSaid({ slots, times, perDay, isAsNeeded }, clock) {
+function timesSaid({ slots, times, perDay, often, isAsNeeded, isOnCondition }, clock) {
   const named = times
     ? times.map((time) => {
         clock.lastMinute = minuteOf(time, slots, clock.lastMinute);
@@ -77,7 +79,7 @@ function timesSaid({ slots, times, perDay, isAsNeeded }, clock) {
         return { slot: slotAt(said, DEFAULT_PREFERENCES.nightEnds), time: said };
       })
     : slots?.map((slot) => ({ slot }));
-  if (isAsNeeded) return [named?.slice(0, 1) ?? spreadOverDay(1)];
+  if (isAsNeeded || (isOnCondition && !often)) return [named?.slice(0, 1) ?? spreadOverDay(1)];
   if (!perDay) return [named?.length ? named : spreadOverDay(1)];
   const counted = perDay.map((count) => (count === named?.length ? named : spreadOverDay(count)));
   return named && !perDay.includes(named.length) ? [named, ...counted] : counted;
@@ -87,17 +89,24 @@ function timesSaid({ slots, times, perDay, isAsNeeded }, clock) {
  * `{ readings, isUnsure }`, where a reading is `{ schedule, times }` and the first is the likeliest.
  * `clock` remembers the last time of day that the text named.
  */
-export function readingsOf(when, clock) {
-  const said = uniqWith(schedulesSaid(when), isEqual);
+export function readingsOf({ when, doubt }, clock) {
+  const whens = [when, ...(doubt?.otherwise ? [within(when, doubt.otherwise)] : [])];
+  const said = uniqWith(whens.flatMap(schedulesSaid), isEqual);
   const schedules = said.filter(isPossible);
-  const times = timesSaid(when, clock);
+  const timesOffered = doubt?.isOfTime ? TIME_SLOTS.map((slot) => [{ slot }]) : [];
+  const times = uniqWith(
+    [...whens.flatMap((each) => timesSaid(each, clock)), ...timesOffered],
+    isEqual,
+  );
   const isUnsure = Boolean(
+    doubt ||
     (when.isUnclear && !(when.isAsNeeded && when.isLimit)) ||
     said.length > 1 ||
     schedules.length === 0 ||
     times.length > 1 ||
     (times[0].length > TIME_SLOTS.length && !when.times) ||
     (when.follows && !when.often && !when.weekdays && !when.turn) ||
+    (when.isOnCondition && when.weekdays) ||
     (when.daysOff && !when.days) ||
     (when.exceptDays && when.often?.some(({ kind }) => kind !== 'daily')) ||
     when.days > LONGEST_COURSE ||

@@ -1,16 +1,27 @@
 // A `when` is all that some words say of when a step is done. The files in phrases/ make them:
 //
 //   slots, times, perDay             The time of day
-//   often, weekdays, exceptDays, dayOfMonth, isAsNeeded, isOccasional, follows    The days
+//   often, weekdays, exceptDays, dayOfMonth, follows    The days
+//   isAsNeeded, isOccasional, isOnCondition             No fixed days
 //   days, daysOff, span, isLater     A course, or a stage of one
 //   cycleDays, cyclePhases           The place in the cycle
-//   waitSeconds, durationSeconds, insteadOf, alternates, isLimit, isStopped, isUnclear
+//   waitSeconds, durationSeconds, insteadOf, sameAs, alternates, isLimit, isStopped, isUnclear
 import isEqual from 'lodash/isEqual.js';
+import pickBy from 'lodash/pickBy.js';
 import unionWith from 'lodash/unionWith.js';
 
 const ASPECTS = {
   time: ['slots', 'times', 'perDay'],
-  days: ['often', 'weekdays', 'exceptDays', 'dayOfMonth', 'isAsNeeded', 'isOccasional', 'follows'],
+  days: [
+    'often',
+    'weekdays',
+    'exceptDays',
+    'dayOfMonth',
+    'isAsNeeded',
+    'isOccasional',
+    'isOnCondition',
+    'follows',
+  ],
   stage: ['span', 'days', 'daysOff', 'isLater'],
   cycle: ['cycleDays', 'cyclePhases'],
 };
@@ -27,6 +38,8 @@ export function isTimed(when) {
   for (const fact in when) if (when[fact] && TIMING.has(fact)) return true;
   return false;
 }
+
+export const timingOf = (when) => pickBy(when, (value, fact) => value && TIMING.has(fact));
 
 export function without(when, ...aspects) {
   const left = { ...when };

@@ -1,5 +1,7 @@
 // What the words around the phrases are: the name of a step, more about the one before, or talk.
+import { remembered } from './memory.js';
 import { DOSE, matchesOf, pattern } from './phrases/words.js';
+import { isSmallWord, isThing, wordsOf } from './vocabulary.js';
 
 const anyOf = (words) => `(?:${words.trim().split(/,\s+/).join('|')})`;
 const opening = (source) => new RegExp(`^(?:${source})(?![a-z'’-])`, 'i');
@@ -7,12 +9,13 @@ const opening = (source) => new RegExp(`^(?:${source})(?![a-z'’-])`, 'i');
 const LINK =
   anyOf(`and, ok, then, next, first, firstly, second, third, last(?! thing), lastly, finally, also, but, so, plus,
   after that, afterwards, followed by, to finish, last of all, usually, always, just, please, now`);
-const PERSON = pattern`(?:i|we|you)(?:['’](?:ll|d|m))?(?: ${anyOf(`will, should, can, usually, always,
+const PERSON = pattern`(?:i|we|you)(?:['’](?:ll|d|m))?(?: ${anyOf(`will, should, can, may, usually, always,
   also, just, then, only, normally, typically, generally, try to, like to, need to, still, am,
-  make sure to, currently`)}){0,3}`;
+  make sure to, currently, would, (?:like|want) you to`)}){0,3}`;
+const TOLD = pattern`(?:(?:my |the )?(?:derm[a-z]*|doc(?:tor)?|gp|nurse|physio|dentist|s?he|they) (?:(?:put|has|started) me on|prescribed(?: me)?|gave me|said(?: to)?|told me to|wants me to|recommended)|(?:i|we)(?: have|['’]ve)? (?:started|put) you on|keep(?: on)?(?= [a-z]{2,8}ing )|carry on with|(?:the )?(?:first |last )?thing i do +is|(?:remember|(?:be|make) sure|don['’]?t forget|try) to)`;
 const LIGHT_VERB =
   anyOf(`use, using, apply, applying, take, taking, do, doing, put on, pop on, add in,
-  add, go in with, go for, go to, reach for, swallow, slap on, layer on, throw on, have, get, comes, it['’]?s(?: just)?, (?:is|are)(?: for)?,
+  add, go in with, go for, go to, reach for, swallow, slap on, layer on, throw on, have, get, comes, it['’]?s(?: just)?, (?:is|are)(?: for| always| just| usually)?,
   (?:start|begin|finish|end|follow|top)(?: it| that| this)?(?: off| up)? (?:with|by), start(?= the), continue(?= the)`);
 const ARTICLE = '(?:an?|the|my|your|some)';
 const DIRECTION =
@@ -27,35 +30,37 @@ const ACTION =
   alternate, rotate, swap, switch, co-wash, diffuse, refresh, scrape, clean, gargle, check, mist`);
 
 const LEAD = new RegExp(
-  `^(?:[a-z ]{1,30} please )?(?:${LINK},? ){0,3}(${PERSON} )?(?:${LINK} )?`,
+  `^(?:[a-z ]{1,30} please |h(?:ey|i)(?: [a-z]{1,12})? (?=so ))?(?:${LINK},? ){0,3}(?:(?:for|from|this|these|to) [a-z ]{1,24},? (?=i[ '’]))?(${TOLD} |${PERSON} )?(?:${LINK} )?`,
   'i',
 );
 const LIGHT_START = new RegExp(`^(?:${LIGHT_VERB} )?(?:${ARTICLE} )?`, 'i');
 const DOSES = new RegExp(DOSE, 'gi');
 const NO_SUBJECT = new RegExp(
-  pattern`^(?:(?:${DIRECTION}|${ARTICLE}|\x03|\d{1,4}(?: sets?(?: of)?| reps?| ?(?:min(?:ute)?s?|hours?|miles|km)| ?x ?\d{1,3})?|one|two|three|half|pea[ -]sized?|thin|small|amount|layer|[(),:;x/-])(?: |$|(?![a-z\d]))){0,12}(?:$|${anyOf(`to, for, with, without, on, onto, in,
+  pattern`^(?:(?:${DIRECTION}|${ARTICLE}|\x03|\d{1,4}(?:-\d{1,4})?(?: sets?(?: of)?| reps?| times| ?(?:min(?:ute)?s?|sec(?:ond)?s?|hours?|miles|km)| ?x ?\d{1,3})?|one|two|three|half|pea[ -]sized?|thin|small|amount|layer|[(),:;x/-])(?: |$|(?![a-z\d]))){0,12}(?:$|${anyOf(`to, for, with, without, on, onto, in,
   into, at, by, after, before, until, if, when, as, over, it, this, these, them, that, which, each, per, po,
-  orally, both, because, or, since, from, while, not, under`)}(?![a-z-]))`,
+  orally, even, both, because, or, since, from, while, not, under`)}(?![a-z-]))`,
   'i',
 );
-const DIRECTIONS = new RegExp(`^(?:(?:${DIRECTION}|${ARTICLE}) ){1,3}`, 'i');
+const DIRECTIONS = new RegExp(`^(?:(?:${DIRECTION}|${ARTICLE})(?: |$)){1,3}`, 'i');
 const SEQUENCE = /^(?:first(?:ly)?|second|third|then|next|last(?:ly)?|finally|after that),? /i;
 const ACTS = opening(ACTION);
 const ADVICE = opening(
-  anyOf(`do not, don['’]?t, never, avoid, no, remember, be sure, make sure, keep, store, call, contact,
-  see your, ask, tell, consult, if you, finish the, complete the, start over, start again, repeat, leave \\d+`),
+  anyOf(`do not, don['’]?t, never, avoid, no, dear, yours, (?:best|kind) (?:wishes|regards), regards, cheers, good luck, skip, use code, shop, click, remember, be sure, make sure, keep, store, contact,
+  call (?:us|the|your|if|\\d+), follow[ -]up(?! with), review, come back, return, see your, ask, tell, consult, if you, take no, finish the, complete the, start over, start again, repeat, leave \\d+`),
 );
 const TALK = new RegExp(
   `^0:\\d\\d|^#[a-z]|@\\w|^https?\\b|^www\\.|\\b${anyOf(`is, are, was, were, has, had, been, seems?, feels?, felt, think, hope, love,
-  thanks, thank you, follow me, subscribe, let me know, link in, hi, hello, hey, here, here['’]s, anyone, advice, tried, started, used to, works, helps,
-  can, could, would, might, may, that['’]s, i['’]ve, i['’]m(?! using| taking), i have, i am(?! using| taking)`)}\\b`,
+  thanks, thank you, follow me, subscribe, let me know, link in, hi, hello, hey, here, here['’]s, anyone, advice, tried, started, used to, i used, i took, works, helps,
+  it will, this will, they will, it['’]ll, can, could, would, might, may, that['’]s, i['’]ve, i['’]m(?! using| taking), i have, i am(?! using| taking)`)}\\b`,
   'i',
 );
+// What is left of "Retinol is only on Sundays" or "B12 I take weekly" when its phrase is gone.
+const IS_WHEN = / (?:is|are|i(?: only| just)? (?:use|take|do))(?: only| just)?$/i;
 const PAUSE = opening(
-  `wait|let (?:it|this|that|everything|skin|dry)|allow|give it|until (?:absorbed|dry)|leave (?:it|on|for)|rinse (?:it )?off`,
+  `wait|rest (?:for )?[0-9]+(?:-[0-9]+)?(?: ?[a-z]+)? between|let (?:it|this|that|everything|skin|dry)|allow|give it|until (?:absorbed|dry)|leave (?:it|on|for)|rinse (?:it )?off`,
 );
 const REST =
-  /: (?:none|nothing|n\/a)$|^(?:(?:full |complete )?rest(?: day| night)?|off|day off|night off|nothing|none|break|skip|n\/a|stop)(?: ?\(.{0,60}\))?$/i;
+  /: (?:none|nothing|n\/a)$|^(?:(?:full |complete )?rest(?: day| night)?|off|day off|night off|nothing|none|(?:take a )?break|skip|n\/a|stop)(?: ?\(.{0,60}\))?$/i;
 
 export const dosesIn = (text) =>
   matchesOf(DOSES, text).map(({ 0: words, 1: unit, index }) => ({
@@ -67,16 +72,27 @@ export const dosesIn = (text) =>
 
 const afterLead = (text) => text.replace(LEAD, '');
 
-/** "Zinc 15 mg" names a step. "Take 2 tablets with food" only says more about one. */
-export const namesStep = (rest) =>
-  !NO_SUBJECT.test(afterLead(rest).replace(LIGHT_START, '').replace(DOSES, '\x03')) &&
-  !isPause(rest);
+const hasSubject = (rest) =>
+  !NO_SUBJECT.test(afterLead(rest).replace(LIGHT_START, '').replace(DOSES, '\x03'));
 
-/** "Do these every morning" is about the whole list above it. */
-export const isAboutList = (rest) =>
-  /^(?:do|repeat|take|use|perform) (?:all|these|each|both|everything|the above|this (?:routine|circuit|sequence))\b/i.test(
-    afterLead(rest),
+/** "Zinc 15 mg" names a step. "Take 2 tablets with food" only says more about one. */
+export const namesStep = remembered((rest) => {
+  // "In the shower: body wash" names one after its colon.
+  const named = /^[^:]{2,30}: (.*)/.exec(rest)?.[1];
+  if (wordsOf(rest).length > 0 && wordsOf(rest).every(isSmallWord)) return false;
+  return (
+    [rest, named].some(
+      (each, i) => each && (i === 0 || wordsOf(each).some(isThing)) && hasSubject(each),
+    ) && !isPause(rest)
   );
+});
+
+/** "Do these every morning" is about the whole list above it. "Do this" is too, unless it `mayBeDetail`. */
+export const isAboutList = (rest, mayBeDetail) =>
+  /^(?:do|repeat|take|use|perform) (?:all|these|each|both|everything|the (?:above|whole)|this (?:routine|circuit|sequence))\b|^all(?: of)?(?: these| them| the above)?(?: are| taken| done)?(?:$| (?:after|before|with) )/i.test(
+    afterLead(rest),
+  ) ||
+  (!mayBeDetail && /^(?:(?:do|repeat) this|continue)$/i.test(afterLead(rest)));
 
 /** "Start the tretinoin" gives "tretinoin". */
 export const nameIn = (rest) => afterLead(rest).replace(DIRECTIONS, '').toLowerCase();
@@ -91,11 +107,16 @@ export const isRest = (rest) => REST.test(rest);
 
 export const isAdvice = (text) => ADVICE.test(afterLead(text)) && !/^no\.? ?\d|^no-/i.test(text);
 
-/** Whether the main words are conversation, such as "My skin is dry". "Toner - it helps" is not. */
+/** The main words, before any remark: "Toner" in "Toner - it helps". */
+export const headOf = (text) =>
+  text.split(
+    / (?:[-–—(]|(?:if|when|whenever|because|which|that|since|as|until|while|so) )|: /i,
+    1,
+  )[0];
+
+/** Whether the main words are conversation, such as "My skin is dry". */
 export const isTalk = (text) =>
-  TALK.test(
-    text.split(/ (?:[-–—(]|(?:if|when|because|which|that|since|as|until|while|so) )|: /i, 1)[0],
-  ) || /^[^(]{0,400}\?$/.test(text);
+  TALK.test(headOf(text).replace(IS_WHEN, '')) || /^[^(]{0,400}\?$/.test(text);
 
 export const isAction = (text) => ACTS.test(afterLead(text));
 
@@ -107,12 +128,7 @@ export function titleFrom(words, isSentence) {
   const isPlainItem = !isSentence && !person && !/^(?:then|next|and|finally)\b/i.test(lead);
   const said = words.slice(lead.length);
   return (isPlainItem ? words : said.replace(LIGHT_START, '') || said)
+    .replace(IS_WHEN, '')
     .replace(/(?:[,:]| [-–—]) (?:start|begin|use|apply|take)(?: with| at)?$/i, '')
     .replace(/^[a-z](?![A-Z])/, (letter) => letter.toUpperCase());
 }
-
-// Words about time that no phrase took. A capital marks a name, such as "7 Days Mask".
-const LOOSE_TIMING =
-  /\b(?:[Ee]very|times|twice|weeks?|wks?|months?|days|nights|hourly|daily|weekly|nightly|monthly|[Aa]lternat\w{1,4}|[Rr]otat\w{1,4}|except|until (?!dry|absorbed)|unless|skip|often|regularly|[Ii]f|[Ww]hen(?:ever)?|cycle|period|or so|[Ss]ame as|other time|for the first)\b|\b\d ?x(?! ?\d)\b/;
-
-export const hasLooseTiming = (rest) => LOOSE_TIMING.test(rest);

@@ -1,6 +1,6 @@
 // Compares what the reader makes of a text with its labels. A label is `[word, slot, when]`: a word
 // of the step's title, its time of day or null for any, and its days as `whenOf` writes them.
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { daysBetween } from '@selfcare/planner';
 import { readRoutines } from '../../src/index.js';
 
@@ -109,3 +109,7 @@ export function labelledTexts(name) {
       return { form, text: lines.filter((line) => !line.startsWith('=> ')).join('\n'), steps };
     });
 }
+
+export const ALL_TEXTS = readdirSync(new URL('../texts', import.meta.url)).flatMap((file) =>
+  labelledTexts(file.replace('.txt', '')),
+);

@@ -27,11 +27,17 @@ function choicesOf({ readings }) {
 }
 
 function Question({ step, origin, isOverdue, onSettle, onOpen }) {
+  const { source, mayBeNoStep } = origin;
+  const name = mayBeNoStep ? `Is ${step.title} a step?` : `When is ${step.title} due?`;
   return (
-    <Callout role="group" aria-label={`When is ${step.title} due?`} gap="sm">
+    <Callout role="group" aria-label={name} gap="sm">
       <Text variant="strong">{step.title}</Text>
-      <Hint>Your text says “{origin.source}”. When should it be due?</Hint>
+      <Hint>
+        Your text says “{source}”. {mayBeNoStep ? 'If this is a step, when' : 'When'} should it be
+        due?
+      </Hint>
       <Row gap="sm" wrap>
+        {mayBeNoStep && <Chip label="Not a step" onPress={() => onSettle(origin, null)} />}
         {choicesOf(origin).map(({ reading, label }) => (
           <Chip key={label} label={label} onPress={() => onSettle(origin, reading)} />
         ))}

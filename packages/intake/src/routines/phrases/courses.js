@@ -10,7 +10,8 @@ const secondsIn = (count, unit) => numberIn(count) * { s: 1, m: 60, h: 3600 }[un
 const lengthIn = (count, period) => numberIn(count) * daysIn(period);
 
 /** A span is some days counted from the first: those of a course, a turn or the cycle. */
-function span([, unit, first, between, last = first, onwards]) {
+function span([words, unit, first, between, last = first, isOpen]) {
+  const onwards = isOpen || (!between && /^(?:from|starting)/.test(words));
   const days = daysIn(unit);
   const [from, to] = [numberIn(first), numberIn(last)];
   if (from < 1 || to < from) return null;
@@ -22,6 +23,12 @@ function span([, unit, first, between, last = first, onwards]) {
 }
 
 export const COURSES = [
+  // How long someone has done a thing says nothing of how long it goes on.
+  phrase(
+    pattern`(?:been|have used|'ve used|since|started)(?: [a-z]{1,12}){0,5} (?:\d{1,2} ?)?(?:days|weeks?|months?|years?)|(?:for )?[a-z\d]{1,8} (?:days|weeks?|months?|years?) (?:now|ago|so far|in(?! [a-z]))`,
+    {},
+    { stays: true },
+  ),
   phrase(
     `(?:(?:take|have) an? )?(?:pause|break|stop|rest|off|nothing|none)(?: for| of)? ${LENGTH} ${LONG}|(?:(?:take|have) )?(?:an? )?${LENGTH}[ -]${LONG} (?:break|off|pause|rest)`,
     ([, count, period, otherCount, otherPeriod], before) =>
@@ -30,14 +37,21 @@ export const COURSES = [
         : null,
   ),
   phrase(
-    pattern`(?:(?:on|from|for|during|in) )?(?<!(?:a|per|every|each|other) |/)${LONG} ?#?(${NUMBER})(?:( ?- ?| to | through | ?[&,/] ?| and )(?:${LONG.replace('(', '(?:')} )?(${NUMBER})(?! ?(?:x|times|mg|min|tab)))?${ONWARDS}(?! ?(?:x|times|mg|tab|cap|pill|drop|min|%))`,
+    pattern`(?:(?:on|from|for|during|in|starting(?: in| from)?) )?(?<!(?:a|per|every|each|other) |/)${LONG} ?#?(${NUMBER})(?:( ?- ?| to | through | ?[&,/] ?| and )(?:${LONG.replace('(', '(?:')} )?(${NUMBER})(?! ?(?:x|times|mg|min|tab)))?${ONWARDS}(?! ?(?:x|times|mg|tab|cap|pill|drop|min|%))`,
     span,
+  ),
+  phrase(pattern`^(n|w)(\d)(?= ?(?:$|[:(=→>-]))`, ([, unit, count]) => span([null, unit, count])),
+  phrase(
+    `^(?:then )?after (?:the first )?${LENGTH} ${LONG}(?! (?:of|off))`,
+    ([, count, period]) => ({
+      span: { unit: 'w', first: lengthIn(count, period) + 1, last: null },
+    }),
   ),
   phrase('(night|day) ([a-d])(?= ?(?:$|[:(-]))', ([, unit, letter]) =>
     span([null, unit, String('abcd'.indexOf(letter) + 1)]),
   ),
   phrase(
-    pattern`(?:for|x) ?(?:the )?(?:first |next |a further |up to |about )?(?:${LENGTH}(?:(?: ?- ?| to | or )(${NUMBER}))?|(?<=first ))[ -]?(?:more )?(days?|d|nights?|weeks?|wks?|months?)( or (?:longer|more|so))?(?: only)?`,
+    pattern`(?:for|x) ?(?:the )?(?:first |next |a further |up to |about )?(?:${LENGTH}(?:(?: ?- ?| to | or )(${NUMBER}))?|(?<=first ))[ -]?(?:more )?(days?|d|nights?|weeks?|wks?|months?|mos?)( or (?:longer|more|so))?(?: only)?`,
     ([, count = 1, most, period, isOpen]) => ({
       days: lengthIn(most ?? count, period),
       isUnclear: Boolean(most || isOpen),
@@ -53,14 +67,18 @@ export const COURSES = [
   })),
   phrase(
     `^(?:the )?(first|next|following|last) (?:(${NUMBER}) )?${LONG}`,
-    ([, , count = 1, period]) => ({ days: lengthIn(count, period) }),
+    ([, which, count = 1, period]) => ({
+      days: lengthIn(count, period),
+      isLater: which !== 'first',
+    }),
   ),
   phrase(
     `(?:(?:through|for) )?(?:the |a )?(${NUMBER})[ -](day|week) (?:pack|course)`,
     ([, count, period]) => ({ days: lengthIn(count, period) }),
   ),
+  phrase('thereafter|from then on|indefinitely', { isLater: true }),
   phrase(
-    'after that|afterwards|thereafter|from then on|ongoing|maintenance',
+    'after that|afterwards|ongoing|maintenance',
     { isLater: true },
     {
       mayBeName: true,

@@ -71,13 +71,14 @@ export const DAYS_OF_WEEK = [
   phrase(`(?:only )?(?:on|every|each|at|from|during) (?:the )?(${DAYS})`, ([, days]) =>
     days === 'sun' ? null : onDays(days),
   ),
-  phrase(pattern`${SHORT}(?: ?[/,&] ?${SHORT}){1,6}|m-f|m-w-f|m w f|m-th`, ([days]) =>
+  phrase(pattern`(?:on )?(${SHORT}(?: ?[/,&] ?${SHORT}){1,6}|m-f|m-w-f|m w f|m-th)`, ([, days]) =>
     onDays(days),
   ),
   phrase('^(?:m|tu?|w|th|f|sa|su)$', ([day]) => onDays(day)),
   phrase('mwf|tth|tuth|tths', ([days]) => ({
     weekdays: { mwf: [1, 3, 5], tths: [2, 4, 6] }[days] ?? [2, 4],
   })),
+  phrase(`${DAYS}(?= (?:night|morning|evening|afternoon|[ap]m)s?\\b)`, ([days]) => onDays(days)),
   phrase(DAYS, ([days]) => (days.match(PARTS).length > 1 ? onDays(days) : null)),
   phrase(DAYS, ([day]) => onDays(day), { mayBeName: true }),
   phrase(

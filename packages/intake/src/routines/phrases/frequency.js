@@ -56,11 +56,13 @@ const ADVERB = '(?:daily|nightly|weekly|monthly|yearly|annually)';
 const periodOf = (adverb) => (adverb === 'annually' ? 'year' : adverb);
 const PER = pattern`(?: ?/ ?| (?:an?|per|each|every|in a|a single) | ?)(${PERIOD}|${ADVERB}|(?<=[/x])[dw])`;
 const COUNT = `(?:once|twice|thrice|${NUMBER})`;
-const TIMES = pattern`(${COUNT})(?:(?: ?x)?${TO}(${COUNT}))?(?:(?<=ce)| ?x'?s?| times?)`;
-const EVERY = '(?:(?:once|1 ?x) )?(?:every|each)';
+const TIMES = pattern`(${COUNT})(?:(?: ?x)?${TO}(${COUNT}))?(?:(?<=ce)| ?x'?s?| (?:time|session|application)s?)`;
+const EVERY = '(?:(?:once|1 ?x) )?(?:eve?ry|each)';
 const ROUGHLY =
   '(?:(?:about|like|maybe|roughly|around|approx\\.?|approximately|at least|only|just) |~ ?)?';
 const HOURS = '(?:hours?|hrs?|h)';
+const SYMPTOM =
+  "(?:ache|anxi|break|can(?:'?t|not) sleep|chapped|cold|congest|cramp|flak|flar|headache|heartburn|itch|migraine|nause|pain|sick|sore|spot|pimple|stiff|stress|tight|wheez)";
 const LATIN = { qd: 1, od: 1, bid: 2, bd: 2, tid: 3, tds: 3, qid: 4, qds: 4 };
 const dotted = (letters) => `${[...letters].join('\\.?')}\\.?`;
 
@@ -115,8 +117,15 @@ export const COUNTS = [
   phrase(pattern`(?:${EVERY} |q ?)${AMOUNT} ?${HOURS}|(\d{1,2})[ -]hourly`, ([, low, high, only]) =>
     everyHours(amountsIn(low ?? only, high)),
   ),
-  phrase(pattern`q(\d{1,2}) ?(d|w|${PERIOD})`, ([, count, period]) => ({
+  phrase(pattern`[qe](\d{1,2}) ?(d|w|${PERIOD})`, ([, count, period]) => ({
     often: [every(Number(count), period)],
+  })),
+  // "3 weekly" is every three weeks in Britain, and elsewhere three in a week.
+  phrase(pattern`(?<=^|[(,-] ?)([2-9]|12)[ -](weekly|monthly)`, ([, count, period]) => ({
+    often: [
+      every(Number(count), period),
+      ...(period === 'weekly' ? [timesAWeek(Number(count))] : []),
+    ],
   })),
   phrase(pattern`(?<= - )(${NUMBER}) ?(weeks|wks|months)$`, ([, count, period]) => ({
     often: [every(numberIn(count), period)],
@@ -155,7 +164,7 @@ export const COUNTS = [
     ...slotsIn(period),
   })),
   phrase(
-    pattern`(?:on )?(?:alt\.?|alternate|alternating) (days?|nights?|evenings?|mornings?|weeks?)(?! with)`,
+    pattern`(?:on )?(?:alt\.?|alternate|alternating) (days?|nights?|evenings?|mornings?|weeks?)(?! with (?!food|break|lunch|dinner|a |water))`,
     ([, period]) => ({ often: [every(2, period)], alternates: true, ...slotsIn(period) }),
   ),
   phrase(`${EVERY} (?:single )?(day|week|month|year)|everyday(?! [a-z])`, ([, period]) => ({
@@ -171,7 +180,7 @@ export const COUNTS = [
 
 export const NAMED_FREQUENCIES = [
   phrase(`eod|${dotted('qod')}`, { often: [every(2, 'day')] }),
-  phrase(`fortnightly|(?:every|once a|each) fortnight`, { often: [every(2, 'week')] }),
+  phrase(`fortnightly|(?:every |once a |each |1 ?x ?/ ?)fortnight`, { often: [every(2, 'week')] }),
   phrase('bi-?weekly', { often: [every(2, 'week'), timesAWeek(2)] }),
   phrase('bi-?monthly', { often: [every(2, 'month'), every(2, 'week')] }),
   phrase('quarterly|(?:every|each|once a) quarter', { often: [every(3, 'month')] }),
@@ -187,12 +196,18 @@ export const NAMED_FREQUENCIES = [
     { stays: true },
   ),
   phrase(
-    pattern`(?:only |just )?(?:(?:as|if|when|whenever|where) (?:needed|required|necessary|i need (?:it|to|them|one))|as and when|${dotted('prn')}|sos)`,
+    pattern`(?:only |just )?(?:(?:as|if|when|whenever|where) (?:needed|required|necessary|(?:i|you) need (?:it|to|them|one))|as and when|${dotted('prn')}|sos)`,
     { isAsNeeded: true },
   ),
   phrase(
     pattern`(?:only )?(?:occasionally|sometimes|rarely|(?:every )?now and (?:then|again)|(?:every )?once in a while|every so often|from time to time|on occasion|as (?:directed|tolerated))`,
     ([words]) => (words.startsWith('as ') ? { isUnclear: true } : { isOccasional: true }),
+  ),
+  phrase(
+    `only (?:if|when|for (?=${SYMPTOM}))[^,.;()]{0,40}|(?:if|when|whenever) [a-z' ]{0,24}${SYMPTOM}[a-z]*`,
+    (_, before) =>
+      /\b(?:stop|skip|less|more|extra|call)\b/.test(before) ? null : { isOnCondition: true },
+    { stays: true },
   ),
   phrase(pattern`most (days|nights|mornings|evenings)`, ([, part]) => ({
     often: [DAILY, timesAWeek(5)],

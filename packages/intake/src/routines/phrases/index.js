@@ -14,24 +14,27 @@ export const GROUPS = [
   [CYCLE, /cycle|cd ?\d|period|pms|menstr|follic|ovul|luteal|bleeding/],
   [
     OTHER_STEPS,
-    /instead|plac|rather|days|nights|ings|rest of|^\w+ day|stopped|discont|no longer|paused|on hold/,
+    /instead|same|plac|rather|days|nights|ings|rest of|^\w+ day|stopped|quit|discont|no longer|paused|on hold/,
   ],
   [
     COUNTS,
-    /da[yi]|night|morning|evening|w(?:ee)?k|mo[ns]|mth|y(?:ea)?r|annual|every|each|in 24|hourly|\bq ?\d|[/x][dw]\b|\/mo|\bon\b.{1,30} off/,
+    /da[yi]|night|morning|evening|w(?:ee)?k|mo[ns]|mth|y(?:ea)?r|annual|eve?ry|each|in 24|apply|hourly|\b[qe] ?\d|[/x][dw]\b|\/mo|\bon\b.{1,30} off/,
   ],
   [
     NAMED_FREQUENCIES,
-    /ly\b|\b[eqobt]\.?[oid]\b|\b[eqbt]\.?[oid]\.?[ds]|\bb\.?d|fortn|quarter|- ?[0-2½] ?-|need|requir|necess|p\.?r\.?n|sos|as and|times|now and|while|often|to time|occas|as [dt]|most /,
+    /ly\b|\b[eqobt]\.?[oid]\b|\b[eqbt]\.?[oid]\.?[ds]|\bb\.?d|fortn|quarter|- ?[0-2½] ?-|need|requir|necess|p\.?r\.?n|sos|as and|times|now and|while|often|to time|occas|as [dt]|most |\b(?:if|when|only)/,
   ],
   [WAITS, /wait|let |min|sec/],
-  [COURSES, /day|night|w(?:ee)?k|month|\d ?d\b|\/(?:7|52|12)|after|then on|ongoing|maint/],
+  [
+    COURSES,
+    /day|night|w(?:ee)?k|mo[ns]|mo\b|year|^[nw]\d|\d ?d\b|\/(?:7|52|12)|after|then on|indef|ongoing|maint/,
+  ],
   [
     DAYS_OF_WEEK,
     /\b(?:sun|mon|tue|wed|thu|fri|sat|week|work|mwf|tu?th|(?:mo?|tu?|we?|th|r|fr?|sa|su)\b)|ary\b|ber\b|march|april|may|ju[nl]|august|winter|summer|spring|autumn/,
   ],
   [
     TIME_OF_DAY,
-    /[ap]\.?m\b|:\d\d|daytime|-?day (?:[ab&]|\))|\(day|mid-?day|night|nite|morn|noon|even|bed|sleep|breakf|lunch|dinner|supper|meal|wak|get up|rising|tea|h\.?s\b|nocte|mane|both| o[mn]$|work|school/,
+    /[ap]\.?m\b|:\d\d|daytime|^day|-?day (?:[ab&]|\))|\(day|mid-?day|night|nite|morn|noon|even|bed|sleep|fast|brekkie|wind|first thing|lunch|dinner|supper|meal|wak|get up|rising|tea|h\.?s\b|nocte|mane|both| o[mn]$|work|school/,
   ],
 ];

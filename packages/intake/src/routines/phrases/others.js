@@ -1,5 +1,5 @@
 // What ties a step to another: "instead of the retinal", "on non-tret nights".
-import { pattern, phrase, slotsIn, WEEKDAY } from './words.js';
+import { pattern, phrase, slotsIn, WEEKDAY, weekdayIn } from './words.js';
 
 const NAME = pattern`([a-z][a-z\d'-]{0,24}(?: (?!on |at |in |every |once |twice |and |for |if |when )[a-z][a-z\d'-]{0,24}){0,3})`;
 const WORD = pattern`((?!${WEEKDAY} |alt|week|most|some|all |both |these |those |cycle |period )[a-z][a-z-]{1,24}(?: [a-z]{1,24})??)`;
@@ -13,8 +13,8 @@ export const OTHER_STEPS = [
     insteadOf: name,
   })),
   phrase(
-    `(?:on |for )?(?:all )?(?:the )?(?<!every )(?:other|off|remaining|in-between)[ -]${DAYS}|(?:on )?the ${DAYS} in between|(?:the )?rest of the week`,
-    ([, days, between]) => offDays(null, days ?? between),
+    `(?:on |for )?(?:all )?(?:the )?(?<!every )(?:other|off|remaining|in-between)[ -]${DAYS}|(?:on )?the ${DAYS} in between|(?:the )?rest of the (?:week|${DAYS.slice(1, -1)})`,
+    ([words]) => offDays(null, words),
   ),
   phrase(
     `(?:(?:on )?(?:non|no)[ -]|(?:skip|not|except|never)(?: it)? on )${WORD} ${DAYS}`,
@@ -32,5 +32,14 @@ export const OTHER_STEPS = [
     },
     { stays: true },
   ),
-  phrase('(?:stopped|discontinued|no longer (?:taking|using)|paused|on hold)', { isStopped: true }),
+  phrase(
+    `(?:the )?same(?: routine| steps)? as (?:in |on )?${THE}(?:(${WEEKDAY})|(am|pm|mornings?|evenings?|nights?))`,
+    ([, day, part]) => ({
+      sameAs: day ? { weekdays: [weekdayIn(day)] } : slotsIn(part),
+    }),
+  ),
+  phrase(
+    '(?:stopped|quit(?= ?(?:$|[,.;(-]))|discontinued|no longer (?:taking|using)|paused|on hold)',
+    { isStopped: true },
+  ),
 ];

@@ -2,8 +2,8 @@
 import { DAILY } from './frequency.js';
 import { AND, pattern, phrase, slotsIn } from './words.js';
 
-const PART = pattern`(?:(?:early |late |mid-?)?(?:mornings?|afternoons?|evenings?)|night ?-?time|nights?|nite|bed ?time|daytime|mid-?day|noon|lunch ?time|[ap]\.?m\.?)`;
-const MEAL = '(?:breakfast|lunch|dinner|supper|(?:morning|evening|midday) meal)';
+const PART = pattern`(?:(?:early |late |mid-?)?(?:mornings?|afternoons?|evenings?)|night ?-?time|nights?|nite|bed ?time|daytime|mid-?day|(?:12 )?noon|lunch ?time|[ap]\.?m\.?)`;
+const MEAL = '(?:breakfast|bfast|brekkie|lunch|dinner|supper|(?:morning|evening|midday) meal)';
 const MERIDIEM = pattern`(?: ?([ap])\.?m\.?)`;
 const CLOCK = pattern`(\d{1,2})(?:[:.]([0-5]\d))?`;
 const UNTIL = pattern`(?: ?- ?\d{1,2}(?::\d\d(?: ?[ap]m)?| ?[ap]m))?`;
@@ -25,9 +25,10 @@ export const TIME_OF_DAY = [
     clockTime,
   ),
   phrase(pattern`(?:at |@ ?|around |^)(\d{1,2}):([0-5]\d)${UNTIL}(?! ?min)`, clockTime),
+  phrase(pattern`([5-9]|1[0-2]):([0-5]\d)$`, clockTime),
   phrase(pattern`(0\d|1[3-9]|2[0-3]|(?<=\x01.{1,5})\d\d?):([0-5]\d)(?! ?min)`, clockTime),
   phrase(
-    '(?<!in )the (?:night|evening|morning|day) (?:before|after)',
+    '(?<!in )the (?:night|evening|morning|day) (?:before|after)|(?<!(?:at|every|each|a) )(?:night|day) before(?! [b-v])',
     { isUnclear: true },
     { stays: true },
   ),
@@ -39,19 +40,19 @@ export const TIME_OF_DAY = [
     ([, side]) => slotsIn(side === 'before' ? 'morning' : 'evening'),
     { stays: true },
   ),
-  phrase('(?<=\\()day(?=\\))', { slots: ['morning'] }),
+  phrase('(?<=\\()day(?=\\))|^day(?=:?$|: | routine)', { slots: ['morning'] }),
   phrase('(?<=\\()both(?=\\))|(?:both )?day (?:and|&) night|night (?:and|&) day', {
     slots: ['morning', 'evening'],
   }),
   phrase(
-    `(?:every|each) (?:single )?${PART}(?:${AND}(?:every |each )?${PART}){0,2}`,
+    `(?:eve?ry|each) (?:single )?${PART}(?:${AND}(?:every |each )?${PART}){0,2}`,
     ([words]) => ({
       often: [DAILY],
       ...slotsIn(words),
     }),
   ),
   phrase(
-    `(?:with|before|after|at) (?:my |your |the )?${MEAL}(?:${AND}${MEAL}){0,2}|(?:(?:up)?on|after|when i) (?:waking(?: up)?|wake up|get up|rising)`,
+    `(?:with|w/?|before|b4|after|at) ?(?:my |your |the )?${MEAL}(?:${AND}${MEAL}){0,2}|(?:(?:up)?on|after|(?:when|after|as soon as) (?:i|you)) (?:waking(?: up)?|wake(?: up)?|get up|rising)`,
     named,
     { stays: true },
   ),
@@ -62,15 +63,16 @@ export const TIME_OF_DAY = [
     { stays: true },
   ),
   phrase(
-    `(?:only |first thing |last thing )?(?:in the|in|at|during the|for the) ${PART}(?:${AND}(?:in the |at )?${PART}){0,2}(?! (?:cream|serum))|(?:right |just )?before (?:going to |i go to |you go to )?(?:bed(?:time)?|sleep(?:ing)?)|q\\.?h\\.?s\\.?|q[ap]m|nocte|(?<=\\d |[gs] )(?:mane|hs)`,
+    `(?:only |first thing |last thing )?(?:in the|in|at|during the|for the) ${PART}(?:${AND}(?:in the |at )?${PART}){0,2}(?! (?:cream|serum))|(?:right |just )?(?:before|b4) (?:going to |i go to |you go to )?(?:bed(?:time)?|sleep(?:ing)?)|q\\.?h\\.?s\\.?|q[ap]m|nocte|(?<=\\d |[gs] )(?:mane|hs)`,
     named,
   ),
+  phrase('^good (?:morning|evening|night)(?= ?(?:$|[:!]))', named),
   phrase(`(?:both )?${PART}(?:${AND}${PART}){1,2}`, named),
   phrase(`${PART} or ${PART}`, ([words]) => ({ slots: slotsIn(words).slots.slice(0, 1) }), {
     stays: true,
   }),
   phrase(
-    `(?<!\\bi )(?!am i\\b)${PART}|${MEAL}|overnight|^bed|tea ?time|pre-?bed|^wak(?:e[- ]?up|ing)`,
+    `(?<!\\bi )(?!am i\\b)${PART}|${MEAL}|overnight|^bed|tea ?time|pre-?bed|^wind[ -]?down|first thing|^wak(?:e[- ]?up|ing)(?! ?\x01)`,
     named,
     { mayBeName: true },
   ),

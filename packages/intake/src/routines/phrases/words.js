@@ -45,8 +45,8 @@ export const weekdayIn = (word) =>
 
 const SLOT_WORDS = [
   ['afternoon', /noon|lunch|mid-?day/],
-  ['morning', /morn|breakfast|wak|woke|ris|get up|mane|a\.?m\b|daytime/],
-  ['evening', /night|nite|evening|dinner|supper|tea|bed|sleep|nocte|\bq?\.?h\.?s|p\.?m\b/],
+  ['morning', /morn|^first thing$|fast|brekkie|wak|woke|ris|get up|mane|a\.?m\b|daytime/],
+  ['evening', /night|nite|evening|dinner|supper|tea|bed|sleep|wind|nocte|\bq?\.?h\.?s|p\.?m\b/],
 ];
 
 /** `{ slots }` for the times of day that some words name, or nothing. */
