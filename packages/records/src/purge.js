@@ -9,12 +9,13 @@ export const tombstoneOf = ({ type, record }) => ({
 
 const OWNED_TYPES = RECORD_TYPES.filter((type) => type !== 'step' && TYPES[type].owners);
 
-const ownedBy = (id) => OWNED_TYPES.map((type) => `${type}/${id}/`);
+/** How the names start of a routine's or a step's own records, such as its edits and checks. */
+export const prefixesOwnedBy = (id) => OWNED_TYPES.map((type) => `${type}/${id}/`);
 
 /** How the names start of all that goes with a purged record. `stepIds` are a routine's steps. */
 export const prefixesPurgedWith = ({ id }, stepIds) => [
-  ...ownedBy(id),
-  ...stepIds.flatMap((stepId) => [...ownedBy(stepId), `step/${stepId}`]),
+  ...prefixesOwnedBy(id),
+  ...stepIds.flatMap((stepId) => [...prefixesOwnedBy(stepId), `step/${stepId}`]),
 ];
 
 /** Whether a deleted record still has all that it needs to be live again. */

@@ -4,7 +4,7 @@ import Fastify from 'fastify';
 import { IN_MEMORY, openDatabase } from './db/connection.js';
 import { notFound } from './errors.js';
 import { handleError } from './middleware/errorHandler.js';
-import { acceptEmptyJson } from './middleware/jsonBody.js';
+import { readJsonBodies } from './middleware/jsonBody.js';
 import { loggingOptions, logReply } from './middleware/logging.js';
 import { securityHeaders } from './middleware/securityHeaders.js';
 import { apiRoutes } from './routes/index.js';
@@ -56,7 +56,7 @@ export async function buildServer({
   };
   for (const [name, value] of Object.entries(shared)) server.decorate(name, value);
 
-  acceptEmptyJson(server);
+  readJsonBodies(server);
   server.setErrorHandler(handleError);
   server.addHook('onResponse', logReply);
   server.addHook('onRequest', securityHeaders(publicUrl));

@@ -14,6 +14,7 @@ import {
   deleted,
   edit,
   edited,
+  heavyText,
   period,
   product,
   routine,
@@ -24,9 +25,6 @@ import {
   withFields,
 } from './support/records.js';
 import { useApi } from './support/useApi.js';
-
-// Each of these characters is six bytes in JSON.
-const heavyText = (length) => '\u0001'.repeat(length);
 
 describe.each(ENGINES)('limits on $engine', (engine) => {
   const api = useApi(engine);

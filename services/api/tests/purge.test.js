@@ -59,6 +59,19 @@ describe.each(ENGINES)('the purge on $engine', (engine) => {
     expect(stored).toMatch('Cleanse');
   });
 
+  test('erases all of a routine that takes many batches', async () => {
+    const steps = times(150, () => step(evening));
+    await mia.upload([
+      ...steps,
+      ...steps.map((each) => completion(each, '2027-03-01')),
+      ...times(600, (days) => completion(cleanse, daysAgo(days))),
+      deleted(evening, 1),
+    ]);
+    const { records, users } = JSON.parse(await storedAfter(31));
+    expect(records.map(({ type }) => type)).toEqual(['routine']);
+    expect(JSON.parse(users[0].record_counts)).toEqual({ routine: 1, step: 0, completion: 0 });
+  });
+
   test("reads a field's edits once, however many are due", async () => {
     const edits = times(20, (days) => edit(edited(cleanse, -days), 'title', daysAgo(days)));
     await mia.upload(edits);

@@ -163,6 +163,12 @@ describe.each(ENGINES)('sending changes on $engine', (engine) => {
     },
   );
 
+  test('large batches that race cannot pass a limit', async () => {
+    const batches = times(3, () => times(100, () => step(evening)));
+    await Promise.all(batches.map((batch) => mia.another().push(...batch)));
+    expect(await mia.everything()).toHaveLength(LIMITS.stepsPerRoutine);
+  });
+
   test('devices that race cannot pass a limit', async () => {
     await mia.upload(times(LIMITS.stepsPerRoutine - 2, () => step(evening)));
     const replies = await Promise.all(times(6, () => mia.another().push(step(evening))));

@@ -1,7 +1,6 @@
 import { EXPORT_FORMAT, RECORD_TYPES } from '@selfcare/records';
 import { purchasesOf } from '../db/purchases.js';
 import { pushTokensOf } from '../db/pushTokens.js';
-import { toOwnedChange } from '../db/recordRows.js';
 import { readStamps, readType } from '../db/records.js';
 import { readShares } from '../db/shares.js';
 import { startDownload } from '../services/download.js';
@@ -31,7 +30,8 @@ async function* itemsText(pages, toText) {
 
 /** The reply's JSON, envelope included, in pieces: years of history never sit in memory whole. */
 async function* exportText(db, userId, summary) {
-  const recordText = (row) => JSON.stringify(toOwnedChange(row, userId).record);
+  // A record is stored as JSON, so it only needs `userId` before its last brace.
+  const recordText = ({ body }) => `${body.slice(0, -1)},"userId":"${userId}"}`;
   yield `{"success":true,"data":${JSON.stringify(summary).slice(0, -1)},"shares":[`;
   yield* itemsText(readShares(db, userId), (share) => JSON.stringify(shareView(share)));
   yield '],"records":{';

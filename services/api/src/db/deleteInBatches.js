@@ -1,4 +1,4 @@
-import { setImmediate as letOthersIn } from 'node:timers/promises';
+import { letOthersIn } from '../letOthersIn.js';
 
 /** Deletes a query's rows a few at a time, so that it holds up nobody. `key` tells them apart. */
 export async function deleteInBatches(rows, key, perBatch = 1000) {

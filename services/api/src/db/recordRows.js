@@ -2,7 +2,7 @@
 import { DAY_MS, dayOf, isLive, nameOf, ownersOf, PURGE_AFTER_DAYS } from '@selfcare/records';
 
 export const FIRST_RANK = -1_000_001;
-const CURRENT_RANK = -1_000_000;
+export const CURRENT_RANK = -1_000_000;
 
 /** The routine that a record goes with or, if it names none, its step. */
 export function parentIdOf({ type, record }) {

@@ -1,12 +1,19 @@
-import { nameOf } from '@selfcare/records';
+import { nameOf, RECORD_TYPES } from '@selfcare/records';
 import chunk from 'lodash/chunk.js';
+import without from 'lodash/without.js';
+import { deleteInBatches } from './deleteInBatches.js';
 import { toRecord } from './recordRows.js';
 
-const ROWS_PER_READ = 1000;
-const BODIES_PER_READ = 100; // The largest record has 13 KB.
 const MOST_COUNTED = 50_000;
-const ROWS_PER_WRITE = 250; // SQLite inserts 500 in one statement at most.
+const ROWS_PER_STATEMENT = 500;
+const KEY = ['user_id', 'name'];
 const PULLED_COLUMNS = ['type', 'seq', 'pull_rank', 'body', 'stamps'];
+
+// Long jobs go in batches of about 500 KB at most. A note can have 24 KB, and a check has under 1 KB.
+const BATCH_OF_LONG_RECORDS = { dayNote: 20, product: 40, step: 100, edit: 100 };
+const BATCH = 500;
+
+const batchOf = (type) => BATCH_OF_LONG_RECORDS[type] ?? BATCH;
 
 const recordsOf = (db, userId) => db('records').where({ user_id: userId });
 
@@ -31,11 +38,19 @@ export async function findRecord(db, userId, type, identity) {
   return row && toRecord(row);
 }
 
-/** The names and types of a few of the rows that have this `prefix`, or this `parentId`. */
-export const findSomeRows = (db, userId, { prefix, parentId }) =>
-  (prefix ? starting(db, userId, prefix) : recordsOf(db, userId).where({ parent_id: parentId }))
-    .limit(ROWS_PER_READ)
-    .select('name', 'type');
+/** The names and types of one batch of the rows that have this `prefix`, or this `parentId`. */
+export function findBatch(db, userId, { prefix, parentId }) {
+  const rows = prefix
+    ? starting(db, userId, prefix).limit(batchOf(prefix.split('/')[0]))
+    : recordsOf(db, userId).where({ parent_id: parentId }).limit(batchOf('step'));
+  return rows.select('name', 'type');
+}
+
+export async function deleteRecords(db, userId) {
+  for (const type of RECORD_TYPES) {
+    await deleteInBatches(starting(db, userId, `${type}/`), 'name', batchOf(type));
+  }
+}
 
 export const hasLiveRowStarting = async (db, userId, prefix) =>
   Boolean(await starting(db, userId, prefix).where({ is_live: true }).first('name'));
@@ -47,14 +62,25 @@ export const isProductTagged = async (db, userId, productId) =>
       .first('name'),
   );
 
+// For SQLite, knex would join the rows with "union all", which is slow to prepare.
+function insertOrUpdate(db, rows) {
+  const columns = Object.keys(rows[0]);
+  const values = `(${columns.map(() => '?')})`;
+  // Setting the key again would have SQLite rewrite its index too.
+  const updates = without(columns, ...KEY).map((column) => `${column} = excluded.${column}`);
+  return db.raw(
+    `insert into "records" (${columns}) values ${rows.map(() => values)}
+     on conflict (${KEY}) do update set ${updates}`,
+    rows.flatMap((row) => columns.map((column) => row[column])),
+  );
+}
+
 export async function saveRows(db, userId, rows, removed) {
-  for (const some of chunk(removed, ROWS_PER_WRITE)) {
+  for (const some of chunk(removed, ROWS_PER_STATEMENT)) {
     const names = some.map(({ name }) => name);
     await findRows(db, userId, names).delete();
   }
-  for (const some of chunk(rows, ROWS_PER_WRITE)) {
-    await db('records').insert(some).onConflict(['user_id', 'name']).merge();
-  }
+  for (const some of chunk(rows, ROWS_PER_STATEMENT)) await insertOrUpdate(db, some);
 }
 
 /** Resolves to `{ type, parent_id, count }` for the live records of these types and parents. */
@@ -73,14 +99,25 @@ export async function countLive(db, userId, types, parentIds) {
   ];
 }
 
-/** Resolves to a Map from each prefix to the number of names that start with it. */
-export async function countStarting(db, userId, prefixes) {
+/** In one statement, a Map from each prefix to what `ask(rows)` selects of the rows that have it. */
+async function askOfEach(db, userId, prefixes, ask) {
   if (prefixes.length === 0) return new Map();
-  const named = recordsOf(db, userId).whereRaw("name between column1 and column1 || '~'");
-  const rows = await db
+  const rows = recordsOf(db, userId).whereRaw("name between column1 and column1 || '~'");
+  const answers = await db
     .from(db.raw(`(values ${prefixes.map(() => '(?)')}) as prefixes`, prefixes))
-    .select('column1', named.count().as('count'));
-  return new Map(rows.map(({ column1, count }) => [column1, count]));
+    .select('column1', ask(rows).as('answer'));
+  return new Map(answers.map(({ column1, answer }) => [column1, answer]));
+}
+
+/** Resolves to a Map from each prefix to the number of names that start with it. */
+export const countStarting = (db, userId, prefixes) =>
+  askOfEach(db, userId, prefixes, (rows) => rows.count());
+
+/** Those of the prefixes that some name starts with. */
+export async function prefixesInUse(db, userId, prefixes) {
+  const firstName = (rows) => rows.orderBy('name').limit(1).select('name');
+  const firstNames = await askOfEach(db, userId, prefixes, firstName);
+  return prefixes.filter((prefix) => firstNames.get(prefix));
 }
 
 export async function findLiveSteps(db, userId, routineId) {
@@ -88,11 +125,12 @@ export async function findLiveSteps(db, userId, routineId) {
   return (await steps.select('body')).map(toRecord);
 }
 
-export const findStepIds = async (db, userId, routineId) =>
-  (await childrenOf(db, userId, routineId, 'step').pluck('name')).map((name) => name.split('/')[1]);
+/** The names of one batch of a routine's steps, deleted ones included. */
+export const findBatchOfSteps = (db, userId, routineId) =>
+  childrenOf(db, userId, routineId, 'step').limit(batchOf('step')).pluck('name');
 
 /** Yields a query's rows in pages, so that a long history never sits in memory whole. */
-async function* inPages(query, prefix) {
+async function* inPages(query, prefix, size) {
   let after = prefix;
   for (;;) {
     const rows = await query
@@ -100,18 +138,18 @@ async function* inPages(query, prefix) {
       .where('name', '>', after)
       .where('name', '<', `${prefix}~`)
       .orderBy('name')
-      .limit(BODIES_PER_READ);
+      .limit(size);
     if (rows.length > 0) yield rows;
-    if (rows.length < BODIES_PER_READ) return;
+    if (rows.length < size) return;
     after = rows.at(-1).name;
   }
 }
 
 export const readType = (db, userId, type) =>
-  inPages(recordsOf(db, userId).select('name', 'type', 'body'), `${type}/`);
+  inPages(recordsOf(db, userId).select('name', 'body'), `${type}/`, batchOf(type));
 
 export const readStamps = (db, userId) =>
-  inPages(recordsOf(db, userId).whereNotNull('stamps').select('name', 'stamps'), '');
+  inPages(recordsOf(db, userId).whereNotNull('stamps').select('name', 'stamps'), '', BATCH);
 
 // "+ 0" keeps the database on the index of the order and off the one of `seq`.
 const backlogOf = (db, userId, { backlog, since }) =>
@@ -158,7 +196,7 @@ export const findRowsToPurge = (db, now) =>
     .where({ is_deleted: false })
     .where('purge_at', '<=', now)
     .orderBy('purge_at')
-    .limit(ROWS_PER_READ)
+    .limit(BATCH)
     .select('user_id', 'name');
 
 export const markPurged = (db, userId, names) =>

@@ -5,7 +5,7 @@ import { limitReached } from '../errors.js';
 import { deleteInBatches } from './deleteInBatches.js';
 
 // A snapshot can be most of a megabyte.
-const SHARES_PER_BATCH = 20;
+const SHARES_PER_BATCH = 2;
 
 const { links, linkBytes } = ACCOUNT_LIMITS;
 
@@ -74,6 +74,11 @@ export const findLiveShare = (db, id) =>
 /** Ends the person's live links that match `only`, which is given to knex's `where`. */
 export const revokeShares = (db, userId, now, only = {}) =>
   liveSharesOf(db, userId).where(only).update({ revoked_at: now });
+
+export async function revokeSharesOfRoutines(db, userId, routineIds, now) {
+  if (routineIds.length === 0) return;
+  await revokeShares(db, userId, now, (query) => query.whereIn('routine_id', routineIds));
+}
 
 export const deleteShares = (shares) => deleteInBatches(shares, 'id', SHARES_PER_BATCH);
 

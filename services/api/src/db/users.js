@@ -35,6 +35,8 @@ function onlyUserIn([user]) {
   return user;
 }
 
+export const findUser = async (db, id) => onlyUserIn(await liveUser(db, id));
+
 export const updateUser = async (db, id, columns) =>
   onlyUserIn(await liveUser(db, id).update(columns).returning('*'));
 

@@ -17,6 +17,10 @@ export const latestWriteOf = (user) => ({ seq: user.sync_seq, mark: user.sync_ma
 /** How many records of each type an account has, deleted ones too. Counting would take too long. */
 export const recordCountsOf = (user) => JSON.parse(user.record_counts);
 
+/** Whether no record was written or removed between two readings of an account's row. */
+export const hasSameRecords = (before, after) =>
+  before.sync_seq === after.sync_seq && before.record_counts === after.record_counts;
+
 function recordCountsAfter(user, added, removed) {
   const counts = recordCountsOf(user);
   for (const [type, count] of Object.entries(countBy(added, 'type')))

@@ -5,7 +5,7 @@ import { describeProblems, Refusal } from '../errors.js';
 
 const ACCOUNT_FIELD_NAMES = Object.keys(ACCOUNT_FIELDS);
 
-/** It looks at no other field, since a body may have a hundred thousand. */
+/** It looks at no other field, since a body may have tens of thousands. */
 export async function tidyBody({ body }) {
   if (body && typeof body === 'object')
     Object.assign(body, tidyAccountFields(pick(body, ACCOUNT_FIELD_NAMES)));

@@ -3,6 +3,7 @@
 import { deleteAttempts } from '../db/attempts.js';
 import { deleteCodes } from '../db/codes.js';
 import { deleteInBatches } from '../db/deleteInBatches.js';
+import { deleteRecords } from '../db/records.js';
 import { endSessionsForDeletion } from '../db/sessions.js';
 import { deleteShares, sharesOf } from '../db/shares.js';
 import { updateUser } from '../db/users.js';
@@ -19,7 +20,7 @@ export async function closeAccount(trx, { id, email, email_proven_at }, now) {
 
 export async function removeClosedAccount(db, id) {
   await deleteShares(sharesOf(db, id));
-  await deleteInBatches(db('records').where({ user_id: id }), 'name', 250);
+  await deleteRecords(db, id);
   await deleteInBatches(db('sync_marks').where({ user_id: id }), 'seq');
   // The few rows of every other table with a `user_id` go with it.
   await db('users').where({ id }).delete();

@@ -1,8 +1,8 @@
 import { Readable } from 'node:stream';
-import { setImmediate as letOthersIn } from 'node:timers/promises';
 import { ACCOUNT_LIMITS } from '../accountLimits.js';
 import { requireLiveSession } from '../db/sessions.js';
 import { Refusal } from '../errors.js';
+import { letOthersIn } from '../letOthersIn.js';
 
 const underWay = new Set();
 
@@ -11,7 +11,7 @@ async function* whileSignedIn({ server, session }, pieces) {
   for await (const piece of pieces) {
     await requireLiveSession(server.db, session);
     yield piece;
-    await letOthersIn(); // SQLite answers at once, so nothing else would give way.
+    await letOthersIn();
   }
 }
 

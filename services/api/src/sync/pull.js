@@ -7,7 +7,7 @@ import { encodeCursor } from './cursor.js';
 
 const PAGE_RECORDS = 2000;
 const PAGE_BYTES = 1_000_000;
-const ROWS_PER_READ = 250; // A page's worth of the largest records would be 25 MB.
+const ROWS_PER_READ = 250; // A page's worth of the largest records would be 48 MB.
 const WRAPPING_BYTES = 95; // {"type":…,"record":…,"stamps":…} and userId
 
 // Seven days, and one more because the device's date may be behind the server's.

@@ -1,12 +1,11 @@
 // Thirty days after the server learns of a deletion or an edit, whatever no day shows is erased.
-import { setImmediate as letOthersIn } from 'node:timers/promises';
 import {
   changesToEdit,
   hiddenEdits,
   historyOf,
   isLive,
   nameOf,
-  prefixesPurgedWith,
+  prefixesOwnedBy,
   recordKey,
   THE_START,
   toInstant,
@@ -16,40 +15,62 @@ import {
 } from '@selfcare/records';
 import { toChange, toRecord, toRow } from '../db/recordRows.js';
 import {
+  findBatch,
+  findBatchOfSteps,
   findRows,
   findRowsStarting,
   findRowsToPurge,
-  findSomeRows,
-  findStepIds,
   hasLiveRowStarting,
   isProductTagged,
   markPurged,
+  prefixesInUse,
 } from '../db/records.js';
-import { sharesOf } from '../db/shares.js';
+import { deleteShares, sharesOf } from '../db/shares.js';
 import { withUserLocked } from '../db/users.js';
 import { commitWrite, noteForgotten } from '../db/writes.js';
 import { Refusal } from '../errors.js';
+import { letOthersIn } from '../letOthersIn.js';
 
-/** A few rows at a time, so that years of checks hold up nobody else's request. */
-async function removeAll(db, userId, which) {
-  const removeSome = async (trx, user) => {
-    const removed = await findSomeRows(trx, userId, which);
-    await commitWrite(trx, user, { removed });
-  };
-  while ((await findSomeRows(db, userId, which)).length > 0) {
-    await withUserLocked(db, userId, removeSome);
+/**
+ * Removes rows until `nextBatch(db)` finds none. Each batch is a write of its own, so that years of
+ * checks hold up nobody else's request.
+ */
+async function removeAll(db, userId, nextBatch) {
+  const removeBatch = async (trx, user) =>
+    commitWrite(trx, user, { removed: await nextBatch(trx) });
+  while ((await nextBatch(db)).length > 0) {
+    await withUserLocked(db, userId, removeBatch);
     await letOthersIn();
+  }
+}
+
+/** Removes the tags, edits, checks and the like of the routines or steps with these ids. */
+async function removeOwnedBy(db, userId, ids) {
+  for (const prefix of await prefixesInUse(db, userId, ids.flatMap(prefixesOwnedBy))) {
+    await removeAll(db, userId, (from) => findBatch(from, userId, { prefix }));
   }
   await letOthersIn();
 }
 
+/** A step goes after what it owns, since that is found by the step's id. */
+async function removeSteps(db, userId, routineId) {
+  for (let names; (names = await findBatchOfSteps(db, userId, routineId)).length > 0;) {
+    await removeOwnedBy(
+      db,
+      userId,
+      names.map((name) => name.split('/')[1]),
+    );
+    await removeAll(db, userId, (from) => findRows(from, userId, names).select('name', 'type'));
+  }
+}
+
 /** Erases what belonged to a purged record. If this is cut short, the next purge finishes it. */
 export async function purgeContents(db, userId, { type, record }) {
-  const stepIds = await findStepIds(db, userId, record.id);
-  for (const prefix of prefixesPurgedWith(record, stepIds)) await removeAll(db, userId, { prefix });
+  await removeOwnedBy(db, userId, [record.id]);
+  await removeSteps(db, userId, record.id);
   // Such as the checks of a step that never arrived.
-  await removeAll(db, userId, { parentId: record.id });
-  await sharesOf(db, userId).where({ routine_id: record.id }).delete();
+  await removeAll(db, userId, (from) => findBatch(from, userId, { parentId: record.id }));
+  await deleteShares(sharesOf(db, userId).where({ routine_id: record.id }));
   await markPurged(db, userId, [nameOf(type, record)]);
 }
 

@@ -1,4 +1,3 @@
-import { setImmediate as letOthersIn } from 'node:timers/promises';
 import {
   DAY_MS,
   dayOf,
@@ -11,19 +10,15 @@ import {
 } from '@selfcare/records';
 import { changeProblems } from '@selfcare/validation/server';
 import { describeProblems } from '../errors.js';
+import { letOthersIn } from '../letOthersIn.js';
 
-const CHANGES_PER_TURN = 50;
+const MS_BETWEEN_PAUSES = 10;
 
 const invalid = (message) => ({ code: 'invalid_record', message });
 
-/** A pulled record has `userId`, and may be sent back as it is. */
-function withoutUserId(sent) {
-  if (sent?.record?.userId === undefined) return sent;
-  const { userId, ...record } = sent.record;
-  return { ...sent, record };
-}
-
 function validateChange(sent, now) {
+  // A pulled record has `userId`, and may be sent back as it is.
+  delete sent?.record?.userId;
   const problems = changeProblems(sent);
   if (problems.length > 0) return invalid(describeProblems(problems));
   const { type, record, stamps, onlyIfKnown } = sent;
@@ -46,14 +41,17 @@ function validateChange(sent, now) {
 }
 
 /**
- * Parts a request's changes into `valid`, as `{ index, name, change, onlyIfKnown }`, and `rejected`,
+ * Sorts a request's changes into `valid`, as `{ index, name, change, onlyIfKnown }`, and `rejected`,
  * as `{ index, code, message }`.
  */
 export async function validateChanges(changes, now) {
   const results = [];
+  let pausedAt = performance.now();
   for (const [index, sent] of changes.entries()) {
-    results.push({ index, ...validateChange(withoutUserId(sent), now) });
-    if (results.length % CHANGES_PER_TURN === 0) await letOthersIn();
+    results.push({ index, ...validateChange(sent, now) });
+    if (performance.now() - pausedAt < MS_BETWEEN_PAUSES) continue;
+    await letOthersIn();
+    pausedAt = performance.now();
   }
   return {
     valid: results.filter(({ code }) => !code),

@@ -42,6 +42,9 @@ export const tag = (ofStep, ofProduct, fields) =>
 export const completion = (ofStep, date, fields) =>
   change('completion', { stepId: ofStep.record.id, date, ...fields });
 
+export const dayNote = (date, fields) =>
+  change('dayNote', { id: randomUUID(), date, text: 'A little dry', ...fields });
+
 export const period = (start, fields) =>
   change('period', { start, cycleLength: 28, periodLength: 5, ...fields });
 
@@ -68,6 +71,9 @@ export const edited = ({ type, record }, seconds, fields) =>
 export const deleted = (original, seconds) => edited(original, seconds, { deletedAt: at(seconds) });
 
 export const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
+
+/** Text that takes the most room: each of these characters is six bytes in JSON. */
+export const heavyText = (length) => '\u0001'.repeat(length);
 
 export const daysAgo = (days) => at(-days * 86_400).slice(0, 10);
 
