@@ -1,4 +1,4 @@
-// Stage 9: steps into routines, one for each subject and time of day.
+// Stage 11: steps into routines, one for each subject and time of day.
 import { CATEGORIES, LIMITS, TIME_SLOTS } from '@selfcare/records';
 import chunk from 'lodash/chunk.js';
 import countBy from 'lodash/countBy.js';

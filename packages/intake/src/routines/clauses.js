@@ -12,7 +12,7 @@ const JOINTS = [
     'stop',
     /(?<=[.!?])(?<!(?:^[A-Z]|Dr|St|[Vv]it|approx|e\.g|i\.e|vs|No|[Tt]ab|[Cc]ap|TAB|CAP|Inj|Syp|tbsp|tsp)\.) (?:(?=[^a-z])|(?<!\b[A-Z]\. ))|; | (?:\|\||\/\/) /y,
   ],
-  ['comma', /, (?:and |& |plus |but )?|、/y],
+  ['comma', /, (?:and |[&+] |plus |but )?|、/y],
   ['and', / (?:and|plus|but) (?![A-Z][a-z]+ [A-Z])| [+/] (?!K2)/y],
 ];
 const ONLY_LINK =

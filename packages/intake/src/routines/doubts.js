@@ -31,78 +31,84 @@ function isOutOfStep({ after, when }) {
 }
 
 /** Where most steps say when, a plain line that does not is no longer one of a list. */
-function mayBeNoStep(
-  { clause, led, own, when, line, isListed, isProse, after, besides },
-  isMostlyTimed,
+function hasTooLittleWeight(
+  { clause: { rest }, led, label, own, when, line, isListed },
+  { isMostlyTimed },
 ) {
-  if (!clause || after || besides) return false;
   const isOddOneOut = isMostlyTimed && !line.isItem && !isTimed(when);
-  const { rest } = clause;
-  const hasOnlyTiming = !namesThing(rest) && !isDeed(rest) && !isSpoken(rest);
-  if (isProse && hasOnlyTiming && wordsOf(rest).length > 2 && !/ [A-Z]|[\d:]/.test(rest))
-    return true;
-  return weightOf({ rest, when: { ...led, ...own }, isListed: isListed && !isOddOneOut }) < 1;
+  return weightOf({ rest, when: { ...(!label && led), ...own }, isListed: isListed && !isOddOneOut }) < 1;
 }
 
-/** A plain line that names nothing, but speaks of time, may be a heading that was not understood. */
+/** "Now each day has one job" has a time, and nothing else of a step. */
+const isSentenceWithTime = ({ isProse, clause: { rest } }) =>
+  isProse &&
+  wordsOf(rest).length > 2 &&
+  !/ [A-Z]|[\d:]/.test(rest) &&
+  !namesThing(rest) &&
+  !isDeed(rest) &&
+  !isSpoken(rest);
+
+/** A list of products may be followed by sentences on how each is used. */
+const isSaidAgain = ({ title, when }, { timedTitles }) =>
+  !isTimed(when) &&
+  (timedTitles.has(title.toLowerCase()) || timedTitles.has(wordsOf(title).at(-1)));
+
+function mayBeNoStep(entry, before, text) {
+  if (!entry.clause || entry.after || entry.besides) return false;
+  if (before?.mayBeNoStep && before.line === entry.line && !isTimed(entry.own)) return true;
+  return hasTooLittleWeight(entry, text) || isSentenceWithTime(entry) || isSaidAgain(entry, text);
+}
+
+/** A plain line that speaks of time, and names nothing, may be a heading that was not understood. */
 function mayHead(entry) {
   const { line, label, title, own, hint, under } = entry;
-  if (
-    line.isItem ||
-    label ||
-    title.length > LONGEST_HEADING ||
-    namesThing(title) ||
-    isAction(title)
-  )
+  if (line.isItem || title.length > LONGEST_HEADING || namesThing(title) || isAction(title))
     return false;
-  const isLikeHeading =
-    isTimed({ ...hint, ...own }) &&
-    `${aspectsOf({ ...hint, ...own })}` === `${under.at(-1)?.aspects}`;
-  return (
-    isLikeHeading ||
-    (line.opensBlock && isTimed({ ...hint, ...own })) ||
-    lacksDays(entry) ||
-    lacksTime(entry)
-  );
+  if (label) return line.opensBlock;
+  const said = { ...hint, ...own };
+  const isPlacedAsOne = line.opensBlock || `${aspectsOf(said)}` === `${under.at(-1)?.aspects}`;
+  return (isTimed(said) && isPlacedAsOne) || lacksDays(entry) || lacksTime(entry);
 }
 
-/** Gives a `doubt` to each entry that needs one, and says if it `mayBeNoStep` at all. */
-export function addDoubts(entries) {
-  const known = entries.filter(({ title, when }) => namesThing(title) || isTimed(when));
-  const isMostlyTimed = known.filter(({ when }) => isTimed(when)).length > known.length * 0.6;
-  const timedTitles = new Set(
-    entries
-      .filter(({ isProse, when }) => isProse && isTimed(when))
-      .map(({ title }) => title.toLowerCase()),
-  );
+/** Asks about the steps below such a line, as long as they say nothing of when themselves. */
+function doubtHeadings(entries) {
   let heading = null;
-  for (const [i, entry] of entries.entries()) {
-    const before = entries[i - 1];
-    const { line, own, under } = entry;
-    if (line.opensBlock || isTimed(own) || under.at(-1) !== heading?.under.at(-1)) heading = null;
+  for (const entry of entries) {
+    const { line, label, own, under } = entry;
+    const isElsewhere = under.at(-1) !== heading?.under.at(-1);
+    if (line.opensBlock || label || isTimed(own) || isElsewhere) heading = null;
     if (heading && heading.line !== line && !entry.doubt) {
-      entry.doubt = {
-        otherwise: timingOf({ ...heading.hint, ...heading.own }),
-        line: heading.line,
-      };
+      entry.doubt = { otherwise: timingOf(heading.when), line: heading.line };
       entry.sources = [heading.line.source, ...entry.sources];
     }
     if (mayHead(entry)) heading = entry;
-    const goesOnWithNoStep = before?.mayBeNoStep && before.line === line && !isTimed(own);
-    // A list of products may be followed by how each is used.
-    const isSaidAgain =
-      !isTimed(entry.when) &&
-      [entry.title.toLowerCase(), wordsOf(entry.title).at(-1)].some((name) =>
-        timedTitles.has(name),
-      );
-    entry.mayBeNoStep = goesOnWithNoStep || isSaidAgain || mayBeNoStep(entry, isMostlyTimed);
+  }
+}
+
+/**
+ * Gives a `doubt` to each entry that needs one, and says if it `mayBeNoStep` at all. A doubt may have
+ * what else the text might mean as `otherwise`, and the `line` that raised it for several entries.
+ */
+export function addDoubts(entries) {
+  const timed = entries.filter(({ when }) => isTimed(when));
+  const untimedThings = entries.filter(({ when, title }) => !isTimed(when) && namesThing(title));
+  const text = {
+    isMostlyTimed: timed.length > untimedThings.length * 1.5,
+    timedTitles: new Set(
+      timed.filter(({ isProse }) => isProse).map(({ title }) => title.toLowerCase()),
+    ),
+  };
+  doubtHeadings(entries);
+  entries.forEach((entry, i) => {
+    const before = entries[i - 1];
+    entry.mayBeNoStep = mayBeNoStep(entry, before, text);
     if (lacksTime(entry)) entry.doubt ??= { isOfTime: true };
     if (
       entry.mayBeNoStep ||
-      hasUnreadLabel(entry, before) ||
       lacksDays(entry) ||
+      hasUnreadLabel(entry, before) ||
       isOutOfStep(entry)
     )
       entry.doubt ??= {};
-  }
+  });
 }

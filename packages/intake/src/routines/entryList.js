@@ -136,7 +136,7 @@ export class EntryList {
     if (isAbove && last.isOpen && !isOtherLabel) return last;
 
     const named = headings.findLast(({ words }) => words);
-    if (!isTimed(when) && !/\d/.test(rest) && !label) return null;
+    if (!isTimed(when) && !/^\d/.test(nameIn(rest)) && !label) return null;
     if (!named || (named.isTitle && !label?.when.span)) return null;
     named.isUsed = true;
     const title = titleFrom(named.words.replace(KIND_OF_PLAN, ''));

@@ -45,7 +45,12 @@ function isNamedDay(line, { next }) {
   const isName = wordCount(content) <= 5 && !/[,→>]/.test(content) && namesStep(scan(content).rest);
   const isAboveRun = !next.opensBlock && !next.labelled && !next.text.endsWith('.');
   const opensRun =
-    line.opensBlock && !line.isItem && !says(label.asHeading.when, 'time') && isAboveRun;
+    line.opensBlock &&
+    !line.isItem &&
+    (label.when.span
+      ? !namesThing(content) || !/[a-z]/.test(content)
+      : !says(label.asHeading.when, 'time')) &&
+    isAboveRun;
   return isName && (isBelow(next, line) || opensRun);
 }
 
@@ -232,7 +237,10 @@ function whenOf({ text, asHeading }, words) {
     !isGeneral(words) &&
     (SOME_DAYS.test(text) || hasLooseDays(words.toLowerCase(), when));
   const namesNone = aspectsOf(when).every((aspect) => aspect === 'time');
-  return isOfSomeDays && namesNone ? { ...when, follows: {} } : when;
+  if (isOfSomeDays && namesNone) return { ...when, follows: {} };
+  return isOfSomeDays && (hasLooseFrequency(words) || /^(?:to|until|till) /i.test(words))
+    ? { ...when, isUnclear: true }
+    : when;
 }
 
 /** `words` is what it says besides when, such as the `remark` "Chest" in "Monday - Chest". */

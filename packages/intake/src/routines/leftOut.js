@@ -1,4 +1,4 @@
-// Stage 10: whatever gave no step is listed, so that no line goes missing unseen.
+// Stage 12: whatever gave no step is listed, so that no line goes missing unseen.
 import uniq from 'lodash/uniq.js';
 import { dosesIn } from './wording.js';
 

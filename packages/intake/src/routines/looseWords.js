@@ -38,7 +38,8 @@ const COUNT =
 const SHORTHAND =
   /\bq\.?\d?[dhw]|\be\d\.\d[dw]|\/ ?(?:7|52)\b|\d ?x? ?(?:pw|pd|wk)\b|\b(?:(?:a|per) year|same as|same (?:night|day|time)|each (?:session|time|wash|use)|other time|or so|(?:build|work)\w* up)\b/i;
 const DATE =
-  /\d[/.]\d\d?[/.]\d\d|\b\d{1,2}(?:st|nd|rd|th)? (?:jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec)|\b(?:jan|feb|mar|apr|ju[nl]|aug|sep|oct|nov|dec)(?:[a-z]* \d|\b)/i;
+  /\d{4}-\d\d-|\b(?:march|april|june|july|august)\b|\b(?:septem|octo|novem|decem)ber|uary\b|\d[/.]\d\d?[/.]\d\d|\b\d{1,2}(?:st|nd|rd|th)? (?:jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec)|\b(?:jan|feb|mar|apr|ju[nl]|aug|sep|oct|nov|dec)(?:[a-z]* \d|\b)/i;
+const SECOND_TIME = /\b(?:(?:second|another|other) (?:one|dose)|again (?:at|in|later))\b/i;
 const CLOCK =
   /\b(?:at|by|around) \d{1,2}(?:ish| o.?clock)?(?= ?(?:$|[,.)]))|\d:\d\d|\dish|o.clock/i;
 
@@ -79,5 +80,6 @@ export function hasLooseTime(rest, when = {}) {
         !words.slice(i + 1, i + 3).some(isThing) &&
         !when.times &&
         !when.slots?.includes(slotsIn(word).slots[0]);
-  return wordsOf(withoutNames(rest)).some(isLoose) || (!says(when, 'time') && CLOCK.test(rest));
+  const isOnce = !when.perDay && !(when.slots?.length > 1);
+  return wordsOf(withoutNames(rest)).some(isLoose) || (isOnce && SECOND_TIME.test(rest)) || (!says(when, 'time') && CLOCK.test(rest));
 }

@@ -86,10 +86,13 @@ function heed(sentence, remark, { entries, entriesWith }) {
     rest,
   } = scan(sentence);
   const words = wordsOf(rest);
-  const isLoose = hasLooseFrequency(rest) || (words.some(isEnd) && /\d/.test(sentence));
+  const isNegated = words.some(isNegation);
+  const isLoose =
+    (isNegated && /\b(?:days|nights) (?:i|you|when|that)\b/i.test(sentence)) ||
+    hasLooseFrequency(rest) ||
+    (words.some(isEnd) && /\d/.test(sentence));
   if (!(isTimed(when) || isLoose) || sentence.endsWith('?') || words.some(isBesideThePlan)) return;
 
-  const isNegated = words.some(isNegation);
   const said = isNegated ? { ...(when.weekdays && { exceptDays: when.weekdays }) } : timingOf(when);
   const { named, otherWords } = namedIn(rest, entriesWith);
   const meant = named.length > 0 ? named : meantBy(remark, rest, entries);

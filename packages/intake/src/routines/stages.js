@@ -18,7 +18,7 @@ function withDose(title, doses) {
 }
 
 function relationOf({ own }, { when, joint, text }, doses) {
-  const isLater = joint === 'then' || when.isLater || /^then\b/i.test(text);
+  const isLater = joint === 'then' || when.isLater || when.isOngoing || /^then\b/i.test(text);
   const isOtherwise = doses.length > 0 || says(when, 'days') || says(when, 'time');
   if (when.span && (own.span || (when.span.first > 1 && says(own, 'days') && isOtherwise)))
     return 'stage';

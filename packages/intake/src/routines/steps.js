@@ -1,4 +1,4 @@
-// Stage 8: an entry into its steps, one for each time of day.
+// Stage 10: an entry into its steps, one for each time of day.
 import { LIMITS } from '@selfcare/records';
 import pickBy from 'lodash/pickBy.js';
 import uniq from 'lodash/uniq.js';

@@ -1,10 +1,10 @@
-// Stage 7: an entry's `when` into the ways of reading it. With more than one, the person is asked.
+// Stage 9: an entry's `when` into the ways of reading it. With more than one, the person is asked.
 import { addDays, datesFrom, KINDS, scheduleProblems, slotAt } from '@selfcare/planner';
 import { DEFAULT_PREFERENCES, TIME_SLOTS } from '@selfcare/records';
 import isEqual from 'lodash/isEqual.js';
 import uniqWith from 'lodash/uniqWith.js';
 import { AS_NEEDED, DAILY, onAndOff, timesAWeek } from './phrases/frequency.js';
-import { turnSchedule } from './links.js';
+import { turnSchedule } from './turns.js';
 import { within } from './when.js';
 
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
@@ -101,6 +101,7 @@ export function readingsOf({ when, doubt }, clock) {
   const isUnsure = Boolean(
     doubt ||
     (when.isUnclear && !(when.isAsNeeded && when.isLimit)) ||
+    (when.dayOfMonth && !when.often) ||
     said.length > 1 ||
     schedules.length === 0 ||
     times.length > 1 ||

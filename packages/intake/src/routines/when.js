@@ -3,7 +3,7 @@
 //   slots, times, perDay             The time of day
 //   often, weekdays, exceptDays, dayOfMonth, follows    The days
 //   isAsNeeded, isOccasional, isOnCondition             No fixed days
-//   days, daysOff, span, isLater     A course, or a stage of one
+//   days, daysOff, span, isLater, isOngoing    A course, or a stage of one
 //   cycleDays, cyclePhases           The place in the cycle
 //   waitSeconds, durationSeconds, insteadOf, sameAs, alternates, isLimit, isStopped, isUnclear
 import isEqual from 'lodash/isEqual.js';
@@ -22,7 +22,7 @@ const ASPECTS = {
     'isOnCondition',
     'follows',
   ],
-  stage: ['span', 'days', 'daysOff', 'isLater'],
+  stage: ['span', 'days', 'daysOff', 'isLater', 'isOngoing'],
   cycle: ['cycleDays', 'cyclePhases'],
 };
 

@@ -1,14 +1,14 @@
 // What the words around the phrases are: the name of a step, more about the one before, or talk.
 import { remembered } from './memory.js';
 import { DOSE, matchesOf, pattern } from './phrases/words.js';
-import { isSmallWord, isThing, wordsOf } from './vocabulary.js';
+import { isSmallWord, wordsOf } from './vocabulary.js';
 
 const anyOf = (words) => `(?:${words.trim().split(/,\s+/).join('|')})`;
 const opening = (source) => new RegExp(`^(?:${source})(?![a-z'’-])`, 'i');
 
 const LINK =
   anyOf(`and, ok, then, next, first, firstly, second, third, last(?! thing), lastly, finally, also, but, so, plus,
-  after that, afterwards, followed by, to finish, last of all, usually, always, just, please, now`);
+  after that, afterwards, followed by, to finish, last of all, usually, always, just, please, now, basically, personally, oh`);
 const PERSON = pattern`(?:i|we|you)(?:['’](?:ll|d|m))?(?: ${anyOf(`will, should, can, may, usually, always,
   also, just, then, only, normally, typically, generally, try to, like to, need to, still, am,
   make sure to, currently, would, (?:like|want) you to`)}){0,3}`;
@@ -36,7 +36,7 @@ const LEAD = new RegExp(
 const LIGHT_START = new RegExp(`^(?:${LIGHT_VERB} )?(?:${ARTICLE} )?`, 'i');
 const DOSES = new RegExp(DOSE, 'gi');
 const NO_SUBJECT = new RegExp(
-  pattern`^(?:(?:${DIRECTION}|${ARTICLE}|\x03|\d{1,4}(?:-\d{1,4})?(?: sets?(?: of)?| reps?| times| ?(?:min(?:ute)?s?|sec(?:ond)?s?|hours?|miles|km)| ?x ?\d{1,3})?|one|two|three|half|pea[ -]sized?|thin|small|amount|layer|[(),:;x/-])(?: |$|(?![a-z\d]))){0,12}(?:$|${anyOf(`to, for, with, without, on, onto, in,
+  pattern`^(?:(?:${DIRECTION}|${ARTICLE}|\x03|\d{1,4}(?:-\d{1,4})?(?: sets?(?: of)?| reps?| times| ?(?:min(?:ute)?s?|sec(?:ond)?s?|hours?|hrs?|miles|km)| ?x ?\d{1,3})?|one|two|three|half|pea[ -]sized?|thin|small|amount|layer|[(),:;x/-])(?: |$|(?![a-z\d]))){0,12}(?:$|${anyOf(`to, for, with, without, on, onto, in,
   into, at, by, after, before, until, if, when, as, over, it, this, these, them, that, which, each, per, po,
   orally, even, both, because, or, since, from, while, not, under`)}(?![a-z-]))`,
   'i',
@@ -72,19 +72,17 @@ export const dosesIn = (text) =>
 
 const afterLead = (text) => text.replace(LEAD, '');
 
+// "In the shower: body wash" and "After a shower use lotion" name their step further on.
+const PLACE = /^[^:]{2,30}: |^(?:in|after|before|for) [^,]{2,30} (?=(?:i )?(?:use|apply|take) )/i;
+
 const hasSubject = (rest) =>
   !NO_SUBJECT.test(afterLead(rest).replace(LIGHT_START, '').replace(DOSES, '\x03'));
 
 /** "Zinc 15 mg" names a step. "Take 2 tablets with food" only says more about one. */
 export const namesStep = remembered((rest) => {
-  // "In the shower: body wash" names one after its colon.
-  const named = /^[^:]{2,30}: (.*)/.exec(rest)?.[1];
-  if (wordsOf(rest).length > 0 && wordsOf(rest).every(isSmallWord)) return false;
-  return (
-    [rest, named].some(
-      (each, i) => each && (i === 0 || wordsOf(each).some(isThing)) && hasSubject(each),
-    ) && !isPause(rest)
-  );
+  if ((rest && wordsOf(rest).every(isSmallWord)) || isPause(rest)) return false;
+  const afterPlace = PLACE.exec(rest)?.[0];
+  return hasSubject(rest) || Boolean(afterPlace && hasSubject(rest.slice(afterPlace.length)));
 });
 
 /** "Do these every morning" is about the whole list above it. "Do this" is too, unless it `mayBeDetail`. */

@@ -76,9 +76,12 @@ export const COURSES = [
     `(?:(?:through|for) )?(?:the |a )?(${NUMBER})[ -](day|week) (?:pack|course)`,
     ([, count, period]) => ({ days: lengthIn(count, period) }),
   ),
-  phrase('thereafter|from then on|indefinitely', { isLater: true }),
+  phrase('thereafter|from then on|after (?:finishing|completing)|once (?:finished|done)', {
+    isLater: true,
+  }),
+  phrase('ongoing|indefinitely', { isOngoing: true }),
   phrase(
-    'after that|afterwards|ongoing|maintenance',
+    'after that|afterwards|maintenance',
     { isLater: true },
     {
       mayBeName: true,

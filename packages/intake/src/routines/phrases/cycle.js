@@ -3,7 +3,7 @@ import { pattern, phrase } from './words.js';
 
 const PHASE = '(?:menstrual|menstruation|follicular|ovulatory|ovulation|luteal)';
 const DURING = '(?:(?:only )?(?:during|in|on|around|for|throughout) )?(?:my |the |your )?';
-const RANGE = pattern`(\d{1,2})(?:(?: ?- ?| to | through )(?:day )?(\d{1,2})|( ?\+| onwards?))?`;
+const RANGE = pattern`(\d{1,2})(?:(?: ?- ?| to | through )(?:day )?(\d{1,2})|( ?\+| onwards?| (?:to|until|till) (?:my |your |the )?(?:period|end)))?`;
 const PHASE_OF = { men: 'menstrual', fol: 'follicular', ovu: 'ovulatory', lut: 'luteal' };
 
 function cycleDays([, first, last = first, onwards]) {

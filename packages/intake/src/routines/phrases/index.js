@@ -14,7 +14,7 @@ export const GROUPS = [
   [CYCLE, /cycle|cd ?\d|period|pms|menstr|follic|ovul|luteal|bleeding/],
   [
     OTHER_STEPS,
-    /instead|same|plac|rather|days|nights|ings|rest of|^\w+ day|stopped|quit|discont|no longer|paused|on hold/,
+    /instead|same|plac|rather|days|nights|ings|rest of|^\w+ day|stopped|quit|ran out|discont|no longer|paused|on hold/,
   ],
   [
     COUNTS,
@@ -27,7 +27,7 @@ export const GROUPS = [
   [WAITS, /wait|let |min|sec/],
   [
     COURSES,
-    /day|night|w(?:ee)?k|mo[ns]|mo\b|year|^[nw]\d|\d ?d\b|\/(?:7|52|12)|after|then on|indef|ongoing|maint/,
+    /day|night|w(?:ee)?k|mo[ns]|mo\b|year|^[nw]\d|\d ?d\b|\/(?:7|52|12)|after|then on|indef|once [fd]|ongoing|maint/,
   ],
   [
     DAYS_OF_WEEK,

@@ -72,7 +72,7 @@ export const TIME_OF_DAY = [
     stays: true,
   }),
   phrase(
-    `(?<!\\bi )(?!am i\\b)${PART}|${MEAL}|overnight|^bed|tea ?time|pre-?bed|^wind[ -]?down|first thing|^wak(?:e[- ]?up|ing)(?! ?\x01)`,
+    `(?<!\\bi )(?!am i\\b)${PART}|${MEAL}|overnight|^bed|tea ?time|pre-?bed|^wind[ -]?down|first thing|^wak(?:e[- ]?up|ing|e$)(?! ?\x01)`,
     named,
     { mayBeName: true },
   ),
