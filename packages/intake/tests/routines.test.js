@@ -1,6 +1,8 @@
 import { isDue, planDays, readRamp, readTurn } from '@selfcare/planner';
 import { LIMITS, withStepIds } from '@selfcare/records';
 import { readRoutines } from '../src/index.js';
+import { GROUPS } from '../src/routines/phrases/index.js';
+import { plain } from '../src/routines/phrases/words.js';
 import { ALL_TEXTS, scoreOf, stepsIn, TODAY } from './support/score.js';
 
 const read = (text, answers) => readRoutines(text, { today: TODAY, answers });
@@ -227,4 +229,26 @@ describe('a step is sure only when all that bears on it is accounted for', () =>
     const text = `PM\n- Acid\n- Balm\n\n${remark}`;
     expect([stepsIn(text).map((step) => step.when), unsureIn(text)]).toEqual([[when, 'daily'], []]);
   });
+});
+
+test('no cue hides a phrase', () => {
+  const lines = ALL_TEXTS.flatMap(({ text }) => plain(text).split('\n'));
+  const hidden = GROUPS.flatMap(({ phrases, cue: groupCue }) =>
+    phrases.flatMap(({ words, cue = groupCue }) =>
+      lines.filter((line) => line.search(words) >= 0 && !(groupCue.test(line) && cue.test(line))),
+    ),
+  );
+  expect(hidden).toEqual([]);
+});
+
+test.each([
+  ['an empty row', 'Step,When,Notes\nZinc,morning,with food\n,,\nIron,evening,'],
+  ['a title', 'Mine,,\nStep,When,Notes\nZinc,morning,with food\nIron,evening,'],
+  ["Excel's first line", 'sep=;\nStep;When;Notes\nZinc;morning;with food\nIron;evening;'],
+  ['a cell of two lines', 'Step\tWhen\tNotes\nZinc\tmorning\t"with\nfood"\nIron\tevening\t'],
+])('a table is read whole with %s', (_, text) => {
+  expect(stepsIn(text)).toMatchObject([
+    { title: 'Zinc', slot: 'morning', note: 'with food' },
+    { title: 'Iron', slot: 'evening' },
+  ]);
 });

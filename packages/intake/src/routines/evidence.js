@@ -1,4 +1,5 @@
 // Whether some words are a thing to do at all. The reader counts what speaks for it, and against.
+import { remembered } from './memory.js';
 import {
   isBodyPart,
   isManner,
@@ -17,8 +18,9 @@ const ORDER = /^[a-z]{2,9}(?<!ed|ing|s)(?: (?:in|up|out|off|on))? (?:the|your) /
 const SETS = /\d ?x ?\d|\d (?:sets|reps)/i;
 
 /** Whether the words have a dose, or a word for something that people use or do. */
-export const namesThing = (rest) =>
-  wordsOf(rest).some(isThing) || dosesIn(rest).length > 0 || SETS.test(rest);
+export const namesThing = remembered(
+  (rest) => wordsOf(rest).some(isThing) || dosesIn(rest).length > 0 || SETS.test(rest),
+);
 
 export const hasOnlySmallWords = (rest) => wordsOf(rest).every(isSmallWord);
 

@@ -91,14 +91,11 @@ function isGroupOfItems(line, { next }) {
 
 /** "Workout B (Wed)" is a heading if "Workout A (Mon)" was one. */
 function isLike(heading, { text, reading: { asHeading } }) {
-  const [own, others] = [text, heading?.text ?? ''].map((each) => wordsOf(withoutBrackets(each)));
+  if (!heading?.aspects.length) return false;
+  const [own, others] = [text, heading.text].map((each) => wordsOf(withoutBrackets(each)));
   const isWordedAlike =
     own.length === others.length && (own[0] === others[0] || own.at(-1) === others.at(-1));
-  return (
-    isWordedAlike &&
-    heading.aspects.length > 0 &&
-    `${heading.aspects}` === `${aspectsOf(asHeading.when)}`
-  );
+  return isWordedAlike && `${heading.aspects}` === `${aspectsOf(asHeading.when)}`;
 }
 
 /** A short line with no mark of its own, such as "Hair" or "My winter plan". */

@@ -1,5 +1,6 @@
 // A label is the part of a line that says when, or what kind of line it is: "PM:", "Notes:".
 import { hasOnlySmallWords, namesThing } from './evidence.js';
+import { remembered } from './memory.js';
 import { matchesOf, WEEKDAY } from './phrases/words.js';
 import { scan } from './scan.js';
 import { isThing, oneOf, wordsOf } from './vocabulary.js';
@@ -52,7 +53,7 @@ const LABEL_END = /:(?!\d\d)|\?(?= )|：| [-–—=→] | -> |(?<=[a-z])[-–—
 const LONGEST_LABEL = 70;
 
 /** `{ label, content }` for a line such as "Mon - Fri: walk", with the longest label that it has. */
-export function splitAtLabel(text) {
+export const splitAtLabel = remembered((text) => {
   const ends = matchesOf(LABEL_END, text.slice(0, LONGEST_LABEL)).slice(0, 3);
   // The dash of "Days 15 - 28" is part of a phrase.
   const { mask } = ends.length > 0 ? scan(text.slice(0, LONGEST_LABEL)) : {};
@@ -64,7 +65,7 @@ export function splitAtLabel(text) {
       return { label, content };
   }
   return null;
-}
+});
 
 /** Whether a line starts with a few words and a colon, whatever they mean. */
 export const hasOwnLabel = (text) => /^[^:,.]{2,24}: /.test(text) && !detailIn(text);
@@ -76,6 +77,7 @@ const NEXT_LABEL = new RegExp(
 
 /** "I keep it simple. At night: cream" is two lines. */
 export function splitBeforeLabels(text) {
+  if (!text.includes(':')) return [text];
   const lines = [];
   for (const part of text.split(/(?<=[.;!] )(?=[^.:;]{2,40}: )/)) {
     if (lines.length === 0 || splitAtLabel(part)) lines.push(part);

@@ -40,13 +40,15 @@ const FOR_PROGRAMS = /^(?:```[a-z]{0,10}|sep=.)$/;
 const HAS_WORDS = /[\p{L}\p{N}]/u;
 
 export const withoutMarkup = (text) =>
-  text
-    .replace(/\[\[([^[\]]{1,200})\]\]/g, '$1')
-    .replace(/\[([^[\]]{1,200})\]\([^()]{1,400}\)/g, '$1')
-    .replace(/~~([^~]{1,200})~~/g, '$1 (stopped)')
-    .replace(/\*\*|`/g, '')
-    .replace(/ #([a-z]{2,20})\b/g, ' ($1)')
-    .replace(/(^|[ (])(_{1,2}|\*)([^\s_*][^_*]{0,200})\2(?![a-z\d])/gi, '$1$3');
+  !/[[~*`#_]/.test(text)
+    ? text
+    : text
+        .replace(/\[\[([^[\]]{1,200})\]\]/g, '$1')
+        .replace(/\[([^[\]]{1,200})\]\([^()]{1,400}\)/g, '$1')
+        .replace(/~~([^~]{1,200})~~/g, '$1 (stopped)')
+        .replace(/\*\*|`/g, '')
+        .replace(/ #([a-z]{2,20})\b/g, ' ($1)')
+        .replace(/(^|[ (])(_{1,2}|\*)([^\s_*][^_*]{0,200})\2(?![a-z\d])/gi, '$1$3');
 
 const slotsPictured = (pictures) =>
   SLOT_PICTURES.filter(([, signs]) => [...pictures].some((sign) => signs.includes(sign))).map(
@@ -80,7 +82,8 @@ function lineOf(raw, index) {
     raw: start.replace(WORD_BULLET, ''),
     source,
     pictured,
-    text: text.slice(second.length),
+    // A sheet's title has a delimiter after it for each empty cell.
+    text: text.slice(second.length).replace(/[,;]{2,30}$/, ''),
     indent: raw.slice(0, raw.length - start.length).replaceAll('\t', '    ').length,
     level: hashes.length,
     isItem: Boolean(marker || second),
@@ -98,11 +101,15 @@ function withoutNumberInSequence(line, i, lines) {
   return { ...line, text: line.text.slice(numbering.length), isItem: true, isNumbered: true };
 }
 
+/** A sheet puts a cell in quotation marks if it has several lines. They stay in its row. */
+const withWholeCells = (text) =>
+  text.replace(/[,;\t]"[^"]{1,500}"(?![^,;\t\r\n])/g, (cell) => cell.split(LINE_BREAK).join(' '));
+
 /** The lines that have words. One after an empty line or a rule `opensBlock`. */
 export function linesOf(text) {
   const lines = [];
   let [opensBlock, loneMarker] = [true, null];
-  for (const line of text.split(LINE_BREAK).map(lineOf)) {
+  for (const line of withWholeCells(text).split(LINE_BREAK).map(lineOf)) {
     if (HAS_WORDS.test(line.text) && !FOR_PROGRAMS.test(line.source)) {
       const { isItem, isNumbered } = loneMarker ?? line;
       lines.push({ ...line, isItem, isNumbered, opensBlock });

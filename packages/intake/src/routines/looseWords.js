@@ -1,4 +1,5 @@
 // Words that bear on when a step is done, and that no phrase took. They make the reader ask.
+import { remembered } from './memory.js';
 import { slotsIn } from './phrases/words.js';
 import { isThing, oneOf, wordsOf } from './vocabulary.js';
 import { says } from './when.js';
@@ -44,12 +45,13 @@ const CLOCK =
   /\b(?:at|by|around) \d{1,2}(?:ish| o.?clock)?(?= ?(?:$|[,.)]))|\d:\d\d|\dish|o.clock/i;
 
 // A capital inside a line marks a name, such as "7 Days Mask".
-const withoutNames = (rest) =>
-  rest.replace(/(?<=\S )[A-Z][a-z]+|^[A-Z][a-z]+(?= [A-Z][a-z])/g, 'name');
+const wordsBesideNames = remembered((rest) =>
+  wordsOf(rest.replace(/(?<=\S )[A-Z][a-z]+|^[A-Z][a-z]+(?= [A-Z][a-z])/g, 'name')),
+);
 
 /** Whether they speak of how often, whatever else they are about. */
 export const hasLooseFrequency = (rest) =>
-  wordsOf(withoutNames(rest)).some((word) => isOfFrequency(word) || isMisspelt(word)) ||
+  wordsBesideNames(rest).some((word) => isOfFrequency(word) || isMisspelt(word)) ||
   SHORTHAND.test(rest);
 
 /** Whether they say more of the days than `when` has: "in hay fever season", "after the gym". */
@@ -65,7 +67,7 @@ export function hasLooseDays(rest, when = {}) {
     (isOpen && isOccasion(word) && words.slice(Math.max(0, i - 2), i).some(isBeforeOccasion));
   return (
     hasLooseFrequency(rest) ||
-    wordsOf(withoutNames(rest)).some(isLoose) ||
+    wordsBesideNames(rest).some(isLoose) ||
     (isOpen && (COUNT.test(rest) || SOME_DAYS.test(rest))) ||
     DATE.test(rest)
   );
@@ -81,5 +83,9 @@ export function hasLooseTime(rest, when = {}) {
         !when.times &&
         !when.slots?.includes(slotsIn(word).slots[0]);
   const isOnce = !when.perDay && !(when.slots?.length > 1);
-  return wordsOf(withoutNames(rest)).some(isLoose) || (isOnce && SECOND_TIME.test(rest)) || (!says(when, 'time') && CLOCK.test(rest));
+  return (
+    wordsBesideNames(rest).some(isLoose) ||
+    (isOnce && SECOND_TIME.test(rest)) ||
+    (!says(when, 'time') && CLOCK.test(rest))
+  );
 }

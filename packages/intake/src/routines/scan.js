@@ -1,18 +1,13 @@
 // Finds the phrases in a piece of text, and parts what they say from the words around them.
 import { remembered } from './memory.js';
 import { GROUPS } from './phrases/index.js';
+import { plain } from './phrases/words.js';
 import { isSmallWord, isThing, wordsOf } from './vocabulary.js';
 import { combined, isTimed } from './when.js';
 
 // In a mask, these stand for each character of a phrase, and of one that may be part of a name.
 const [PHRASE, MAYBE] = ['\x01', '\x02'];
 const REACH = 40;
-
-const PLAIN = { '–': '-', '—': '-', '−': '-', '‑': '-', '×': 'x', '’': "'", '：': ':' };
-
-/** Lower case with plain dashes, and of the same length, so that places in it hold in the text. */
-export const plain = (text) =>
-  text.replace(/[A-Z]+|[–—−‑×’：]/g, (letters) => PLAIN[letters] ?? letters.toLowerCase());
 
 const APART_BEFORE =
   /(?:^|[\x01,;:.([)\]/|=>+&-]|\b(?:only|and|so|then|take|use|apply|mg|iu))[\x02 ]*$/;
@@ -53,7 +48,10 @@ function findPhrases(text) {
     }
     if (from > 0) mask = masked + mask.slice(from);
   }
-  for (const [phrases, cue] of GROUPS) if (cue.test(mask)) phrases.forEach(find);
+  for (const { phrases, cue } of GROUPS) {
+    if (!cue.test(mask)) continue;
+    for (const each of phrases) if ((each.cue ?? each.words).test(mask)) find(each);
+  }
   return found
     .sort((a, b) => a.start - b.start)
     .map((each) => ({ ...each, standing: each.mayBeName ? standingOf(each, mask, text) : 'firm' }));
@@ -117,16 +115,17 @@ function scanAnew(text) {
   const rest = wordsLeft(mask);
   const restOf = (some) => (some.length === firm.length ? rest : wordsLeft(masking(text, some)));
   const gone = firm.filter(({ stays }) => !stays);
+  const when = whenOf(firm);
   return {
     text,
     mask,
-    when: isMuddled(firm, mask) ? { ...whenOf(firm), isUnclear: true } : whenOf(firm),
+    when: isMuddled(firm, mask) ? { ...when, isUnclear: true } : when,
     hint: whenOf(phrases.filter(({ standing }) => standing === 'hint')),
     title: restOf(gone),
     rest,
     opensWithPhrase: /^(?:(?:and|then|but|also|ok|so|for),? ){0,3}\x01/i.test(mask),
     asHeading: {
-      when: whenOf(phrases),
+      when: phrases.length === firm.length ? when : whenOf(phrases),
       rest: restOf(phrases),
       opensWithPhrase: phrases[0]?.start === 0,
     },

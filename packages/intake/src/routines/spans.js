@@ -1,4 +1,5 @@
 // What "night 2" or "days 1-14" counts from, and on which day each stage of a course starts.
+import { RANGES } from '@selfcare/records';
 import { NEARBY } from './entryList.js';
 import { dosesIn } from './wording.js';
 
@@ -29,7 +30,10 @@ const isOfCourse = ({ ramp, isOfHeading, title, when: { span } }) =>
 /** A round is days of the `cycle`, a `turn` that repeats, or a `course` that happens once. */
 function kindOf(round, length, { isAboutCycle, isAftercare, repeats }) {
   const { unit } = round[0].when.span;
-  if (unit === 'd' && (isAboutCycle || round.some(({ when }) => when.cyclePhases)))
+  const fitsCycle = round.every(
+    ({ when: { span } }) => (span.last ?? span.first) <= RANGES.cycleDay.maximum,
+  );
+  if (unit === 'd' && fitsCycle && (isAboutCycle || round.some(({ when }) => when.cyclePhases)))
     return { kind: 'cycle' };
   if (isAftercare && !repeats) return { kind: 'course' };
   const mayBeCycle = unit === 'd' && length > SHORTEST_CYCLE && length <= LONGEST_CYCLE;

@@ -5,10 +5,13 @@ import Papa from 'papaparse';
 import { categoryNamedIn } from '../categories.js';
 import { isLabel } from './labels.js';
 import { withoutMarkup } from './lines.js';
-import { DOSE, matchesOf } from './phrases/words.js';
+import { matchesOf } from './phrases/words.js';
 import { scan } from './scan.js';
 import { aspectsOf } from './when.js';
+import { dosesIn } from './wording.js';
 
+const NAME_COLUMN =
+  /step|product|supplement|medic|drug|name|item|exercise|task|what|activity|treatment|habit|workout|routine|vitamin|focus/i;
 const COLUMNS = [
   ['order', /^(?:#|no\.?|order)$/i],
   [
@@ -16,21 +19,20 @@ const COLUMNS = [
     /^(?:days?|night)$|when|frequen|often|time|timing|schedule|direction|instruction|sig\b|am ?\/ ?pm|phase|^weeks?$|duration|how to|status|repeat/i,
   ],
   ['dose', /dos(?:e|age)|amount|strength|qty|quantity|pills|tablets|sets|reps/i],
-  [
-    'name',
-    /step|product|supplement|medic|drug|name|item|exercise|task|what|activity|treatment|habit|workout|routine|vitamin|focus/i,
-  ],
+  ['name', NAME_COLUMN],
 ];
 const TICK = /^(?:[x×✓✔✅☑•●*y]\ufe0f?|yes)$/i;
-const AMOUNT = new RegExp(`^(?:[\\d½./]{1,4}|${DOSE})$`, 'i');
 const EMPTY = /^(?:[-–—✗✘❌0]{0,3}|no|n\/a)$/i;
 const MOST_COLUMNS = 30;
 
+const isAmount = (text) => /^[\d½./]{1,4}$/.test(text) || dosesIn(text)[0]?.words === text;
 const kindOf = (heading) => COLUMNS.find(([, words]) => words.test(heading))?.[0];
 const tidyCells = (cells) =>
   cells
     .slice(0, MOST_COLUMNS)
-    .map((cell) => tidyLine(withoutMarkup(cell.replace(/<br ?\/?>/g, ', '))));
+    .map((cell) =>
+      tidyLine(withoutMarkup(cell.replace(/^"(.*)"$/, '$1').replace(/<br ?\/?>/g, ', '))),
+    );
 
 const CELL = /\S+(?: \S+)*/g;
 
@@ -142,7 +144,7 @@ function textsOf(cells, columns) {
   const ticked = times.filter(({ text }) => TICK.test(text)).map(({ heading }) => heading);
   const written = times.filter(({ text }) => !TICK.test(text));
   const inCell = (text) =>
-    title && AMOUNT.test(text) ? `${title} (${text})` : [title, text].filter(Boolean).join(': ');
+    title && isAmount(text) ? `${title} (${text})` : [title, text].filter(Boolean).join(': ');
   return [
     ...(ticked.length > 0 ? [labelled(ticked.join(', '), title)] : []),
     ...written.map(({ heading, text }) => labelled(heading, inCell(text))),
@@ -161,6 +163,7 @@ function tableAt(lines, first) {
   const isRow = (line, { has }) => line && !line.isItem && has.test(line.raw.trimEnd());
   for (const splitter of SPLITTERS) {
     if (!isRow(lines[first], splitter) || !isRow(lines[first + 1], splitter)) continue;
+    if (splitter.needsHeadings && !NAME_COLUMN.test(lines[first].text)) continue;
     const cellsOf = ({ raw }) => tidyCells(splitter.split(raw, lines[first].raw.slice(0, 1000)));
     const [headings, below] = [cellsOf(lines[first]), cellsOf(lines[first + 1])];
     // The empty corner of a grid is lost with the line's indent.

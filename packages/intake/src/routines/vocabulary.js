@@ -49,10 +49,12 @@ const isOneThing = (word) =>
   isForm(word) || isListedThing(word) || (SUBSTANCE.test(word) && !isLikeSubstance(word));
 
 /** A thing that people use or do in a routine. "Walking" and "running" count as "walk" and "run". */
-export const isThing = (word = '') =>
-  isOneThing(word) ||
-  (word.endsWith('ing') &&
-    [word.slice(0, -3), word.slice(0, -4), `${word.slice(0, -3)}e`].some(isListedThing));
+export const isThing = remembered(
+  (word = '') =>
+    isOneThing(word) ||
+    (word.endsWith('ing') &&
+      [word.slice(0, -3), word.slice(0, -4), `${word.slice(0, -3)}e`].some(isListedThing)),
+);
 
 export const isBodyPart = oneOf(`ab ankle area arm back bicep body calves cheek chest chin core ear
   elbow end eye eyelid face feet finger foot forehead glute gum hair hamstring hand heel hip knee leg length

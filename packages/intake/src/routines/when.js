@@ -28,30 +28,36 @@ const ASPECTS = {
 
 const LONGEST_LIST = 12;
 
-export const says = (when, aspect) => ASPECTS[aspect].some((fact) => when[fact]);
+const ASPECT_OF = Object.fromEntries(
+  Object.entries(ASPECTS).flatMap(([aspect, facts]) => facts.map((fact) => [fact, aspect])),
+);
 
-export const aspectsOf = (when) => Object.keys(ASPECTS).filter((aspect) => says(when, aspect));
-
-const TIMING = new Set(Object.values(ASPECTS).flat());
-
-export function isTimed(when) {
-  for (const fact in when) if (when[fact] && TIMING.has(fact)) return true;
+export function says(when, aspect) {
+  for (const fact in when) if (when[fact] && ASPECT_OF[fact] === aspect) return true;
   return false;
 }
 
-export const timingOf = (when) => pickBy(when, (value, fact) => value && TIMING.has(fact));
+export const aspectsOf = (when) => Object.keys(ASPECTS).filter((aspect) => says(when, aspect));
+
+export function isTimed(when) {
+  for (const fact in when) if (when[fact] && ASPECT_OF[fact]) return true;
+  return false;
+}
+
+export const timingOf = (when) => pickBy(when, (value, fact) => value && ASPECT_OF[fact]);
 
 export function without(when, ...aspects) {
-  const left = { ...when };
-  for (const aspect of aspects) for (const fact of ASPECTS[aspect]) delete left[fact];
+  const left = {};
+  for (const fact in when) if (!aspects.includes(ASPECT_OF[fact])) left[fact] = when[fact];
   return left;
 }
 
 /** What two phrases about one step say together. If they disagree, it is unclear. */
 export function combined(when, other) {
   const both = { ...when };
-  for (const [fact, value] of Object.entries(other)) {
+  for (const fact in other) {
     const held = both[fact];
+    const value = other[fact];
     if (!held) both[fact] = value;
     else if (Array.isArray(held))
       both[fact] = unionWith(held, value, isEqual).slice(0, LONGEST_LIST);
@@ -69,7 +75,7 @@ function daysKept({ weekdays, often }, own) {
 
 /** What a step says itself, and for the rest what its heading says. */
 export function within(outer, own) {
-  const hasOwnDays = ASPECTS.days.some((fact) => fact !== 'exceptDays' && own[fact]);
+  const hasOwnDays = says(own.exceptDays ? { ...own, exceptDays: null } : own, 'days');
   const kept = hasOwnDays ? { ...without(outer, 'days'), ...daysKept(outer, own) } : { ...outer };
   if (own.slots) delete kept.times;
   // "Twice a day" under "Morning" may well stand under "Evening" too.

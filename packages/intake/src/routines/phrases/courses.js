@@ -27,7 +27,7 @@ export const COURSES = [
   phrase(
     pattern`(?:been|have used|'ve used|since|started)(?: [a-z]{1,12}){0,5} (?:\d{1,2} ?)?(?:days|weeks?|months?|years?)|(?:for )?[a-z\d]{1,8} (?:days|weeks?|months?|years?) (?:now|ago|so far|in(?! [a-z]))`,
     {},
-    { stays: true },
+    { cue: /been|used|since|started|now|ago|so far| in/, stays: true },
   ),
   phrase(
     `(?:(?:take|have) an? )?(?:pause|break|stop|rest|off|nothing|none)(?: for| of)? ${LENGTH} ${LONG}|(?:(?:take|have) )?(?:an? )?${LENGTH}[ -]${LONG} (?:break|off|pause|rest)`,
@@ -35,17 +35,19 @@ export const COURSES = [
       /(?:^|then |by |and |, )$/.test(before)
         ? { daysOff: lengthIn(count ?? otherCount, period ?? otherPeriod) }
         : null,
+    { cue: /pause|break|stop|rest|off|no/ },
   ),
   phrase(
     pattern`(?:(?:on|from|for|during|in|starting(?: in| from)?) )?(?<!(?:a|per|every|each|other) |/)${LONG} ?#?(${NUMBER})(?:( ?- ?| to | through | ?[&,/] ?| and )(?:${LONG.replace('(', '(?:')} )?(${NUMBER})(?! ?(?:x|times|mg|min|tab)))?${ONWARDS}(?! ?(?:x|times|mg|tab|cap|pill|drop|min|%))`,
     span,
   ),
-  phrase(pattern`^(n|w)(\d)(?= ?(?:$|[:(=→>-]))`, ([, unit, count]) => span([null, unit, count])),
+  phrase(pattern`^(n|w)(\d)(?= ?(?:$|[:(=>¤-]))`, ([, unit, count]) => span([null, unit, count])),
   phrase(
     `^(?:then )?after (?:the first )?${LENGTH} ${LONG}(?! (?:of|off))`,
     ([, count, period]) => ({
       span: { unit: 'w', first: lengthIn(count, period) + 1, last: null },
     }),
+    { cue: /after/ },
   ),
   phrase('(night|day) ([a-d])(?= ?(?:$|[:(-]))', ([, unit, letter]) =>
     span([null, unit, String('abcd'.indexOf(letter) + 1)]),
@@ -56,10 +58,12 @@ export const COURSES = [
       days: lengthIn(most ?? count, period),
       isUnclear: Boolean(most || isOpen),
     }),
+    { cue: /for|x/ },
   ),
   phrase(
     `(?:on |^)the (${ORDINAL})(?:( and | to )(${ORDINAL}))? (night|day)s?(?! of)`,
     ([, first, between, last, unit]) => span([null, unit, first, between, last]),
+    { cue: /the / },
   ),
   // A prescriber's "5/7" is five days, "2/52" two weeks and "3/12" three months.
   phrase(pattern`(?:for|x) ?(\d{1,2})/(7|52|12)`, ([, count, of]) => ({
@@ -75,6 +79,7 @@ export const COURSES = [
   phrase(
     `(?:(?:through|for) )?(?:the |a )?(${NUMBER})[ -](day|week) (?:pack|course)`,
     ([, count, period]) => ({ days: lengthIn(count, period) }),
+    { cue: /pack|course/ },
   ),
   phrase('thereafter|from then on|after (?:finishing|completing)|once (?:finished|done)', {
     isLater: true,
@@ -97,6 +102,7 @@ export const WAITS = [
       const [low, high, unit] = groups[0] ? groups : groups.slice(3);
       return amountsIn(low, high) && { waitSeconds: secondsIn(high ?? low, unit) };
     },
+    { cue: /wait|let / },
   ),
   phrase(
     pattern`(?<=for |leave on |\(|[-,:] )(?<!\d - )(${NUMBER}) ?(seconds?|secs?|minutes?|mins?)(?= ?(?:$|[).,]))`,

@@ -1,4 +1,5 @@
 // Where in the menstrual cycle: "luteal phase", "during my period", "cycle days 14-25".
+import { RANGES } from '@selfcare/records';
 import { pattern, phrase } from './words.js';
 
 const PHASE = '(?:menstrual|menstruation|follicular|ovulatory|ovulation|luteal)';
@@ -8,7 +9,11 @@ const PHASE_OF = { men: 'menstrual', fol: 'follicular', ovu: 'ovulatory', lut: '
 
 function cycleDays([, first, last = first, onwards]) {
   const days = { first: Number(first), ...(!onwards && { last: Number(last) }) };
-  return days.first < 1 || days.last < days.first ? null : { cycleDays: days };
+  const isPossible =
+    days.first >= 1 &&
+    !(days.last < days.first) &&
+    Math.max(first, last) <= RANGES.cycleDay.maximum;
+  return isPossible ? { cycleDays: days } : null;
 }
 
 export const CYCLE = [

@@ -41,6 +41,7 @@ export const DAYS_OF_MONTH = [
       often: [{ ...every(1, 'month'), week: nth === 'last' ? LAST_WEEK : numberIn(nth) }],
       weekdays: [weekdayIn(day)],
     }),
+    { cue: / (?:of|in) / },
   ),
   phrase(pattern`(?:on |every )?(?:the )?(${ORDINAL}|last)(?: day)? ${OF_MONTH}`, ([, nth]) => ({
     often: [every(1, 'month')],
@@ -58,18 +59,22 @@ export const DAYS_OF_WEEK = [
       often: [every(numberIn(nth ?? 'other'), 'week')],
       ...onDays(days ?? only),
     }),
+    { cue: /every|alternate/ },
   ),
   phrase(
     `(?:but )?(?:except(?: for)?|excluding|but|not|never|apart from|skip(?:ping)?|(?<=[,(] ?)off) (?:on |at )?(?:the )?(${DAYS})|(?<=[,(] ?)(${DAYS}) off`,
     ([, days, off]) => ({ exceptDays: weekdaysIn(days ?? off) }),
+    { cue: /exc|but|not|never|apart|skip|off/ },
   ),
   phrase(
     `(?:start(?:ing|ed|s)?|beginning|from|until|till|since|last|next|this) (?:on |from )?${WEEKDAY}(?![a-z]|${THROUGH})`,
     { isUnclear: true },
-    { stays: true },
+    { cue: /start|begin|from|til|since|last|next|this/, stays: true },
   ),
-  phrase(`(?:only )?(?:on|every|each|at|from|during) (?:the )?(${DAYS})`, ([, days]) =>
-    days === 'sun' ? null : onDays(days),
+  phrase(
+    `(?:only )?(?:on|every|each|at|from|during) (?:the )?(${DAYS})`,
+    ([, days]) => (days === 'sun' ? null : onDays(days)),
+    { cue: /on |every|each|at |from|during/ },
   ),
   phrase(pattern`(?:on )?(${SHORT}(?: ?[/,&] ?${SHORT}){1,6}|m-f|m-w-f|m w f|m-th)`, ([, days]) =>
     onDays(days),
@@ -78,7 +83,9 @@ export const DAYS_OF_WEEK = [
   phrase('mwf|tth|tuth|tths', ([days]) => ({
     weekdays: { mwf: [1, 3, 5], tths: [2, 4, 6] }[days] ?? [2, 4],
   })),
-  phrase(`${DAYS}(?= (?:night|morning|evening|afternoon|[ap]m)s?\\b)`, ([days]) => onDays(days)),
+  phrase(`${DAYS}(?= (?:night|morning|evening|afternoon|[ap]m)s?\\b)`, ([days]) => onDays(days), {
+    cue: /night|ing|noon|[ap]m/,
+  }),
   phrase(DAYS, ([days]) => (days.match(PARTS).length > 1 ? onDays(days) : null)),
   phrase(DAYS, ([day]) => onDays(day), { mayBeName: true }),
   phrase(

@@ -73,6 +73,7 @@ export const COUNTS = [
     ([, on, period, off, offPeriod = period]) => ({
       often: [onAndOff(numberIn(on) * daysIn(period), numberIn(off) * daysIn(offPeriod))],
     }),
+    { cue: / for / },
   ),
   phrase('re-?apply(?:ing)?[^,.;)]{0,40}', {}, { stays: true }),
   phrase(
@@ -86,11 +87,12 @@ export const COUNTS = [
       ],
       ...slotsIn(onPeriod),
     }),
+    { cue: /off/ },
   ),
   phrase(
     pattern`(?:up to|max(?:imum)?\.?(?: of)?|no more than) (?:${TIMES}|${NUMBER}(?: ?${UNIT})?(?! days?| weeks?| months?))(?:${PER}| in 24 ?${HOURS})`,
     { isUnclear: true, isLimit: true },
-    { stays: true },
+    { cue: /up to|max|no more/, stays: true },
   ),
   phrase(
     pattern`${ROUGHLY}${AMOUNT} (days?|nights?|mornings?|evenings?|sessions?)(?: ?/ ?| (?:a|per|each|every|of the) )(weeks?|wk|month)`,
@@ -98,6 +100,7 @@ export const COUNTS = [
       const when = timesPer(amountsIn(low, high), period);
       return when && { ...when, ...slotsIn(part) };
     },
+    { cue: /[ayts] ?(?:\/| a | per | each | every | of the )/ },
   ),
   phrase(
     pattern`${ROUGHLY}${EVERY} (?:${AMOUNT}|(other|${ORDINAL})(?:${TO}(${ORDINAL}))?) ?(${PERIOD}|d|w)`,
@@ -105,6 +108,7 @@ export const COUNTS = [
       const counts = amountsIn(low ?? nth, high ?? laterNth);
       return counts && { often: counts.map((count) => every(count, period)), ...slotsIn(period) };
     },
+    { cue: /eve?ry|each/ },
   ),
   phrase(
     pattern`${EVERY} (other|${ORDINAL}|${NUMBER})(?:${TO}(${ORDINAL}|${NUMBER}))? (?:wash(?:es| days?)?|times?|showers?|shampoos?|sessions?|workouts?|shaves?)`,
@@ -113,9 +117,12 @@ export const COUNTS = [
       const nthTime = (intervalTimes) => ({ kind: 'everyNthTime', intervalTimes });
       return counts && { often: counts.map(nthTime) };
     },
+    { cue: /wash|time|show|shamp|sess|work|shav/ },
   ),
-  phrase(pattern`(?:${EVERY} |q ?)${AMOUNT} ?${HOURS}|(\d{1,2})[ -]hourly`, ([, low, high, only]) =>
-    everyHours(amountsIn(low ?? only, high)),
+  phrase(
+    pattern`(?:${EVERY} |q ?)${AMOUNT} ?${HOURS}|(\d{1,2})[ -]hourly`,
+    ([, low, high, only]) => everyHours(amountsIn(low ?? only, high)),
+    { cue: /\d ?h|hour|hr| h\b/ },
   ),
   phrase(pattern`[qe](\d{1,2}) ?(d|w|${PERIOD})`, ([, count, period]) => ({
     often: [every(Number(count), period)],
@@ -127,15 +134,25 @@ export const COUNTS = [
       ...(period === 'weekly' ? [timesAWeek(Number(count))] : []),
     ],
   })),
-  phrase(pattern`(?<= - )(${NUMBER}) ?(weeks|wks|months)$`, ([, count, period]) => ({
-    often: [every(numberIn(count), period)],
-    isUnclear: true,
-  })),
-  phrase(`(?:once|1 ?x)(?: in | per | ?/ ?)(${NUMBER}) (${PERIOD})`, ([, count, period]) => ({
-    often: [every(numberIn(count), period)],
-  })),
-  phrase(`${ROUGHLY}${TIMES}${PER}`, ([, low, high, period]) =>
-    timesPer(amountsIn(low, high), periodOf(period)),
+  phrase(
+    pattern`(?<= - )(${NUMBER}) ?(weeks|wks|months)$`,
+    ([, count, period]) => ({
+      often: [every(numberIn(count), period)],
+      isUnclear: true,
+    }),
+    { cue: / - / },
+  ),
+  phrase(
+    `(?:once|1 ?x)(?: in | per | ?/ ?)(${NUMBER}) (${PERIOD})`,
+    ([, count, period]) => ({
+      often: [every(numberIn(count), period)],
+    }),
+    { cue: /once|1 ?x/ },
+  ),
+  phrase(
+    `${ROUGHLY}${TIMES}${PER}`,
+    ([, low, high, period]) => timesPer(amountsIn(low, high), periodOf(period)),
+    { cue: /x|ce\b|time|session|applic/ },
   ),
   phrase(
     pattern`(${ADVERB}),? (?:x ?([1-6])|(once|twice))(?! ?[\d.a-z])`,
@@ -143,6 +160,7 @@ export const COUNTS = [
       ...timesPer([numberIn(digit ?? word)], periodOf(period)),
       isUnclear: digit > 1 && daysIn(period) === 1,
     }),
+    { cue: /ly/ },
   ),
   // "2 a day" may be two tablets at once, so it stays in the title and is asked about.
   phrase(
@@ -158,14 +176,20 @@ export const COUNTS = [
   phrase(
     pattern`(?:a few|a couple(?: of)?|several|multiple|couple) (?:times|x|nights|days)${PER}`,
     ([, period]) => timesPer([2, 3], periodOf(period)),
+    { cue: /few|couple|several|multiple/ },
   ),
-  phrase(pattern`${EVERY} (?:few|couple(?: of)?) (${PERIOD})`, ([, period]) => ({
-    often: [every(2, period), every(3, period)],
-    ...slotsIn(period),
-  })),
+  phrase(
+    pattern`${EVERY} (?:few|couple(?: of)?) (${PERIOD})`,
+    ([, period]) => ({
+      often: [every(2, period), every(3, period)],
+      ...slotsIn(period),
+    }),
+    { cue: /few|couple/ },
+  ),
   phrase(
     pattern`(?:on )?(?:alt\.?|alternate|alternating) (days?|nights?|evenings?|mornings?|weeks?)(?! with (?!food|break|lunch|dinner|a |water))`,
     ([, period]) => ({ often: [every(2, period)], alternates: true, ...slotsIn(period) }),
+    { cue: /alt/ },
   ),
   phrase(`${EVERY} (?:single )?(day|week|month|year)|everyday(?! [a-z])`, ([, period]) => ({
     often: [every(1, period ?? 'day')],
@@ -207,7 +231,7 @@ export const NAMED_FREQUENCIES = [
     `only (?:if|when|for (?=${SYMPTOM}))[^,.;()]{0,40}|(?:if|when|whenever) [a-z' ]{0,24}${SYMPTOM}[a-z]*`,
     (_, before) =>
       /\b(?:stop|skip|less|more|extra|call)\b/.test(before) ? null : { isOnCondition: true },
-    { stays: true },
+    { cue: /if|when|only/, stays: true },
   ),
   phrase(pattern`most (days|nights|mornings|evenings)`, ([, part]) => ({
     often: [DAILY, timesAWeek(5)],

@@ -10,31 +10,31 @@ import { TIME_OF_DAY } from './timeOfDay.js';
  * a group has one of the group's cues in it, so most groups need not be tried on most lines.
  */
 export const GROUPS = [
-  [DAYS_OF_MONTH, /month|on the \d/],
-  [CYCLE, /cycle|cd ?\d|period|pms|menstr|follic|ovul|luteal|bleeding/],
-  [
-    OTHER_STEPS,
-    /instead|same|plac|rather|days|nights|ings|rest of|^\w+ day|stopped|quit|ran out|discont|no longer|paused|on hold/,
-  ],
-  [
-    COUNTS,
-    /da[yi]|night|morning|evening|w(?:ee)?k|mo[ns]|mth|y(?:ea)?r|annual|eve?ry|each|in 24|apply|hourly|\b[qe] ?\d|[/x][dw]\b|\/mo|\bon\b.{1,30} off/,
-  ],
-  [
-    NAMED_FREQUENCIES,
-    /ly\b|\b[eqobt]\.?[oid]\b|\b[eqbt]\.?[oid]\.?[ds]|\bb\.?d|fortn|quarter|- ?[0-2½] ?-|need|requir|necess|p\.?r\.?n|sos|as and|times|now and|while|often|to time|occas|as [dt]|most |\b(?:if|when|only)/,
-  ],
-  [WAITS, /wait|let |min|sec/],
-  [
-    COURSES,
-    /day|night|w(?:ee)?k|mo[ns]|mo\b|year|^[nw]\d|\d ?d\b|\/(?:7|52|12)|after|then on|indef|once [fd]|ongoing|maint/,
-  ],
-  [
-    DAYS_OF_WEEK,
-    /\b(?:sun|mon|tue|wed|thu|fri|sat|week|work|mwf|tu?th|(?:mo?|tu?|we?|th|r|fr?|sa|su)\b)|ary\b|ber\b|march|april|may|ju[nl]|august|winter|summer|spring|autumn/,
-  ],
-  [
-    TIME_OF_DAY,
-    /[ap]\.?m\b|:\d\d|daytime|^day|-?day (?:[ab&]|\))|\(day|mid-?day|night|nite|morn|noon|even|bed|sleep|fast|brekkie|wind|first thing|lunch|dinner|supper|meal|wak|get up|rising|tea|h\.?s\b|nocte|mane|both| o[mn]$|work|school/,
-  ],
+  { phrases: DAYS_OF_MONTH, cue: /month|on the \d/ },
+  { phrases: CYCLE, cue: /cycle|cd ?\d|period|pms|menstr|follic|ovul|luteal|bleeding/ },
+  {
+    phrases: OTHER_STEPS,
+    cue: /instead|same|plac|rather|days|nights|ings|rest of|^\w+ day|stopped|quit|ran out|discont|no longer|paused|on hold/,
+  },
+  {
+    phrases: COUNTS,
+    cue: /da[yi]|night|morning|evening|w(?:ee)?k|mo[ns]|mth|y(?:ea)?r|annual|eve?ry|each|in 24|apply|hourly|\b[qe] ?\d|[/x][dw]\b|\/mo|\bon\b.{1,30} off/,
+  },
+  {
+    phrases: NAMED_FREQUENCIES,
+    cue: /ly\b|\b[eqobt]\.?[oid]\b|\b[eqbt]\.?[oid]\.?[ds]|\bb\.?d|fortn|quarter|- ?[0-2½] ?-|need|requir|necess|p\.?r\.?n|sos|as and|times|now and|while|often|to time|occas|as [dt]|most |\b(?:if|when|only)/,
+  },
+  { phrases: WAITS, cue: /wait|let |min|sec/ },
+  {
+    phrases: COURSES,
+    cue: /day|night|w(?:ee)?k|mo[ns]|mo\b|year|^[nw]\d|\d ?d\b|\/(?:7|52|12)|after|then on|indef|once [fd]|ongoing|maint/,
+  },
+  {
+    phrases: DAYS_OF_WEEK,
+    cue: /\b(?:sun|mon|tue|wed|thu|fri|sat|week|work|mwf|tu?th|(?:mo?|tu?|we?|th|r|fr?|sa|su)\b)|ary\b|ber\b|march|april|may|ju[nl]|august|winter|summer|spring|autumn/,
+  },
+  {
+    phrases: TIME_OF_DAY,
+    cue: /[ap]\.?m\b|:\d\d|daytime|^day|-?day (?:[ab&]|\))|\(day|mid-?day|night|nite|morn|noon|even|bed|sleep|fast|brekkie|wind|first thing|lunch|dinner|supper|meal|wak|get up|rising|tea|h\.?s\b|nocte|mane|both| o[mn]$|work|school/,
+  },
 ];

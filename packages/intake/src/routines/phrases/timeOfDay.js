@@ -23,6 +23,7 @@ export const TIME_OF_DAY = [
   phrase(
     pattern`(?:at |@ ?|around |by )?${CLOCK}(?: ?- ?\d{1,2}(?::\d\d)?(?= ?[ap]m))?${MERIDIEM}${UNTIL}`,
     clockTime,
+    { cue: /\d ?[ap]/ },
   ),
   phrase(pattern`(?:at |@ ?|around |^)(\d{1,2}):([0-5]\d)${UNTIL}(?! ?min)`, clockTime),
   phrase(pattern`([5-9]|1[0-2]):([0-5]\d)$`, clockTime),
@@ -45,16 +46,17 @@ export const TIME_OF_DAY = [
     slots: ['morning', 'evening'],
   }),
   phrase(
-    `(?:eve?ry|each) (?:single )?${PART}(?:${AND}(?:every |each )?${PART}){0,2}`,
+    `(?:eve?ry|each) (?:single )?${PART}(?:${AND}(?:every |each )?${PART}){0,6}`,
     ([words]) => ({
       often: [DAILY],
       ...slotsIn(words),
     }),
+    { cue: /eve?ry|each/ },
   ),
   phrase(
-    `(?:with|w/?|before|b4|after|at) ?(?:my |your |the )?${MEAL}(?:${AND}${MEAL}){0,2}|(?:(?:up)?on|after|(?:when|after|as soon as) (?:i|you)) (?:waking(?: up)?|wake(?: up)?|get up|rising)`,
+    `(?:with|w/?|before|b4|after|at) ?(?:my |your |the )?${MEAL}(?:${AND}${MEAL}){0,6}|(?:(?:up)?on|after|(?:when|after|as soon as) (?:i|you)) (?:waking(?: up)?|wake(?: up)?|get up|rising)`,
     named,
-    { stays: true },
+    { cue: /fast|brekkie|lunch|dinner|supper|meal|wak|get up|rising/, stays: true },
   ),
   phrase('(?:with|before|after) (?:each|every|all) meals?', { perDay: [3] }, { stays: true }),
   phrase(
@@ -63,12 +65,14 @@ export const TIME_OF_DAY = [
     { stays: true },
   ),
   phrase(
-    `(?:only |first thing |last thing )?(?:in the|in|at|during the|for the) ${PART}(?:${AND}(?:in the |at )?${PART}){0,2}(?! (?:cream|serum))|(?:right |just )?(?:before|b4) (?:going to |i go to |you go to )?(?:bed(?:time)?|sleep(?:ing)?)|q\\.?h\\.?s\\.?|q[ap]m|nocte|(?<=\\d |[gs] )(?:mane|hs)`,
+    `(?:only |first thing |last thing )?(?:in the|in|at|during the|for the) ${PART}(?:${AND}(?:in the |at )?${PART}){0,6}(?! (?:cream|serum))|(?:right |just )?(?:before|b4) (?:going to |i go to |you go to )?(?:bed(?:time)?|sleep(?:ing)?)|q\\.?h\\.?s\\.?|q[ap]m|nocte|(?<=\\d |[gs] )(?:mane|hs)`,
     named,
+    { cue: /in |at |the |before|b4|q|nocte|mane|hs/ },
   ),
   phrase('^good (?:morning|evening|night)(?= ?(?:$|[:!]))', named),
-  phrase(`(?:both )?${PART}(?:${AND}${PART}){1,2}`, named),
+  phrase(`(?:both )?${PART}(?:${AND}${PART}){1,6}`, named, { cue: /[,/&+]| and / }),
   phrase(`${PART} or ${PART}`, ([words]) => ({ slots: slotsIn(words).slots.slice(0, 1) }), {
+    cue: / or /,
     stays: true,
   }),
   phrase(

@@ -1,7 +1,24 @@
 // The words that phrases are made of, as parts of regular expressions over lower-case text.
 // Every repetition is bounded, so reading takes time in proportion to the text.
 
+import { remembered } from '../memory.js';
+
 export const pattern = String.raw;
+
+const PLAIN = { '–': '-', '—': '-', '−': '-', '‑': '-', '×': 'x', '’': "'", '：': ':' };
+const ANY_OTHER = '¤';
+
+/**
+ * Lower-case Latin-1 of the same length, so that places in it hold in the text. Joined anew, it takes
+ * a byte a letter: an engine compiles a pattern a second time for wider text.
+ */
+export const plain = remembered((text) =>
+  text
+    .replace(/[×\u0100-\uffff]/g, (sign) => PLAIN[sign] ?? ANY_OTHER)
+    .toLowerCase()
+    .split('')
+    .join(''),
+);
 
 const SPELT = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth tenth'.split(' ');
@@ -63,7 +80,8 @@ export const DOSE = pattern`(?<![a-z\d.,/]|\d:)(?:(?:\d{1,6}(?:[.,/]\d{1,3})?|\.
 /**
  * A phrase, and what it says of when a step is done. `read` gets the match, and may turn it down
  * with null. With `stays`, the words also stay in the title, as "with breakfast" must. With
- * `mayBeName`, they count only where they stand apart, since "Night Cream" names no time.
+ * `mayBeName`, they count only where they stand apart, since "Night Cream" names no time. A long
+ * pattern has a `cue`, which all its matches fit, so that it is compiled only for a text that needs it.
  */
 export const phrase = (source, read, options) => ({
   words: new RegExp(`(?<![a-z0-9])(?:${source})(?![a-z0-9])`, 'g'),
