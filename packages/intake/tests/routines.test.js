@@ -61,6 +61,7 @@ test.each([
   'Patch 25 mcg/h',
   'Syrup 5 mg/5 ml',
   'Omega 3-6-9',
+  'Daily walk',
   'Zinc <b>tablet</b>',
 ])('"%s" stays whole and says nothing of when, alone or in a list', (title) => {
   const inList = [`${title}`, `- Floss\n- ${title}`, `5 mg\n${title}`, `1. Floss\n2. ${title}`];

@@ -36,7 +36,9 @@ function hasTooLittleWeight(
   { isMostlyTimed },
 ) {
   const isOddOneOut = isMostlyTimed && !line.isItem && !isTimed(when);
-  return weightOf({ rest, when: { ...(!label && led), ...own }, isListed: isListed && !isOddOneOut }) < 1;
+  return (
+    weightOf({ rest, when: { ...(!label && led), ...own }, isListed: isListed && !isOddOneOut }) < 1
+  );
 }
 
 /** "Now each day has one job" has a time, and nothing else of a step. */
@@ -55,6 +57,7 @@ const isSaidAgain = ({ title, when }, { timedTitles }) =>
 
 function mayBeNoStep(entry, before, text) {
   if (!entry.clause || entry.after || entry.besides) return false;
+  if (entry.mayBeHeading) return true;
   if (before?.mayBeNoStep && before.line === entry.line && !isTimed(entry.own)) return true;
   return hasTooLittleWeight(entry, text) || isSentenceWithTime(entry) || isSaidAgain(entry, text);
 }
@@ -79,6 +82,7 @@ function doubtHeadings(entries) {
     if (line.opensBlock || label || isTimed(own) || isElsewhere) heading = null;
     if (heading && heading.line !== line && !entry.doubt) {
       entry.doubt = { otherwise: timingOf(heading.when), line: heading.line };
+      heading.mayBeHeading = true;
       entry.sources = [heading.line.source, ...entry.sources];
     }
     if (mayHead(entry)) heading = entry;
@@ -90,10 +94,9 @@ function doubtHeadings(entries) {
  * what else the text might mean as `otherwise`, and the `line` that raised it for several entries.
  */
 export function addDoubts(entries) {
-  const timed = entries.filter(({ when }) => isTimed(when));
-  const untimedThings = entries.filter(({ when, title }) => !isTimed(when) && namesThing(title));
+  const timed = entries.filter(({ own, outer }) => isTimed(own) || isTimed(outer));
   const text = {
-    isMostlyTimed: timed.length > untimedThings.length * 1.5,
+    isMostlyTimed: timed.length > 1 && timed.length * 2 > entries.length,
     timedTitles: new Set(
       timed.filter(({ isProse }) => isProse).map(({ title }) => title.toLowerCase()),
     ),

@@ -16,13 +16,13 @@ import { aspectsOf, isTimed, says } from './when.js';
 import { dosesIn, isAction, isSpoken, isTalk, namesStep } from './wording.js';
 
 const TITLE =
-  /\b(?:routines?|regimen|(?<=.)plan|schedule|stack|checklist|protocol|cycling|rotation|list|program(?:me)?|instructions|aftercare|my week|club)\b|^\w+['’]s (?:tablets|meds|medicines|pills)$/i;
+  /\b(?:routines?|regimen|(?<=.)plan|schedule|stack|checklist|protocol|cycling|rotation|list|program(?:me)?|instructions|rota|aftercare|my week|club)\b|^\w+['’]s (?:tablets|meds|medicines|pills)$/i;
 const TOPIC =
   /^(?:teeth|nails?|oral|dental|feet|hands|fitness|exercises?|workouts?|movement|wellness|mind|health|grooming|other|misc)(?: care| hygiene)?$/i;
 const TOPIC_WORD =
   /\b(?:meds|medic\w+s|supplements|supps|vitamins|exercises|\w+ ?care|stuff|update)\b/i;
 const CONDITION =
-  /^(?:only )?(?:if|when(?:ever)?|in case|(?:for|during) (?:an? )?(?:flare|breakout|emergenc|attack))/i;
+  /^(?:only )?(?:if|when(?:ever)?|in case|rescue$|emergenc|flare.ups?$|(?:for|during) (?:an? )?(?:flare|breakout|emergenc|attack))/i;
 const MEAL =
   /\b(?:\d{1,2} ?[a-z]{1,7} before \w+|(?:with|before|after) (?:breakfast|lunch|dinner|supper))\b/i;
 const SOME_DAYS = /(?<!\b(?:at|every|each|my|the|per|a|and)|&) (?:nights?|days?):?$/i;
@@ -104,7 +104,15 @@ function isPlainHeading(line, { above, next, afterNext, hasHeadings, lastHeading
   if (isAsideLabel(text) && isBelow(next, line)) return true;
   if (/[.!?]$|\w{3}[.?] |: |→|->/.test(text) || wordCount(text) > 10 || isTalk(text)) return false;
   if (above?.isItem && !opensBlock && line.indent > above.indent) return false;
-  if (TITLE.test(text) || isAsideLabel(text) || !withoutFiller(text)) return true;
+  if (TITLE.test(text) || isAsideLabel(text)) return true;
+  // "Meds" among other plain lines is a step.
+  const isAmongSteps =
+    !opensBlock &&
+    !above.isHeading &&
+    !isBelow(next, line) &&
+    !isTimed(next.reading.when) &&
+    /[a-z]/.test(text);
+  if (!withoutFiller(text)) return !isAmongSteps;
   if (TOPIC.test(text) && opensBlock && !next.opensBlock) return true;
   if (line.isBold && !next.isBold && !detailIn(next.text)) return true;
 
@@ -180,10 +188,9 @@ function isPlainHeading(line, { above, next, afterNext, hasHeadings, lastHeading
 /** "I do these every other night.", above a list that has not begun yet. */
 const introducesList = ({ reading: { when, rest }, opensBlock }, { above, next }) =>
   isTimed(when) &&
-  hasOnlySmallWords(rest) &&
-  (!above || above.isHeading || (opensBlock && next.isItem)) &&
+  (hasOnlySmallWords(rest) || /^(?:i )?(?:do|take|use) (?:these|the following) /i.test(rest)) &&
+  (!above || above.isHeading || (opensBlock && next.isItem && !next.opensBlock)) &&
   !(next.number > 1) &&
-  !next.opensBlock &&
   namesStep(next.reading.rest);
 
 /** "My evenings are simple.", above steps that name no time of day. */
@@ -225,7 +232,12 @@ const isGeneral = (words) =>
     (isTalk(words) || /\b(?:update\w*|as of|this year|ago)\b/i.test(words)));
 
 function whenOf({ text, asHeading }, words) {
-  const when = isGeneral(words) && !isTimed(asHeading.when) ? {} : asHeading.when;
+  const when =
+    (isGeneral(words) || withoutFiller(words)) &&
+    !isTimed(asHeading.when) &&
+    !asHeading.when.isStopped
+      ? {}
+      : asHeading.when;
   if (CONDITION.test(words) || when.isOccasional || when.isOnCondition)
     return { ...when, isAsNeeded: true, isOccasional: false };
   // "Retinol nights" and "Actives (alternate)" are only some days, and do not say which.

@@ -7,7 +7,8 @@ import { isThing, oneOf, wordsOf } from './vocabulary.js';
 import { isTimed } from './when.js';
 import { isAction, namesStep } from './wording.js';
 
-const isFiller = oneOf(`a and at body both care checklist continue current dose every extra face
+const isFiller =
+  oneOf(`a and at basics body both care checklist continue current dose essentials every extra face
   following for habit hair her his in just list med medication medicine my new on only our phase pills
   plan product regimen ritual routine schedule self simple skin skincare stack start step supplement
   tablets taking task the these thing time todo treatments used usual vitamins`);

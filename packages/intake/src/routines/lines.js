@@ -7,7 +7,7 @@ import { UNIT } from './phrases/words.js';
 const WORD_BULLET = /^(?:[o§Øüv]|[a-z]{1,4}[.)]|[A-Z][.)])\t/;
 
 const BULLET = [
-  '[•◦⁃▪▫‣●○■□·・☐☑☒✓✔✅→➤➢►▸\\uf020-\\uf0ff]\\ufe0f?',
+  '[◻◽⬜•◦⁃▪▫‣●○■□·・☐☑☒✓✔✅→➤➢►▸\\uf020-\\uf0ff]\\ufe0f?',
   '[-*+–—>](?= |$|\\p{L})',
   '\\[[ xX]?\\]|TODO:?(?= )',
   '\\(?[a-z]\\)(?= )|(?:[ivx]{1,4}|[a-h])[.)](?= )',
@@ -34,7 +34,7 @@ const PICTURES = /(?:(?![©®™↔➡▶])\p{Extended_Pictographic}|[\u{1f3fb}-
 const SLOT_PICTURES = Object.entries({ morning: '☀🌞🌅🌄🌤🔆', evening: '🌙🌜🌛🌚🌃🌆🌌💤' });
 // "[14/03, 19:02] Sam: " is when a message was sent, and not when a step is due.
 const CHAT_STAMP =
-  /^\[?(?:\d[\d/.-]{3,9},? \d{1,2}:\d\d(?::\d\d)?(?: ?[ap]m)?|\d{1,2}:\d\d(?: ?[ap]m)?, \d[\d/.-]{3,9})(?:\]| -) [^:]{1,30}: /i;
+  /^\[?(?:\d[\d/.-]{3,9},? \d{1,2}:\d\d(?::\d\d)?(?: ?[ap]m)?|\d{1,2}:\d\d(?: ?[ap]m)?, \d[\d/.-]{3,9})(?:\]| -) [^:\d]{1,30}: /i;
 // A code fence, and the line by which Excel learns a file's delimiter.
 const FOR_PROGRAMS = /^(?:```[a-z]{0,10}|sep=.)$/;
 const HAS_WORDS = /[\p{L}\p{N}]/u;

@@ -1,11 +1,13 @@
 // Stage 7: what entries say of each other. spans.js and turns.js are parts of it.
 import { spreadOverWeek } from '@selfcare/planner';
 import pick from 'lodash/pick.js';
-import { NEARBY } from './entryList.js';
+import { cite, NEARBY } from './entryList.js';
+import { namesThing } from './evidence.js';
 import { dateStage, settleSpans } from './spans.js';
 import { joinNights, rotate, splitAlternating, takeTurns } from './turns.js';
 import { wordsOf } from './vocabulary.js';
-import { says, within, without } from './when.js';
+import { isTimed, says, within, without } from './when.js';
+import { namesStep } from './wording.js';
 
 const MOST_COPIES = 12;
 
@@ -112,6 +114,28 @@ function withSameSteps(entry, i, entries) {
   }));
 }
 
+/** A pharmacy's label may have its directions first, and the medicine's name below them. */
+function nameFromBelow(entries) {
+  const at = entries.findIndex(({ title }) => namesStep(title));
+  const name = entries[at];
+  if (
+    at < 1 ||
+    isTimed(name.own) ||
+    name.label ||
+    name.line.isItem ||
+    name.line.opensBlock ||
+    !namesThing(name.title)
+  )
+    return;
+  const nameless = entries.slice(0, at);
+  if (!nameless.every(({ when }) => isTimed(when))) return;
+  for (const entry of nameless) {
+    entry.title = `${name.title}: ${entry.title}`;
+    cite(entry, name.line);
+  }
+  name.isMerged = true;
+}
+
 /** What a name such as "Evening walk" suggests counts only where nothing else says it. */
 function withHint(when, { slots, often, weekdays }) {
   const hinted = { ...when, ...(!says(when, 'time') && slots && { slots }) };
@@ -123,6 +147,7 @@ function withHint(when, { slots, often, weekdays }) {
 /** Gives each entry its `when`, with a `turn` or `daysBefore` in place of a span. */
 export function linked(found, text) {
   for (const entry of found) entry.when = withHint(within(entry.outer, entry.own), entry.hint);
+  nameFromBelow(found);
   settleSpans(found, text);
   found.forEach(joinNights);
   const entries = found

@@ -6,13 +6,14 @@ import { says } from './when.js';
 
 const isOfFrequency = oneOf(`alternate alternated alternating annually biw daily every except
   fortnight frequently gradually hourly increase increasing initially midweek monthly nightly odd often reduce
-  regularly rotate rotating rotation seldom skip taper thrice tiw twice weekday weekend weekly yearly`);
+  regularly rotate rotating seldom skip taper thrice tiw twice weekday weekend weekly yearly`);
 const isOfLength = oneOf('cycle day mo month period season today tomorrow week wk');
 const isOfCondition = oneOf(
-  'depending depends if previously started till unless until when whenever',
+  'depending depends if previously started till unless until whatever when whenever',
 );
-const SOME_DAYS = /\b(?:nights|mornings|evenings|(?<!the )sun$|sat$)\b/;
-const isOccasion = oneOf(`breakout cardio date event exercise flare flight gym holiday lifting run
+const LAST_DAY = /\b(?:(?<!the )sun|sat)$/;
+const isOccasion =
+  oneOf(`appointment visit breakout cardio date event exercise flare flight gym holiday lifting run
   running sex shaving sport swim swimming training travel traveling travelling trip vacation waxing workout`);
 const isBeforeOccasion = oneOf('after before during post pre while');
 const isMeal = oneOf('meal');
@@ -37,12 +38,12 @@ function isMisspelt(word) {
 const COUNT =
   /\b(?:(?<=.)[1-4] ?x(?! ?\d)|(?:[1-4]|two|three|four|few|several|many) times|once(?! [a-z]))\b/i;
 const SHORTHAND =
-  /\bq\.?\d?[dhw]|\be\d\.\d[dw]|\/ ?(?:7|52)\b|\d ?x? ?(?:pw|pd|wk)\b|\b(?:(?:a|per) year|same as|same (?:night|day|time)|each (?:session|time|wash|use)|other time|or so|(?:build|work)\w* up)\b/i;
+  /\bq\.?\d?[dhw]|\be\d\.\d[dw]|\/ ?(?:7|52)\b|\d ?x? ?(?:pw|pd|wk)\b|\b(?:(?:a|per) year|same as|same (?:night|day|time)|each (?:session|time|wash|use)|other time|in rotation|or so|(?:build|work)\w* up)\b/i;
 const DATE =
   /\d{4}-\d\d-|\b(?:march|april|june|july|august)\b|\b(?:septem|octo|novem|decem)ber|uary\b|\d[/.]\d\d?[/.]\d\d|\b\d{1,2}(?:st|nd|rd|th)? (?:jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec)|\b(?:jan|feb|mar|apr|ju[nl]|aug|sep|oct|nov|dec)(?:[a-z]* \d|\b)/i;
 const SECOND_TIME = /\b(?:(?:second|another|other) (?:one|dose)|again (?:at|in|later))\b/i;
 const CLOCK =
-  /\b(?:at|by|around) \d{1,2}(?:ish| o.?clock)?(?= ?(?:$|[,.)]))|\d:\d\d|\dish|o.clock/i;
+  /\b(?:at|by|around) \d{1,2}(?:ish| o.?clock)?(?= ?(?:$|[,.)]))|(?:[5-9]|\d\d):\d\d|\dish|o.clock/i;
 
 // A capital inside a line marks a name, such as "7 Days Mask".
 const wordsBesideNames = remembered((rest) =>
@@ -64,11 +65,12 @@ export function hasLooseDays(rest, when = {}) {
     (isOfCondition(word) &&
       !when.isAsNeeded &&
       !/^(?:until (?:dry|absorbed)|when (?:damp|wet))$/.test(`${word} ${words[i + 1]}`)) ||
+    (isOpen && /^(?:night|morning|evening)s$/.test(word) && !isThing(words[i - 1])) ||
     (isOpen && isOccasion(word) && words.slice(Math.max(0, i - 2), i).some(isBeforeOccasion));
   return (
     hasLooseFrequency(rest) ||
     wordsBesideNames(rest).some(isLoose) ||
-    (isOpen && (COUNT.test(rest) || SOME_DAYS.test(rest))) ||
+    (isOpen && (COUNT.test(rest) || LAST_DAY.test(rest))) ||
     DATE.test(rest)
   );
 }

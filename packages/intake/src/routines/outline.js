@@ -115,8 +115,9 @@ const isSentence = ({ reading: { rest }, isItem, text }) =>
   (!isItem && isAction(rest) && /[.!]$/.test(text));
 
 const scanned = (line) =>
-  splitBeforeLabels(withoutNameLabel(line)).map((text, i) => ({
+  splitBeforeLabels(withoutNameLabel(line)).map((text, i, parts) => ({
     ...line,
+    source: parts.length > 1 ? text : line.source,
     text,
     opensBlock: line.opensBlock && i === 0,
     reading: scan(text),

@@ -72,5 +72,6 @@ export function isNewStep(clause, at) {
   if (isInsideDirection(clause, at) || isAnotherPlace(clause, at)) return false;
   if (isTimed(when) && (isList || joint === 'stop' || isTimed(current.own))) return true;
   if (saysHow(clause, at) || isPartOfName(clause, at)) return false;
-  return isList && (joint !== 'stop' || isProse || isShort(rest));
+  const isName = isShort(rest) && (!rest.includes(' ') || namesThing(rest) || isAction(rest));
+  return isList && (joint !== 'stop' || isProse || isName);
 }

@@ -10,9 +10,9 @@ const [PHRASE, MAYBE] = ['\x01', '\x02'];
 const REACH = 40;
 
 const APART_BEFORE =
-  /(?:^|[\x01,;:.([)\]/|=>+&-]|\b(?:only|and|so|then|take|use|apply|mg|iu))[\x02 ]*$/;
+  /(?:^|[\x01,;:.([)\]/|=>+&-]|\b(?:only|and|(?<=^\(?)all|also|so|then|take|use|apply)|\d ?(?:mc?g|g|ml|iu))[\x02 ]*$/;
 const APART_AFTER =
-  /^[\x02 ]*(?:$|[\x01,;:.!?([)\]/|=>+&]|-(?![a-z])|(?:only|with|for|after|before|i|and|to|until|if|as|in|on|at|then|is|are|it'?s)\b)/;
+  /^[\x02 ]*(?:$|[\x01,;:.!?([)\]/|=>+&]|-(?![a-z])|w\/|(?:only|with|for|after|before|i|and|to|until|if|as|in|on|at|then|is|are|it'?s)\b)/;
 
 /** A phrase is `firm` where it stands apart, a `hint` at either end of a name, or else `inName`. */
 function standingOf({ start, end, when }, mask, text) {

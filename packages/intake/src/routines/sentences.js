@@ -33,7 +33,7 @@ function shareWith(others, last) {
   const shared = hasVerb ? without(own, 'days', 'stage') : own;
   for (const entry of others) {
     // In a longer list, "and a mask on Sundays" is more likely said of the mask alone.
-    const isOfLastAlone = others.length > 1 || isTimed(entry.outer) || !isAfterAnd;
+    const isOfLastAlone = others.length > 1 || isTimed(entry.outer) || clause.joint === 'comma';
     entry.outer = within(entry.outer, isOfLastAlone ? without(shared, 'days') : shared);
   }
 }
@@ -41,7 +41,7 @@ function shareWith(others, last) {
 function shareBackwards(sentence) {
   let untimed = [];
   for (const entry of sentence) {
-    if (!isTimed(entry.own) && !isTimed(entry.led)) untimed.push(entry);
+    if (![entry.own, entry.led, entry.hint].some(isTimed)) untimed.push(entry);
     else {
       shareWith(untimed, entry);
       untimed = [];
@@ -79,12 +79,24 @@ function remarks(clause, at) {
     !isOne &&
     !at.isInAdvice &&
     isTimed(clause.when) &&
+    namesStep(clause.rest) &&
     (isAction(clause.rest) || (namesThing(clause.rest) && isShort(clause.rest)));
   if (clause.opensSentence) at.isInAdvice = isAdvice(clause.rest) || isWarning(clause, at.next);
   if (clause.opensSentence || isStep) at.isInRemark = isOne;
   if (!at.isInRemark && !(isOne && current)) return false;
   // "At night I am more thorough." says when for the sentences after it.
   if (isProse && clause.opensSentence && setsTime(clause)) at.slots = clause.asHeading.when.slots;
+  // After "I also started zinc.", a dose is no longer that of the step before.
+  if (
+    isProse &&
+    clause.opensSentence &&
+    current &&
+    namesThing(clause.rest) &&
+    !isAdvice(clause.rest)
+  ) {
+    current.isOpen = false;
+    at.current = null;
+  }
   if (!current || isProse) list.skip(node.line, clause);
   else list.note(current, node.line, clause);
   return true;
@@ -154,7 +166,7 @@ function names(clause, at) {
       outer: within(outer, without(led, 'stage')),
       own: { span: led.span, days: led.days, isLater, ...when },
       hint: hintOf(clause, at),
-      leftOver: [rest],
+      leftOver: [clause.hint.often ? clause.asHeading.rest : rest],
       clause,
       led,
       isProse,

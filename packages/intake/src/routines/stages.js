@@ -36,7 +36,7 @@ function nextOf(entry, clause, relation, doses) {
   const isStage = relation === 'stage';
   const saysTimeAnew = clause.when.perDay || (isStage && says(clause.when, 'time'));
   const before = without(
-    entry.own,
+    isStage ? within(entry.outer, entry.own) : entry.own,
     ...(isStage ? ['stage'] : []),
     ...(saysTimeAnew ? ['time'] : []),
   );
@@ -45,12 +45,14 @@ function nextOf(entry, clause, relation, doses) {
   // "Then 30" has a number, but is it the dose?
   const hasLooseNumber =
     doses.length === 0 && /\d|\b(?:half|one|two|three|four)\b/i.test(clause.rest);
-  const own = within({ ...before, isUnclear: isUnclear || hasLooseNumber }, clause.when);
+  const said = { ...clause.when, isUnclear: clause.when.isUnclear || isUnclear || hasLooseNumber };
+  delete before.isUnclear;
   if (isStage) entry.ramp ??= entry;
   return {
     ...entry,
     title,
-    own,
+    // What a stage takes from the one before gives way to any of its own clauses.
+    ...(isStage ? { outer: before, own: said } : { own: within(before, said) }),
     isRest: isRest(clause.rest),
     notes: [],
     leftOver: [isStage ? nameIn(clause.rest) : clause.rest],

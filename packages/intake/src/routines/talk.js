@@ -1,6 +1,7 @@
 // Whether a clause is a remark, and no step. `at` is where the reading stands: see sentences.js.
 import { whenUnder } from './entryList.js';
 import { namesThing, readsLikeTalk, weightOf } from './evidence.js';
+import { isThing, wordsOf } from './vocabulary.js';
 import { isTimed } from './when.js';
 import {
   dosesIn,
@@ -11,6 +12,7 @@ import {
   isShort,
   isSpoken,
   isTalk,
+  nameIn,
   namesStep,
 } from './wording.js';
 
@@ -65,7 +67,9 @@ export function isRemark(clause, at) {
   if (isAdvice(rest) || (opensSentence && !node.line.isItem && isWarning(clause, next)))
     return true;
   if (isProse && !isTimed(when) && /(?:routine|cycling)$/.test(rest)) return true;
-  if (isTalk(rest)) return !(isTimed(when) && isToBeDone(clause));
+  // "I have started you on sertraline" is all lead, up to its medicine.
+  const isTold = isSpoken(rest) && isThing(wordsOf(nameIn(rest))[0]);
+  if (isTalk(rest)) return !(isTimed(when) && (isToBeDone(clause) || isTold));
   const isPlainTalk = !node.line.isItem && !node.label && !current && readsLikeTalk(rest);
   return (isProse || isPlainTalk) && isRemarkInProse(clause, at);
 }

@@ -12,7 +12,7 @@ const LINK =
 const PERSON = pattern`(?:i|we|you)(?:'(?:ll|d|m))?(?: ${anyOf(`will, should, can, may, usually, always,
   also, just, then, only, normally, typically, generally, try to, like to, need to, still, am,
   make sure to, currently, would, (?:like|want) you to`)}){0,6}`;
-const TOLD = pattern`(?:(?:my |the )?(?:derm[a-z]*|doc(?:tor)?|gp|nurse|physio|dentist|s?he|they) (?:(?:put|has|started) me on|prescribed(?: me)?|gave me|said(?: to)?|told me to|wants me to|recommended)|(?:i|we)(?: have|'ve)? (?:started|put) you on|keep(?: on)?(?= [a-z]{2,8}ing )|carry on with|(?:the )?(?:first |last )?thing i do +is|(?:remember|(?:be|make) sure|don'?t forget|try) to)`;
+const TOLD = pattern`(?:(?:my |the )?(?:derm[a-z]*|doc(?:tor)?|gp|nurse|physio|dentist|s?he|they) (?:(?:put|has|started) me on|has me|prescribed(?: me)?|gave me|said(?: to)?|told me to|wants me to|recommended)|(?:i|we)(?: have|'ve)? (?:started|put) you on|keep(?: on)?(?= [a-z]{2,8}ing )|carry on with|(?:the )?(?:first |last )?thing i do +is|(?:remember|(?:be|make) sure|don'?t forget|try) to)`;
 const LIGHT_VERB =
   anyOf(`use, using, apply, applying, take, taking, do, doing, put on, pop on, add in,
   add, go in with, go for, go to, reach for, swallow, slap on, layer on, throw on, have, get, comes, it'?s(?: just)?, (?:is|are)(?: for| always| just| usually)?,
@@ -35,7 +35,7 @@ const SPEAKERS = [TOLD, PERSON].map((source) => new RegExp(`${source} `, 'y'));
 const LEADS = [
   /[a-z ]{1,30} please |h(?:ey|i)(?: [a-z]{1,12})? (?=so )/y,
   LINKS,
-  /(?:for|from|this|these|to) [a-z ]{1,24},? (?=i[ '])/y,
+  /(?:(?:for|from|this|these|to) [a-z ]{1,24}|(?:around|at|by) [\d:]{1,5}),? (?=i[ '])/y,
   ...SPEAKERS,
   LINKS,
 ];
@@ -43,15 +43,15 @@ const LIGHT_START = new RegExp(`^(?:${LIGHT_VERB} )?(?:${ARTICLE} )?`);
 const DOSES = new RegExp(DOSE, 'g');
 const NO_SUBJECT = new RegExp(
   pattern`^(?:(?:${DIRECTION}|${ARTICLE}|\x03|\d{1,4}(?:-\d{1,4})?(?: sets?(?: of)?| reps?| times| ?(?:min(?:ute)?s?|sec(?:ond)?s?|hours?|hrs?|miles|km)| ?x ?\d{1,3})?|one|two|three|half|pea[ -]sized?|thin|small|amount|layer|[(),:;x/-])(?: |$|(?![a-z\d]))){0,12}(?:$|${anyOf(`to, for, with, without, on, onto, in,
-  into, at, by, after, before, until, if, when, as, over, it, this, these, them, that, which, each, per, po,
+  into, at, by, after, before, until, if, when, whenever, as, over, it, this, these, them, that, which, each, per, po,
   orally, even, both, because, or, since, from, while, not, under`)}(?![a-z-]))`,
 );
 const DIRECTIONS = new RegExp(`^(?:(?:${DIRECTION}|${ARTICLE})(?![^ ]) ?){0,12}`);
 const SEQUENCE = /^(?:first(?:ly)?|second|third|then|next|last(?:ly)?|finally|after that),? /i;
 const ACTS = opening(ACTION);
 const ADVICE = opening(
-  anyOf(`do not, don'?t, never, avoid, no, dear, yours, (?:best|kind) (?:wishes|regards), regards, cheers, good luck, skip, use code, shop, click, remember, be sure, make sure, keep, store, contact,
-  call (?:us|the|your|if|\\d+), follow[ -]up(?! with), review, come back, return, see your, ask, tell, consult, if you, take no, finish the, complete the, start over, start again, repeat, leave \\d+`),
+  anyOf(`do not, don'?t, never, avoid, no, dear, yours, (?:best|kind) (?:wishes|regards), regards, cheers, good luck, skip, stop(?= [a-z]), discontinue, use code, shop, click, remember, be sure, make sure, keep(?! an? ), store, contact,
+  call (?:us|the|your|if|\\d+), follow[ -]up(?! with), review(?! the| my), come back, return, see your, ask, tell, consult, if you, take no, finish the, complete the, start over, start again, repeat, leave \\d+`),
 );
 const TALK = new RegExp(
   `^0:\\d\\d|^#[a-z]|@\\w|^https?\\b|^www\\.|\\b${anyOf(`is, are, was, were, has, had, been, seems?, feels?, felt, think, hope, love,
@@ -62,7 +62,7 @@ const TALK = new RegExp(
 const IS_WHEN = / (?:is|are|i(?: only| just)? (?:use|take|do))(?: only| just)?$/i;
 const HEAD_END = / (?:[-(]|(?:if|when|whenever|because|which|that|since|as|until|while|so) )|: /;
 const PAUSE = opening(
-  `wait|rest (?:for )?[0-9]+(?:-[0-9]+)?(?: ?[a-z]+)? between|let (?:it|this|that|everything|skin|dry)|allow|give it|until (?:absorbed|dry)|leave (?:it|on|for)|rinse (?:it )?off`,
+  `wait|rest (?:for )?[0-9]+(?:-[0-9]+)?(?: ?[a-z]+)? between|let (?:it|this|that|everything|skin|dry)|allow|give it|until (?:absorbed|dry)|leave (?:it|on|for)|(?:rinse|wash) (?:it )?off(?! [b-z])`,
 );
 const REST =
   /: (?:none|nothing|n\/a)$|^(?:(?:full |complete )?rest(?: day| night)?|off|day off|night off|nothing|none|(?:take a )?break|skip|n\/a|stop)(?: ?\(.{0,60}\))?$/i;
@@ -106,7 +106,7 @@ export const namesStep = remembered((rest) => {
 
 /** "Do these every morning" is about the whole list above it. "Do this" is too, unless it `mayBeDetail`. */
 export const isAboutList = (rest, mayBeDetail) =>
-  /^(?:do|repeat|take|use|perform) (?:all|these|each|both|everything|the (?:above|whole)|this (?:routine|circuit|sequence))\b|^all(?: of)?(?: these| them| the above)?(?: are| taken| done)?(?:$| (?:after|before|with) )/i.test(
+  /^(?:do|repeat|take|use|perform) (?:all|these|each|both|everything|the (?:above|whole)|this (?:routine|circuit|sequence))\b|^\(?all(?: of)?(?: these| them| the above)?(?: are| taken| done)?(?:\)?$| (?:after|before|with) )/i.test(
     afterLead(rest),
   ) ||
   (!mayBeDetail && /^(?:(?:do|repeat) this|continue)$/i.test(afterLead(rest)));

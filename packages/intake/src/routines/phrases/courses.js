@@ -25,7 +25,7 @@ function span([words, unit, first, between, last = first, isOpen]) {
 export const COURSES = [
   // How long someone has done a thing says nothing of how long it goes on.
   phrase(
-    pattern`(?:been|have used|'ve used|since|started)(?: [a-z]{1,12}){0,5} (?:\d{1,2} ?)?(?:days|weeks?|months?|years?)|(?:for )?[a-z\d]{1,8} (?:days|weeks?|months?|years?) (?:now|ago|so far|in(?! [a-z]))`,
+    pattern`(?:been|have used|'ve used|since|started)(?: (?:it|this|these|on|using|taking|doing|for|about|over|a|last|few)){0,6} (?:${NUMBER} ?)?(?:days|weeks?|months?|years?)|(?:for )?[a-z\d]{1,8} (?:days|weeks?|months?|years?) (?:now|ago|so far|in(?! [a-z]))`,
     {},
     { cue: /been|used|since|started|now|ago|so far| in/, stays: true },
   ),

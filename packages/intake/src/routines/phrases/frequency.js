@@ -103,7 +103,7 @@ export const COUNTS = [
     { cue: /[ayts] ?(?:\/| a | per | each | every | of the )/ },
   ),
   phrase(
-    pattern`${ROUGHLY}${EVERY} (?:${AMOUNT}|(other|${ORDINAL})(?:${TO}(${ORDINAL}))?) ?(${PERIOD}|d|w)`,
+    pattern`${ROUGHLY}${EVERY} (?:${AMOUNT}|(other|${ORDINAL})(?:${TO}(${ORDINAL}))?) ?(${PERIOD}|d|w)(?: or so)?`,
     ([, low, high, nth, laterNth, period]) => {
       const counts = amountsIn(low ?? nth, high ?? laterNth);
       return counts && { often: counts.map((count) => every(count, period)), ...slotsIn(period) };

@@ -14,7 +14,7 @@ export const GROUPS = [
   { phrases: CYCLE, cue: /cycle|cd ?\d|period|pms|menstr|follic|ovul|luteal|bleeding/ },
   {
     phrases: OTHER_STEPS,
-    cue: /instead|same|plac|rather|days|nights|ings|rest of|^\w+ day|stopped|quit|ran out|discont|no longer|paused|on hold/,
+    cue: /instead|same|plac|rather|days|nights|ings|rest of|^\w+ day|stopped|quit|cycling off|ran out|discont|no longer|paused|on hold/,
   },
   {
     phrases: COUNTS,

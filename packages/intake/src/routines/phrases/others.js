@@ -39,7 +39,7 @@ export const OTHER_STEPS = [
     }),
   ),
   phrase(
-    '(?:stopped|(?:quit|ran out)(?= ?(?:$|[,.;(-]))|discontinued|no longer (?:taking|using)|paused|on hold)',
+    '(?:stopped|(?:quit|ran out)(?= ?(?:$|[,.;(-]))|discontinued|no longer (?:taking|using)|cycling off|paused|on hold)',
     { isStopped: true },
   ),
 ];

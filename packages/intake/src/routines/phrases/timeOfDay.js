@@ -26,7 +26,7 @@ export const TIME_OF_DAY = [
     { cue: /\d ?[ap]/ },
   ),
   phrase(pattern`(?:at |@ ?|around |^)(\d{1,2}):([0-5]\d)${UNTIL}(?! ?min)`, clockTime),
-  phrase(pattern`([5-9]|1[0-2]):([0-5]\d)$`, clockTime),
+  phrase(pattern`(?<!for |to |until )([5-9]|1[0-2]):([0-5]\d)$`, clockTime),
   phrase(pattern`(0\d|1[3-9]|2[0-3]|(?<=\x01.{1,5})\d\d?):([0-5]\d)(?! ?min)`, clockTime),
   phrase(
     '(?<!in )the (?:night|evening|morning|day) (?:before|after)|(?<!(?:at|every|each|a) )(?:night|day) before(?! [b-v])',
@@ -65,7 +65,7 @@ export const TIME_OF_DAY = [
     { stays: true },
   ),
   phrase(
-    `(?:only |first thing |last thing )?(?:in the|in|at|during the|for the) ${PART}(?:${AND}(?:in the |at )?${PART}){0,6}(?! (?:cream|serum))|(?:right |just )?(?:before|b4) (?:going to |i go to |you go to )?(?:bed(?:time)?|sleep(?:ing)?)|q\\.?h\\.?s\\.?|q[ap]m|nocte|(?<=\\d |[gs] )(?:mane|hs)`,
+    `(?:only |first thing |last thing )?(?:in the|in|at|during the|for the) ${PART}(?:${AND}(?:in the |at )?${PART}){0,6}(?! (?:cream|serum))|(?:right |just )?(?:before|b4) (?:going to |i go to |you go to )?(?:bed(?:time)?|sleep(?:ing)?)|q\\.?h\\.?s\\.?|q[ap]m|nocte|(?<=\\d |[g,-] |[a-z]s )(?:mane|hs)`,
     named,
     { cue: /in |at |the |before|b4|q|nocte|mane|hs/ },
   ),
