@@ -8,8 +8,10 @@ const NOT_FIELDS = ['*', 'updatedAt'];
 export const groupOf = (type, field) =>
   TYPES[type]?.together?.find((group) => group.includes(field)) ?? [field];
 
-const fieldsOf = (change) =>
-  Object.keys({ ...change.record, ...change.stamps }).filter((name) => !NOT_FIELDS.includes(name));
+const fieldsOf = ({ record, stamps }) =>
+  [...Object.keys(record), ...Object.keys(stamps ?? {})].filter(
+    (name) => !NOT_FIELDS.includes(name),
+  );
 
 const sortKeys = (_, value) =>
   value && typeof value === 'object' && !Array.isArray(value)
