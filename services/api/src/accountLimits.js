@@ -7,7 +7,7 @@ export const ACCOUNT_LIMITS = {
   linkBytes: 10_000_000,
   purchases: 500,
   exportsAtOnce: 3,
-  // For these three the oldest gives way, since a refusal would shut out a new device.
+  // For these three a new one replaces the oldest, or a new device could not sign in.
   sessions: 1000,
   knownDevices: 100,
   pushTokens: 100,
@@ -15,7 +15,8 @@ export const ACCOUNT_LIMITS = {
 
 export const CODE_LIMITS = { minutes: 10, tries: 5 };
 
-// `inAll` is over twice `fromOne`, so one source cannot fill it even across two of its own windows.
+// `fromOne` is for one device or network, and `inAll` for all together. It is over twice as high, so
+// that one stranger cannot reach it alone, even with tries just before and after their count resets.
 export const FOR_AN_EMAIL = {
   passwords: { kind: 'password', fromOne: 10, inAll: 30, windowMs: QUARTER_HOUR },
   codes: { kind: 'code', fromOne: 8, inAll: 20, windowMs: 24 * QUARTER_HOUR },

@@ -1,6 +1,6 @@
-import { dropDeletedPages } from '../db/connection.js';
 import { savePushToken } from '../db/pushTokens.js';
 import { withSessionLocked } from '../db/sessions.js';
+import { dropDeletedPages } from '../db/sqliteLog.js';
 import { updateUser } from '../db/users.js';
 import { closeAccount, removeClosedAccount } from '../services/accountDeletion.js';
 import { accountView, userView } from './views.js';

@@ -61,7 +61,7 @@ export async function requestCode(request) {
   return {};
 }
 
-/** Whoever registered an address may not own it, so all that they set up ends. */
+/** Someone else may have registered this address, so their password, sessions and links end. */
 async function takeOver(trx, user, now) {
   await shutOutDevices(trx, user);
   await pushTokensOf(trx, user.id).delete();

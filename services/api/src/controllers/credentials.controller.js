@@ -1,4 +1,4 @@
-// What a session alone may not do. The rules are in docs/accounts.md.
+// Changes that need the password or an emailed code as proof. The rules are in docs/accounts.md.
 import { spendCode } from '../db/codes.js';
 import { endSessions, withSessionLocked } from '../db/sessions.js';
 import { confirmEmail, findUserByEmail, updateUser } from '../db/users.js';

@@ -1,7 +1,7 @@
 import { EXPORT_FORMAT, RECORD_TYPES } from '@selfcare/records';
 import { purchasesOf } from '../db/purchases.js';
 import { pushTokensOf } from '../db/pushTokens.js';
-import { readStamps, readType } from '../db/records.js';
+import { readStamps, readType } from '../db/recordBatches.js';
 import { readShares } from '../db/shares.js';
 import { startDownload } from '../services/download.js';
 import { accountView, iso } from './views.js';

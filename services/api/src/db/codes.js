@@ -1,4 +1,5 @@
-// An address has one code for each asker, so a stranger who asks for one voids nobody else's.
+// An email has one code for each asker (a device or a network address). So a stranger who asks for
+// a code does not cancel the one that its owner is about to type.
 import { randomInt } from 'node:crypto';
 import { CODE_LIMITS } from '../accountLimits.js';
 import { digest } from './digest.js';
@@ -23,8 +24,8 @@ export const saveCode = (db, { email, asker, code }, now) =>
     .merge();
 
 /**
- * Whether the code is right. A guess meets one code only, so more codes give no better odds: the
- * asker's own, or else the newest. Wrong tries by others leave the asker's own tries untouched.
+ * Whether the code is right. A guess is compared with one code only, the asker's own or else the
+ * newest, so asking for many gives no better odds. Wrong tries by others are counted separately.
  */
 export async function tryCode(db, { email, asker, code }, now) {
   const askers = await codesOf(db, email)
@@ -45,7 +46,7 @@ export async function tryCode(db, { email, asker, code }, now) {
   return tried?.code_hash === guessed;
 }
 
-/** Resolves to false if another request has spent it. */
+/** Uses a code up. Resolves to false if another request has done so first. */
 export const spendCode = async (db, email, code) =>
   (await codesOf(db, email)
     .where({ code_hash: hashOf(email, code) })

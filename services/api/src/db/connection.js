@@ -7,7 +7,6 @@ import * as createTables from '../../migrations/001_create_tables.js';
 import * as edits from '../../migrations/002_edits.js';
 import * as accounts from '../../migrations/003_accounts.js';
 import * as liveRecords from '../../migrations/004_live_records.js';
-import { letOthersIn } from '../letOthersIn.js';
 
 export const IN_MEMORY = ':memory:';
 
@@ -18,7 +17,6 @@ const MIGRATIONS = {
   '004_live_records': liveRecords,
 };
 const MIGRATION_LOCK = 7_351_902;
-const PAGES_PER_CHECKPOINT = 1000; // SQLite's default.
 
 // Every bigint here is a counter or an instant, well inside what a number holds.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -38,7 +36,9 @@ function sqliteConfig(filename) {
     connection.pragma('synchronous = FULL');
     connection.pragma('foreign_keys = ON');
     connection.pragma('secure_delete = ON');
-    connection.pragma('cache_size = -16000'); // 16 MB, in which the largest write fits.
+    // With these two, the largest write stays in memory until its commit. The cache has 16 MB.
+    connection.pragma('cache_size = -16000');
+    connection.pragma('temp_store = MEMORY');
     // Waiting for another program, such as a backup, would stop this whole process.
     connection.pragma('busy_timeout = 0');
     done();
@@ -80,37 +80,4 @@ export async function openDatabase(location) {
     throw error;
   }
   return db;
-}
-
-/**
- * Runs a large `write()` with a pause on either side. A commit that fills SQLite's log would also copy
- * the log into the database, which takes as long again. Here that "checkpoint" comes after the pause.
- */
-export async function commitLarge(db, write) {
-  if (isPostgres(db)) return write();
-  await letOthersIn();
-  await db.raw('pragma wal_autocheckpoint = 0');
-  const result = await write().finally(async () => {
-    await letOthersIn();
-    await db.raw(`pragma wal_autocheckpoint = ${PAGES_PER_CHECKPOINT}`);
-  });
-  await db.raw('pragma wal_checkpoint(PASSIVE)');
-  await letOthersIn();
-  return result;
-}
-
-const RETRY_MS = 1000;
-const retries = new WeakMap();
-
-/**
- * SQLite zeroes deleted rows, but its log keeps the pages as they were until it is emptied. That
- * cannot be done while a backup reads the file, and is then tried again until it works.
- */
-export async function dropDeletedPages(db) {
-  if (isPostgres(db)) return;
-  const [{ busy }] = await db.raw('pragma wal_checkpoint(TRUNCATE)');
-  clearTimeout(retries.get(db));
-  // After an error, such as a closed database, the next upkeep does it.
-  const retry = () => dropDeletedPages(db).catch(() => {});
-  if (busy) retries.set(db, setTimeout(retry, RETRY_MS).unref());
 }

@@ -13,7 +13,7 @@ export const sharesOf = (db, userId) => db('shares').where({ user_id: userId });
 
 const liveSharesOf = (db, userId) => sharesOf(db, userId).whereNull('revoked_at');
 
-/** Which limit one more link of `newBytes` would pass beside these, in words; false if none. */
+/** Says in words which limit these links and one more of `newBytes` would pass. False if none. */
 async function limitPassed(db, shares, newBytes) {
   const { count, bytes } = await shares.first(
     db.raw('count(*) as count, coalesce(sum(octet_length(snapshot)), 0) as bytes'),
@@ -25,7 +25,7 @@ async function limitPassed(db, shares, newBytes) {
   );
 }
 
-/** Revoked links take room too, and give way when it is needed. */
+/** Revoked links take room too, and are deleted when it is needed. */
 async function makeRoom(trx, userId, newBytes) {
   if (!(await limitPassed(trx, sharesOf(trx, userId), newBytes))) return;
   const passed = await limitPassed(trx, liveSharesOf(trx, userId), newBytes);

@@ -1,5 +1,6 @@
-// Each write to a person's records raises their counter, `seq`, and leaves a random mark. A restored
-// database uses the same numbers again but not the same marks, so a cursor from before is unknown.
+// Each write to a person's records raises their counter, `seq`, and leaves a random mark. After a
+// backup is restored, the same numbers are used again with other marks. That is how the server
+// notices that a device has seen writes that are lost.
 import { randomUUID } from 'node:crypto';
 import countBy from 'lodash/countBy.js';
 import { saveRows } from './records.js';

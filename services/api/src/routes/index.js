@@ -52,7 +52,7 @@ export async function apiRoutes(api) {
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
   });
-  // Once the body is here: a slow upload must not outlast the end of its session.
+  // Checked once the body has arrived, since the session may end during a slow upload.
   api.addHook('preValidation', requireSession);
   api.addHook('preValidation', tidyBody);
   api.addHook('preSerialization', async (request, reply, payload) =>

@@ -3,7 +3,7 @@
 import { deleteAttempts } from '../db/attempts.js';
 import { deleteCodes } from '../db/codes.js';
 import { deleteInBatches } from '../db/deleteInBatches.js';
-import { deleteRecords } from '../db/records.js';
+import { deleteRecords } from '../db/recordBatches.js';
 import { endSessionsForDeletion } from '../db/sessions.js';
 import { deleteShares, sharesOf } from '../db/shares.js';
 import { updateUser } from '../db/users.js';

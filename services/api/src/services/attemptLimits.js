@@ -51,8 +51,9 @@ export const resetPasswordLimits = (db, email) =>
   deleteAttempts(db, email, `${FOR_AN_EMAIL.passwords.kind} %`);
 
 /**
- * Resolves to what `guess()` does, which is falsy for a wrong one. It counts first and takes back
- * after, so that parallel guesses cannot slip past. Few run at once, so right ones fill no counter.
+ * Runs `guess()`, which resolves to something falsy if the password or code is wrong. A guess is
+ * counted before it is checked, so that many at once cannot pass the limit. A right one is then
+ * taken off the count. Only a few are checked at a time, so right ones never fill a counter.
  */
 export const limitGuess = (request, email, limit, guess) =>
   request.server.queueSignIn(networkOf(request), async () => {
@@ -66,7 +67,7 @@ export const limitGuess = (request, email, limit, guess) =>
     return outcome;
   });
 
-/** Runs `send()`, which counts against the inbox only if it works. */
+/** Runs `send()`. An email that could not be sent does not count towards its address's limit. */
 export async function limitEmail(request, email, send) {
   await limitNetwork(request, FROM_A_NETWORK.codeRequests);
   const takeBack = await spendAttempt(request.server, [

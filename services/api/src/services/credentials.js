@@ -42,7 +42,7 @@ export async function sendCode(request, email) {
   await saveCode(db, { email, asker: askerOf(request), code }, now());
 }
 
-/** Leaves the code unspent, for the transaction that acts on it. */
+/** This does not use the code up. The transaction that acts on it does that. */
 export function isRightCode(request, email, code) {
   const { db, now } = request.server;
   return limitGuess(request, email, FOR_AN_EMAIL.codes, () =>

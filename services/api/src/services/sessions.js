@@ -7,7 +7,7 @@ import { deviceKeyOf } from './network.js';
 export const signIn = (trx, request, user, { byCode } = {}) =>
   openSession(trx, user.id, { deviceKey: deviceKeyOf(request), byCode }, request.server.now());
 
-/** Ends the sessions, and makes strangers of their devices: they may be in the wrong hands. */
+/** Ends the sessions, and forgets that their devices ever signed in: they may be in the wrong hands. */
 export async function shutOutDevices(trx, user, { except } = {}) {
   await endSessions(trx, user.id, { except });
   await forgetDevices(trx, user.id);

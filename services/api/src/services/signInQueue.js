@@ -13,7 +13,7 @@ const tooManyWaiting = () =>
   );
 
 /**
- * Makes `(network, work)`, which runs a few hashes and guesses at a time. Each network address has a
+ * Makes `(network, work)`, which checks a few passwords or codes at a time. Each network address has a
  * line of its own before the common one, so a crowd from one address holds up nobody else.
  */
 export function createSignInQueue() {

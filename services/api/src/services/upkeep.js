@@ -1,5 +1,5 @@
-import { dropDeletedPages } from '../db/connection.js';
 import { purgeRevokedShares } from '../db/shares.js';
+import { dropDeletedPages } from '../db/sqliteLog.js';
 import { purgeRecords } from '../sync/purge.js';
 import { removeClosedAccounts } from './accountDeletion.js';
 

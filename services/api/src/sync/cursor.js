@@ -1,6 +1,9 @@
-// A cursor holds two things: `write`, the account's newest write when it was issued, and `position`,
-// how far the device has pulled. A position is `since`, a write number; while a first pull lasts,
-// `backlog`, the next of the records up to `since`; and `remaining`, so that they are counted once.
+// A cursor holds `write`, the account's newest write when the cursor was made, and `position`, which
+// says how far the device has downloaded:
+//
+//   since       The device needs all that was written after this number.
+//   backlog     During a first download, the next of the older records that it needs. Else null.
+//   remaining   How many records are to come, so that each page need not count them again.
 
 const FORMAT = /^(\d{1,15})\.([\w-]{1,20})\.(\d{1,15})\.(\d{1,15})(?:\.(-?\d{1,7})\.(\d{1,15}))?$/;
 

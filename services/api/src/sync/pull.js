@@ -1,13 +1,13 @@
 import { DAY_MS } from '@selfcare/records';
 import sum from 'lodash/sum.js';
 import { FIRST_RANK, rankOfDay, toOwnedChange } from '../db/recordRows.js';
-import { countFrom, readFrom } from '../db/records.js';
+import { countFrom, readFrom } from '../db/recordsToPull.js';
 import { recordCountsOf } from '../db/writes.js';
 import { encodeCursor } from './cursor.js';
 
 const PAGE_RECORDS = 2000;
 const PAGE_BYTES = 1_000_000;
-const ROWS_PER_READ = 250; // A page's worth of the largest records would be 48 MB.
+const ROWS_PER_READ = 250; // Reading 2,000 of the largest records at once would take 48 MB.
 const WRAPPING_BYTES = 95; // {"type":…,"record":…,"stamps":…} and userId
 
 // Seven days, and one more because the device's date may be behind the server's.

@@ -13,13 +13,11 @@ import {
   TYPES,
   updatedMs,
 } from '@selfcare/records';
+import { findBatch, findBatchOfSteps, findRowsToPurge } from '../db/recordBatches.js';
 import { toChange, toRecord, toRow } from '../db/recordRows.js';
 import {
-  findBatch,
-  findBatchOfSteps,
   findRows,
   findRowsStarting,
-  findRowsToPurge,
   hasLiveRowStarting,
   isProductTagged,
   markPurged,
@@ -88,7 +86,7 @@ async function removeHiddenEdits(trx, user, { key, of, field }, now) {
   const rows = await findRowsStarting(trx, user.id, `edit/${key}/${of}/${field}/`);
   const old = rows.filter((row) => row.purge_at <= now).map((row) => ({ ...toRecord(row), row }));
   await commitWrite(trx, user, { removed: hiddenEdits(old).map(({ row }) => row) });
-  // Otherwise each of them would have all the others read again.
+  // Otherwise the purge would come back for each of these edits, and read them all each time.
   const seen = old.filter(({ row }) => row.is_live && row.purge_at).map(({ row }) => row.name);
   await markPurged(trx, user.id, seen);
 }

@@ -15,7 +15,7 @@ const LIVE_QUOTAS = {
   product: { holder: 'An account', most: LIMITS.products },
 };
 
-/** Which live records a change counts among; null if it is deleted. */
+/** The group whose limit a change counts towards, such as one routine's steps. Null if deleted. */
 const groupOf = (change) =>
   isLive(change?.record) ? `${change.type}/${parentIdOf(change)}` : null;
 
