@@ -8,7 +8,8 @@ export const isPaused = (routine, day) =>
 
 const isUnhindered = (routine, step, day, positionOn) =>
   !isPaused(routine, day) &&
-  [routine, step].every((each) => !isTiedToCycle(each) || fitsCycle(each, positionOn(day)));
+  fitsCycle(routine, positionOn(day)) &&
+  fitsCycle(step, positionOn(day));
 
 /** Whether a step could be due on a day, if its schedule said so. */
 export function mayBeDue(routine, step, day, positionOn) {

@@ -110,9 +110,13 @@ export function cycleReader({ cycleSettings, edits = [] }) {
   const wasOn = switchReader(cycleSettings, edits, 'enabled');
   const wasPaused = switchReader(cycleSettings, edits, 'paused');
   const positionOn = positionFinder(cycleSettings);
+  // Each step that is tied to the cycle asks about the same days.
+  const known = new Map();
   return (day) => {
-    if (!wasOn(day)) return undefined;
-    return wasPaused(day) ? null : positionOn(day);
+    if (!known.has(day)) {
+      known.set(day, wasOn(day) ? (wasPaused(day) ? null : positionOn(day)) : undefined);
+    }
+    return known.get(day);
   };
 }
 

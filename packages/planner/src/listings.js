@@ -8,20 +8,34 @@ import { inDayOrder } from './order.js';
 import { dependsOnChecks } from './schedule.js';
 import { stretchesIn } from './stretches.js';
 
+const NONE = [];
+
 const sharesRoutineDays = (step) =>
   !(step.scheduleOverride || step.startDate || step.endDate || isTiedToCycle(step));
 
 const looksBack = ({ routine, rows }) =>
   dependsOnChecks(routine.defaultSchedule) ||
-  rows.some(({ entry }) => dependsOnChecks(entry.step.scheduleOverride));
+  rows.some(
+    ({ entry: { step } }) => step.scheduleOverride && dependsOnChecks(step.scheduleOverride),
+  );
 
 function hasExceptions({ rows, first, last }, happenings) {
   const isWithin = (day) => day >= first && day <= last;
+  const isMovedWithin = ({ from, to }) => isWithin(from) || isWithin(to);
   return rows.some(
-    ({ entry: { stepId, step } }) =>
-      step.insteadOf ||
-      happenings.get(stepId)?.moves.some(({ from, to }) => isWithin(from) || isWithin(to)),
+    ({ entry }) => entry.step.insteadOf || happenings.get(entry.stepId)?.moves.some(isMovedWithin),
   );
+}
+
+/** The due days, and the other days from `first` to `last` on which the step was checked. */
+function withChecks(dueDays, checks, first, last) {
+  const days = dueDays.slice();
+  // Index loops: callbacks are slow on Hermes.
+  for (let i = 0; i < checks.length; i += 1) {
+    const day = checks[i];
+    if (day >= first && day <= last && !days.includes(day)) days.push(day);
+  }
+  return days;
 }
 
 /** Strides from one due day to the next: testing each step on each day is far slower on a phone. */
@@ -29,19 +43,16 @@ function listByCalendar(stretch, { happenings, positionOn, lastDayWithChecks }, 
   const { routine, rows, first, last } = stretch;
   const lastWithChecks = Math.min(last, lastDayWithChecks(routine));
   let routineDays;
-  for (const { isOn, slot, entry } of rows) {
-    if (isOn && sharesRoutineDays(entry.step)) {
-      list(slot, entry, (routineDays ??= calendarDays(routine, {}, stretch, positionOn)));
-    } else if (isOn) {
-      list(slot, entry, calendarDays(routine, entry.step, stretch, positionOn));
+  for (let i = 0; i < rows.length; i += 1) {
+    const { isOn, slot, entry } = rows[i];
+    let due = NONE;
+    if (isOn) {
+      due = sharesRoutineDays(entry.step)
+        ? (routineDays ??= calendarDays(routine, {}, stretch, positionOn))
+        : calendarDays(routine, entry.step, stretch, positionOn);
     }
     const checks = happenings.get(entry.stepId)?.checks;
-    if (checks)
-      list(
-        slot,
-        entry,
-        checks.filter((day) => day >= first && day <= lastWithChecks),
-      );
+    list(slot, entry, checks ? withChecks(due, checks, first, lastWithChecks) : due);
   }
 }
 
@@ -56,7 +67,7 @@ function listFrom(byStep, { rows, first, last }, keepsMoved, list) {
 
 /**
  * Calls `list(slot, entry, days)` for each step that some days from `from` to `to` list, in the
- * order of a day. It may name a day twice in a row for one entry. plan.js describes `input`.
+ * order of a day. plan.js describes `input`.
  */
 export function findListings(input, { from, to }, positionOn, list) {
   const range = { first: toDayNumber(from), last: toDayNumber(to) };

@@ -36,10 +36,7 @@ export function planDays(input, from, to) {
   findListings(input, { from, to }, positionOn, (slot, entry, listed) => {
     const lists = listsBySlot[slot];
     // Index loops: callbacks are slow on Hermes.
-    for (let i = 0; i < listed.length; i += 1) {
-      const entries = lists[listed[i] - origin];
-      if (entries[entries.length - 1] !== entry) entries.push(entry);
-    }
+    for (let i = 0; i < listed.length; i += 1) lists[listed[i] - origin].push(entry);
   });
   return days;
 }

@@ -52,7 +52,7 @@ function changesIn({ routine, steps, tagsOf }, editsByKey, { from, to }) {
 function stretchesOf(current, editsByKey, range) {
   const { histories, starts } = changesIn(current, editsByKey, range);
   return starts.map((date, i) => {
-    const stateOf = (record) => (histories.has(record) ? histories.get(record)(date) : record);
+    const stateOf = (record) => histories.get(record)?.(date) ?? record;
     const routine = stateOf(current.routine);
     return {
       routine,
