@@ -143,6 +143,14 @@ test('a step takes the place of the one that it names', () => {
   ]);
 });
 
+test('courses with a gap between them are no ramp, and keep their days', () => {
+  const [{ steps }] = read('Retinol\nWeeks 1-2: twice a week\nWeeks 5-6: daily').routines;
+  expect(steps.map(({ rampId, startDate }) => [rampId, startDate])).toEqual([
+    [undefined, '2027-03-01'],
+    [undefined, '2027-03-29'],
+  ]);
+});
+
 test('a turn and a ramp come out as the editor stores them', () => {
   const [turn] = read('Night 1: Acid\nNight 2: Retinol\nNights 3-4: rest').routines;
   expect(readTurn(withIds(turn)).parts.map(({ days }) => days)).toEqual([1, 1, 2]);

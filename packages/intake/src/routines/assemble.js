@@ -1,4 +1,5 @@
 // Stage 11: steps into routines, one for each subject and time of day.
+import { daysBetween } from '@selfcare/planner';
 import { CATEGORIES, LIMITS, TIME_SLOTS } from '@selfcare/records';
 import chunk from 'lodash/chunk.js';
 import countBy from 'lodash/countBy.js';
@@ -41,8 +42,9 @@ function isOneTurn(parts) {
 
 function rampIdOf({ entry }, parts) {
   const stages = parts.filter((part) => entry.ramp && part.entry.ramp === entry.ramp);
+  // A ramp has no gaps: the planner would close them.
   const isInOrder = stages.every(
-    ({ step }, i) => i === 0 || step.startDate > stages[i - 1].step.endDate,
+    ({ step }, i) => i === 0 || daysBetween(stages[i - 1].step.endDate, step.startDate) === 1,
   );
   const number = String(parts.indexOf(stages[0])).padStart(12, '0');
   return stages.length > 1 && isInOrder && `00000000-0000-4000-8000-${number}`;
