@@ -6,16 +6,22 @@ import standaloneCode from 'ajv/dist/standalone/index.js';
 import { createAjv } from './src/ajv.js';
 import { SCHEMAS } from './src/schemas.js';
 
-const ajv = createAjv({
-  schemas: SCHEMAS,
-  allErrors: true, // A form marks every field that is wrong.
-  code: { source: true, formats: _`formats` },
-});
-
 const folder = new URL('generated/', import.meta.url);
 mkdirSync(folder, { recursive: true });
-// CommonJS, because ajv's code calls `require`. That cannot import our formats, so it is given them.
-writeFileSync(
-  new URL('validators.cjs', folder),
-  `module.exports = (formats) => { const exports = {}; ${standaloneCode(ajv)}; return exports; };\n`,
-);
+
+function writeValidators(file, schemas) {
+  const ajv = createAjv({
+    schemas,
+    allErrors: true, // A form marks every field that is wrong.
+    code: { source: true, formats: _`formats` },
+  });
+  // CommonJS, because ajv's code calls `require`. That cannot import our formats, so it is given them.
+  writeFileSync(
+    new URL(file, folder),
+    `module.exports = (formats) => { const exports = {}; ${standaloneCode(ajv)}; return exports; };\n`,
+  );
+}
+
+const { account, ...others } = SCHEMAS;
+writeValidators('account.cjs', { account });
+writeValidators('validators.cjs', others);

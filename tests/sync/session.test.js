@@ -9,9 +9,9 @@ import {
   deleteAccount,
   removeFromDevice,
   signIn,
-  signOut,
   startApp,
 } from '../../apps/mobile/src/store/session.js';
+import { signOut } from '../../apps/mobile/src/store/signOut.js';
 import { syncNow } from '../../apps/mobile/src/store/sync/syncNow.js';
 import { isWrite } from '../../apps/mobile/tests/store/support/memoryStorage.js';
 import {

@@ -7,3 +7,7 @@ export const ownColors = inBrowser({ forcedColorAdjust: 'none' });
 
 /** What a multiline field does by itself on a phone. */
 export const growsWithText = inBrowser({ fieldSizing: 'content' });
+
+/** For a card of a long list: out of view it is neither laid out nor painted, but Find still sees it. */
+export const drawnInView = (usualHeight) =>
+  inBrowser({ contentVisibility: 'auto', containIntrinsicBlockSize: `auto ${usualHeight}px` });

@@ -1,4 +1,5 @@
 import mapValues from 'lodash/mapValues';
+import memoize from 'lodash/memoize';
 import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { palettes } from './colors';
@@ -12,11 +13,11 @@ export function ThemeProvider({ children }) {
 
 export const useColors = () => useContext(ColorsContext);
 
-/** Turns `(colors) => styles` into a hook, with one style sheet for each palette. */
+/** Turns `(colors) => styles` into a hook, which makes a palette's style sheet when it is first used. */
 export function themed(describe) {
-  const sheets = mapValues(palettes, (colors) => StyleSheet.create(describe(colors)));
+  const sheetFor = memoize((colors) => StyleSheet.create(describe(colors)));
   return function useStyles() {
-    return sheets[useColors().scheme];
+    return sheetFor(useColors());
   };
 }
 

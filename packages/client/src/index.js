@@ -1,7 +1,3 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
-import axios from 'axios';
-
 const TIMEOUT_MS = 20_000;
 
 /** A refusal by the API or, with status 0 and the code `offline`, no answer from it. */
@@ -16,9 +12,6 @@ export class ApiError extends Error {
 
 const offline = () => new ApiError({ status: 0, code: 'offline', message: "You're offline" });
 
-/** Enough to end a session, with `logoutByHash`, and of no use for anything else. */
-export const hashOfToken = (token) => bytesToHex(sha256(token));
-
 /**
  * `getToken` returns the session token, or null. `onUnauthorized({ wasAccountDeleted })` hears that
  * the session has ended. `deviceKey` is a random text by which the server knows the device again.
@@ -32,18 +25,20 @@ export function createClient({
   timeoutMs = TIMEOUT_MS,
   adapter,
 }) {
-  const http = axios.create({
-    baseURL: baseUrl,
-    timeout: timeoutMs,
-    validateStatus: null,
-    ...(deviceKey && { headers: { 'Device-Key': deviceKey } }),
-    ...(adapter && { adapter }),
-  });
+  async function request(config) {
+    // Loaded with the first request, which the app's first screen does not wait for.
+    const { default: axios } = await import('axios');
+    const settings = { baseURL: baseUrl, timeout: timeoutMs, validateStatus: null, adapter };
+    return axios.request({ ...settings, ...config });
+  }
 
   async function call(method, url, data) {
     const token = getToken();
-    const headers = token ? { Authorization: `Bearer ${token}` } : {};
-    const { status, data: reply } = await http.request({ method, url, data, headers }).catch(() => {
+    const headers = {
+      ...(deviceKey && { 'Device-Key': deviceKey }),
+      ...(token && { Authorization: `Bearer ${token}` }),
+    };
+    const { status, data: reply } = await request({ method, url, data, headers }).catch(() => {
       throw offline();
     });
     if (reply?.success === true) return reply.data;

@@ -1,6 +1,4 @@
 export { Unreadable } from './errors.js';
-export { changesToUndo, planImport } from './ownExport/plan.js';
-export { readExport } from './ownExport/read.js';
 export { checkSize } from './files/text.js';
 export { readPeriods } from './periods/index.js';
 export { readRoutines } from './routines/index.js';

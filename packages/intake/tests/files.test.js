@@ -1,4 +1,5 @@
-import { checkSize, readExport, readPeriods, readShelf } from '../src/index.js';
+import { checkSize, readPeriods, readShelf } from '../src/index.js';
+import { readExport } from '../src/ownExport/index.js';
 import { CLUE, DRIP, FLO, SHELF, STARTS } from './support/files.js';
 import { TODAY as today } from './support/score.js';
 

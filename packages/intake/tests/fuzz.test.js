@@ -3,14 +3,8 @@ import { tidyLine, withStepIds } from '@selfcare/records';
 import { findProblems } from '@selfcare/validation/app';
 import fc from 'fast-check';
 import { readSample } from '../../../tests/upgrade/samples.js';
-import {
-  planImport,
-  readExport,
-  readPeriods,
-  readRoutines,
-  readShelf,
-  Unreadable,
-} from '../src/index.js';
+import { readPeriods, readRoutines, readShelf, Unreadable } from '../src/index.js';
+import { planImport, readExport } from '../src/ownExport/index.js';
 import { CLUE, DRIP, FLO, SHELF } from './support/files.js';
 import { ALL_TEXTS, TODAY as today } from './support/score.js';
 

@@ -1,8 +1,4 @@
 import { DAY_MS } from '@selfcare/records';
-import moment from 'moment';
-
-// Always UTC: local moments miscount from a day that has no midnight.
-const FORMAT = 'YYYY-MM-DD';
 
 export const LAST_DATE = '2999-12-31';
 
@@ -30,9 +26,9 @@ export function repeating(bases, every, first, last) {
 
 const DATE = /^(19|2\d)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
-/** Whether text is a real day between the years 1900 and 2999. Every month has 28 days. */
+/** Whether text is a real day between the years 1900 and 2999. */
 export const isCalendarDate = (text) =>
-  DATE.test(text) && (text.slice(8) <= '28' || moment.utc(text).isValid());
+  DATE.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
 
 export const addDays = (date, days) => toDate(toDayNumber(date) + days);
 
@@ -41,14 +37,6 @@ export const daysBetween = (from, to) => toDayNumber(to) - toDayNumber(from);
 export function datesFrom(from, count) {
   const first = toDayNumber(from);
   return Array.from({ length: count }, (_, index) => toDate(first + index));
-}
-
-/** The same day of another month, or that month's last day. */
-export const addMonths = (date, months) => moment.utc(date).add(months, 'months').format(FORMAT);
-
-export function monthOf(date) {
-  const day = moment.utc(date);
-  return { from: day.startOf('month').format(FORMAT), to: day.endOf('month').format(FORMAT) };
 }
 
 /** The week that a date lies in, where weeks start on `firstWeekday` (0 is Sunday). */

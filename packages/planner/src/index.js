@@ -12,16 +12,7 @@ export {
   phaseOfDay,
   whyNoPhase,
 } from './cycle.js';
-export {
-  addDays,
-  addMonths,
-  datesFrom,
-  daysBetween,
-  isCalendarDate,
-  LAST_DATE,
-  monthOf,
-  weekOf,
-} from './dates.js';
+export { addDays, datesFrom, daysBetween, isCalendarDate, LAST_DATE, weekOf } from './dates.js';
 export { canReplace } from './insteadOf.js';
 export { KINDS } from './kinds/index.js';
 export { weeksOfMonth } from './kinds/monthly.js';

@@ -1,4 +1,5 @@
-import { addMonths, isDue, monthOf, planDays } from '../src/index.js';
+import { isDue, planDays } from '../src/index.js';
+import { addMonths, monthOf } from '../src/months.js';
 import {
   DAILY,
   datesOfStep,

@@ -1,5 +1,6 @@
 import { isCalendarDate } from '@selfcare/planner';
 import { tidyAccountFields, tidyDigits, tidyParagraphs } from '@selfcare/records';
+import { findAccountProblems } from '../src/account.js';
 import { findProblems } from '../src/app.js';
 import { changeProblems } from '../src/server.js';
 
@@ -164,7 +165,7 @@ describe('typed text', () => {
       'Mia <a@b.co>',
       'a\u0000@b.co',
     ];
-    expect(emails.filter((email) => findProblems('account', { email }).length === 0)).toEqual([
+    expect(emails.filter((email) => findAccountProblems({ email }).length === 0)).toEqual([
       emails[0],
     ]);
   });

@@ -1,4 +1,4 @@
-import { hashOfToken } from '@selfcare/client';
+import { hashOfToken } from '@selfcare/client/tokenHash';
 import { DAY_MS } from '@selfcare/records';
 import { ENGINES } from './support/databases.js';
 import { expectRefusal, newEmail, otherThan, PASSWORD } from './support/people.js';

@@ -1,9 +1,8 @@
 import { tidyAccountFields } from '@selfcare/records';
-import { findProblems } from '@selfcare/validation/app';
+import { findAccountProblems } from '@selfcare/validation/account';
 import { byField } from './errors.js';
 
-export const accountErrors = (fields) =>
-  byField(findProblems('account', tidyAccountFields(fields)));
+export const accountErrors = (fields) => byField(findAccountProblems(tidyAccountFields(fields)));
 
 /** The field that each of the server's refusals is about. */
 export const FIELD_OF_REFUSAL = {

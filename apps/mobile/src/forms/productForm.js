@@ -1,6 +1,6 @@
-import { addMonths } from '@selfcare/planner';
+import { addMonths } from '@selfcare/planner/months';
 import { tidyLine, tidyParagraphs } from '@selfcare/records';
-import { recordErrors } from './errors.js';
+import { recordErrors } from './recordErrors.js';
 
 export const newProduct = (id, fields) => ({
   id,

@@ -1,4 +1,5 @@
-import { addDays, addMonths, isCalendarDate, monthOf } from '@selfcare/planner';
+import { addDays, isCalendarDate } from '@selfcare/planner';
+import { addMonths, monthOf } from '@selfcare/planner/months';
 import { monthAndYear } from '../text/dates.js';
 
 /** The usual ranges of a report, as `{ label, from, to }`. The first is the default. */

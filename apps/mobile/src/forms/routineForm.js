@@ -11,7 +11,8 @@ import {
   startingOn,
 } from '@selfcare/planner';
 import { LIMITS, LINE_BREAK, tidyLine, tidyParagraphs, TOO_MANY_STEPS } from '@selfcare/records';
-import { hasErrors, recordErrors } from './errors.js';
+import { hasErrors } from './errors.js';
+import { recordErrors } from './recordErrors.js';
 import { stepFromName, timeProblem, timesOf } from './stepTimes.js';
 
 const tidyRoutine = (routine) => ({ ...routine, name: tidyLine(routine.name) });

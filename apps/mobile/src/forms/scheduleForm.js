@@ -10,7 +10,8 @@ import {
 } from '@selfcare/planner';
 import pick from 'lodash/pick.js';
 import { NIL } from 'uuid';
-import { errorsWithin, hasErrors, recordErrors } from './errors.js';
+import { errorsWithin, hasErrors } from './errors.js';
+import { recordErrors } from './recordErrors.js';
 
 export const newSchedule = (kind, anchorDate) => ({ kind, ...KINDS[kind].defaults, anchorDate });
 

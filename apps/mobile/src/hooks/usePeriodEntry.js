@@ -1,7 +1,8 @@
 import { DEFAULT_LENGTHS } from '@selfcare/planner';
 import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { hasErrors, recordErrors } from '../forms/errors';
+import { hasErrors } from '../forms/errors';
+import { recordErrors } from '../forms/recordErrors';
 import { NotAllowed } from '../store/edits/commit';
 import { selectCycleGaps, selectToday } from '../store/selectors/plan';
 import { dayAndMonth } from '../text/dates';

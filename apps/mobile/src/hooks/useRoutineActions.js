@@ -9,10 +9,12 @@ import { useEdit } from './useEdit';
 import { useNotice } from './useNotice';
 import { useGate } from './useGate';
 import { useRhythmQuestion } from './useRhythmQuestion';
+import { useRoutineLinks } from './useRoutineLinks';
 
 /** What can be done with a routine, the same from every screen. */
 export function useRoutineActions() {
   const navigation = useNavigation();
+  const links = useRoutineLinks();
   const dispatch = useDispatch();
   const gate = useGate();
   const edit = useEdit();
@@ -21,11 +23,7 @@ export function useRoutineActions() {
   const withRhythm = useRhythmQuestion();
   return useMemo(
     () => ({
-      create: () => gate(() => navigation.navigate('RoutineEditor')),
-      paste: () => gate(() => navigation.navigate('PasteRoutine')),
-      open: (routineId) => navigation.navigate('RoutineDetail', { routineId }),
-      edit: (routineId) => gate(() => navigation.navigate('RoutineEditor', { routineId })),
-      order: () => gate(() => navigation.navigate('RoutineOrder')),
+      ...links,
       editStep: (routineId, stepId) =>
         gate(() => {
           // The step's screen opens in the same moment as the routine's, and needs its draft.
@@ -33,10 +31,6 @@ export function useRoutineActions() {
           navigation.navigate('RoutineEditor', { routineId });
           navigation.navigate('StepEditor', { stepId });
         }),
-      tag: (routineId) => gate(() => navigation.navigate('TagProducts', { routineId })),
-      showHistory: (stepId) => navigation.navigate('StepHistory', { stepId }),
-      pause: (routineId) => navigation.navigate('Pause', { routineId }),
-      share: (routineId) => gate(() => navigation.navigate('ShareRoutine', { routineId })),
       setActive(original, isActive) {
         const draft = { ...original, original, routine: { ...original.routine, isActive } };
         withRhythm(draft, (rhythm) => edit(setRoutineActive(draft.routine.id, isActive, rhythm)));
@@ -57,6 +51,6 @@ export function useRoutineActions() {
           leave,
         }),
     }),
-    [deleteWithUndo, dispatch, edit, gate, navigation, notify, withRhythm],
+    [deleteWithUndo, dispatch, edit, gate, links, navigation, notify, withRhythm],
   );
 }

@@ -1,5 +1,8 @@
+import { useFonts } from 'expo-font';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { fontFiles } from '../../styles';
+import { iconFont } from '../components/common/Icon';
 import { Page } from '../components/common/Page';
 import { useAfterFirstPaint } from '../hooks/useAfterFirstPaint';
 import { useLiveTab } from '../hooks/useLiveTab';
@@ -23,6 +26,8 @@ function useCameFromWelcome(status) {
 /** Chooses between the planner, Welcome and the screens that say why neither can open. */
 export function Root() {
   const dispatch = useDispatch();
+  // The person's data is read while the fonts load.
+  const [hasFonts, fontError] = useFonts({ ...fontFiles, ...iconFont });
   useAfterFirstPaint(host.cacheApp);
   const { blockedBy, takeOver } = useLiveTab();
   const status = useSelector((state) => state.session.status);
@@ -31,6 +36,7 @@ export function Root() {
   if (status === 'ready' && !wasSignedIn) setWasSignedIn(true);
   const [shareId, setShareId] = useState();
 
+  if (!hasFonts && !fontError) return <Page />;
   if (blockedBy) return <BlockedScreen reason={blockedBy} onContinue={takeOver} />;
   if (status === 'loading') return <Page />;
   if (status === 'signedOut')

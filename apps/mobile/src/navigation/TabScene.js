@@ -2,13 +2,16 @@ import { useIsFocused } from '@react-navigation/native';
 import { Platform, StyleSheet, View } from 'react-native';
 import { CrashBoundary } from '../components/common/CrashBoundary';
 import { pageStyles } from '../components/common/Page';
+import { Unhurried } from '../components/common/Unhurried';
 
 /** Around each tab: a crash stays inside it. */
 export function TabScene({ children }) {
   const isFocused = useIsFocused();
   return (
     <View style={[pageStyles.fill, !isFocused && styles.behind]}>
-      <CrashBoundary>{children}</CrashBoundary>
+      <Unhurried lags={!isFocused}>
+        <CrashBoundary>{children}</CrashBoundary>
+      </Unhurried>
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useAfterFirstPaint } from '../hooks/useAfterFirstPaint';
 import { TodayScreen } from '../screens/today/TodayScreen';
-import { lateScreens, prefetchLateScreens } from './lateScreens';
+import { lateCode } from './lateCode';
+import { lateScreens } from './lateScreens';
 import { PLACEMENT, TabBar } from './TabBar';
 import { TabScene } from './TabScene';
 
@@ -16,7 +17,7 @@ const tabBar = (props) => <TabBar {...props} />;
 const scene = ({ children }) => <TabScene>{children}</TabScene>;
 
 export function Tabs() {
-  useAfterFirstPaint(prefetchLateScreens);
+  useAfterFirstPaint(lateCode.prefetch);
   return (
     <Navigator tabBar={tabBar} screenOptions={OPTIONS} screenLayout={scene}>
       {Object.entries(SCREENS).map(([name, component]) => (

@@ -19,7 +19,21 @@ function openRows() {
   return database;
 }
 
-const transaction = async (mode) => (await (database ?? openRows())).transaction(ROWS, mode);
+let sharedReading;
+
+/** Reads that are asked for together share a transaction: opening one costs more than a short read. */
+async function reading() {
+  const db = await (database ?? openRows());
+  if (!sharedReading) queueMicrotask(() => (sharedReading = null));
+  return (sharedReading ??= db.transaction(ROWS));
+}
+
+async function writing() {
+  const db = await (database ?? openRows());
+  // A read that is asked for after this write must see it.
+  sharedReading = null;
+  return db.transaction(ROWS, 'readwrite');
+}
 
 const rangeOf = ({ from, to }) => IDBKeyRange.bound(from, to);
 
@@ -33,33 +47,33 @@ async function readBackwards(store, range, limit) {
 // `unwrap` saves a promise for each row, of which a first sync has tens of thousands.
 export const storage = {
   async get(keys) {
-    const { store, done } = await transaction();
+    const { store, done } = await reading();
     const requests = keys.map((key) => unwrap(store).get(key));
     await done;
     return requests.map(({ result }) => result).filter(Boolean);
   },
 
   async read({ by, limit, backwards, ...range }) {
-    const { store } = await transaction();
+    const { store } = await reading();
     if (backwards) return readBackwards(store, rangeOf(range), limit);
     return (by === 'day' ? store.index(by) : store).getAll(rangeOf(range), limit);
   },
 
   async write({ remove = [], put = [] }) {
-    const writing = await transaction('readwrite');
-    const store = unwrap(writing.store);
+    const transaction = await writing();
+    const store = unwrap(transaction.store);
     try {
       for (const range of remove) store.delete(rangeOf(range));
       for (const row of put) store.put(row);
       // Otherwise it commits on a later task of the page, which a reload may never give it.
-      writing.commit();
+      transaction.commit();
     } catch (error) {
       // Or the requests made so far would still be committed.
-      writing.abort();
-      await writing.done.catch(() => {});
+      transaction.abort();
+      await transaction.done.catch(() => {});
       throw error;
     }
-    await writing.done;
+    await transaction.done;
   },
 };
 

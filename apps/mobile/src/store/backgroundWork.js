@@ -6,13 +6,14 @@ import { answerReminder } from './reminders/wakeUp.js';
 import { selectAccount, selectOutbox } from './selectors/account.js';
 import { selectPlanInput } from './selectors/plan.js';
 import { selectConfirmed, selectLive, selectQueued } from './selectors/records.js';
-import { sendWaitingSignOuts } from './signOuts.js';
+import { sendWaitingSignOuts } from './waitingSignOuts.js';
 import { readClock } from './slices/clock.js';
 import { syncNow } from './sync/syncNow.js';
 
 // A laptop that wakes, or a changed time zone, sends no event: only a look at the clock tells.
 const CLOCK_CHECK_MS = 1000;
 const AFTER_EDIT_MS = 500;
+const AFTER_OPENING_MS = 500;
 const RETRY_MS = { first: 2000, longest: 60_000 };
 
 /** Calls `react` whenever one of the values that `select` lists has changed. */
@@ -75,9 +76,16 @@ export function startBackgroundWork(store, { appEvents, pushChannel, reminders }
     attempt(refreshAccount());
   }
 
-  function followSession({ session }) {
+  function beginSession() {
     catchUp();
-    if (session.userId) attempt(registerForPush());
+    if (store.getState().session.userId) attempt(registerForPush());
+  }
+
+  // A device that has the person's routines draws Today first.
+  const beginSessionSoon = debounce(beginSession, AFTER_OPENING_MS);
+  function followSession({ sync: { checkpoint } }) {
+    beginSessionSoon();
+    if (!checkpoint.hasCurrent) beginSessionSoon.flush();
   }
 
   // The phone may suspend the app before a timer fires.
@@ -103,6 +111,7 @@ export function startBackgroundWork(store, { appEvents, pushChannel, reminders }
     reminders.onAnswer((answer) => attempt(answerReminder(answer))),
     () => clearInterval(ticker),
     sync.stop,
+    beginSessionSoon.cancel,
     syncSoon.cancel,
     remindSoon.cancel,
   ];

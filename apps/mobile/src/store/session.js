@@ -1,11 +1,9 @@
-import { hashOfToken } from '@selfcare/client';
 import { eraseAccountDisk } from './device/accountDisk.js';
 import { dismissDeletionNotice, leaveDeletionNotice } from './device/deletionNotice.js';
 import { deviceKeyOf } from './device/deviceKey.js';
 import { DEVICE_FORMAT, readDirectory, saveAccountEntry } from './device/directory.js';
 import { readAccount } from './device/readAccount.js';
 import { isDamage } from './device/rows.js';
-import { keepSignOut, sendSignOut } from './signOuts.js';
 import { accountClosed, accountOpened, accountsChanged } from './slices/session.js';
 
 /** Lets go of the account, and of nothing that is stored. */
@@ -24,7 +22,7 @@ export const removeFromDevice =
   };
 
 /** Closes the account, runs `cleanUp`, and goes to Welcome however that ends. */
-const leave = (cleanUp) => async (dispatch) => {
+export const leave = (cleanUp) => async (dispatch) => {
   dispatch(closeAccount('loading'));
   await cleanUp().finally(() => dispatch(closeAccount('signedOut')));
 };
@@ -131,17 +129,6 @@ export const requestCode =
   (email) =>
   async (_, __, { services }) =>
     (await signInApi(services)).requestCode({ email });
-
-export const signOut =
-  () =>
-  async (dispatch, _, { services, account: { userId, token } }) => {
-    const tokenHash = hashOfToken(token);
-    // Neither a full disk nor being offline may keep someone from signing out.
-    await dispatch(keepSignOut(tokenHash)).catch(() => {});
-    await services.sessionToken.clear();
-    await dispatch(leave(() => dispatch(removeFromDevice(userId))));
-    await dispatch(sendSignOut(tokenHash)).catch(() => {});
-  };
 
 export const deleteAccount =
   () =>

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { signOut } from '../../src/store/session';
+import { signOut } from '../../src/store/signOut';
 import { addRoutine, sync } from '../store/support/person';
 import { control, newPhone, openApp, signIn, tap } from './support/app';
 import { openFullPhone } from './support/fullPhone';

@@ -1,7 +1,7 @@
 import { ApiError } from '@selfcare/client';
 import { screen } from '@testing-library/react-native';
 import { changeCycleSettings, logPeriod } from '../../src/store/edits/cycle';
-import { signOut } from '../../src/store/session';
+import { signOut } from '../../src/store/signOut';
 import { march, sync } from '../store/support/person';
 import { control, follow, heading, newPhone, openApp, signIn, tap } from './support/app';
 import { SHARE } from './support/share';

@@ -11,7 +11,7 @@ import { openFullPhone } from './support/fullPhone';
 const SOURCE = join(__dirname, '../../src');
 const OPENS_A_SHEET = /<(Period)?Sheet\b|\b(ask|confirm)\(/g;
 // These show the questions of all the others.
-const SHARED_PARTS = ['DialogProvider', 'useDialog', 'PeriodSheet'];
+const SHARED_PARTS = ['DialogProvider', 'DialogSheet', 'useDialog', 'PeriodSheet'];
 
 const openSheets = () => screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible);
 const visit = (path) => (phone) => phone.visit(path);

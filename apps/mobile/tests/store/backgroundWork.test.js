@@ -2,7 +2,8 @@ import { jest } from '@jest/globals';
 import { startBackgroundWork } from '../../src/store/backgroundWork.js';
 import { selectHasUnsynced } from '../../src/store/selectors/account.js';
 import { selectToday } from '../../src/store/selectors/plan.js';
-import { signOut, startApp } from '../../src/store/session.js';
+import { startApp } from '../../src/store/session.js';
+import { signOut } from '../../src/store/signOut.js';
 import { aloneDevice, marchNoon, OFFLINE } from './support/aloneDevice.js';
 import { isWrite } from './support/memoryStorage.js';
 import { addProduct, addRoutine, editRoutine, march, toggle } from './support/person.js';
@@ -41,6 +42,9 @@ test('opening syncs and registers for push, whether the account opens before or 
   start();
   await device.dispatch(startApp());
   await wait(0);
+  // Today is drawn first.
+  expect(syncs).toHaveBeenCalledTimes(1);
+  await wait(500);
   expect(syncs).toHaveBeenCalledTimes(2);
   expect(savePushToken.mock.calls).toEqual([[{ token: 'token', platform: 'ios' }]]);
 });

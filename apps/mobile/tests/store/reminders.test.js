@@ -2,7 +2,8 @@ import { changeCycleSettings, logPeriod } from '../../src/store/edits/cycle.js';
 import { setPreferences } from '../../src/store/edits/preferences.js';
 import { refreshReminders } from '../../src/store/reminders/refresh.js';
 import { selectAccess, selectIsLocked } from '../../src/store/selectors/account.js';
-import { signOut, startApp } from '../../src/store/session.js';
+import { startApp } from '../../src/store/session.js';
+import { signOut } from '../../src/store/signOut.js';
 import { aloneDevice } from './support/aloneDevice.js';
 import { addRoutine, editRoutine, newStep, sync, toggle } from './support/person.js';
 

@@ -1,6 +1,7 @@
 import { PHASES, TIME_SLOTS } from '@selfcare/records';
 import fc from 'fast-check';
-import { addDays, addMonths } from '../../src/index.js';
+import { addDays } from '../../src/index.js';
+import { addMonths } from '../../src/months.js';
 import { DAILY, every, onWeekdays, routineOf, stepsOf, timesAWeek } from './build.js';
 
 export const SEEDED = { seed: 20270301, numRuns: 150 };

@@ -1,6 +1,7 @@
 // The rules for moves, pauses and the schedules that go by checks, in the most obvious way: each day
 // looks through all earlier days again. Of the planner it uses only `isDue` and date arithmetic.
-import { addDays, addMonths, datesFrom, daysBetween, isDue } from '../../src/index.js';
+import { addDays, datesFrom, daysBetween, isDue } from '../../src/index.js';
+import { addMonths } from '../../src/months.js';
 
 const ONE_INTERVAL_AFTER = {
   everyNDays: (date, { intervalDays }) => addDays(date, intervalDays),

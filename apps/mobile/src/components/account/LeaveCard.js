@@ -6,7 +6,7 @@ import { useNotice } from '../../hooks/useNotice';
 import { useTask } from '../../hooks/useTask';
 import { callApi } from '../../store/account';
 import { selectHasUnsynced } from '../../store/selectors/account';
-import { signOut } from '../../store/session';
+import { signOut } from '../../store/signOut';
 import { syncNow } from '../../store/sync/syncNow';
 import { Card, Divider } from '../common/Card';
 import { ListRow } from '../common/ListRow';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { recordErrors } from '../../forms/errors';
+import { recordErrors } from '../../forms/recordErrors';
 import { useSheetAction } from '../../hooks/useEdit';
 import { setPreferences } from '../../store/edits/preferences';
 import { selectNightEnds } from '../../store/selectors/plan';

@@ -1,4 +1,4 @@
-import { addMonths, monthOf } from '@selfcare/planner';
+import { addMonths, monthOf } from '@selfcare/planner/months';
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../../styles';

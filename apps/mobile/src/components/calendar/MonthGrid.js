@@ -1,4 +1,5 @@
-import { cycleOn, datesFrom, daysBetween, monthOf } from '@selfcare/planner';
+import { cycleOn, datesFrom, daysBetween } from '@selfcare/planner';
+import { monthOf } from '@selfcare/planner/months';
 import { PHASES } from '@selfcare/records';
 import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';

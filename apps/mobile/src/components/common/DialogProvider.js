@@ -1,26 +1,8 @@
 import { useMemo, useRef, useState } from 'react';
-import { View } from 'react-native';
 import { DialogContext } from '../../hooks/useDialog';
-import { Button } from './Button';
-import { ListRow } from './ListRow';
-import { Sheet } from './Sheet';
-import { Text } from './Text';
+import { lateSheet } from './lateSheet';
 
-/** An action of a menu has an icon or a category; the answer to a question is a button. */
-function Option({ label, icon, category, isDestructive, onPress }) {
-  if (!icon && !category)
-    return <Button label={label} tone={isDestructive ? 'danger' : 'outline'} onPress={onPress} />;
-  return (
-    <ListRow
-      icon={icon}
-      category={category}
-      title={label}
-      tone={isDestructive ? 'error' : undefined}
-      endIcon={null}
-      onPress={onPress}
-    />
-  );
-}
+const DialogSheet = lateSheet('DialogSheet');
 
 /** One sheet for every question, since iOS can't show a second while the first is closing. */
 export function DialogProvider({ children }) {
@@ -45,25 +27,7 @@ export function DialogProvider({ children }) {
   return (
     <DialogContext value={dialogs}>
       {children}
-      {dialog && (
-        <Sheet
-          isOpen={dialog.isOpen}
-          title={dialog.title}
-          cancelLabel={dialog.cancelLabel}
-          onClose={() => answer(null)}
-        >
-          {dialog.message && (
-            <Text tone="muted" centered>
-              {dialog.message}
-            </Text>
-          )}
-          <View>
-            {dialog.options.map((option) => (
-              <Option key={option.id ?? option.label} {...option} onPress={() => answer(option)} />
-            ))}
-          </View>
-        </Sheet>
-      )}
+      {dialog && <DialogSheet {...dialog} onAnswer={answer} onClose={() => answer(null)} />}
     </DialogContext>
   );
 }

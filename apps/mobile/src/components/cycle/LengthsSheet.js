@@ -1,7 +1,8 @@
 import { cycleLengthRange, lengthsOf } from '@selfcare/planner';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { hasErrors, recordErrors } from '../../forms/errors';
+import { hasErrors } from '../../forms/errors';
+import { recordErrors } from '../../forms/recordErrors';
 import { changeCycleSettings } from '../../store/edits/cycle';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';

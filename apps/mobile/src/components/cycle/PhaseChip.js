@@ -14,11 +14,13 @@ import { selectRoutines, selectSteps } from '../../store/selectors/records';
 import { describeCycle, describeLeftOut } from '../../text/cycle';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
+import { lateSheet } from '../common/lateSheet';
 import { Row, Stack } from '../common/Stack';
 import { Tappable } from '../common/Tappable';
 import { Hint, Text } from '../common/Text';
-import { LogPeriodSheet } from './LogPeriodSheet';
 import { PhaseMark } from './PhaseMark';
+
+const LogPeriodSheet = lateSheet('LogPeriodSheet');
 
 const selectHasTiedSteps = (state) =>
   selectRoutines(state).some(

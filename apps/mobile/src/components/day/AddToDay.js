@@ -5,7 +5,9 @@ import { useSelector } from 'react-redux';
 import { selectPlanInput } from '../../store/selectors/plan';
 import { nearDay } from '../../text/dates';
 import { AddButton } from '../common/Button';
-import { AddSheet } from './AddSheet';
+import { lateSheet } from '../common/lateSheet';
+
+const AddSheet = lateSheet('AddSheet');
 
 /** The steps that a day lacks, and those that are taken as needed, as `{ routine, step }`. */
 function choicesFor(day, { routines, steps, today }) {

@@ -4,7 +4,7 @@ import maxBy from 'lodash/maxBy';
 import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { size, space, textWidth } from '../../../styles';
+import { drawnInView, size, space, textWidth } from '../../../styles';
 import { useUndoableEdit } from '../../hooks/useEdit';
 import { lightTap } from '../../services/haptics';
 import { checkAll } from '../../store/edits/completions';
@@ -85,7 +85,7 @@ function Unfolded({ entries, slot, date, phase, onOpen }) {
   const hasSeveral = entries.length > 1 && isOneSitting;
   const canStart = isCurrent && (hasSeveral || entries.some(({ step }) => hasTimer(step)));
   return (
-    <Card flush style={styles.card}>
+    <Card flush style={[styles.card, drawnInView(size.control + entries.length * size.stepRow)]}>
       <Row gap="none" wrap style={styles.header}>
         <CategoryDisc category={routine.category} small />
         <Row gap="xs" wrap style={styles.facts}>

@@ -25,11 +25,13 @@ import { dotted } from '../../text/words';
 import { IconButton } from '../common/Button';
 import { Gradient } from '../common/Gradient';
 import { Icon } from '../common/Icon';
+import { lateSheet } from '../common/lateSheet';
 import { Row } from '../common/Stack';
 import { Tappable } from '../common/Tappable';
 import { Hint, Text } from '../common/Text';
-import { StepMenu } from './StepMenu';
 import { TimerLine } from './TimerLine';
+
+const StepMenu = lateSheet('StepMenu');
 
 /** The line under a step's title. For a plain daily step, it has only its products. */
 function selectDetails(state, { entry, date }) {

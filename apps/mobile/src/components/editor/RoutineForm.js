@@ -35,6 +35,7 @@ import { Card, SectionTitle } from '../common/Card';
 import { CategoryCard } from '../common/CategoryCard';
 import { Choice } from '../common/Chips';
 import { Field } from '../common/Field';
+import { FurtherDown } from '../common/FurtherDown';
 import { Screen } from '../common/Screen';
 import { SwitchRow } from '../common/Switch';
 import { Hint } from '../common/Text';
@@ -154,55 +155,62 @@ export function RoutineForm({ draft }) {
         entry={{ text: entry, error: entryError, change: typeStep, add: addSteps }}
       />
 
-      <SectionTitle icon="repeat-outline" title="Schedule" />
-      <Card>
-        <Field label="Time of day">
-          <Choice
-            label="Time of day"
-            options={SLOT_OPTIONS}
-            value={routine.timeSlot}
-            onChange={(timeSlot) => change({ timeSlot })}
-          />
-        </Field>
-        <Field label="How often" gap="md">
-          <SchedulePicker
-            schedule={routine.defaultSchedule}
-            saved={draft.original.routine.defaultSchedule}
-            errors={errorsWithin(errors, 'defaultSchedule')}
-            firstDay={firstDay}
-            onChange={(defaultSchedule) => change({ defaultSchedule })}
-          />
-        </Field>
-        {timing && <SchedulePreview routine={timing} steps={shownSteps} />}
-      </Card>
-      <BoundsCard
-        record={routine}
-        errors={errors}
-        unbounded="No start or end"
-        onStart={(startDate) => dispatch(draftChanged(withStart(draft, startDate)))}
-        onEnd={(endDate) => change({ endDate })}
-      >
-        {movedAlong && (
-          <Button
-            label="Move the other dates along"
-            tone="outline"
-            onPress={() => dispatch(draftChanged(movedAlong))}
-          />
-        )}
-      </BoundsCard>
-      <CycleCard routine={routine} errors={errors} onChange={change} />
+      <FurtherDown>
+        <SectionTitle icon="repeat-outline" title="Schedule" />
+        <Card>
+          <Field label="Time of day">
+            <Choice
+              label="Time of day"
+              options={SLOT_OPTIONS}
+              value={routine.timeSlot}
+              onChange={(timeSlot) => change({ timeSlot })}
+            />
+          </Field>
+          <Field label="How often" gap="md">
+            <SchedulePicker
+              schedule={routine.defaultSchedule}
+              saved={draft.original.routine.defaultSchedule}
+              errors={errorsWithin(errors, 'defaultSchedule')}
+              firstDay={firstDay}
+              onChange={(defaultSchedule) => change({ defaultSchedule })}
+            />
+          </Field>
+          {timing && <SchedulePreview routine={timing} steps={shownSteps} />}
+        </Card>
+        <BoundsCard
+          record={routine}
+          errors={errors}
+          unbounded="No start or end"
+          onStart={(startDate) => dispatch(draftChanged(withStart(draft, startDate)))}
+          onEnd={(endDate) => change({ endDate })}
+        >
+          {movedAlong && (
+            <Button
+              label="Move the other dates along"
+              tone="outline"
+              onPress={() => dispatch(draftChanged(movedAlong))}
+            />
+          )}
+        </BoundsCard>
+        <CycleCard routine={routine} errors={errors} onChange={change} />
 
-      <SectionTitle icon="options-outline" title="Options" />
+        <SectionTitle icon="options-outline" title="Options" />
 
-      <ReminderCard routine={routine} steps={steps} error={errors.reminderTime} onChange={change} />
-      <Card>
-        <SwitchRow
-          label="Active"
-          description="Off keeps its steps and its past"
-          value={routine.isActive}
-          onChange={(isActive) => change({ isActive })}
+        <ReminderCard
+          routine={routine}
+          steps={steps}
+          error={errors.reminderTime}
+          onChange={change}
         />
-      </Card>
+        <Card>
+          <SwitchRow
+            label="Active"
+            description="Off keeps its steps and its past"
+            value={routine.isActive}
+            onChange={(isActive) => change({ isActive })}
+          />
+        </Card>
+      </FurtherDown>
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { readProductUse } from '../../store/history/productUse';
 import { selectToday } from '../../store/selectors/plan';
 import { describeDay } from '../../text/history';
 import { Card, SectionTitle } from '../common/Card';
+import { FurtherDown } from '../common/FurtherDown';
 import { Failure } from '../common/Message';
 import { Facts } from '../history/Facts';
 import { HistoryComing } from '../history/HistoryComing';
@@ -53,13 +54,15 @@ export function ProductUse({ product, children }) {
           />
         </>
       )}
-      {notes.length > 0 && (
-        <>
-          <SectionTitle icon="chatbox-outline" title="Your notes on those days" />
-          <NoteList key={range.from} notes={notes} first={3} />
-        </>
-      )}
-      {children}
+      <FurtherDown>
+        {notes.length > 0 && (
+          <>
+            <SectionTitle icon="chatbox-outline" title="Your notes on those days" />
+            <NoteList key={range.from} notes={notes} first={3} />
+          </>
+        )}
+        {children}
+      </FurtherDown>
     </>
   );
 }

@@ -1,4 +1,5 @@
-import { addMonths, datesFrom, daysBetween, monthOf } from '@selfcare/planner';
+import { datesFrom, daysBetween } from '@selfcare/planner';
+import { addMonths, monthOf } from '@selfcare/planner/months';
 import { View } from 'react-native';
 import { ownColors, radius, size, space, textWidth, themed, useColors } from '../../../styles';
 import { monthAndYear, shortMonth } from '../../text/dates';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { addDays, entriesOf, nextPlannedDate, planDays } from '@selfcare/planner';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { useGate } from '../../hooks/useGate';
+import { useRoutineLinks } from '../../hooks/useRoutineLinks';
 import { selectPlanInput } from '../../store/selectors/plan';
 import { relativeDate } from '../../text/dates';
 import { listed } from '../../text/words';
@@ -23,9 +23,9 @@ function whatComesNext(input) {
   return `Next, ${relativeDate(date, input.today)}: ${listed(shown)}`;
 }
 
-export function EmptyToday({ onCreate }) {
+export function EmptyToday() {
   const navigation = useNavigation();
-  const gate = useGate();
+  const { create, paste } = useRoutineLinks();
   const input = useSelector(selectPlanInput);
   const next = useMemo(() => whatComesNext(input), [input]);
   const areAllOff = input.routines.length > 0 && !input.routines.some(({ isActive }) => isActive);
@@ -38,14 +38,10 @@ export function EmptyToday({ onCreate }) {
       {areAllOff ? (
         <Button label="See my routines" onPress={() => navigation.navigate('Routines')} />
       ) : (
-        <Button label="Create routine" onPress={onCreate} />
+        <Button label="Create routine" onPress={create} />
       )}
       {input.routines.length === 0 && (
-        <Button
-          label="Paste a routine"
-          tone="outline"
-          onPress={() => gate(() => navigation.navigate('PasteRoutine'))}
-        />
+        <Button label="Paste a routine" tone="outline" onPress={paste} />
       )}
     </Message>
   );

@@ -13,6 +13,7 @@ import { dayOfMonth, fullDate, shortWeekday } from '../../text/dates';
 import { Row } from '../common/Stack';
 import { Tappable } from '../common/Tappable';
 import { Text } from '../common/Text';
+import { Unhurried } from '../common/Unhurried';
 import { DayDots, describeDots, dotsOf } from '../day/DayDots';
 
 const [WEEKDAY, DAY] = [fitting('caption', 3.6), fitting('strong', 5)];
@@ -60,7 +61,12 @@ function Week() {
 }
 
 /** The days around today, each leading to the Calendar. With one daily routine, all are alike. */
-export const WeekStrip = () => (useSelector(selectHasMoreThanOneDailyRoutine) ? <Week /> : null);
+export const WeekStrip = () =>
+  useSelector(selectHasMoreThanOneDailyRoutine) ? (
+    <Unhurried>
+      <Week />
+    </Unhurried>
+  ) : null;
 
 const useStyles = themed((colors) => ({
   day: { flex: 1, alignItems: 'center', paddingVertical: space.xs, borderRadius: radius.md },

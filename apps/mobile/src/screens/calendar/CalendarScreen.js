@@ -1,11 +1,5 @@
-import {
-  addDays,
-  addMonths,
-  cycleOn,
-  hasEntries,
-  isCalendarDate,
-  monthOf,
-} from '@selfcare/planner';
+import { addDays, cycleOn, hasEntries, isCalendarDate } from '@selfcare/planner';
+import { addMonths, monthOf } from '@selfcare/planner/months';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -25,7 +19,7 @@ import { dayItems, renderDayItem } from '../../components/day/dayItems';
 import { DayNote } from '../../components/notes/DayNote';
 import { ReportRow } from '../../components/report/ReportRow';
 import { usePlannedDays } from '../../hooks/usePlannedDays';
-import { useRoutineActions } from '../../hooks/useRoutineActions';
+import { useRoutineLinks } from '../../hooks/useRoutineLinks';
 import { selectNotesOn } from '../../store/selectors/dayNotes';
 import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
 import { selectLive } from '../../store/selectors/records';
@@ -92,7 +86,7 @@ function BrowsedMonth({ picked, today, only, onOnly, onSelect }) {
 }
 
 export function CalendarScreen({ navigation, route }) {
-  const { open } = useRoutineActions();
+  const { open } = useRoutineLinks();
   const today = useSelector(selectToday);
   const picked = isCalendarDate(route.params?.date ?? '') ? route.params.date : undefined;
   const selected = picked ?? today;
@@ -154,7 +148,7 @@ export function CalendarScreen({ navigation, route }) {
         </>
       }
       items={items}
-      firstItems={3}
+      firstItems={2}
       startsAt={isShort ? TITLE_HEIGHT : 0}
       renderItem={renderDayItem}
       footer={

@@ -1,10 +1,11 @@
-import { addMonths } from '@selfcare/planner';
+import { addMonths } from '@selfcare/planner/months';
 import { isLive } from '@selfcare/records';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
 import { Card, SectionTitle } from '../../components/common/Card';
 import { CategoryDisc } from '../../components/common/CategoryDisc';
+import { FurtherDown } from '../../components/common/FurtherDown';
 import { Failure, Message } from '../../components/common/Message';
 import { Missing } from '../../components/common/Missing';
 import { Screen } from '../../components/common/Screen';
@@ -63,10 +64,12 @@ function History({ history, onPage, onEarlier }) {
           text="Each time that you check this step, its day and time appear here."
         />
       )}
-      <Changes changes={describeChanges(timeline, { nameProducts, today })} />
-      {done.length > 0 && <SectionTitle icon="time-outline" title="When you did it" />}
-      <DoneList done={done} nameProducts={nameProducts} />
-      {hasEarlier && <Button label="Show earlier days" tone="outline" onPress={onEarlier} />}
+      <FurtherDown>
+        <Changes changes={describeChanges(timeline, { nameProducts, today })} />
+        {done.length > 0 && <SectionTitle icon="time-outline" title="When you did it" />}
+        <DoneList done={done} nameProducts={nameProducts} />
+        {hasEarlier && <Button label="Show earlier days" tone="outline" onPress={onEarlier} />}
+      </FurtherDown>
     </>
   );
 }

@@ -7,7 +7,7 @@ import { Card } from '../../components/common/Card';
 import { Failure, Loading, Message } from '../../components/common/Message';
 import { Screen } from '../../components/common/Screen';
 import { TextField } from '../../components/common/TextField';
-import { recordErrors } from '../../forms/errors';
+import { recordErrors } from '../../forms/recordErrors';
 import { useUndoableEdit } from '../../hooks/useEdit';
 import { useKeptState } from '../../hooks/useKeptState';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';

@@ -2,6 +2,7 @@ import { reminderTimeOf } from '@selfcare/planner';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
 import { Card, Divider, SectionTitle } from '../../components/common/Card';
+import { FurtherDown } from '../../components/common/FurtherDown';
 import { ListRow } from '../../components/common/ListRow';
 import { Missing } from '../../components/common/Missing';
 import { Screen } from '../../components/common/Screen';
@@ -43,40 +44,42 @@ export function RoutineDetailScreen({ navigation, route }) {
           />
         </Row>
       </Card>
-      {steps.length > 0 && (
-        <>
-          <WeekGrid routine={routine} steps={steps} />
-          <SectionTitle icon="list-outline" title="Steps" />
-          <StepDetails routine={routine} steps={steps} />
-          <Card flush>
-            <ListRow
-              icon="flask-outline"
-              title="Tag products"
-              description="Say what you use, for all steps at once"
-              onPress={() => actions.tag(routineId)}
-            />
-            <Divider />
-            <ReportRow routineId={routineId} />
-          </Card>
-        </>
-      )}
+      {steps.length > 0 && <WeekGrid routine={routine} steps={steps} />}
+      <FurtherDown>
+        {steps.length > 0 && (
+          <>
+            <SectionTitle icon="list-outline" title="Steps" />
+            <StepDetails routine={routine} steps={steps} />
+            <Card flush>
+              <ListRow
+                icon="flask-outline"
+                title="Tag products"
+                description="Say what you use, for all steps at once"
+                onPress={() => actions.tag(routineId)}
+              />
+              <Divider />
+              <ReportRow routineId={routineId} />
+            </Card>
+          </>
+        )}
 
-      <Row gap="sm" wrap>
-        <Button grow label="Pause" tone="outline" onPress={() => actions.pause(routineId)} />
+        <Row gap="sm" wrap>
+          <Button grow label="Pause" tone="outline" onPress={() => actions.pause(routineId)} />
+          <Button
+            grow
+            once
+            label="Duplicate"
+            tone="outline"
+            onPress={() => actions.duplicate(routineId, showCopy)}
+          />
+          <Button grow label="Share" tone="outline" onPress={() => actions.share(routineId)} />
+        </Row>
         <Button
-          grow
-          once
-          label="Duplicate"
-          tone="outline"
-          onPress={() => actions.duplicate(routineId, showCopy)}
+          label="Delete"
+          tone="danger"
+          onPress={() => actions.remove(routine, navigation.goBack)}
         />
-        <Button grow label="Share" tone="outline" onPress={() => actions.share(routineId)} />
-      </Row>
-      <Button
-        label="Delete"
-        tone="danger"
-        onPress={() => actions.remove(routine, navigation.goBack)}
-      />
+      </FurtherDown>
     </Screen>
   );
 }

@@ -17,17 +17,18 @@ import { Greeting } from '../../components/today/Greeting';
 import { LeftDrafts } from '../../components/today/LeftDrafts';
 import { PauseLine } from '../../components/today/PauseLine';
 import { WeekStrip } from '../../components/today/WeekStrip';
+import { useFitsOnScreen } from '../../hooks/useFitsOnScreen';
 import { useFolds } from '../../hooks/useFolds';
 import { useLastEvening } from '../../hooks/useLastEvening';
 import { useLaterSlot } from '../../hooks/useLaterSlot';
 import { usePlannedDays } from '../../hooks/usePlannedDays';
-import { useRoutineActions } from '../../hooks/useRoutineActions';
+import { useRoutineLinks } from '../../hooks/useRoutineLinks';
 import { selectToday } from '../../store/selectors/plan';
 
 const WITH_MOVED = { keepsMoved: true };
 
 export function TodayScreen() {
-  const { create, open } = useRoutineActions();
+  const { create, open } = useRoutineLinks();
   const today = useSelector(selectToday);
   const { days, error, reload } = usePlannedDays(today, today, WITH_MOVED);
   const day = days?.[0];
@@ -44,9 +45,13 @@ export function TodayScreen() {
     [folds, unfolded],
   );
 
+  const fits = useFitsOnScreen();
+  // Up to the first that runs off the screen.
+  const firstItems = (items ?? []).findIndex((_, i) => !fits(items.slice(0, i + 1))) + 1;
+
   const whenEmpty = (
     <OnceArrived>
-      <EmptyToday onCreate={create} />
+      <EmptyToday />
     </OnceArrived>
   );
   return (
@@ -77,7 +82,7 @@ export function TodayScreen() {
         </>
       }
       items={items}
-      firstItems={6 + folds.length}
+      firstItems={firstItems || undefined}
       renderItem={renderDayItem}
       footer={
         error ? (

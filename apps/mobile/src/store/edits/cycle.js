@@ -1,6 +1,5 @@
 import {
   addDays,
-  addMonths,
   cycleOn,
   cycleSettingsFrom,
   DEFAULT_LENGTHS,
@@ -11,6 +10,7 @@ import {
   startCorrectedByLastStart,
   startCorrectedByLog,
 } from '@selfcare/planner';
+import { addMonths } from '@selfcare/planner/months';
 import {
   blankCycleSettings,
   changedFields,

@@ -1,5 +1,6 @@
 // A product was used on a day if a step that had it on that day was checked.
-import { addDays, addMonths, LAST_DATE, monthOf } from '@selfcare/planner';
+import { addDays, LAST_DATE } from '@selfcare/planner';
+import { addMonths, monthOf } from '@selfcare/planner/months';
 import groupBy from 'lodash/groupBy.js';
 import { selectAllTags, selectLive, selectRecord } from '../selectors/records.js';
 import {

@@ -1,4 +1,5 @@
-import { addDays, monthOf, stagesOf } from '@selfcare/planner';
+import { addDays, stagesOf } from '@selfcare/planner';
+import { monthOf } from '@selfcare/planner/months';
 import { THE_START } from '@selfcare/records';
 import orderBy from 'lodash/orderBy.js';
 import { selectAllOf, selectRecord } from '../selectors/records.js';

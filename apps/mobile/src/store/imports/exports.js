@@ -1,3 +1,4 @@
+import { changesToUndo, planImport, readExport } from '@selfcare/intake/ownExport';
 import { MAX_STAMP_LEAD_MS, merge, nameOf, toInstant, TYPES, updatedMs } from '@selfcare/records';
 import chunk from 'lodash/chunk.js';
 import countBy from 'lodash/countBy.js';
@@ -12,7 +13,6 @@ import { recordsLoaded } from '../slices/confirmed.js';
 import { changesReplaced } from '../slices/outbox.js';
 import { storeForSending } from '../sync/storeForSending.js';
 import { betweenSyncs } from '../sync/syncNow.js';
-import { loadIntake } from './loadIntake.js';
 import { checkRoom } from './room.js';
 
 const MOST_FOR_OUTBOX = 2000;
@@ -44,7 +44,6 @@ const planFor = (file) => async (dispatch, getState) => {
   if (!getState().sync.checkpoint.hasHistory) {
     throw new NotAllowed('Your account is still arriving on this device. Try again once it has.');
   }
-  const { planImport } = await loadIntake();
   const basis = basisOf(getState());
   const { held, now, at } = await dispatch(readAccount());
   const newest = newestMs(file.changes);
@@ -62,7 +61,7 @@ const planFor = (file) => async (dispatch, getState) => {
 
 /** Resolves to what an export would do: see the intake package's `planImport`. */
 export const previewExport = (text) => async (dispatch) => {
-  const file = (await loadIntake()).readExport(text);
+  const file = readExport(text);
   const plan = await dispatch(planFor(file));
   return { ...plan, file, isEmpty: plan.writes.length === 0 };
 };
@@ -108,7 +107,6 @@ export const addExport =
     const isLarge = preview.writes.filter(isNewOnDay).length > MOST_FOR_OUTBOX;
     const plan = await (isLarge ? dispatch(betweenSyncs(planAndWrite)) : planAndWrite());
     return async () => {
-      const { changesToUndo } = await loadIntake();
       const { held, at } = await dispatch(readAccount());
       await dispatch(queue(changesToUndo(plan, held, { at, id: services.newId() })));
     };

@@ -4,7 +4,7 @@ import { setPreferences } from '../../../src/store/edits/preferences';
 import { endTimer, extendTimer, startDuration } from '../../../src/store/edits/timers';
 import { selectLive } from '../../../src/store/selectors/records';
 import { selectTimers } from '../../../src/store/selectors/timers';
-import { signOut } from '../../../src/store/session';
+import { signOut } from '../../../src/store/signOut';
 import { OFFLINE } from '../../store/support/aloneDevice';
 import {
   addRoutine,

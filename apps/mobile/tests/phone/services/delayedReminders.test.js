@@ -1,7 +1,7 @@
 // The app is opened after a reminder's time, and the phone has not rung it yet.
 import { createReminders } from '../../../src/services/reminders';
 import { refreshReminders } from '../../../src/store/reminders/refresh';
-import { signOut } from '../../../src/store/session';
+import { signOut } from '../../../src/store/signOut';
 import { aloneDevice, marchNoon } from '../../store/support/aloneDevice';
 import { addRoutine, editRoutine, toggle } from '../../store/support/person';
 import { notifications } from '../support/notifications';

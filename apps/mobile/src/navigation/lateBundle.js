@@ -1,4 +1,9 @@
-// Every screen but Welcome and Today, by its route's name. In a browser this is a file of its own.
+// What Welcome and Today open without: their sheets, and every other screen by its route's name. In
+// a browser this is a file of its own. It is one file, since Expo would load what two share at once.
+export { DialogSheet } from '../components/common/DialogSheet';
+export { LogPeriodSheet } from '../components/cycle/LogPeriodSheet';
+export { AddSheet } from '../components/day/AddSheet';
+export { StepMenu } from '../components/day/StepMenu';
 export { NewPasswordScreen as NewPassword } from '../screens/auth/NewPasswordScreen';
 export { CalendarScreen as Calendar } from '../screens/calendar/CalendarScreen';
 export { CycleScreen as Cycle } from '../screens/cycle/CycleScreen';

@@ -1,0 +1,2 @@
+export { changesToUndo, planImport } from './plan.js';
+export { readExport } from './read.js';
