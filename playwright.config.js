@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 // `npm run test:browser` builds the web app first, and names the browser in CHROME_PATH.
 export default defineConfig({
   testDir: 'tests/browser',
-  testMatch: '*.spec.js',
+  testMatch: '**/*.spec.js',
   fullyParallel: true,
   // A test waits for its page and the page for the test, so together they fill about one core.
   workers: '100%',

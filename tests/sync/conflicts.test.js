@@ -1,5 +1,5 @@
 import { cycleOn, loggedCycles } from '@selfcare/planner';
-import { groupsOf, withGroupMoved } from '../../apps/mobile/src/forms/routineForm.js';
+import { groupsOf, withGroupMoved } from '../../apps/mobile/src/forms/routine/routineForm.js';
 import { readLastDone } from '../../apps/mobile/src/store/device/lastDone.js';
 import {
   changeCycleSettings,

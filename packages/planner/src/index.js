@@ -13,7 +13,7 @@ export {
   whyNoPhase,
 } from './cycle.js';
 export { addDays, datesFrom, daysBetween, isCalendarDate, LAST_DATE, weekOf } from './dates.js';
-export { canReplace } from './insteadOf.js';
+export { canReplace } from './days/insteadOf.js';
 export { KINDS } from './kinds/index.js';
 export { weeksOfMonth } from './kinds/monthly.js';
 export { spreadOverWeek } from './kinds/timesPerWeek.js';
@@ -27,8 +27,8 @@ export {
   startCorrectedByLastStart,
   startCorrectedByLog,
 } from './periods.js';
-export { byDayOrder, byListOrder, reminderTimeOf } from './order.js';
-export { entriesOf, hasEntries, planDays } from './plan.js';
+export { byDayOrder, byListOrder, reminderTimeOf } from './days/order.js';
+export { entriesOf, hasEntries, planDays } from './days/plan.js';
 export {
   applyRamp,
   datesOfStages,
@@ -37,7 +37,7 @@ export {
   stagesOf,
   USUAL_STAGE_DAYS,
   withStagesLinedUp,
-} from './ramps.js';
+} from './editing/ramps.js';
 export { MAX_PENDING_REMINDERS, planReminders, remindersBetween } from './reminders.js';
 export {
   anchorMoved,
@@ -50,7 +50,7 @@ export {
   startKeepingPlace,
   withInterval,
   withPatternsMoved,
-} from './rounds.js';
+} from './editing/rounds.js';
 export {
   canCountFromLastDone,
   dependsOnChecks,
@@ -65,8 +65,15 @@ export {
   slotsOf,
   timesBetween,
 } from './schedule.js';
-export { startingOn, startOf } from './shift.js';
-export { applyTurn, isInTurn, readTurn, roundOf, turnLength, turnProblem } from './turns.js';
+export { startingOn, startOf } from './editing/shift.js';
+export {
+  applyTurn,
+  isInTurn,
+  readTurn,
+  roundOf,
+  turnLength,
+  turnProblem,
+} from './editing/turns.js';
 export {
   nextDates,
   nextPlannedDate,
@@ -74,5 +81,5 @@ export {
   nextRun,
   whyNeverDue,
   whyNotToday,
-} from './upcoming.js';
+} from './days/upcoming.js';
 export { instantOf, wallClockAt } from './wallClock.js';

@@ -2,10 +2,10 @@ import { DEFAULT_PREFERENCES, historyOf, isLive, recordKey, TIME_SLOTS } from '@
 import groupBy from 'lodash/groupBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { addDays } from './dates.js';
-import { reminderTimeOf } from './order.js';
-import { entriesOf, planDays } from './plan.js';
+import { reminderTimeOf } from './days/order.js';
+import { entriesOf, planDays } from './days/plan.js';
 import { effectiveSlot, slotAt } from './schedule.js';
-import { nextPlannedDate, nextPlannedDates } from './upcoming.js';
+import { nextPlannedDate, nextPlannedDates } from './days/upcoming.js';
 import { instantOf, wallClockAt } from './wallClock.js';
 
 export const MAX_PENDING_REMINDERS = 60;

@@ -10,7 +10,7 @@ import {
   timesBetween,
 } from '@selfcare/planner';
 import { isLive } from '@selfcare/records';
-import { areTimesOfOneStep } from './stepTimes.js';
+import { areTimesOfOneStep } from './routine/stepTimes.js';
 
 export const isMedicine = ({ category }) => ['medications', 'supplements'].includes(category);
 

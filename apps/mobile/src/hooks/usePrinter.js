@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { printer } from '../services/printer';
+import { printer } from '../services/files/printer';
 
 const forgetOnLeaving = () => printer.forget;
 

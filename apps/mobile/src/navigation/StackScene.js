@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { View } from 'react-native';
-import { CrashBoundary } from '../components/common/CrashBoundary';
-import { pageStyles } from '../components/common/Page';
-import { focus } from '../services/focus';
+import { CrashBoundary } from '../components/frame/CrashBoundary';
+import { pageStyles } from '../components/frame/Page';
+import { focus } from '../services/input/focus';
 
 /** Around each screen of the stack: it takes the keyboard's focus, and a crash stays inside it. */
 export function StackScene({ navigation, route, children }) {

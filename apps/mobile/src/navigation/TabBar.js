@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { Platform, View } from 'react-native';
 import { fitting, radius, size, themed } from '../../styles';
-import { SyncLine } from '../components/account/SyncLine';
+import { SyncLine } from '../components/sync/SyncLine';
 import { Icon } from '../components/common/Icon';
 import { Row } from '../components/common/Stack';
 import { Tappable } from '../components/common/Tappable';
 import { Text } from '../components/common/Text';
-import { focus } from '../services/focus';
+import { focus } from '../services/input/focus';
 
 const ICONS = {
   Today: 'today',

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Platform, StyleSheet, View } from 'react-native';
-import { CrashBoundary } from '../components/common/CrashBoundary';
-import { pageStyles } from '../components/common/Page';
-import { Unhurried } from '../components/common/Unhurried';
+import { CrashBoundary } from '../components/frame/CrashBoundary';
+import { pageStyles } from '../components/frame/Page';
+import { Unhurried } from '../components/frame/Unhurried';
 
 /** Around each tab: a crash stays inside it. */
 export function TabScene({ children }) {

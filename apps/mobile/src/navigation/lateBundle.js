@@ -1,6 +1,6 @@
 // What Welcome and Today open without: their sheets, and every other screen by its route's name. In
 // a browser this is a file of its own. It is one file, since Expo would load what two share at once.
-export { DialogSheet } from '../components/common/DialogSheet';
+export { DialogSheet } from '../components/frame/DialogSheet';
 export { LogPeriodSheet } from '../components/cycle/LogPeriodSheet';
 export { AddSheet } from '../components/day/AddSheet';
 export { StepMenu } from '../components/day/StepMenu';

@@ -1,5 +1,5 @@
 import { Failure, Loading } from '../components/common/Message';
-import { Page, pageStyles } from '../components/common/Page';
+import { Page, pageStyles } from '../components/frame/Page';
 import { Stack } from '../components/common/Stack';
 import { useLateCode } from '../hooks/useLateCode';
 

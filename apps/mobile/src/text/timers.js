@@ -1,4 +1,4 @@
-import { timesOf } from '../forms/stepTimes.js';
+import { timesOf } from '../forms/routine/stepTimes.js';
 import { isTimeOfDay } from '../forms/timesDone.js';
 import { timeOfDay } from './dates.js';
 import { listed } from './words.js';

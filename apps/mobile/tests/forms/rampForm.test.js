@@ -8,8 +8,8 @@ import {
   withStage,
   withStageAdded,
   withStageHeld,
-} from '../../src/forms/rampForm.js';
-import { groupsOf, withGroupMoved, withoutStep } from '../../src/forms/routineForm.js';
+} from '../../src/forms/routine/rampForm.js';
+import { groupsOf, withGroupMoved, withoutStep } from '../../src/forms/routine/routineForm.js';
 
 const steps = ['Cleanse', 'Retinoid'].map((title) => ({ id: newId(), title, productIds: [] }));
 const draft = { routine: { id: newId() }, steps, original: { steps } };

@@ -1,15 +1,15 @@
 import { randomUUID as newId } from 'node:crypto';
 import { readTurn } from '@selfcare/planner';
-import { EXAMPLES, fromExample } from '../../src/forms/examples.js';
-import { newRoutine } from '../../src/forms/newRoutine.js';
+import { EXAMPLES, fromExample } from '../../src/forms/routine/examples.js';
+import { newRoutine } from '../../src/forms/routine/newRoutine.js';
 import {
   canBePlanned,
   firstDayFor,
   isDraftValid,
   withoutStep,
   withStart,
-} from '../../src/forms/routineForm.js';
-import { keepingPlace, newSchedule } from '../../src/forms/scheduleForm.js';
+} from '../../src/forms/routine/routineForm.js';
+import { keepingPlace, newSchedule } from '../../src/forms/routine/scheduleForm.js';
 import { march } from '../store/support/person.js';
 
 const TODAY = march(10);

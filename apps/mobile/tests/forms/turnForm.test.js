@@ -1,5 +1,5 @@
 import { RANGES } from '@selfcare/records';
-import { turnErrors, withMembers, withParts } from '../../src/forms/turnForm.js';
+import { turnErrors, withMembers, withParts } from '../../src/forms/routine/turnForm.js';
 
 const turnOf = (days, startDate = '2027-03-01') => ({
   startDate,

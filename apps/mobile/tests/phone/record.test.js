@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
-import { forgetExport } from '../../src/services/saveFile';
+import { forgetExport } from '../../src/services/files/saveFile';
 import { control, tap, type } from './support/app';
 import { openFullPhone } from './support/fullPhone';
 import { system } from './support/system';

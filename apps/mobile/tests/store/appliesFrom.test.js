@@ -1,7 +1,7 @@
 import { applyTurn, datesFrom, readTurn } from '@selfcare/planner';
-import { datesMovedAlong } from '../../src/forms/routineForm.js';
-import { keepingPlace } from '../../src/forms/scheduleForm.js';
-import { withParts } from '../../src/forms/turnForm.js';
+import { datesMovedAlong } from '../../src/forms/routine/routineForm.js';
+import { keepingPlace } from '../../src/forms/routine/scheduleForm.js';
+import { withParts } from '../../src/forms/routine/turnForm.js';
 import { changeCycleSettings, logPeriod } from '../../src/store/edits/cycle.js';
 import { saveRoutine } from '../../src/store/edits/routines.js';
 import { selectWholeRoutine } from '../../src/store/selectors/records.js';

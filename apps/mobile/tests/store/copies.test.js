@@ -1,6 +1,6 @@
 import { applyRamp, readRamp } from '@selfcare/planner';
-import { wouldChangeRhythm } from '../../src/forms/copies.js';
-import { inDays, newRamp, reopenRamp, withStageHeld } from '../../src/forms/rampForm.js';
+import { wouldChangeRhythm } from '../../src/forms/routine/copies.js';
+import { inDays, newRamp, reopenRamp, withStageHeld } from '../../src/forms/routine/rampForm.js';
 import { callOpenApi, shareRoutine } from '../../src/store/account.js';
 import { addSharedRoutine, duplicateRoutine } from '../../src/store/edits/copies.js';
 import { setRoutineActive } from '../../src/store/edits/routines.js';

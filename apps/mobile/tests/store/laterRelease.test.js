@@ -1,6 +1,6 @@
 // The server sends what only a later release understands.
 import { jest } from '@jest/globals';
-import { isDraftValid } from '../../src/forms/routineForm.js';
+import { isDraftValid } from '../../src/forms/routine/routineForm.js';
 import { collectExport } from '../../src/store/exportData.js';
 import { refreshReminders } from '../../src/store/reminders/refresh.js';
 import { selectQueued, selectWholeRoutine } from '../../src/store/selectors/records.js';

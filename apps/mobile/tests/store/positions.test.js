@@ -1,6 +1,6 @@
 import { byPosition, RANGES } from '@selfcare/records';
 import fc from 'fast-check';
-import { groupsOf, withGroupMoved } from '../../src/forms/routineForm.js';
+import { groupsOf, withGroupMoved } from '../../src/forms/routine/routineForm.js';
 import { positioned } from '../../src/store/edits/positions.js';
 
 const { maximum } = RANGES.position;

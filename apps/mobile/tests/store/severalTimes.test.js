@@ -1,6 +1,6 @@
 import { blueprintOf } from '@selfcare/records';
-import { stepErrors, withGroupMoved, groupsOf } from '../../src/forms/routineForm.js';
-import { fieldsForTimes, timeSetTo } from '../../src/forms/stepTimes.js';
+import { stepErrors, withGroupMoved, groupsOf } from '../../src/forms/routine/routineForm.js';
+import { fieldsForTimes, timeSetTo } from '../../src/forms/routine/stepTimes.js';
 import {
   changeDraft,
   changeDraftRoutine,

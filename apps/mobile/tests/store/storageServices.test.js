@@ -1,6 +1,6 @@
 // The phone's storage meets the same suite in tests/phone/services/storage.test.js.
 import 'fake-indexeddb/auto';
-import { storage as inBrowser } from '../../src/services/storage.web.js';
+import { storage as inBrowser } from '../../src/services/storage/storage.web.js';
 import { createMemoryStorage } from './support/memoryStorage.js';
 import { describeStorage } from './support/storageSuite.js';
 

@@ -1,12 +1,12 @@
 import { useDispatch } from 'react-redux';
-import { useAccountForm } from '../../hooks/useAccountForm';
-import { useEmailedCode } from '../../hooks/useEmailedCode';
-import { useProof } from '../../hooks/useProof';
+import { useAccountForm } from '../../hooks/account/useAccountForm';
+import { useEmailedCode } from '../../hooks/account/useEmailedCode';
+import { useProof } from '../../hooks/account/useProof';
 import { changeAccount } from '../../store/account';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { ErrorText } from '../common/Field';
-import { CodeField, EmailField, ProofFields } from './AccountFields';
+import { ErrorText } from '../fields/Field';
+import { CodeField, EmailField, ProofFields } from '../signIn/AccountFields';
 
 export function ChangeEmailCard({ onChanged }) {
   const dispatch = useDispatch();

@@ -1,13 +1,13 @@
 import { useDispatch } from 'react-redux';
-import { useAccountForm } from '../../hooks/useAccountForm';
-import { useEmailedCode } from '../../hooks/useEmailedCode';
+import { useAccountForm } from '../../hooks/account/useAccountForm';
+import { useEmailedCode } from '../../hooks/account/useEmailedCode';
 import { changeAccount } from '../../store/account';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { ErrorText } from '../common/Field';
+import { ErrorText } from '../fields/Field';
 import { Stack } from '../common/Stack';
 import { Hint, Text } from '../common/Text';
-import { CodeField } from './AccountFields';
+import { CodeField } from '../signIn/AccountFields';
 
 function ConfirmForm({ email }) {
   const dispatch = useDispatch();

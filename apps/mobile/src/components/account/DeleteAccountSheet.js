@@ -1,14 +1,14 @@
 import { useDispatch } from 'react-redux';
-import { useAccountForm } from '../../hooks/useAccountForm';
+import { useAccountForm } from '../../hooks/account/useAccountForm';
 import { useNotice } from '../../hooks/useNotice';
-import { useProof } from '../../hooks/useProof';
+import { useProof } from '../../hooks/account/useProof';
 import { callApi } from '../../store/account';
 import { deleteAccount } from '../../store/session';
 import { Button } from '../common/Button';
-import { ErrorText } from '../common/Field';
-import { Sheet } from '../common/Sheet';
+import { ErrorText } from '../fields/Field';
+import { Sheet } from '../frame/Sheet';
 import { Text } from '../common/Text';
-import { ProofFields } from './AccountFields';
+import { ProofFields } from '../signIn/AccountFields';
 
 export function DeleteAccountSheet({ onClose }) {
   const dispatch = useDispatch();

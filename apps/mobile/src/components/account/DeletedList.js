@@ -5,7 +5,7 @@ import { useNotice } from '../../hooks/useNotice';
 import { selectToday } from '../../store/selectors/plan';
 import { relativeDate } from '../../text/dates';
 import { Card, SectionTitle } from '../common/Card';
-import { Chip } from '../common/Chips';
+import { Chip } from '../fields/Chips';
 import { Row, Stack } from '../common/Stack';
 import { Hint, Text } from '../common/Text';
 

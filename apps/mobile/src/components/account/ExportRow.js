@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { useNotice } from '../../hooks/useNotice';
 import { useTask } from '../../hooks/useTask';
-import { saveExport } from '../../services/saveFile';
+import { saveExport } from '../../services/files/saveFile';
 import { collectExport } from '../../store/exportData';
 import { ListRow } from '../common/ListRow';
 

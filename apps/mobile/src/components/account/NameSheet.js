@@ -1,10 +1,10 @@
 import { useDispatch } from 'react-redux';
-import { useAccountForm } from '../../hooks/useAccountForm';
+import { useAccountForm } from '../../hooks/account/useAccountForm';
 import { changeAccount } from '../../store/account';
 import { Button } from '../common/Button';
-import { ErrorText } from '../common/Field';
-import { Sheet } from '../common/Sheet';
-import { TextField } from '../common/TextField';
+import { ErrorText } from '../fields/Field';
+import { Sheet } from '../frame/Sheet';
+import { TextField } from '../fields/TextField';
 
 export function NameSheet({ displayName, onClose }) {
   const dispatch = useDispatch();

@@ -6,7 +6,7 @@ import { setPreferences } from '../../store/edits/preferences';
 import { selectNightEnds } from '../../store/selectors/plan';
 import { timeOfDay } from '../../text/dates';
 import { ListRow } from '../common/ListRow';
-import { Sheet } from '../common/Sheet';
+import { Sheet } from '../frame/Sheet';
 import { TimeEntry } from '../day/TimeEntry';
 
 export function NightRow() {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { backgrounds, fitting, ownColors, radius, space, stroke, themed } from '../../../styles';
-import { focus } from '../../services/focus';
+import { focus } from '../../services/input/focus';
 import { dayOfMonth } from '../../text/dates';
 import { Icon } from '../common/Icon';
 import { Tappable } from '../common/Tappable';

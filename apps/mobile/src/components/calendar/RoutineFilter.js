@@ -2,7 +2,7 @@ import { byListOrder } from '@selfcare/planner';
 import { useSelector } from 'react-redux';
 import { useDialog } from '../../hooks/useDialog';
 import { selectRoutines } from '../../store/selectors/records';
-import { Chip } from '../common/Chips';
+import { Chip } from '../fields/Chips';
 
 const ALL = 'All routines';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { space } from '../../../styles';
 import { useDialog } from '../../hooks/useDialog';
-import { focus } from '../../services/focus';
+import { focus } from '../../services/input/focus';
 import { host } from '../../services/host';
 import { IconButton } from './Button';
 

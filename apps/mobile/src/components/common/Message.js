@@ -3,7 +3,7 @@ import { space, useColors } from '../../../styles';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
-import { Page, pageStyles } from './Page';
+import { Page, pageStyles } from '../frame/Page';
 import { Stack } from './Stack';
 import { Text } from './Text';
 

@@ -1,5 +1,5 @@
 import { Message } from './Message';
-import { Screen } from './Screen';
+import { Screen } from '../frame/Screen';
 
 /** For an address whose routine or product has been deleted, here or on another device. */
 export function Missing({ what }) {

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { opacity } from '../../../styles';
-import { isSecondTap, neverFocused, platformProps } from '../../services/presses';
+import { isSecondTap, neverFocused, platformProps } from '../../services/input/presses';
 
 /** Reports a press and whether it is the second of a double tap, and is dimmed while it is held. */
 export const PressTarget = ({ style, onPress, ...props }) => (

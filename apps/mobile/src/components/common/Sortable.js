@@ -2,8 +2,8 @@ import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { radius, space, themed } from '../../../styles';
-import { FormContext } from '../../hooks/useFormScroll';
-import { lightTap } from '../../services/haptics';
+import { FormContext } from '../../hooks/forms/useFormScroll';
+import { lightTap } from '../../services/input/haptics';
 import { Announcement } from './Announcement';
 import { DragHandle } from './DragHandle';
 

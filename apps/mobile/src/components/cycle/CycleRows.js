@@ -8,7 +8,7 @@ import { dateWithYear, dayAndMonth } from '../../text/dates';
 import { dotted, plural } from '../../text/words';
 import { Button } from '../common/Button';
 import { Card, Divider } from '../common/Card';
-import { Chip } from '../common/Chips';
+import { Chip } from '../fields/Chips';
 import { FoldedCard, ListRow } from '../common/ListRow';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';

@@ -2,7 +2,7 @@ import { startCorrectedByLastStart } from '@selfcare/planner';
 import { useState } from 'react';
 import { setLastPeriodStart } from '../../store/edits/cycle';
 import { Button } from '../common/Button';
-import { DateField } from '../common/DateField';
+import { DateField } from '../fields/DateField';
 
 /** It has its own Save: a date that is half typed must not be logged as a period. */
 export function LastStartForm({ latest, entry: { errors, save, today } }) {

@@ -1,5 +1,5 @@
 import { cycleOn, expectedPeriod } from '@selfcare/planner';
-import { useRunsOn } from '../../hooks/useRunsOn';
+import { useRunsOn } from '../../hooks/cycle/useRunsOn';
 import { dayAndMonth } from '../../text/dates';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Card';

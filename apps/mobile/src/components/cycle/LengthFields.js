@@ -1,5 +1,5 @@
 import { RANGES } from '@selfcare/records';
-import { NumberField } from '../common/NumberField';
+import { NumberField } from '../fields/NumberField';
 
 export function LengthFields({
   lengths,

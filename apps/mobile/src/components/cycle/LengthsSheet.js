@@ -5,8 +5,8 @@ import { hasErrors } from '../../forms/errors';
 import { recordErrors } from '../../forms/recordErrors';
 import { changeCycleSettings } from '../../store/edits/cycle';
 import { Button } from '../common/Button';
-import { Sheet } from '../common/Sheet';
-import { SwitchRow } from '../common/Switch';
+import { Sheet } from '../frame/Sheet';
+import { SwitchRow } from '../fields/Switch';
 import { Hint } from '../common/Text';
 import { LengthFields } from './LengthFields';
 

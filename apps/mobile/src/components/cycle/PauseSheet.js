@@ -5,8 +5,8 @@ import { useNotice } from '../../hooks/useNotice';
 import { NotAllowed } from '../../store/edits/commit';
 import { setCyclePaused } from '../../store/edits/cycle';
 import { Button } from '../common/Button';
-import { DateField } from '../common/DateField';
-import { Sheet } from '../common/Sheet';
+import { DateField } from '../fields/DateField';
+import { Sheet } from '../frame/Sheet';
 import { Text } from '../common/Text';
 
 const PAUSING = {

@@ -1,15 +1,15 @@
 import { cycleOn } from '@selfcare/planner';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { usePeriodEntry } from '../../hooks/usePeriodEntry';
-import { useRunsOn } from '../../hooks/useRunsOn';
+import { usePeriodEntry } from '../../hooks/cycle/usePeriodEntry';
+import { useRunsOn } from '../../hooks/cycle/useRunsOn';
 import { logPeriod } from '../../store/edits/cycle';
 import { selectCycleSettings } from '../../store/selectors/plan';
 import { dayAndMonth } from '../../text/dates';
 import { unbroken } from '../../text/words';
 import { Button } from '../common/Button';
-import { DateField } from '../common/DateField';
-import { Sheet } from '../common/Sheet';
+import { DateField } from '../fields/DateField';
+import { Sheet } from '../frame/Sheet';
 import { Text } from '../common/Text';
 
 function GapQuestion({ entry: { gap, errors, save, today }, onClose }) {

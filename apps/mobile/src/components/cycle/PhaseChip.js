@@ -14,7 +14,7 @@ import { selectRoutines, selectSteps } from '../../store/selectors/records';
 import { describeCycle, describeLeftOut } from '../../text/cycle';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
-import { lateSheet } from '../common/lateSheet';
+import { lateSheet } from '../frame/lateSheet';
 import { Row, Stack } from '../common/Stack';
 import { Tappable } from '../common/Tappable';
 import { Hint, Text } from '../common/Text';

@@ -4,7 +4,7 @@ import { isTimeOfDay } from '../../forms/timesDone';
 import { selectToday } from '../../store/selectors/plan';
 import { dayName, weekdayAndFullDate } from '../../text/dates';
 import { Button } from '../common/Button';
-import { DateField } from '../common/DateField';
+import { DateField } from '../fields/DateField';
 import { Hint, Text } from '../common/Text';
 
 /** Asks at what time a step was done on a past day, and whether it stands for the `nearest` open one. */

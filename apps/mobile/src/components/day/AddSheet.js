@@ -14,10 +14,10 @@ import { describeLastDone } from '../../text/days';
 import { folded, matcherOf } from '../../text/search';
 import { dotted } from '../../text/words';
 import { Divider } from '../common/Card';
-import { ErrorText } from '../common/Field';
-import { Sheet } from '../common/Sheet';
+import { ErrorText } from '../fields/Field';
+import { Sheet } from '../frame/Sheet';
 import { Hint } from '../common/Text';
-import { Input } from '../common/TextField';
+import { Input } from '../fields/TextField';
 import { AddQuestion } from './AddQuestion';
 import { MenuRow } from './MenuRow';
 

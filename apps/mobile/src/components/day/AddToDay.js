@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { selectPlanInput } from '../../store/selectors/plan';
 import { nearDay } from '../../text/dates';
 import { AddButton } from '../common/Button';
-import { lateSheet } from '../common/lateSheet';
+import { lateSheet } from '../frame/lateSheet';
 
 const AddSheet = lateSheet('AddSheet');
 

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { useGate } from '../../hooks/useGate';
+import { useGate } from '../../hooks/account/useGate';
 import { bringBack, endRest } from '../../store/edits/moves';
 import { selectToday, selectTonight } from '../../store/selectors/plan';
 import { nearDay } from '../../text/dates';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { movesFor, nextAfter, restFor } from '../../forms/exceptions';
-import { useGate } from '../../hooks/useGate';
+import { useGate } from '../../hooks/account/useGate';
 import { moveStep, restStep } from '../../store/edits/moves';
 import { selectIsDone } from '../../store/selectors/checks';
 import { selectPlanInput, selectTonight } from '../../store/selectors/plan';

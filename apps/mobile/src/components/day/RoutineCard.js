@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { drawnInView, size, space, textWidth } from '../../../styles';
 import { useUndoableEdit } from '../../hooks/useEdit';
-import { lightTap } from '../../services/haptics';
+import { lightTap } from '../../services/input/haptics';
 import { checkAll } from '../../store/edits/completions';
 import { selectIsLocked } from '../../store/selectors/account';
 import { selectOpenEntries, selectTimesDone } from '../../store/selectors/checks';

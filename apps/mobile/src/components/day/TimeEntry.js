@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { isTimeOfDay } from '../../forms/timesDone';
 import { Button } from '../common/Button';
-import { DateField } from '../common/DateField';
+import { DateField } from '../fields/DateField';
 import { Stack } from '../common/Stack';
 
 /** A time of day with its own Save. `onSave(time)` returns why it was refused, if it was. */

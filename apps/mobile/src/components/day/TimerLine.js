@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { useSecondsLeft } from '../../hooks/useSecondsLeft';
+import { useSecondsLeft } from '../../hooks/days/useSecondsLeft';
 import { selectTimer } from '../../store/selectors/timers';
 import { countdown } from '../../text/timers';
 import { Icon } from '../common/Icon';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { firstDayOf, firstDayOfDates } from '../../forms/appliesFrom';
+import { firstDayOf, firstDayOfDates } from '../../forms/routine/appliesFrom';
 import { selectAlteredCheckedStep, selectAppliesFrom } from '../../store/selectors/draft';
 import { selectToday } from '../../store/selectors/plan';
 import { draftChanged } from '../../store/slices/draft';

@@ -6,9 +6,9 @@ import { useSelector } from 'react-redux';
 import { selectToday } from '../../store/selectors/plan';
 import { describeReach } from '../../text/appliesFrom';
 import { Button } from '../common/Button';
-import { DateField } from '../common/DateField';
+import { DateField } from '../fields/DateField';
 import { ListRow } from '../common/ListRow';
-import { Sheet } from '../common/Sheet';
+import { Sheet } from '../frame/Sheet';
 
 function Option({ checked, ...props }) {
   const endIcon = checked ? 'radio-button-on' : 'radio-button-off';

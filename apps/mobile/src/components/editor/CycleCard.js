@@ -3,7 +3,7 @@ import { canFitCycle, isTiedToCycle, phaseDays, whyNeverDue, whyNoPhase } from '
 import { PHASES, RANGES } from '@selfcare/records';
 import { useSelector } from 'react-redux';
 import { errorsWithin, hasErrors } from '../../forms/errors';
-import { canBePlanned } from '../../forms/routineForm';
+import { canBePlanned } from '../../forms/routine/routineForm';
 import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
 import { describeCycleTies, describeDayRange, describeLeftOut, NO_PHASE } from '../../text/cycle';
 import { PHASE } from '../../text/labels';
@@ -11,10 +11,10 @@ import { NEVER_DUE } from '../../text/schedules';
 import { listed, lowerFirst } from '../../text/words';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Card';
-import { Choice } from '../common/Chips';
+import { Choice } from '../fields/Chips';
 import { FoldedCard } from '../common/ListRow';
-import { NumberField } from '../common/NumberField';
-import { SwitchRow } from '../common/Switch';
+import { NumberField } from '../fields/NumberField';
+import { SwitchRow } from '../fields/Switch';
 import { Hint } from '../common/Text';
 
 const FIRST_OFFER = { first: 1, last: 5 };

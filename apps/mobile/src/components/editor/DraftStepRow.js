@@ -1,10 +1,10 @@
 import { whyNeverDue } from '@selfcare/planner';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
-import { stepErrors, titleOf } from '../../forms/routineForm';
+import { stepErrors, titleOf } from '../../forms/routine/routineForm';
 import { selectCycleSettings, selectToday } from '../../store/selectors/plan';
 import { describeStep, NEVER_DUE } from '../../text/schedules';
-import { ErrorText } from '../common/Field';
+import { ErrorText } from '../fields/Field';
 import { Stack } from '../common/Stack';
 import { Tappable } from '../common/Tappable';
 import { Hint, Text } from '../common/Text';

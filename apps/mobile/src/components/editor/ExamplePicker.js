@@ -1,6 +1,6 @@
-import { EXAMPLES } from '../../forms/examples';
+import { EXAMPLES } from '../../forms/routine/examples';
 import { CATEGORY } from '../../text/labels';
-import { Chip } from '../common/Chips';
+import { Chip } from '../fields/Chips';
 import { Row, Stack } from '../common/Stack';
 import { Hint } from '../common/Text';
 

@@ -1,15 +1,15 @@
 import { effectiveSlot } from '@selfcare/planner';
 import { useDispatch } from 'react-redux';
-import { canHaveTimes, timesOf } from '../../forms/stepTimes';
-import { DEFAULT_REMINDER_TIME } from '../../forms/suggestions';
-import { useReminderPermission } from '../../hooks/useReminderPermission';
+import { canHaveTimes, timesOf } from '../../forms/routine/stepTimes';
+import { DEFAULT_REMINDER_TIME } from '../../forms/routine/suggestions';
+import { useReminderPermission } from '../../hooks/account/useReminderPermission';
 import { changeDraftStep, setSeveralTimes } from '../../store/edits/changeDraft';
 import { Card } from '../common/Card';
-import { DateField } from '../common/DateField';
-import { SwitchRow } from '../common/Switch';
+import { DateField } from '../fields/DateField';
+import { SwitchRow } from '../fields/Switch';
 import { Hint } from '../common/Text';
 import { ReminderSetUp } from './ReminderSetUp';
-import { TimesFields } from './TimesFields';
+import { TimesFields } from '../stepEditor/TimesFields';
 
 function hintFor(routine, steps, covered) {
   if (steps.length === 0) return 'With no steps, the routine’s name becomes its one step.';

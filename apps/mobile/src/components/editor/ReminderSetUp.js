@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { titleOf } from '../../forms/routineForm';
-import { useReminderPermission } from '../../hooks/useReminderPermission';
+import { titleOf } from '../../forms/routine/routineForm';
+import { useReminderPermission } from '../../hooks/account/useReminderPermission';
 import { useServices } from '../../hooks/useServices';
 import { selectLive } from '../../store/selectors/records';
-import { ReminderObstacle } from '../account/ReminderObstacle';
+import { ReminderObstacle } from '../reminders/ReminderObstacle';
 import { Button } from '../common/Button';
 import { Hint } from '../common/Text';
 import { NamesChoice } from '../reminders/NamesChoice';

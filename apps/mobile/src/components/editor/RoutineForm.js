@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { isWaitingCopy } from '../../forms/copies';
+import { isWaitingCopy } from '../../forms/routine/copies';
 import { errorsWithin } from '../../forms/errors';
-import { fromExample } from '../../forms/examples';
+import { fromExample } from '../../forms/routine/examples';
 import {
   canBePlanned,
   datesMovedAlong,
@@ -15,12 +15,12 @@ import {
   tidyDraft,
   withStart,
   withTypedStep,
-} from '../../forms/routineForm';
+} from '../../forms/routine/routineForm';
 import { useEdit } from '../../hooks/useEdit';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useRhythmQuestion } from '../../hooks/useRhythmQuestion';
+import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
+import { useRhythmQuestion } from '../../hooks/routines/useRhythmQuestion';
 import { useServices } from '../../hooks/useServices';
-import { useSteady } from '../../hooks/useSteady';
+import { useSteady } from '../../hooks/routines/useSteady';
 import { changeDraft, changeDraftRoutine } from '../../store/edits/changeDraft';
 import { NotAllowed } from '../../store/edits/commit';
 import { restoreRoutine, saveRoutine } from '../../store/edits/routines';
@@ -32,14 +32,14 @@ import { draftChanged } from '../../store/slices/draft';
 import { SLOT_OPTIONS } from '../../text/labels';
 import { Button } from '../common/Button';
 import { Card, SectionTitle } from '../common/Card';
-import { CategoryCard } from '../common/CategoryCard';
-import { Choice } from '../common/Chips';
-import { Field } from '../common/Field';
-import { FurtherDown } from '../common/FurtherDown';
-import { Screen } from '../common/Screen';
-import { SwitchRow } from '../common/Switch';
+import { CategoryCard } from '../fields/CategoryCard';
+import { Choice } from '../fields/Chips';
+import { Field } from '../fields/Field';
+import { FurtherDown } from '../frame/FurtherDown';
+import { Screen } from '../frame/Screen';
+import { SwitchRow } from '../fields/Switch';
 import { Hint } from '../common/Text';
-import { TextField } from '../common/TextField';
+import { TextField } from '../fields/TextField';
 import { BoundsCard } from '../schedule/BoundsCard';
 import { SchedulePicker } from '../schedule/SchedulePicker';
 import { SchedulePreview } from '../schedule/SchedulePreview';

@@ -1,9 +1,9 @@
 import { LINE_BREAK } from '@selfcare/records';
 import { useContext, useEffect, useEffectEvent, useRef } from 'react';
-import { FormContext } from '../../hooks/useFormScroll';
+import { FormContext } from '../../hooks/forms/useFormScroll';
 import { IconButton } from '../common/Button';
-import { Field } from '../common/Field';
-import { Input } from '../common/TextField';
+import { Field } from '../fields/Field';
+import { Input } from '../fields/TextField';
 
 const lineCount = (text) => text.split(LINE_BREAK).length;
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isInTurn } from '@selfcare/planner';
-import { stepsForRamps } from '../../forms/rampForm';
+import { stepsForRamps } from '../../forms/routine/rampForm';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useMemo } from 'react';
 import { useDispatch } from 'react-redux';
-import { groupsOf, plannableSteps, titleOf, withGroupMoved } from '../../forms/routineForm';
+import { groupsOf, plannableSteps, titleOf, withGroupMoved } from '../../forms/routine/routineForm';
 import { draftChanged } from '../../store/slices/draft';
 import { Card } from '../common/Card';
 import { Sortable } from '../common/Sortable';

@@ -2,7 +2,7 @@ import { datesFrom, daysBetween, weekOf } from '@selfcare/planner';
 import chunk from 'lodash/chunk';
 import { View } from 'react-native';
 import { fitting, ownColors, radius, size, space, stroke, themed } from '../../../styles';
-import { firstWeekday } from '../../services/firstWeekday';
+import { firstWeekday } from '../../services/time/firstWeekday';
 import { dayOfMonth, monthAndYear } from '../../text/dates';
 import { describeDaysOfMonth } from '../../text/history';
 import { WeekdayNames } from '../calendar/MonthGrid';

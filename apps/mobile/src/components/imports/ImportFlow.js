@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { useGate } from '../../hooks/useGate';
-import { useImport } from '../../hooks/useImport';
+import { useGate } from '../../hooks/account/useGate';
+import { useImport } from '../../hooks/imports/useImport';
 import { dayAndMonth } from '../../text/dates';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Loading, Message } from '../common/Message';
-import { Screen } from '../common/Screen';
+import { Screen } from '../frame/Screen';
 import { Hint, Text } from '../common/Text';
-import { TextField } from '../common/TextField';
+import { TextField } from '../fields/TextField';
 import { ImportProgress } from './ImportProgress';
 import { WithIntake } from './WithIntake';
 

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { size } from '../../../styles';
-import { LONGEST_PASTE, rowsIn } from '../../forms/pastedRoutines';
-import { usePastedRoutines } from '../../hooks/usePastedRoutines';
+import { LONGEST_PASTE, rowsIn } from '../../forms/routine/pastedRoutines';
+import { usePastedRoutines } from '../../hooks/imports/usePastedRoutines';
 import { plural } from '../../text/words';
 import { Button } from '../common/Button';
-import { Field } from '../common/Field';
-import { Screen } from '../common/Screen';
+import { Field } from '../fields/Field';
+import { Screen } from '../frame/Screen';
 import { Hint } from '../common/Text';
-import { Input } from '../common/TextField';
+import { Input } from '../fields/TextField';
 import { questionsIn, RoutineReview } from './RoutineReview';
 
 const EXAMPLE =

@@ -1,6 +1,6 @@
 import uniqBy from 'lodash/uniqBy';
 import { useState } from 'react';
-import { rowsIn } from '../../forms/pastedRoutines';
+import { rowsIn } from '../../forms/routine/pastedRoutines';
 import { SLOT } from '../../text/labels';
 import { dotted } from '../../text/words';
 import { Card, Divider, SectionTitle } from '../common/Card';

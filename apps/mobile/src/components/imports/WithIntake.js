@@ -1,5 +1,5 @@
 import { Failure, Loading } from '../common/Message';
-import { Screen } from '../common/Screen';
+import { Screen } from '../frame/Screen';
 
 const OFFLINE = { code: 'offline', message: "You're offline" };
 

@@ -4,8 +4,8 @@ import { setPreferences } from '../../store/edits/preferences';
 import { selectPreference } from '../../store/selectors/plan';
 import { describeSeconds } from '../../text/timers';
 import { Card } from '../common/Card';
-import { Choice } from '../common/Chips';
-import { Field } from '../common/Field';
+import { Choice } from '../fields/Chips';
+import { Field } from '../fields/Field';
 
 function MinutesChoice({ name, label, hint, minutes }) {
   const edit = useEdit();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { useTask } from '../../hooks/useTask';
-import { ErrorText } from '../common/Field';
+import { ErrorText } from '../fields/Field';
 import { ListRow } from '../common/ListRow';
 import { Hint } from '../common/Text';
 

@@ -1,7 +1,7 @@
 import { usualRanges } from '../../forms/reportForm';
 import { Card } from '../common/Card';
-import { Choice } from '../common/Chips';
-import { DateField } from '../common/DateField';
+import { Choice } from '../fields/Chips';
+import { DateField } from '../fields/DateField';
 
 export function RangeCard({ from, to, today, errors, onChange }) {
   const ranges = usualRanges(today);

@@ -4,8 +4,8 @@ import { isMedicine } from '../../forms/exceptions';
 import { selectRoutines } from '../../store/selectors/records';
 import { listed } from '../../text/words';
 import { Button } from '../common/Button';
-import { Choice } from '../common/Chips';
-import { Field } from '../common/Field';
+import { Choice } from '../fields/Chips';
+import { Field } from '../fields/Field';
 import { FoldedCard } from '../common/ListRow';
 import { Row } from '../common/Stack';
 

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { useReminderPermission } from '../../hooks/useReminderPermission';
+import { useReminderPermission } from '../../hooks/account/useReminderPermission';
 import { selectIsLocked } from '../../store/selectors/account';
 import { timeOfDay } from '../../text/dates';
 import { dotted } from '../../text/words';

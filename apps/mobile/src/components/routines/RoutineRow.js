@@ -10,7 +10,7 @@ import { describeBounds, describeDays, describeSlots } from '../../text/schedule
 import { dotted } from '../../text/words';
 import { IconButton } from '../common/Button';
 import { Card } from '../common/Card';
-import { Switch } from '../common/Switch';
+import { Switch } from '../fields/Switch';
 import { Tappable } from '../common/Tappable';
 import { Hint, Text } from '../common/Text';
 import { RoutineStatus } from './RoutineStatus';

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { whyNotToday } from '@selfcare/planner';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { isWaitingCopy } from '../../forms/copies';
+import { isWaitingCopy } from '../../forms/routine/copies';
 import { selectPlanInput } from '../../store/selectors/plan';
 import { describePause } from '../../text/days';
 import { describeAbsence } from '../../text/schedules';

@@ -12,8 +12,8 @@ import {
   textWidth,
   themed,
 } from '../../../styles';
-import { isWaitingCopy } from '../../forms/copies';
-import { usePlannedDays } from '../../hooks/usePlannedDays';
+import { isWaitingCopy } from '../../forms/routine/copies';
+import { usePlannedDays } from '../../hooks/days/usePlannedDays';
 import { selectIsDone } from '../../store/selectors/checks';
 import { selectToday } from '../../store/selectors/plan';
 import { dateRange, dayOfMonth, shortWeekday, weekdayAndDate } from '../../text/dates';

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { selectToday } from '../../store/selectors/plan';
 import { describeBounds } from '../../text/schedules';
-import { DateField } from '../common/DateField';
+import { DateField } from '../fields/DateField';
 import { FoldedCard } from '../common/ListRow';
 
 /** The start and end date of a routine or a step. `unbounded` describes having neither. */

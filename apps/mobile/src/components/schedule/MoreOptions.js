@@ -1,5 +1,5 @@
 import { Fold } from '../common/ListRow';
-import { SwitchRow } from '../common/Switch';
+import { SwitchRow } from '../fields/Switch';
 
 /** The rarer options of a schedule, folded. `children` are those of its kind, and `example` names one. */
 export function MoreOptions({ schedule, example, hasError, startsOpen, onChange, children }) {

@@ -1,7 +1,7 @@
 import { RANGES } from '@selfcare/records';
 import { useState } from 'react';
-import { NumberField } from '../common/NumberField';
-import { SwitchRow } from '../common/Switch';
+import { NumberField } from '../fields/NumberField';
+import { SwitchRow } from '../fields/Switch';
 
 const LONGEST = RANGES.patternDays.maximum;
 const RANGE = RANGES.daysOn;

@@ -1,10 +1,10 @@
 import { isPattern, spreadOverWeek } from '@selfcare/planner';
 import { RANGES } from '@selfcare/records';
 import { useState } from 'react';
-import { newSchedule } from '../../forms/scheduleForm';
+import { newSchedule } from '../../forms/routine/scheduleForm';
 import { Button } from '../common/Button';
-import { Choice } from '../common/Chips';
-import { NumberField } from '../common/NumberField';
+import { Choice } from '../fields/Chips';
+import { NumberField } from '../fields/NumberField';
 import { PatternFields } from './PatternFields';
 import { MoreOptions } from './MoreOptions';
 import { WeekdayPicker } from './WeekdayPicker';

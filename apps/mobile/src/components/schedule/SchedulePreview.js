@@ -1,6 +1,6 @@
 import { effectiveSchedule, nextDates, whyNeverDue } from '@selfcare/planner';
 import { memo } from 'react';
-import { useDraftInput } from '../../hooks/useDraftInput';
+import { useDraftInput } from '../../hooks/routines/useDraftInput';
 import { describeNext, describeRun, describeSchedule, NEVER_DUE } from '../../text/schedules';
 import { Callout } from '../common/Card';
 import { Hint, Text } from '../common/Text';

@@ -1,6 +1,6 @@
 import { RANGES } from '@selfcare/records';
-import { Choice } from '../common/Chips';
-import { NumberField } from '../common/NumberField';
+import { Choice } from '../fields/Chips';
+import { NumberField } from '../fields/NumberField';
 import { WeekdayPicker } from './WeekdayPicker';
 
 const DAYS = {

@@ -1,9 +1,9 @@
 import { useContext } from 'react';
 import { fitting, radius, stroke, themed } from '../../../styles';
-import { FormContext } from '../../hooks/useFormScroll';
-import { firstWeekday } from '../../services/firstWeekday';
+import { FormContext } from '../../hooks/forms/useFormScroll';
+import { firstWeekday } from '../../services/time/firstWeekday';
 import { weekFrom } from '../../text/dates';
-import { Field } from '../common/Field';
+import { Field } from '../fields/Field';
 import { Row } from '../common/Stack';
 import { Tappable } from '../common/Tappable';
 import { Text } from '../common/Text';

@@ -2,12 +2,12 @@ import { wallClockAt } from '@selfcare/planner';
 import { useDispatch, useSelector } from 'react-redux';
 import { useNotice } from '../../hooks/useNotice';
 import { useTask } from '../../hooks/useTask';
-import { copyLink } from '../../services/copyLink';
+import { copyLink } from '../../services/input/copyLink';
 import { callApi } from '../../store/account';
 import { dateWithYear } from '../../text/dates';
 import { Button } from '../common/Button';
 import { Callout, Card } from '../common/Card';
-import { ErrorText } from '../common/Field';
+import { ErrorText } from '../fields/Field';
 import { Row, Stack } from '../common/Stack';
 import { Hint, Text } from '../common/Text';
 

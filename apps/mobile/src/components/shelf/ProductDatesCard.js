@@ -6,9 +6,9 @@ import { selectToday } from '../../store/selectors/plan';
 import { dayAndMonth } from '../../text/dates';
 import { dotted } from '../../text/words';
 import { Button } from '../common/Button';
-import { DateField } from '../common/DateField';
+import { DateField } from '../fields/DateField';
 import { FoldedCard } from '../common/ListRow';
-import { TextField } from '../common/TextField';
+import { TextField } from '../fields/TextField';
 
 const FIELDS = ['openedOn', 'monthsAfterOpening', 'useBy'];
 

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { newProduct, productErrors, tidyProduct } from '../../forms/productForm';
 import { useEdit } from '../../hooks/useEdit';
-import { selectSearchIndex } from '../../hooks/useProductSearch';
+import { selectSearchIndex } from '../../hooks/lists/useProductSearch';
 import { useServices } from '../../hooks/useServices';
 import { saveProduct } from '../../store/edits/products';
 import { selectDistinctNames } from '../../store/selectors/productNames';
@@ -14,9 +14,9 @@ import { inUseFirst, isInUse, isNamed, meantBy, suggesterOf } from '../../text/p
 import { searchProducts } from '../../text/search';
 import { dotted } from '../../text/words';
 import { Button } from '../common/Button';
-import { Choice } from '../common/Chips';
-import { Field } from '../common/Field';
-import { Input } from '../common/TextField';
+import { Choice } from '../fields/Chips';
+import { Field } from '../fields/Field';
+import { Input } from '../fields/TextField';
 
 const FIRST_SHOWN = 40;
 const selectSuggester = createSelector(selectProducts, suggesterOf);

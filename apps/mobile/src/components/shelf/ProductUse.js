@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { lastDayOf } from '../../forms/productForm';
-import { usePast } from '../../hooks/usePast';
+import { usePast } from '../../hooks/days/usePast';
 import { readProductUse } from '../../store/history/productUse';
 import { selectToday } from '../../store/selectors/plan';
 import { describeDay } from '../../text/history';
 import { Card, SectionTitle } from '../common/Card';
-import { FurtherDown } from '../common/FurtherDown';
+import { FurtherDown } from '../frame/FurtherDown';
 import { Failure } from '../common/Message';
 import { Facts } from '../history/Facts';
 import { HistoryComing } from '../history/HistoryComing';

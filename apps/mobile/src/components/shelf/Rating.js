@@ -1,8 +1,8 @@
 import { RANGES } from '@selfcare/records';
-import { focus } from '../../services/focus';
+import { focus } from '../../services/input/focus';
 import { plural } from '../../text/words';
 import { IconButton } from '../common/Button';
-import { Field } from '../common/Field';
+import { Field } from '../fields/Field';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Stack';
 

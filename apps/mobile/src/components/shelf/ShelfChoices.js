@@ -1,7 +1,7 @@
 import { useDialog } from '../../hooks/useDialog';
 import { optionsOf, PRODUCT_STATUS } from '../../text/labels';
 import { SHELF_ORDERS } from '../../text/products';
-import { Chip } from '../common/Chips';
+import { Chip } from '../fields/Chips';
 import { Row } from '../common/Stack';
 
 const STATUSES = [{ value: null, label: 'Any status' }, ...optionsOf(PRODUCT_STATUS)];

@@ -1,6 +1,6 @@
 import { wallClockAt } from '@selfcare/planner';
 import { useSelector } from 'react-redux';
-import { useReminderPermission } from '../../hooks/useReminderPermission';
+import { useReminderPermission } from '../../hooks/account/useReminderPermission';
 import { useServices } from '../../hooks/useServices';
 import { timeOfDay } from '../../text/dates';
 import { Button } from '../common/Button';

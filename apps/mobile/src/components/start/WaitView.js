@@ -9,7 +9,7 @@ import { Announcement } from '../common/Announcement';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
-import { Screen } from '../common/Screen';
+import { Screen } from '../frame/Screen';
 import { Row, Stack } from '../common/Stack';
 import { Text } from '../common/Text';
 import { RunningTimer } from './RunningTimer';

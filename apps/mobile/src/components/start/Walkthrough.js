@@ -1,12 +1,12 @@
 import maxBy from 'lodash/maxBy';
 import { useState } from 'react';
 import { shallowEqual, useSelector, useStore } from 'react-redux';
-import { useSecondsLeft } from '../../hooks/useSecondsLeft';
+import { useSecondsLeft } from '../../hooks/days/useSecondsLeft';
 import { selectOpenEntries } from '../../store/selectors/checks';
 import { selectTimer } from '../../store/selectors/timers';
 import { Button } from '../common/Button';
 import { Message } from '../common/Message';
-import { Screen } from '../common/Screen';
+import { Screen } from '../frame/Screen';
 import { StayAwake } from './StayAwake';
 import { StepView } from './StepView';
 import { WaitView } from './WaitView';

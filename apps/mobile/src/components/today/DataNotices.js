@@ -7,7 +7,7 @@ import { selectNeedsUpdate } from '../../store/selectors/plan';
 import { removeFromDevice } from '../../store/session';
 import { forgetDeletedElsewhere } from '../../store/sync/deletedElsewhere';
 import { NEEDS_UPDATE } from '../../text/labels';
-import { CopyFirst } from '../account/CopyFirst';
+import { CopyFirst } from '../sync/CopyFirst';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { addDays, entriesOf, nextPlannedDate, planDays } from '@selfcare/planner';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { useRoutineLinks } from '../../hooks/useRoutineLinks';
+import { useRoutineLinks } from '../../hooks/routines/useRoutineLinks';
 import { selectPlanInput } from '../../store/selectors/plan';
 import { relativeDate } from '../../text/dates';
 import { listed } from '../../text/words';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { tidyLine } from '@selfcare/records';
 import { useDispatch, useSelector } from 'react-redux';
-import { useGate } from '../../hooks/useGate';
+import { useGate } from '../../hooks/account/useGate';
 import { useNotice } from '../../hooks/useNotice';
 import { discardLeftDraft } from '../../store/edits/openDraft';
 import { Button } from '../common/Button';

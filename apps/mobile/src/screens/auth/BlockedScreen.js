@@ -1,5 +1,5 @@
 import { useDispatch } from 'react-redux';
-import { CopyFirst } from '../../components/account/CopyFirst';
+import { CopyFirst } from '../../components/sync/CopyFirst';
 import { Button } from '../../components/common/Button';
 import { MessagePage } from '../../components/common/Message';
 import { clearDamage } from '../../store/device/rescue';

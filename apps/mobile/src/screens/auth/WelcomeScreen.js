@@ -3,11 +3,11 @@ import { Image, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import logo from '../../../assets/logo.png';
 import { size, space } from '../../../styles';
-import { DeletionNotice } from '../../components/account/DeletionNotice';
-import { LeftoverAccounts } from '../../components/account/LeftoverAccounts';
-import { LegalLinks } from '../../components/account/LegalLinks';
-import { SignInForm } from '../../components/account/SignInForm';
-import { Page, pageStyles } from '../../components/common/Page';
+import { DeletionNotice } from '../../components/signIn/DeletionNotice';
+import { LeftoverAccounts } from '../../components/signIn/LeftoverAccounts';
+import { LegalLinks } from '../../components/signIn/LegalLinks';
+import { SignInForm } from '../../components/signIn/SignInForm';
+import { Page, pageStyles } from '../../components/frame/Page';
 import { Stack } from '../../components/common/Stack';
 import { Hint, Text } from '../../components/common/Text';
 

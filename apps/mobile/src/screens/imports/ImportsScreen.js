@@ -1,8 +1,8 @@
 import { Card, Divider } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
-import { Screen } from '../../components/common/Screen';
+import { Screen } from '../../components/frame/Screen';
 import { Hint } from '../../components/common/Text';
-import { useGate } from '../../hooks/useGate';
+import { useGate } from '../../hooks/account/useGate';
 
 export function ImportsScreen({ navigation }) {
   const gate = useGate();

@@ -1,9 +1,9 @@
 import { PasteForm } from '../../components/imports/PasteForm';
 import { WithIntake } from '../../components/imports/WithIntake';
 import { useUndoableEdit } from '../../hooks/useEdit';
-import { useGate } from '../../hooks/useGate';
-import { useKeptState } from '../../hooks/useKeptState';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useGate } from '../../hooks/account/useGate';
+import { useKeptState } from '../../hooks/forms/useKeptState';
+import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
 import { useLoaded } from '../../hooks/useTask';
 import { loadIntake } from '../../store/imports/loadIntake';
 import { addPastedRoutines } from '../../store/imports/routines';

@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { PasteForm } from '../../components/imports/PasteForm';
 import { WithIntake } from '../../components/imports/WithIntake';
-import { useSharedDraft } from '../../hooks/useDraft';
+import { useSharedDraft } from '../../hooks/routines/useDraft';
 import { useEdit } from '../../hooks/useEdit';
 import { useLoaded } from '../../hooks/useTask';
 import { addPastedSteps } from '../../store/imports/draftSteps';

@@ -1,10 +1,10 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { Failure, Loading, Message } from '../../components/common/Message';
-import { Screen } from '../../components/common/Screen';
-import { Input } from '../../components/common/TextField';
+import { Screen } from '../../components/frame/Screen';
+import { Input } from '../../components/fields/TextField';
 import { HistoryComing } from '../../components/history/HistoryComing';
 import { NoteList } from '../../components/notes/NoteList';
-import { usePast } from '../../hooks/usePast';
+import { usePast } from '../../hooks/days/usePast';
 import { readAllNotes } from '../../store/history/reads';
 import { folded, matcherOf } from '../../text/search';
 

@@ -2,12 +2,12 @@ import { stagesOf } from '@selfcare/planner';
 import { useState } from 'react';
 import { Card } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
-import { Screen } from '../../components/common/Screen';
+import { Screen } from '../../components/frame/Screen';
 import { Hint } from '../../components/common/Text';
-import { RampForm } from '../../components/editor/RampForm';
-import { stepsForRamps } from '../../forms/rampForm';
-import { titleOf } from '../../forms/routineForm';
-import { useSharedDraft } from '../../hooks/useDraft';
+import { RampForm } from '../../components/stages/RampForm';
+import { stepsForRamps } from '../../forms/routine/rampForm';
+import { titleOf } from '../../forms/routine/routineForm';
+import { useSharedDraft } from '../../hooks/routines/useDraft';
 import { plural } from '../../text/words';
 
 export function RampScreen({ route }) {

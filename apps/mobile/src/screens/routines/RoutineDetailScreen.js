@@ -2,19 +2,19 @@ import { reminderTimeOf } from '@selfcare/planner';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
 import { Card, Divider, SectionTitle } from '../../components/common/Card';
-import { FurtherDown } from '../../components/common/FurtherDown';
+import { FurtherDown } from '../../components/frame/FurtherDown';
 import { ListRow } from '../../components/common/ListRow';
 import { Missing } from '../../components/common/Missing';
-import { Screen } from '../../components/common/Screen';
+import { Screen } from '../../components/frame/Screen';
 import { Row } from '../../components/common/Stack';
-import { Switch } from '../../components/common/Switch';
+import { Switch } from '../../components/fields/Switch';
 import { ReportRow } from '../../components/report/ReportRow';
 import { ReminderLine } from '../../components/routines/ReminderLine';
 import { RoutineFacts } from '../../components/routines/RoutineFacts';
 import { RoutineStatus } from '../../components/routines/RoutineStatus';
 import { StepDetails } from '../../components/routines/StepDetails';
 import { WeekGrid } from '../../components/routines/WeekGrid';
-import { useRoutineActions } from '../../hooks/useRoutineActions';
+import { useRoutineActions } from '../../hooks/routines/useRoutineActions';
 import { selectWholeRoutine } from '../../store/selectors/records';
 
 export function RoutineDetailScreen({ navigation, route }) {

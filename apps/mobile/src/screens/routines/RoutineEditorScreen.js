@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 import { Missing } from '../../components/common/Missing';
-import { Page } from '../../components/common/Page';
+import { Page } from '../../components/frame/Page';
 import { RoutineForm } from '../../components/editor/RoutineForm';
-import { useOwnDraft } from '../../hooks/useDraft';
+import { useOwnDraft } from '../../hooks/routines/useDraft';
 import { selectLive } from '../../store/selectors/records';
 
 export function RoutineEditorScreen({ route }) {

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Missing } from '../../components/common/Missing';
-import { StepForm } from '../../components/editor/StepForm';
-import { useSharedDraft } from '../../hooks/useDraft';
+import { StepForm } from '../../components/stepEditor/StepForm';
+import { useSharedDraft } from '../../hooks/routines/useDraft';
 
 export function StepEditorScreen({ navigation, route }) {
   const { stepId } = route.params;

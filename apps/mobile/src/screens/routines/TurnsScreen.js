@@ -1,5 +1,5 @@
-import { TurnForm } from '../../components/editor/TurnForm';
-import { useSharedDraft } from '../../hooks/useDraft';
+import { TurnForm } from '../../components/turns/TurnForm';
+import { useSharedDraft } from '../../hooks/routines/useDraft';
 
 export function TurnsScreen() {
   const draft = useSharedDraft();

@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 import { ChangeEmailCard } from '../../components/account/ChangeEmailCard';
 import { ConfirmEmailCard } from '../../components/account/ConfirmEmailCard';
 import { SectionTitle } from '../../components/common/Card';
-import { Screen } from '../../components/common/Screen';
+import { Screen } from '../../components/frame/Screen';
 import { useNotice } from '../../hooks/useNotice';
 import { selectAccount } from '../../store/selectors/account';
 

@@ -1,12 +1,12 @@
 import { useCallback, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { LegalLinks } from '../../components/account/LegalLinks';
+import { LegalLinks } from '../../components/signIn/LegalLinks';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
-import { Choice } from '../../components/common/Chips';
-import { ErrorText } from '../../components/common/Field';
+import { Choice } from '../../components/fields/Chips';
+import { ErrorText } from '../../components/fields/Field';
 import { Failure, Loading, Message } from '../../components/common/Message';
-import { Screen } from '../../components/common/Screen';
+import { Screen } from '../../components/frame/Screen';
 import { Hint } from '../../components/common/Text';
 import { useNotice } from '../../hooks/useNotice';
 import { useServices } from '../../hooks/useServices';

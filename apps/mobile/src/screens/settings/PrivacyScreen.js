@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
 import { Card, SectionTitle } from '../../components/common/Card';
-import { Screen } from '../../components/common/Screen';
+import { Screen } from '../../components/frame/Screen';
 import { Text } from '../../components/common/Text';
 import { PRIVACY } from '../../text/privacy';
 

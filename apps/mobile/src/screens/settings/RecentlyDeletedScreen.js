@@ -2,7 +2,7 @@ import { PURGE_AFTER_DAYS } from '@selfcare/records';
 import { useSelector } from 'react-redux';
 import { DeletedList } from '../../components/account/DeletedList';
 import { Message } from '../../components/common/Message';
-import { Screen } from '../../components/common/Screen';
+import { Screen } from '../../components/frame/Screen';
 import { Hint } from '../../components/common/Text';
 import { restoreProduct } from '../../store/edits/products';
 import { restoreRoutine } from '../../store/edits/routines';

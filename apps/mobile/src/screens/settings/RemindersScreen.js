@@ -1,15 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
-import { NotificationsRow } from '../../components/account/NotificationsRow';
+import { NotificationsRow } from '../../components/reminders/NotificationsRow';
 import { Card, Divider, SectionTitle } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
-import { Screen } from '../../components/common/Screen';
+import { Screen } from '../../components/frame/Screen';
 import { DeviceLimits } from '../../components/reminders/DeviceLimits';
 import { NamesChoice } from '../../components/reminders/NamesChoice';
 import { NextReminders } from '../../components/reminders/NextReminders';
 import { RepeatsCard } from '../../components/reminders/RepeatsCard';
 import { TestRow } from '../../components/reminders/TestRow';
-import { useReminderPermission } from '../../hooks/useReminderPermission';
+import { useReminderPermission } from '../../hooks/account/useReminderPermission';
 import { useServices } from '../../hooks/useServices';
 import { selectUpcoming } from '../../store/reminders/wanted';
 import { selectIsLocked } from '../../store/selectors/account';

@@ -3,7 +3,7 @@ import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
 import { Message } from '../../components/common/Message';
-import { Screen } from '../../components/common/Screen';
+import { Screen } from '../../components/frame/Screen';
 import { useConfirm } from '../../hooks/useDialog';
 import { selectOutbox } from '../../store/selectors/account';
 import { changesReplaced } from '../../store/slices/outbox';

@@ -1,5 +1,5 @@
 import { Message } from '../../components/common/Message';
-import { Screen } from '../../components/common/Screen';
+import { Screen } from '../../components/frame/Screen';
 import { LinkList } from '../../components/sharing/LinkList';
 
 export function LinksScreen() {

@@ -1,10 +1,10 @@
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/common/Button';
-import { ErrorText } from '../../components/common/Field';
+import { ErrorText } from '../../components/fields/Field';
 import { Message } from '../../components/common/Message';
-import { Screen } from '../../components/common/Screen';
+import { Screen } from '../../components/frame/Screen';
 import { LinkList } from '../../components/sharing/LinkList';
-import { useGate } from '../../hooks/useGate';
+import { useGate } from '../../hooks/account/useGate';
 import { useTask } from '../../hooks/useTask';
 import { shareRoutine } from '../../store/account';
 

@@ -3,9 +3,9 @@ import { TIME_SLOTS } from '@selfcare/records';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { Failure, Loading, Message } from '../../components/common/Message';
-import { Screen } from '../../components/common/Screen';
+import { Screen } from '../../components/frame/Screen';
 import { Walkthrough } from '../../components/start/Walkthrough';
-import { usePlannedDays } from '../../hooks/usePlannedDays';
+import { usePlannedDays } from '../../hooks/days/usePlannedDays';
 import { selectToday } from '../../store/selectors/plan';
 
 const NOTHING = (

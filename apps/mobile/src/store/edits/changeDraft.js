@@ -1,12 +1,12 @@
 import difference from 'lodash/difference.js';
-import { isList, withTypedStep } from '../../forms/routineForm.js';
+import { isList, withTypedStep } from '../../forms/routine/routineForm.js';
 import {
   fieldsForTimes,
   stepFromName,
   stepsFollowingName,
   threeTimesFor,
-} from '../../forms/stepTimes.js';
-import { withSuggestedFields, withSuggestedStays } from '../../forms/suggestions.js';
+} from '../../forms/routine/stepTimes.js';
+import { withSuggestedFields, withSuggestedStays } from '../../forms/routine/suggestions.js';
 import { isTimeOfDay } from '../../forms/timesDone.js';
 import { selectNightEnds } from '../selectors/plan.js';
 import { draftChanged } from '../slices/draft.js';

@@ -1,5 +1,5 @@
 import { blueprintOf, withStepIds } from '@selfcare/records';
-import { copyOf } from '../../forms/copies.js';
+import { copyOf } from '../../forms/routine/copies.js';
 import { copyName } from '../../text/copyName.js';
 import { readClock } from '../slices/clock.js';
 import { saveRoutine, wholeRoutine } from './routines.js';

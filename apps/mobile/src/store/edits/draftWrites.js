@@ -5,7 +5,7 @@ import { changedFields } from '@selfcare/records';
 import isEmpty from 'lodash/isEmpty.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
-import { firstDayOfDates, hasMovedStart } from '../../forms/appliesFrom.js';
+import { firstDayOfDates, hasMovedStart } from '../../forms/routine/appliesFrom.js';
 import { selectLive, selectRecord } from '../selectors/records.js';
 import { backdate, create, remove, update } from './commit.js';
 import { positioned } from './positions.js';

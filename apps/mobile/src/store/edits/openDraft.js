@@ -1,5 +1,5 @@
-import { newRoutine } from '../../forms/newRoutine.js';
-import { withTimesJoined } from '../../forms/stepTimes.js';
+import { newRoutine } from '../../forms/routine/newRoutine.js';
+import { withTimesJoined } from '../../forms/routine/stepTimes.js';
 import { selectIsLocked } from '../selectors/account.js';
 import { isDraftEdited } from '../selectors/draft.js';
 import { selectToday } from '../selectors/plan.js';
@@ -10,7 +10,7 @@ import { draftLeft } from '../slices/leftDrafts.js';
 export const isDraftOf = (draft, routineId) =>
   Boolean(draft) && (routineId ? draft.routine.id === routineId : draft.isNew);
 
-/** The fields that follow the others when a draft opens: see forms/suggestions.js. */
+/** The fields that follow the others when a draft opens: see forms/routine/suggestions.js. */
 const untouchedIn = ({ routine, isNew }) => [
   ...(isNew ? ['category', 'timeSlot'] : []),
   ...(routine.reminderTime ? [] : ['reminderTime']),

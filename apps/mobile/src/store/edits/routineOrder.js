@@ -1,5 +1,5 @@
 import { byDayOrder } from '@selfcare/planner';
-import { moved, unplaced } from '../../forms/routineForm.js';
+import { moved, unplaced } from '../../forms/routine/routineForm.js';
 import { selectLive, selectRoutines } from '../selectors/records.js';
 import { commit, update } from './commit.js';
 import { positioned } from './positions.js';

@@ -1,7 +1,7 @@
 import { isLive, isRestorable, LIMITS, toInstant, TOO_MANY_STEPS } from '@selfcare/records';
-import { withPatternsReachingBack } from '../../forms/appliesFrom.js';
-import { withCopyStarted } from '../../forms/copies.js';
-import { draftWithTimesApart, withTimesApart } from '../../forms/stepTimes.js';
+import { withPatternsReachingBack } from '../../forms/routine/appliesFrom.js';
+import { withCopyStarted } from '../../forms/routine/copies.js';
+import { draftWithTimesApart, withTimesApart } from '../../forms/routine/stepTimes.js';
 import { selectFirstDay } from '../selectors/draft.js';
 import {
   selectLive,
@@ -54,7 +54,7 @@ export function wholeRoutine(state, id) {
   return whole;
 }
 
-/** `keepsRhythm` is for a copy that is switched on for the first time: see forms/copies.js. */
+/** `keepsRhythm` is for a copy that is switched on for the first time: see forms/routine/copies.js. */
 export const setRoutineActive =
   (id, isActive, { keepsRhythm } = {}) =>
   (dispatch, getState) => {

@@ -5,8 +5,8 @@ import {
   reviewOf,
   rowsIn,
   stepsForRoutine,
-} from '../../forms/pastedRoutines.js';
-import { firstDayFor } from '../../forms/routineForm.js';
+} from '../../forms/routine/pastedRoutines.js';
+import { firstDayFor } from '../../forms/routine/routineForm.js';
 import { changeDraft } from '../edits/changeDraft.js';
 import { NotAllowed } from '../edits/commit.js';
 import { selectToday } from '../selectors/plan.js';

@@ -1,6 +1,6 @@
 import { toInstant } from '@selfcare/records';
-import { asNewSteps, stepsForRoutine } from '../../forms/pastedRoutines.js';
-import { withDefaultStays } from '../../forms/suggestions.js';
+import { asNewSteps, stepsForRoutine } from '../../forms/routine/pastedRoutines.js';
+import { withDefaultStays } from '../../forms/routine/suggestions.js';
 import { commitWithUndo, remove, commit } from '../edits/commit.js';
 import { draftWrites } from '../edits/draftWrites.js';
 import { wholeRoutine } from '../edits/routines.js';

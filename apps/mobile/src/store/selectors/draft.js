@@ -1,9 +1,9 @@
 import { wallClockAt } from '@selfcare/planner';
 import { changedFields } from '@selfcare/records';
 import isEmpty from 'lodash/isEmpty.js';
-import { alteredSteps, choiceAsOf, firstDayOf } from '../../forms/appliesFrom.js';
-import { isWaitingCopy } from '../../forms/copies.js';
-import { draftWithTimesApart } from '../../forms/stepTimes.js';
+import { alteredSteps, choiceAsOf, firstDayOf } from '../../forms/routine/appliesFrom.js';
+import { isWaitingCopy } from '../../forms/routine/copies.js';
+import { draftWithTimesApart } from '../../forms/routine/stepTimes.js';
 import { selectLive } from './records.js';
 
 const isChanged = (before, after) => !isEmpty(changedFields(before, after));

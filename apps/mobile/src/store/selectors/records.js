@@ -3,7 +3,7 @@ import { withStagesLinedUp } from '@selfcare/planner';
 import { byPosition, isLive, merge, recordKey } from '@selfcare/records';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
-import { asOfToday } from '../../forms/copies.js';
+import { asOfToday } from '../../forms/routine/copies.js';
 import { itemIn, tableOf } from '../tables.js';
 
 const NONE = [];

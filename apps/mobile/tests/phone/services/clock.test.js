@@ -1,4 +1,4 @@
-import { clock } from '../../../src/services/clock';
+import { clock } from '../../../src/services/time/clock';
 
 // Fake timers replace Intl too, with formats that ignore their prototype.
 beforeEach(() => jest.useRealTimers());

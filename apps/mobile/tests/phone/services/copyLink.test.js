@@ -1,5 +1,5 @@
 import { Share, TurboModuleRegistry } from 'react-native';
-import { copyLink } from '../../../src/services/copyLink';
+import { copyLink } from '../../../src/services/input/copyLink';
 
 const LINK = 'https://planner.example.com/s/1';
 

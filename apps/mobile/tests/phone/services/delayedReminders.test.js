@@ -1,5 +1,5 @@
 // The app is opened after a reminder's time, and the phone has not rung it yet.
-import { createReminders } from '../../../src/services/reminders';
+import { createReminders } from '../../../src/services/reminders/reminders';
 import { refreshReminders } from '../../../src/store/reminders/refresh';
 import { signOut } from '../../../src/store/signOut';
 import { aloneDevice, marchNoon } from '../../store/support/aloneDevice';

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
-import { createLocalPushChannel } from '../../../src/services/pushChannel';
-import { createReminders } from '../../../src/services/reminders';
+import { createLocalPushChannel } from '../../../src/services/reminders/pushChannel';
+import { createReminders } from '../../../src/services/reminders/reminders';
 import { refreshReminders } from '../../../src/store/reminders/refresh';
 import { aloneDevice, marchNoon } from '../../store/support/aloneDevice';
 import { addRoutine } from '../../store/support/person';

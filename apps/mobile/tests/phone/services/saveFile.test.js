@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { pickFile } from '../../../src/services/pickFile';
-import { forgetExport, saveExport } from '../../../src/services/saveFile';
+import { pickFile } from '../../../src/services/files/pickFile';
+import { forgetExport, saveExport } from '../../../src/services/files/saveFile';
 import { system } from '../support/system';
 
 let write;

@@ -1,5 +1,5 @@
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } from 'expo-secure-store';
-import { sessionToken } from '../../../src/services/sessionToken';
+import { sessionToken } from '../../../src/services/storage/sessionToken';
 import { system } from '../support/system';
 
 const SESSION = { userId: 'ada', token: 'secret' };

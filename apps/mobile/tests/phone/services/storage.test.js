@@ -9,7 +9,7 @@ const LONG_SECRET = `${SECRET}, `.repeat(2000);
 function startApp() {
   sqlite.stopApp();
   let service;
-  jest.isolateModules(() => (service = require('../../../src/services/storage')));
+  jest.isolateModules(() => (service = require('../../../src/services/storage/storage')));
   ({ format1Storage } = service);
   return service.storage;
 }

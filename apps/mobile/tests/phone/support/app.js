@@ -1,8 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../../src/App';
 import { createLocalBilling } from '../../../src/services/billing';
-import { createLocalPushChannel } from '../../../src/services/pushChannel';
-import { createReminders } from '../../../src/services/reminders';
+import { createLocalPushChannel } from '../../../src/services/reminders/pushChannel';
+import { createReminders } from '../../../src/services/reminders/reminders';
 import { aloneDevice, marchNoon } from '../../store/support/aloneDevice';
 import { ADA } from '../../store/support/device';
 import { launchWith, receiveLink } from './links';

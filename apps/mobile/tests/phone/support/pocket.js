@@ -1,9 +1,9 @@
 // A phone as it is in a pocket: the real store and services with no screens, while time passes and
 // the app is opened, closed and woken.
 import { wallClockAt } from '@selfcare/planner';
-import { whenWoken } from '../../../src/services/backgroundTasks';
+import { whenWoken } from '../../../src/services/reminders/backgroundTasks';
 import { createLocalBilling } from '../../../src/services/billing';
-import { createReminders } from '../../../src/services/reminders';
+import { createReminders } from '../../../src/services/reminders/reminders';
 import { purchase } from '../../../src/store/account';
 import { startBackgroundWork } from '../../../src/store/backgroundWork';
 import { wakeUp } from '../../../src/store/reminders/wakeUp';
