@@ -28,7 +28,7 @@ export const ROUTES = [
 const OPENAPI = {
   info: {
     title: 'Self Care Routine Planner',
-    version: '1',
+    version: '2.0.0',
     description: 'A reply is { success: true, data } or { success: false, code, message }.',
   },
   components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
