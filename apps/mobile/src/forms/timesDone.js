@@ -19,16 +19,16 @@ export const instantOnDay = ({ date, time, slot }, { timeZone, nightEnds }) =>
     timeZone,
   );
 
-const offsetAtStartOf = memoize(
-  (day, timeZone) => doneAt(day * DAY_MS, timeZone).utcOffset,
-  (day, timeZone) => `${day} ${timeZone}`,
+const dayOffsetsIn = memoize((timeZone) =>
+  memoize((day) => doneAt(day * DAY_MS, timeZone).utcOffset),
 );
 
 // Intl is too slow for each check of a year, so it is asked once a day, unless the clocks changed.
 function offsetAt(ms, timeZone) {
   const day = Math.floor(ms / DAY_MS);
-  const offset = offsetAtStartOf(day, timeZone);
-  return offset === offsetAtStartOf(day + 1, timeZone) ? offset : doneAt(ms, timeZone).utcOffset;
+  const offsetAtStartOf = dayOffsetsIn(timeZone);
+  const offset = offsetAtStartOf(day);
+  return offset === offsetAtStartOf(day + 1) ? offset : doneAt(ms, timeZone).utcOffset;
 }
 
 /** The `date` and `time` on the clock when a step was done, or null if it was entered on a later day. */
