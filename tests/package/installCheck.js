@@ -1,4 +1,5 @@
-// Sets the product up as its users do, and checks that it serves the app and the API:
+// Sets the product up as its users do, on a data folder of release 1.0.0, and checks that it serves
+// the app, the API of this release, and the old account:
 //
 //   node tests/package/installCheck.js start | pack | git
 //
@@ -6,13 +7,14 @@
 // so nothing from node_modules is imported up front.
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { run, say } from '../../scripts/lib/commands.js';
 import { readJson, ROOT } from '../../scripts/lib/paths.js';
 import { startProcess } from '../../services/api/tests/support/processes.js';
+import { readSampleFile } from '../upgrade/readSampleFile.js';
 
 const { name, version, devDependencies } = readJson('package.json');
 const { packages } = readJson('package-lock.json');
@@ -52,6 +54,23 @@ async function checkWebApp(baseUrl) {
 async function checkApi(baseUrl) {
   const { signUp } = await import('../../services/api/tests/support/people.js');
   assert.deepEqual(await (await signUp({ baseUrl })).pull(), []);
+  assert.equal((await (await fetch(`${baseUrl}/openapi.json`)).json()).info.version, version);
+}
+
+async function checkOldAccount(baseUrl) {
+  const { ADA } = await import('../../apps/mobile/tests/store/support/device.js');
+  const { deviceOn } = await import('../../services/api/tests/support/people.js');
+  const { token } = await deviceOn({ baseUrl }).login(ADA);
+  const [before, after] = [
+    JSON.parse(readSampleFile('1.0.0', 'export.json')),
+    await deviceOn({ baseUrl }, token).exportAccount(),
+  ];
+  const namesIn = ({ records }) =>
+    [...records.routine, ...records.product]
+      .flatMap(({ name, deletedAt }) => (deletedAt ? [] : name))
+      .sort();
+  assert.deepEqual(namesIn(after), namesIn(before));
+  assert.ok(after.records.edit.length > 0, 'Its past has been converted to edits');
 }
 
 /** Resolves to the installed command. */
@@ -88,14 +107,15 @@ let server;
 try {
   const command = await WAYS[way](folder);
   const settings = Object.entries(process.env).filter(([key]) => NPM_SETTING.test(key));
+  const DATA_DIR = join(folder, 'data');
+  await mkdir(DATA_DIR);
+  await writeFile(join(DATA_DIR, 'planner.sqlite'), readSampleFile('1.0.0', 'server.sqlite'));
   say(`Running ${command.join(' ')}`);
-  server = await startProcess(
-    { ...Object.fromEntries(settings), DATA_DIR: join(folder, 'data') },
-    command,
-  );
+  server = await startProcess({ ...Object.fromEntries(settings), DATA_DIR }, command);
   await checkWebApp(server.baseUrl);
   await checkApi(server.baseUrl);
-  say(`It serves the app and the API on Node ${process.versions.node}.`);
+  await checkOldAccount(server.baseUrl);
+  say(`It serves ${version} on a 1.0.0 data folder, on Node ${process.versions.node}.`);
 } finally {
   await server?.stop();
   await rm(folder, { recursive: true });

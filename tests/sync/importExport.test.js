@@ -32,7 +32,9 @@ import { generateAccount } from '../../bench/account.js';
 import { purgeRecords } from '../../services/api/src/sync/purge.js';
 import { expectInStep } from '../support/twoDevices.js';
 import { BEA, createWorld } from '../support/world.js';
-import { daysIn1_0_0, daysOn, NOW, readSample } from '../upgrade/samples.js';
+import { samplesOf } from '../upgrade/samples.js';
+
+const { recordedDays, daysOn, NOW, readSample } = samplesOf('1.0.0');
 
 let world;
 afterEach(() => world.api.close());
@@ -66,7 +68,7 @@ test('an export of release 1.0.0 shows every day as it was, on another server, a
   const empty = await daysOn(device);
 
   const undo = await bringIn(device, file);
-  expect(await daysOn(device)).toEqual(daysIn1_0_0('server'));
+  expect(await daysOn(device)).toEqual(recordedDays('server'));
   await sync(device);
   expect(await preview(device, file)).toMatchObject({ isEmpty: true, file: { unreadable: 0 } });
 
@@ -79,7 +81,7 @@ test('an export of release 1.0.0 shows every day as it was, on another server, a
   await bringIn(other, file);
   await sync(other, device);
   await expectInStep(world, device, other);
-  expect(await daysOn(device)).toEqual(daysIn1_0_0('server'));
+  expect(await daysOn(device)).toEqual(recordedDays('server'));
 });
 
 test('a long past is stored in parts, with progress, and reaches the server after a restart', async () => {

@@ -2,11 +2,13 @@ import { isCalendarDate } from '@selfcare/planner';
 import { tidyLine, withStepIds } from '@selfcare/records';
 import { findProblems } from '@selfcare/validation/app';
 import fc from 'fast-check';
-import { readSample } from '../../../tests/upgrade/samples.js';
+import { samplesOf } from '../../../tests/upgrade/samples.js';
 import { readPeriods, readRoutines, readShelf, Unreadable } from '../src/index.js';
 import { planImport, readExport } from '../src/ownExport/index.js';
 import { CLUE, DRIP, FLO, SHELF } from './support/files.js';
 import { ALL_TEXTS, TODAY as today } from './support/score.js';
+
+const { readSample } = samplesOf('1.0.0');
 
 const RUNS = { seed: 18, numRuns: Number(process.env.FUZZ_RUNS ?? 400) };
 const ID = '6f1c2a9e-8b57-4c1d-9a43-0d2e7b5f3c18';

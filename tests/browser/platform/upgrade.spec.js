@@ -1,12 +1,8 @@
-import {
-  daysIn1_0_0,
-  NOW,
-  readSample,
-  sampleDatabase,
-  storedValues,
-} from '../../upgrade/samples.js';
+import { samplesOf, storedValues } from '../../upgrade/samples.js';
 import { expect, test as base } from '../support/fixtures.js';
 import { storeAsFormat1, storedText } from '../support/storage.js';
+
+const { recordedDays, NOW, readSample, sampleDatabase } = samplesOf('1.0.0');
 
 const test = base.extend({
   start: NOW,
@@ -19,7 +15,7 @@ const test = base.extend({
 });
 
 function stepsIn1_0_0(view, date) {
-  const { lines } = daysIn1_0_0(view).find((day) => day.date === date);
+  const { lines } = recordedDays(view).find((day) => day.date === date);
   // As `listed` has them: up to the first comma.
   const titleIn = (line) => line.split(' | ')[4].split(', ')[0];
   return lines.map((line) => (line.endsWith('done') ? '✓ ' : '') + titleIn(line));

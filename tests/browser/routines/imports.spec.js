@@ -1,6 +1,8 @@
-import { readSample, NOW } from '../../upgrade/samples.js';
+import { samplesOf } from '../../upgrade/samples.js';
 import { CLUE, SHELF } from '../../../packages/intake/tests/support/files.js';
 import { expect, test } from '../support/fixtures.js';
+
+const { readSample, NOW } = samplesOf('1.0.0');
 
 async function chooseFile(app, text, encoding) {
   const [chooser] = await Promise.all([

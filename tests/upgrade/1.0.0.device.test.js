@@ -8,7 +8,9 @@ import { sync, titlesOn } from '../../apps/mobile/tests/store/support/person.js'
 import { deviceOn } from '../../services/api/tests/support/people.js';
 import { expectInStep } from '../support/twoDevices.js';
 import { BEA, createWorld } from '../support/world.js';
-import { daysIn1_0_0, daysOn, NOW, readSample, sampleDatabase, sampleDevice } from './samples.js';
+import { samplesOf } from './samples.js';
+
+const { recordedDays, daysOn, NOW, readSample, sampleDatabase, sampleDevice } = samplesOf('1.0.0');
 
 const TODAY = NOW.slice(0, 10);
 
@@ -31,7 +33,7 @@ const start = (device) => device.dispatch(startApp());
 
 test('offline, every day reads as it did, and only the mark for an old tab is left behind', async () => {
   await start(a);
-  expect(await daysOn(a)).toEqual(daysIn1_0_0('device'));
+  expect(await daysOn(a)).toEqual(recordedDays('device'));
   expect([...a.oldValues]).toEqual([['device', '{"format":2}']]);
   expect(a.storedText()).not.toMatch(/addedOn|changedOn|"version"/);
 });
@@ -55,11 +57,11 @@ test.each([
 ])('two devices end up alike, and like a new one, if the one %s is first', async (_, order) => {
   const b = sampleDevice(world, 'second-device');
   await Promise.all([a, b].map(start));
-  expect(await daysOn(b)).toEqual(daysIn1_0_0('server'));
+  expect(await daysOn(b)).toEqual(recordedDays('server'));
   const c = await world.signedIn('login');
   await sync(...order(b), c);
   await expectInStep(world, a, b, c);
-  for (const device of [a, b, c]) expect(await daysOn(device)).toEqual(daysIn1_0_0('merged'));
+  for (const device of [a, b, c]) expect(await daysOn(device)).toEqual(recordedDays('merged'));
 });
 
 describe.each([0, 1, 2])('an upgrade that is stopped at write %i', (index) => {
@@ -71,7 +73,7 @@ describe.each([0, 1, 2])('an upgrade that is stopped at write %i', (index) => {
   async function expectNextStartToFinish() {
     a.boot();
     await start(a);
-    expect(await daysOn(a)).toEqual(daysIn1_0_0('device'));
+    expect(await daysOn(a)).toEqual(recordedDays('device'));
     expect(Object.keys(a.state().leftDrafts)).toHaveLength(2);
     expect(a.storedText()).not.toMatch(/addedOn|upgrading/);
   }
@@ -108,7 +110,7 @@ test('a 1.0.0 tab that synced with the new server loses no edit once it is updat
   await start(a);
   await sync(a);
   expect(a.select(selectOutbox)).toEqual({ waiting: [], rejected: [] });
-  expect(await daysOn(a)).toEqual(daysIn1_0_0('merged'));
+  expect(await daysOn(a)).toEqual(recordedDays('merged'));
 });
 
 test('a damaged key stops nothing else from being converted, and is kept for a copy', async () => {
@@ -128,5 +130,5 @@ test('an export of format 1 converts to the same days', async () => {
   const other = await world.signedIn('register', BEA);
   await deviceOn(world.api, other.keychain.token).upload(upgradeRecords(changes).synced);
   await sync(other);
-  expect(await daysOn(other)).toEqual(daysIn1_0_0('server'));
+  expect(await daysOn(other)).toEqual(recordedDays('server'));
 });

@@ -6,7 +6,9 @@ import { selectDeletedRoutines } from '../../apps/mobile/src/store/selectors/del
 import { sync, titlesOn } from '../../apps/mobile/tests/store/support/person.js';
 import { ENGINES } from '../../services/api/tests/support/databases.js';
 import { createWorld } from '../support/world.js';
-import { daysIn1_0_0, daysOn, NOW, readSample, sampleDatabase } from './samples.js';
+import { samplesOf } from './samples.js';
+
+const { recordedDays, daysOn, NOW, readSample, sampleDatabase } = samplesOf('1.0.0');
 
 const FAILING_START = fileURLToPath(new URL('failingStart.js', import.meta.url));
 
@@ -28,7 +30,7 @@ describe.each(ENGINES)('a 1.0.0 database on $engine', ({ postgresUrl }) => {
   }
 
   test('shows a new device every day as it was, and keeps sessions and links', async () => {
-    expect(await daysOn(await newDevice())).toEqual(daysIn1_0_0('server'));
+    expect(await daysOn(await newDevice())).toEqual(recordedDays('server'));
 
     const { user, shares } = readSample('export');
     const client = world.clientOf(readSample('second-device'));
@@ -58,7 +60,7 @@ describe.each(ENGINES)('a 1.0.0 database on $engine', ({ postgresUrl }) => {
     world.time = Date.parse(NOW);
     const device = await world.signedIn('login');
     await sync(device);
-    expect(await daysOn(device)).toEqual(daysIn1_0_0('server'));
+    expect(await daysOn(device)).toEqual(recordedDays('server'));
   });
 
   test('can restore a routine that was deleted a few days before the upgrade', async () => {
@@ -85,6 +87,6 @@ describe.each(ENGINES)('a 1.0.0 database on $engine', ({ postgresUrl }) => {
       ]);
       expect(`${signal} ${stderr}`).toMatch(attempt[1] === 'kill' ? 'SIGKILL' : 'disk is full');
     }
-    expect(await daysOn(await newDevice())).toEqual(daysIn1_0_0('server'));
+    expect(await daysOn(await newDevice())).toEqual(recordedDays('server'));
   });
 });
