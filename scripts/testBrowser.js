@@ -4,7 +4,7 @@ import { setUp } from './lib/setUp.js';
 
 await main(async () => {
   await setUp();
-  // The shell draws no browser window around each test, which is much of a test's work.
+  // The headless shell is quicker: it draws no browser window around each test.
   const CHROME_PATH = await findBrowser({ preferred: ['chromium-headless-shell'] });
   const args = [binOf('@playwright/test', 'playwright'), 'test', ...process.argv.slice(2)];
   await runNode(`Browser tests in ${CHROME_PATH}`, args, { env: { CHROME_PATH } });

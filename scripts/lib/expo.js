@@ -4,7 +4,7 @@ import { APP_FOLDER } from './paths.js';
 export const runExpo = (label, [command, ...args], { env, ...options } = {}) =>
   runNode(label, [binOf('expo'), command, ...args], {
     cwd: APP_FOLDER,
-    // Builds need no network. Offline, `start` names no Expo account, and an iPhone refuses it.
+    // Builds run offline. `start` does not, since Expo Go on an iPhone needs it to name an Expo account.
     env: { ...(command !== 'start' && { EXPO_OFFLINE: '1' }), EXPO_NO_TELEMETRY: '1', ...env },
     ...options,
   });

@@ -1,6 +1,6 @@
 const TIMEOUT_MS = 20_000;
 
-/** A refusal by the API or, with status 0 and the code `offline`, no answer from it. */
+/** An error that the API answered with. With no answer, its status is 0 and its code `offline`. */
 export class ApiError extends Error {
   constructor({ status, code, message }) {
     super(message);

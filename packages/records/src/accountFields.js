@@ -19,7 +19,7 @@ export const ACCOUNT_FIELDS = {
     minLength: RANGES.passwordLength.minimum,
     maxLength: RANGES.passwordLength.maximum,
   },
-  // One that is too short to have been set is simply a wrong one.
+  // No minimum of 8 here: a password that is too short is simply a wrong one.
   currentPassword: {
     ...text('Password', RANGES.passwordLength.maximum),
     description: `1 to ${RANGES.passwordLength.maximum} characters long`,

@@ -1,5 +1,5 @@
 // Erasing cycle data leaves no tombstones, since a period's tombstone would keep its date. One
-// record says when it happened instead, and whatever was made before then is dropped on sight.
+// record says when it happened instead, and cycle data made before then is dropped wherever it arrives.
 import pick from 'lodash/pick.js';
 import { nameOf } from './identity.js';
 import { merge } from './merge.js';
@@ -9,7 +9,7 @@ export const ERASURE = nameOf('cycleErasure', {});
 
 export const CYCLE_EDITS_PREFIX = 'edit/only/cycleSettings/';
 
-/** How the names of all cycle data start. */
+/** The name of any cycle record starts with one of these. */
 export const CYCLE_DATA_PREFIXES = ['cycleSettings/', 'period/', CYCLE_EDITS_PREFIX];
 
 export const isCycleData = ({ type, record }) =>
@@ -21,7 +21,7 @@ export const blankCycleSettings = (ms) => ({
   record: { enabled: false, updatedAt: toInstant(ms + 1) },
 });
 
-// A device that had not heard of the erasure may have changed these since. Its dates are dropped.
+// Settings that hold no date. A later change to them is kept, even from a device that missed the erasure.
 const WITHOUT_DATES = ['*', 'enabled', 'paused', 'irregular', 'cycleLength', 'periodLength'];
 
 /** What the `erasure` record leaves of a change: all of it, a few settings, or undefined. */

@@ -22,9 +22,9 @@ function newestFirst(edits) {
 const byField = (edits) => Object.values(groupBy(edits.filter(isLive), 'field')).map(newestFirst);
 
 /**
- * Makes `(date)`, which gives a record as it stood on that day. Before it was added, it is as it first
- * stood, but deleted. The record itself holds the newest value of each field, so `edits` matter only
- * before their days.
+ * Returns a function of a date, which gives a record as it stood on that day. Before the record was
+ * added, it has its first values and counts as deleted. The record itself holds the newest value of
+ * each field, so `edits` are needed only for earlier days.
  */
 export function historyOf(record, edits) {
   const fields = byField(edits);

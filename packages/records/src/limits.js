@@ -45,7 +45,7 @@ export const RANGES = {
 
 export const DAY_MS = 86_400_000;
 
-/** The server turns back a stamp that is further ahead of its own clock than this. */
+/** The server rejects a stamp that is further ahead of its own clock than this. */
 export const MAX_STAMP_LEAD_MS = 5 * 60_000;
 
 export const PURGE_AFTER_DAYS = 30;

@@ -4,7 +4,7 @@ import { TYPES } from './types/index.js';
 
 const NOT_FIELDS = ['*', 'updatedAt'];
 
-/** A field with those that are only valid together with it. */
+/** A field and those that merge with it as one, such as a start date and its end date. */
 export const groupOf = (type, field) =>
   TYPES[type]?.together?.find((group) => group.includes(field)) ?? [field];
 

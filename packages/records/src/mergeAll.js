@@ -37,7 +37,7 @@ export function mergeAll(held, changes) {
   for (const change of changes) {
     const name = nameOf(change.type, change.record);
     const merged = merge(latest.get(name), afterErasure(change, erasure));
-    // Deleted first, so that the results come in the order of the changes.
+    // A Map keeps the order of insertion, so this lists the results in the order of the changes.
     latest.delete(name);
     latest.set(name, merged);
   }

@@ -9,10 +9,10 @@ export const tombstoneOf = ({ type, record }) => ({
 
 const OWNED_TYPES = RECORD_TYPES.filter((type) => type !== 'step' && TYPES[type].owners);
 
-/** How the names start of a routine's or a step's own records, such as its edits and checks. */
+/** The prefixes of the names of a routine's or a step's own records, such as its edits and checks. */
 export const prefixesOwnedBy = (id) => OWNED_TYPES.map((type) => `${type}/${id}/`);
 
-/** How the names start of all that goes with a purged record. `stepIds` are a routine's steps. */
+/** The prefixes of the names of all that is purged with a record. `stepIds` are a routine's steps. */
 export const prefixesPurgedWith = ({ id }, stepIds) => [
   ...prefixesOwnedBy(id),
   ...stepIds.flatMap((stepId) => [...prefixesOwnedBy(stepId), `step/${stepId}`]),

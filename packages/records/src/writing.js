@@ -47,7 +47,7 @@ export function changesToEdit(held, values, { at, firstDay }) {
 
   const withPast = firstDay ? fields.filter((field) => TYPES[type].history?.includes(field)) : [];
   return [
-    // If an edit made the old value, this has that edit's key, and merging it changes nothing.
+    // The old value, for earlier days. If it has an edit already, this one has the same key and adds nothing.
     ...(firstDay > THE_START ? withPast.map((field) => editOf(held, field)) : []),
     ...withPast.map((field) => editOf(edited, field, firstDay)),
     edited,

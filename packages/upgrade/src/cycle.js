@@ -27,7 +27,7 @@ function estimateOn(start, byName) {
   const settings = settingsIn(byName);
   const record = { start, ...lengthsOf(settings), estimated: true };
   const after = (name) => (byName.has(name) ? updatedMs(byName.get(name).record) : 0) + 1;
-  // Made as long ago as can be, so that an erasure which this device has not heard of takes it too.
+  // The earliest stamp that works, so that an erasure on another device removes this period too.
   const made = Math.max(after(ERASURE), after(nameOf('period', record)));
   const stamps = {
     '*': toInstant(made),
@@ -51,7 +51,7 @@ export function estimatedPeriods(byName, converted) {
     const at = toInstant(Math.max(...[settings, change.record].map(updatedMs)) + 1);
     return changesToEdit(change, { deletedAt: at }, { at });
   };
-  // With no settings left, an erasure has taken these too.
+  // If the settings are gone, the cycle data was erased, and these estimates with it.
   const isOver = ({ record }) =>
     settings && !starts.includes(record.start) && !byName.has(nameOf('period', record));
   return [

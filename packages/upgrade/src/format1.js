@@ -21,7 +21,7 @@ function stood(record, versions, date) {
   if (!version) return { state: record };
   const { startDate, ...state } = version.state;
   return {
-    // A moved start date reached back.
+    // A changed start date applied to earlier days too.
     state: { ...state, startDate: record.startDate, updatedAt: version.updatedAt },
     formerStart: startDate > record.startDate ? startDate : undefined,
   };
@@ -80,8 +80,8 @@ function notThereYet(type, first) {
 }
 
 /**
- * Makes `(change)`, which lists what 1.0.0 showed of that record as `{ firstDay, state }`, oldest
- * first. `byName` is a Map of the account's changes.
+ * Returns a function that lists what 1.0.0 showed of a change's record as `{ firstDay, state }`,
+ * oldest first. `byName` is a Map of the account's changes.
  */
 export function stagesReader(byName) {
   const versions = [...byName.values()]

@@ -1,5 +1,5 @@
-// The one place that knows the records of release 1.0.0. The server's migration and the device's
-// both call it, and so must anything that reads an export of format 1.
+// The one place that knows the records of release 1.0.0. The server's migration, the device's
+// and the import of an export all call it.
 import {
   afterErasure,
   changedFields,

@@ -5,5 +5,5 @@ import { problemsFrom } from './problems.js';
 
 const { account } = createValidators(FORMATS);
 
-/** All that a form must mark in an account's fields, as `{ field, message }`. */
+/** The problems that a form must show for an account's fields, as `{ field, message }`. */
 export const findAccountProblems = (fields) => problemsFrom(account, fields);

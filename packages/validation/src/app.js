@@ -5,7 +5,7 @@ import { problemsAcrossFields, problemsFrom } from './problems.js';
 const validators = createValidators(FORMATS);
 
 /**
- * All that a form must mark in a value, as `{ field, message }`. Takes the name of a record
+ * The problems that a form must show for a value, as `{ field, message }`. Takes the name of a record
  * type, `turn` or `ramp`. A field or a choice that is unknown here came from a later release, and is let through.
  */
 export function findProblems(name, value) {

@@ -31,7 +31,7 @@ const STAMPS = mapValues(TYPES, (_, type) => {
 
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
-/** An edit's key and value must be right for the record that it is of. */
+/** An edit's key and value must be valid for the record and the field that it changes. */
 function editProblems({ of, key, field, value, updatedAt }) {
   const type = RECORD_TYPES.includes(of) && TYPES[of];
   if (!type.history?.includes(field)) {

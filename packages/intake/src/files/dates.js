@@ -101,7 +101,7 @@ function isDayFirst(dates, dayFirst) {
   );
 }
 
-/** Makes `(written, place)`, which gives one of a file's written `dates` as YYYY-MM-DD. */
+/** Returns a function `(written, place)`, which gives one of a file's written `dates` as YYYY-MM-DD. */
 export function dateReader(dates, dayFirst) {
   const isDayInFront = isDayFirst(dates, dayFirst);
   return ({ year, pair, words, ...named }, place) => {

@@ -3,7 +3,7 @@ import { Unreadable } from '../errors.js';
 const MEGABYTE = 1_000_000;
 
 /** The most bytes that each kind of file may have. */
-export const LARGEST = { periods: 50 * MEGABYTE, shelf: 20 * MEGABYTE, export: 100 * MEGABYTE };
+const LARGEST = { periods: 50 * MEGABYTE, shelf: 20 * MEGABYTE, export: 100 * MEGABYTE };
 
 export function checkSize(kind, bytes) {
   if (bytes <= LARGEST[kind]) return;

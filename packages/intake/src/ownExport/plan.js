@@ -28,7 +28,7 @@ const differingFields = (a, b) =>
 const valuesOf = (record, fields) =>
   Object.fromEntries(fields.map((field) => [field, record[field] ?? null]));
 
-/** Makes `(change, field)`: the undoing of an import that last wrote this field, if one did. */
+/** Returns a function that finds the `importUndoing` record, if an Undo last wrote a change's field. */
 function undoingsIn(held) {
   const undoings = [...held.values()].filter(({ type }) => type === 'importUndoing');
   const byStamp = new Map(undoings.map(({ record }) => [record.updatedAt, record]));
@@ -80,7 +80,7 @@ function removes({ type, record }, held) {
   return !isLive(record) && (held.has(nameOf(type, record)) || !outlivesDeletion(type));
 }
 
-/** What an undoing wrote does not count as newer than the export that it undid, or a later one. */
+/** Lets a second import overwrite what Undo wrote, although Undo's stamp is the newer one. */
 function withUndoingReversed(merged, incoming, { exportedAt, undoingOf, at }) {
   const wasUndone = (field) => {
     const undoing = undoingOf(merged, field);
@@ -140,7 +140,7 @@ export function planImport({ changes: all, exportedAt }, held, at) {
   const willShow = ({ after }) => isShown(after, (name) => written.get(name) ?? held.get(name));
   return {
     exportedAt,
-    // Deleting a routine hides all that it has, so an undoing can leave those records alone.
+    // Deleting a routine hides all that it has, so Undo can leave those records alone.
     writes: writes.map((write) => ({
       ...write,
       goesWithRoutine: Boolean(routineOf(write.after)) && !held.has(routineOf(write.after)),

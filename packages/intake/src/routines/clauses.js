@@ -32,7 +32,7 @@ function jointAt(mask, index) {
   return null;
 }
 
-/** In "zinc at night iron on Mondays", only the end of a phrase parts two things that each say when. */
+/** In "zinc at night iron on Mondays", nothing but the end of "at night" separates the two steps. */
 function unmarkedJointAt(mask, start, index) {
   const [, link = '', next] =
     /^ ((?:or|also|&) )?([^\x01,;.(]{2,40})\(?\x01/.exec(mask.slice(index, index + 50)) ?? [];

@@ -30,7 +30,7 @@ function isOutOfStep({ after, when }) {
   return when.daysBefore !== daysBefore + days;
 }
 
-/** Where most steps say when, a plain line that does not is no longer one of a list. */
+/** Where most steps say when they are done, a plain line that does not may be no step. */
 function hasTooLittleWeight(
   { clause: { rest }, led, label, own, when, line, isListed },
   { isMostlyTimed },

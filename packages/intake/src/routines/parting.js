@@ -13,7 +13,7 @@ import {
   namesStep,
 } from './wording.js';
 
-/** Whether commas part steps here, as in "AM: wash, tone", and not remarks, as in "Balm, if dry". */
+/** Whether commas separate steps here, as in "AM: wash, tone", and not remarks, as in "Balm, if dry". */
 export function listsSteps({ line, label, isSentence }, clauses) {
   if (label || line.isRow) return Boolean(label) && !line.isOneStep;
   if (isSentence) return true;

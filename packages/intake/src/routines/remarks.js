@@ -32,7 +32,7 @@ const namingWordsOf = (text) =>
     (word) => /^\D../.test(word) && !isSmallWord(word) && !isManner(word) && !isBodyPart(word),
   );
 
-/** Makes `(word)`, which gives the entries with that word in their name: "tret" finds Tretinoin. */
+/** Returns a function that finds the entries with a word in their name: "tret" finds Tretinoin. */
 function indexOf(entries) {
   const byKey = new Map();
   for (const entry of entries) {

@@ -1,4 +1,4 @@
-// Finds the phrases in a piece of text, and parts what they say from the words around them.
+// Finds the phrases in a piece of text, and separates what they say from the words around them.
 import { remembered } from './memory.js';
 import { GROUPS } from './phrases/index.js';
 import { plain } from './phrases/words.js';

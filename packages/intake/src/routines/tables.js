@@ -50,7 +50,7 @@ function splitAtGaps(raw, headingLine) {
   return placed;
 }
 
-// Commas and spaces also part ordinary lines, so those tables need a row of known headings.
+// Commas and spaces also occur in ordinary lines, so those tables need a row of known headings.
 const SPLITTERS = [
   {
     has: /\|/,

@@ -15,7 +15,7 @@ export function oneOf(list) {
   return (word = '') => words.has(word) || (word.endsWith('s') && words.has(word.slice(0, -1)));
 }
 
-/** Many things have the same form, so it does not tell them apart. */
+/** Words such as "cream" fit many products, so they do not tell one from another. */
 export const isForm = oneOf(`acid balm cap capsule cream drop exercise foam gel gummy gummies
   injection liquid lotion milk mist oil ointment pad patch patches pen pill powder serum shot solution
   spray stretch stretches strip supplement syrup tab tablet tea treatment vit vitamin wash wipe`);

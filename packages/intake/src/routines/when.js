@@ -73,7 +73,7 @@ function daysKept({ weekdays, often }, own) {
   return isEach(own.often, /Week|monthly/) && { weekdays };
 }
 
-/** What a step says itself, and for the rest what its heading says. */
+/** A step's own timing, with whatever it leaves open taken from its heading. */
 export function within(outer, own) {
   const hasOwnDays = says(own.exceptDays ? { ...own, exceptDays: null } : own, 'days');
   const kept = hasOwnDays ? { ...without(outer, 'days'), ...daysKept(outer, own) } : { ...outer };

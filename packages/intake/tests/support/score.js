@@ -95,7 +95,7 @@ export function scoreOf({ text, steps: labels }) {
 }
 
 /** The texts in a file of tests/texts: a "=== form" line, the text, and its "=> " labels. */
-export function labelledTexts(name) {
+function labelledTexts(name) {
   const file = readFileSync(new URL(`../texts/${name}.txt`, import.meta.url), 'utf8');
   return file
     .split(/^=== /m)

@@ -1,8 +1,8 @@
 import { instant, uuid } from '../fields.js';
 
 /**
- * It says that the import of an export was undone. It has the same stamp as the undoing's other
- * writes, which tells them from the person's own edits when that export is brought in again.
+ * It says that the import of an export was undone. All that Undo wrote has this record's stamp. So
+ * a second import can bring back what Undo deleted, and leave what the person deleted.
  */
 export const importUndoing = {
   title: 'Undone import',

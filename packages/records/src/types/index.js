@@ -29,7 +29,7 @@ import { routine } from './routine.js';
 import { step } from './step.js';
 import { stepProduct } from './stepProduct.js';
 
-/** In the order in which they are sent: each before the types that it helps to read. */
+/** In the order in which they are sent: an edit arrives before its routine, a step before its checks. */
 export const TYPES = {
   cycleErasure,
   importUndoing,
@@ -49,7 +49,7 @@ export const TYPES = {
 
 export const RECORD_TYPES = Object.keys(TYPES);
 
-/** The types that every screen may need, as against those that are filed under a day. */
+/** The types that every screen may need, unlike those that are filed under a day. */
 export const CURRENT_TYPES = RECORD_TYPES.filter((type) => !TYPES[type].dayOf);
 
 export const dayOf = (type, record) => TYPES[type]?.dayOf?.(record);

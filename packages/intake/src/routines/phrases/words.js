@@ -9,8 +9,8 @@ const PLAIN = { '–': '-', '—': '-', '−': '-', '‑': '-', '×': 'x', '’'
 const ANY_OTHER = '¤';
 
 /**
- * Lower-case Latin-1 of the same length, so that places in it hold in the text. Joined anew, it takes
- * a byte a letter: an engine compiles a pattern a second time for wider text.
+ * The text in lower-case Latin-1, with every character at the same index. Splitting and joining
+ * makes it a one-byte string: for a two-byte one, the engine would compile each pattern again.
  */
 export const plain = remembered((text) =>
   text
