@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { ROOT } from '../../scripts/lib/paths.js';
 
 const TEXT_FILES = ['.ci/run', 'README.md', 'package.json', 'scripts/start.js'];
-const PICTURE = 'docs/screens.png';
+const PICTURE = 'docs/pictures/today.png';
 
 let folder;
 const checkedOut = (path) => readFileSync(join(folder, 'checkout', path));
