@@ -74,6 +74,18 @@ test('going to the background sends the edits and sets the reminders without wai
   expect(device.reminders).toHaveLength(14);
 });
 
+test('a connection that comes back during a failing request is used without waiting', async () => {
+  syncs.mockImplementationOnce(async () => {
+    await new Promise((resolve) => setTimeout(resolve, 5000));
+    throw OFFLINE;
+  });
+  addProduct(device, 'Serum');
+  await wait(1000);
+  device.services.appEvents.onConnectionChange.fire();
+  await wait(4600);
+  expect(device.select(selectHasUnsynced)).toBe(false);
+});
+
 test('offline, it tries for ever with longer waits, up to a minute', async () => {
   const times = [];
   syncs.mockImplementation(async () => {

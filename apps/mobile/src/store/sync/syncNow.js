@@ -14,20 +14,27 @@ const syncOnce =
     return hasMore || selectOutbox(getState()).waiting.length > 0;
   };
 
-async function exchangeAll(dispatch, account) {
+/** Resolves to whether it worked, and asks for another if more is left. */
+async function attempt(dispatch, account) {
   try {
-    // What is asked for during a request may have come too late for it, so another follows.
-    while (account.wantsSync) {
-      account.wantsSync = false;
-      if (await account.disk.whileOpen(() => dispatch(syncOnce()))) account.wantsSync = true;
-    }
+    if (await account.disk.whileOpen(() => dispatch(syncOnce()))) account.wantsSync = true;
     return true;
   } catch (error) {
     if (account.disk.isOpen()) dispatch(syncFailed(error.code === 'offline' ? 'offline' : 'error'));
     return false;
-  } finally {
-    account.syncing = null;
   }
+}
+
+async function exchangeAll(dispatch, account) {
+  let hasWorked;
+  // A sync that is asked for during a request follows it, even if that fails: the connection may
+  // have just come back.
+  while (account.wantsSync) {
+    account.wantsSync = false;
+    hasWorked = await attempt(dispatch, account);
+  }
+  account.syncing = null;
+  return hasWorked;
 }
 
 /** Sends the outbox and pulls until nothing is left. Resolves to whether it got that far. */
