@@ -76,7 +76,9 @@ export async function purgeContents(db, userId, { type, record }) {
 async function isStillShown(trx, userId, { type, record }) {
   if (!TYPES[type].history?.includes('deletedAt')) return false;
   const key = recordKey(type, record);
-  const edits = (await findRowsStarting(trx, userId, `edit/${key}/${type}/`)).map(toRecord);
+  const edits = (await findRowsStarting(trx, userId, `edit/${key}/${type}/deletedAt/`)).map(
+    toRecord,
+  );
   const stateOn = historyOf(record, edits);
   const wasThere = edits.some(({ firstDay }) => isLive(stateOn(firstDay ?? THE_START)));
   return wasThere || hasLiveRowStarting(trx, userId, `completion/${key}/`);
