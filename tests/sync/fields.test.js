@@ -1,5 +1,5 @@
 // Two devices edit one record, each unaware of the other.
-import { applyRamp, applyTurn, loggedCycles, readTurn } from '@selfcare/planner';
+import { applyRamp, applyTurn, loggedCycles, readTurn, turnLength } from '@selfcare/planner';
 import memoize from 'lodash/memoize.js';
 import {
   changeCycleSettings,
@@ -18,6 +18,7 @@ import {
   entriesOn,
   linesFrom,
   march,
+  newStep,
   sync,
 } from '../../apps/mobile/tests/store/support/person.js';
 import { deviceOn } from '../../services/api/tests/support/people.js';
@@ -93,6 +94,41 @@ test('a turn that is moved keeps one step a night, though one of them gets a not
     ...['Cleanse', 'Tone'],
     ...['Tone', 'Cleanse', 'Tone', 'Cleanse'],
   ]);
+});
+
+describe('a turn that two devices change has one step a night', () => {
+  // A part is a step's first letter and its days, such as "C2". Mask and Oil are new steps.
+  const TITLES = { C: 'Cleanse', T: 'Tone', M: 'Mask', O: 'Oil' };
+  const setTurn = (device, text) =>
+    editRoutine(device, routine.id, {}, (stored) => {
+      const parts = text.split(' ').map(([letter, days]) => ({
+        step: stored.find(({ title }) => title[0] === letter) ?? newStep(device, TITLES[letter]),
+        days: Number(days),
+      }));
+      return applyTurn(
+        parts.map(({ step }) => step),
+        { startDate: march(1), parts: parts.map(({ step, days }) => ({ stepId: step.id, days })) },
+      );
+    });
+  const nights = async (device) =>
+    (await linesFrom(device, march(1), march(8))).join('').replace(/[a-z]/g, '');
+
+  test.each([
+    ['a step is added, and one grows', 'C1 T1 M1', 'C2 T1', 'CCTMCCTM'],
+    ['a step is added, and the round grows more', 'C1 T1 M1', 'C1 T3', 'CTTTMCTT'],
+    ['the later save has all the steps', 'C2 T1', 'C1 T1 M1', 'CTMCTMCT'],
+    ['each adds a step', 'C1 T1 M1', 'C1 T1 O1', expect.stringMatching(/^(CTMO|CTOM)\1$/)],
+  ])('%s', async (_, onA, onB, expected) => {
+    setTurn(a, 'C1 T1');
+    await sync(a, b);
+    setTurn(a, onA);
+    world.wait(1);
+    setTurn(b, onB);
+    await expectOnBoth(both, nights, expected);
+    expect(turnLength(readTurn(a.select(selectSteps, routine.id)))).toBe(
+      a.select(selectSteps, routine.id)[0].scheduleOverride.intervalDays,
+    );
+  });
 });
 
 describe('a taper that two devices change has one dose a day', () => {

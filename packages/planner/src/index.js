@@ -32,12 +32,15 @@ export { entriesOf, hasEntries, planDays } from './days/plan.js';
 export {
   applyRamp,
   datesOfStages,
+  haveSameRhythm,
   identityOf,
   readRamp,
+  stageOn,
   stagesOf,
+  withItsStages,
   USUAL_STAGE_DAYS,
-  withStagesLinedUp,
 } from './editing/ramps.js';
+export { linedUp } from './editing/linedUp.js';
 export { MAX_PENDING_REMINDERS, planReminders, remindersBetween } from './reminders.js';
 export {
   anchorMoved,

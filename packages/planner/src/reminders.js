@@ -149,7 +149,7 @@ function ofRareSteps({ plan, ringing }, near, until) {
           const isNext = ({ at, entries }) =>
             at > after && at < until && entries.some(({ stepId }) => stepId === id);
           // The first date may be one whose reminder is already past.
-          for (const date of nextPlannedDates(own, from, { stepId: id, count: 2 })) {
+          for (const date of nextPlannedDates(own, from, { stepIds: [id], count: 2 })) {
             const next = around(date).find(isNext);
             if (next) return [next];
           }

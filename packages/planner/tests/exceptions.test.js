@@ -56,6 +56,14 @@ describe('a pause', () => {
     expect(stepIdsOn(endless, '2030-01-01')).toEqual([]);
   });
 
+  test('loses no step that stays until done and was moved into it', () => {
+    const quarterly = { kind: 'monthly', intervalMonths: 3, anchorDate: '2027-03-01' };
+    const steps = { Brush: { scheduleOverride: { ...quarterly, staysUntilDone: true } } };
+    const on = (today) =>
+      stepIdsOn(planOf(steps, { moves: [moved('Brush', 1, 9)], today }, { pause }), today);
+    expect(march(5, 9, 15).map(on)).toEqual([[], [], ['Brush']]);
+  });
+
   test('and skips and moves take the reminders with them', () => {
     const routine = { reminderEnabled: true, reminderTime: '08:00', pause };
     const moves = [moved('Mask', 7, 6), moved('Mask', 21, null)];

@@ -1,7 +1,16 @@
 import fc from 'fast-check';
 import { addDays, applyRamp, canReplace, datesFrom, readRamp, startingOn } from '../src/index.js';
 import { anyDate, SEEDED } from './support/arbitraries.js';
-import { datesOfStep, march, onWeekdays, routineOf, stepIdsOn, stepsOf } from './support/build.js';
+import {
+  checks,
+  datesOfStep,
+  every,
+  march,
+  onWeekdays,
+  routineOf,
+  stepIdsOn,
+  stepsOf,
+} from './support/build.js';
 
 const times = (timesPerWeek) => ({ kind: 'timesPerWeek', timesPerWeek });
 const stage = (stepId, schedule, days) => ({ stepId, title: 'Retinoid', schedule, days });
@@ -76,4 +85,33 @@ test.each([
   const routine = routineOf({ startDate: '2027-02-01', ...fields });
   const { steps } = startingOn({ routine, steps: applyRamp(STEPS, RAMP) }, '2027-06-07', sharedOn);
   expect(readRamp(steps, 'ramp')).toMatchObject({ ...RAMP, startDate });
+});
+
+describe('a change of dose keeps the days of the step', () => {
+  const doses = (schedule) =>
+    applyRamp(stepsOf({ first: { scheduleOverride: schedule } }), {
+      ...RAMP,
+      startDate: '2027-03-02',
+      stages: [
+        stage('first', schedule, 7),
+        stage('second', schedule, 7),
+        stage('third', schedule, 7),
+      ],
+    });
+
+  test('every 3 days, also when a stage is made longer', () => {
+    const steps = doses(every(3, '2027-03-01'));
+    expect(datesOfRamp(planOf(steps), ...march(2, 20))).toEqual(march(4, 7, 10, 13, 16, 19));
+    const ramp = readRamp(steps, 'ramp');
+    ramp.stages[0].days = 14;
+    expect(datesOfRamp(planOf(applyRamp(steps, ramp)), ...march(2, 20))).toEqual(
+      march(4, 7, 10, 13, 16, 19),
+    );
+  });
+
+  test('5 days after the last time, whichever dose that was', () => {
+    const steps = doses({ ...every(5, '2027-03-02'), fromLastDone: true });
+    const input = { ...planOf(steps), completions: checks('first', 8), today: '2027-03-09' };
+    expect(datesOfRamp(input, ...march(9, 20))).toEqual(march(13, 18));
+  });
 });

@@ -99,7 +99,9 @@ test('a day alone, any range and the next dates all agree', () => {
 
     const listed = idsByDate(whole.filter(({ date }) => date >= input.today));
     const ofB = Object.keys(listed).filter((date) => listed[date].includes('B'));
-    expect(nextPlannedDates(input, input.today, { stepId: 'B', count: ofB.length })).toEqual(ofB);
+    expect(nextPlannedDates(input, input.today, { stepIds: ['B'], count: ofB.length })).toEqual(
+      ofB,
+    );
   });
 });
 

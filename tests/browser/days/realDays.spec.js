@@ -233,12 +233,17 @@ test("a routine's past week shows its checks, under the titles of then", async (
   );
 });
 
-test('one daily routine has no week strip and no times, and with it off Today says so', async ({
+test('one daily routine has no week strip, times, notes or moves, and with it off Today says so', async ({
   world,
 }) => {
   const app = await world.signedIn({ changes: routine('Skin', ['Cream']) });
   await app.step('Cream').click();
-  await expect(app.page.getByRole('button')).toHaveText([/^.$/, 'Cream', /^.$/, /Add a note$/]);
+  await expect(app.page.getByRole('button')).toHaveText([/^.$/, 'Cream', /^.$/]);
+  await app.step('Cream').click();
+  await app.tap('More for Cream');
+  await expect(app.button(/^Skip this time/)).toBeVisible();
+  await expect(app.text('Move to another day')).toBeHidden();
+  await app.tap('Cancel');
   await app.tab('Routines');
   await app.toggle('Skin').click();
   await app.tab('Today');

@@ -4,10 +4,12 @@ import {
   addDays,
   effectiveSchedule,
   entriesOf,
+  haveSameRhythm,
   isInTurn,
   nextPlannedDates,
   planDays,
   timesBetween,
+  withItsStages,
 } from '@selfcare/planner';
 import { isLive } from '@selfcare/records';
 import { areTimesOfOneStep } from './routine/stepTimes.js';
@@ -42,7 +44,11 @@ export function patternMovedBy(days, { routine, steps }, stepId) {
   if (!step.scheduleOverride) return [moved('routine', routine, 'defaultSchedule')];
   // One time of several must not drift off the days of the others.
   if (steps.some((other) => areTimesOfOneStep(step, other))) return [];
-  const together = isInTurn(step) ? steps.filter(isInTurn) : [step];
+  const together = isInTurn(step)
+    ? steps.filter(isInTurn)
+    : withItsStages(step, steps).filter((stage) =>
+        haveSameRhythm(stage.scheduleOverride, step.scheduleOverride),
+      );
   return together.map((each) => moved('step', each, 'scheduleOverride'));
 }
 
@@ -62,10 +68,19 @@ function inputAfter(input, routineId, { put, dropped = [], updates = [] }) {
   };
 }
 
-/** The next day that would list a step, after a change to what `date` lists. */
-export function nextAfter(input, { stepId, routineId }, date, change) {
+/** The ids of a step and of the other stages of its ramp, from the planner's input. */
+export const stageIdsOf = (step, { steps }) =>
+  withItsStages(
+    step,
+    steps.filter(({ routineId }) => routineId === step.routineId),
+  ).map(({ id }) => id);
+
+/** The next day that would list a step in any of its stages, after a change to what `date` lists. */
+export function nextAfter(input, { step, routineId }, date, change) {
   const from = date < input.today ? input.today : addDays(date, 1);
-  return nextPlannedDates(inputAfter(input, routineId, change), from, { stepId })[0];
+  return nextPlannedDates(inputAfter(input, routineId, change), from, {
+    stepIds: stageIdsOf(step, input),
+  })[0];
 }
 
 /**

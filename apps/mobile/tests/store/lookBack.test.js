@@ -100,7 +100,9 @@ test('a step that stays until done waits for weeks, but not after a skip weeks a
 test("Today knows when a step that isn't daily was last done, and reads nothing for a daily one", async () => {
   await withChecks(['Daily'], { kind: 'daily' }, [ago(9)]);
   const { stepIds } = await withChecks(['Peel'], everyWeeks(2), [ago(60), ago(30)]);
-  expect(device.select(selectLastDoneBefore, { stepId: stepIds[0], date: TODAY })).toBe(ago(30));
+  expect(device.select(selectLastDoneBefore, { step: { id: stepIds[0] }, date: TODAY })).toBe(
+    ago(30),
+  );
   expect(device.select(selectConfirmed, 'completion')).toHaveLength(1);
 });
 

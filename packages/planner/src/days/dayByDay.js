@@ -106,8 +106,10 @@ function walk(stretch, context, progress, note) {
       if (listed.has(rows[i].entry.stepId)) note(rows[i], day, state);
       else if (state.left) note(rows[i], day, { hasLeft: true, ...state });
       // A step that was done after its due day, and before the day it was moved to, is not open.
-      const opens = state.isDue || state.arrivals.some(({ from }) => from > owns[i].lastTime);
-      if (opens) owns[i].openSince = listed.has(rows[i].entry.stepId) ? day : -Infinity;
+      const arrives = owns[i].arrivals[day]?.some(({ from }) => from > owns[i].lastTime);
+      if (!state.isDue && !(arrives && rows[i].isOn)) return;
+      // One that was moved into a pause waits for the pause to end.
+      owns[i].openSince = listed.has(rows[i].entry.stepId) || !isRunning ? day : -Infinity;
     });
     progress.endDay(day, day >= context.today ? listed : undefined);
   }

@@ -1,6 +1,7 @@
 // Where a routine and its steps stand, for the schedules that depend on what has been done.
 import { isLive } from '@selfcare/records';
 import groupBy from 'lodash/groupBy.js';
+import { identityOf } from '../editing/ramps.js';
 import { NOTHING_HAPPENED } from './happenings.js';
 import { timesBetween } from '../schedule.js';
 
@@ -47,9 +48,13 @@ export function createProgress(steps, happenings) {
       const isSkipped = (each) => each.departures.get(day)?.to === null;
       const wasDone = all.some((each) => countsAsRoutine(each.step) && isDone(each));
       if (wasDone || (following.length > 0 && following.every(isSkipped))) progress.lastTime = day;
+      // The next stage of a ramp counts on from the last time of the one before.
+      const closed = all
+        .filter((each) => isDone(each) || isSkipped(each))
+        .map(({ step }) => identityOf(step));
       for (const each of all) {
         const move = each.departures.get(day);
-        if (isDone(each) || isSkipped(each)) {
+        if (closed.includes(identityOf(each.step))) {
           Object.assign(each, {
             lastTime: day,
             timesWithout: 0,

@@ -1,7 +1,7 @@
 import { byPosition, historyOf, isLive, recordKey, TIME_SLOTS } from '@selfcare/records';
 import groupBy from 'lodash/groupBy.js';
 import { toDayNumber } from '../dates.js';
-import { withStagesLinedUp } from '../editing/ramps.js';
+import { linedUp } from '../editing/linedUp.js';
 import { effectiveSlot } from '../schedule.js';
 
 const NONE = [];
@@ -16,7 +16,7 @@ function productIdsOf(tags, stateOf) {
 
 /** A step that is off, removed or not there yet has a row too, for its checks. */
 function rowsOf(routine, { steps, tagsOf }, stateOf) {
-  const rows = withStagesLinedUp(steps.map(stateOf)).map((step) => {
+  const rows = linedUp(steps.map(stateOf)).map((step) => {
     const productIds = productIdsOf(tagsOf(step), stateOf);
     const slot = effectiveSlot(routine, step);
     return {

@@ -26,14 +26,14 @@ function horizonOf({ routines, steps, moves = [] }, from) {
 }
 
 /**
- * Up to `count` dates, from `from` on, that list a step. `input` is that of planDays, and `stepId`
- * names the one step to look for.
+ * Up to `count` dates, from `from` on, that list a step. `input` is that of planDays, and `stepIds`
+ * names the only steps to look for.
  */
-export function nextPlannedDates(input, from, { count = 1, stepId } = {}) {
+export function nextPlannedDates(input, from, { count = 1, stepIds } = {}) {
   const positionOn = cycleReader(input);
   const found = new Set();
   const list = (_, entry, days) => {
-    if (!stepId || entry.stepId === stepId) days.forEach((day) => found.add(day));
+    if (!stepIds || stepIds.includes(entry.stepId)) days.forEach((day) => found.add(day));
   };
   let first = toDayNumber(from);
   let horizon;
@@ -71,7 +71,7 @@ export function nextDates({ routine, step = {}, steps = [], ...input }, today, c
       today,
     },
     today,
-    { count, stepId },
+    { count, stepIds: [stepId] },
   );
 }
 

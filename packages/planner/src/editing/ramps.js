@@ -5,6 +5,7 @@
 // `schedule` follows the routine's, and the last one goes on for good if it has no `days`.
 import { byPosition, isLive } from '@selfcare/records';
 import groupBy from 'lodash/groupBy.js';
+import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
 import sortBy from 'lodash/sortBy.js';
 import { addDays, daysBetween } from '../dates.js';
@@ -22,6 +23,17 @@ export const stagesOf = (steps, rampId) =>
 
 /** The same for a step and for all other stages of its ramp. */
 export const identityOf = (step) => step.rampId ?? step.id;
+
+/** A step or, if it is a stage, all the stages of its ramp among its routine's `steps`. */
+export const withItsStages = (step, steps) => (step.rampId ? stagesOf(steps, step.rampId) : [step]);
+
+/** The stage that a date lies in. Before the first or after the last, that one. */
+export const stageOn = (date, stages) =>
+  stages.findLast(({ startDate }) => startDate <= date) ?? stages[0];
+
+/** Whether two schedules differ in nothing but their first day. */
+export const haveSameRhythm = (a, b) =>
+  Boolean(a && b) && isEqual(omit(a, 'anchorDate'), omit(b, 'anchorDate'));
 
 const lengthOf = ({ startDate, endDate }) =>
   startDate && endDate ? daysBetween(startDate, endDate) + 1 : null;
@@ -50,8 +62,13 @@ export function datesOfStages({ startDate: first, stages }) {
   });
 }
 
-/** A schedule that a stage already had moves with it, and a new one begins with it. */
-function scheduleFrom(startDate, schedule, was) {
+/**
+ * The schedule of a stage that begins on `startDate`. If it is as often as the one `before` it, the
+ * days go on from there: a new dose of a step that is due every 3 days never comes a day after the
+ * old one. Any other schedule that the stage `was` on moves with it, and a new one begins with it.
+ */
+function scheduleFrom(startDate, schedule, { was, before }) {
+  if (haveSameRhythm(schedule, before) && before.anchorDate) return before;
   const isKept = schedule?.anchorDate && was?.rampId && was.startDate;
   const anchorDate = isKept ? anchorMoved(schedule, was.startDate, startDate) : startDate;
   return schedule && { ...schedule, anchorDate };
@@ -77,12 +94,14 @@ export function applyRamp(steps, ramp) {
   stages.forEach(({ stepId, title, schedule }, i) => {
     const found = written.findIndex((step) => step.id === stepId);
     const was = written[found];
+    // Before a new ramp's first stage comes the step as it was.
+    const before = (i === 0 ? !was.rampId && was : written[place])?.scheduleOverride;
     const stage = {
       ...(was ?? omit(written[place], 'position', 'createdAt')),
       ...dates[i],
       id: stepId,
       title,
-      scheduleOverride: scheduleFrom(dates[i].startDate, schedule, was),
+      scheduleOverride: scheduleFrom(dates[i].startDate, schedule, { was, before }),
       rampId: stages.length > 1 ? id : null,
     };
     place = was ? found : place + 1;
@@ -102,10 +121,11 @@ function lineUp(members) {
   const stages = inOrder.map((stage) => ({
     days: lengthOf(stage) ?? (stage === inOrder.at(-1) ? null : USUAL_STAGE_DAYS),
   }));
+  let before;
   return datesOfStages({ startDate: byDate[0].startDate, stages }).map((dates, i) => {
     const stage = inOrder[i];
-    const scheduleOverride = scheduleFrom(dates.startDate, stage.scheduleOverride, stage);
-    return { ...stage, ...dates, scheduleOverride };
+    before = scheduleFrom(dates.startDate, stage.scheduleOverride, { was: stage, before });
+    return { ...stage, ...dates, scheduleOverride: before };
   });
 }
 

@@ -1,5 +1,6 @@
-import { RANGES } from '@selfcare/records';
-import { addDays, daysBetween } from '../dates.js';
+import { byPosition, isLive, RANGES } from '@selfcare/records';
+import maxBy from 'lodash/maxBy.js';
+import { addDays, daysBetween, mod } from '../dates.js';
 
 // A turn is `{ startDate, parts: [{ stepId, days }] }`; a part without a step is a rest.
 
@@ -75,4 +76,40 @@ export function applyTurn(steps, turn, { keepsDays } = {}) {
       scheduleOverride,
     };
   });
+}
+
+/** Whether two steps of a turn have rounds of the same length, and never share a day. */
+function fitTogether({ scheduleOverride: a }, { scheduleOverride: b }) {
+  const offset = mod(daysBetween(a.anchorDate, b.anchorDate), a.intervalDays);
+  return (
+    a.intervalDays === b.intervalDays &&
+    offset >= (a.daysOn ?? 1) &&
+    offset + (b.daysOn ?? 1) <= a.intervalDays
+  );
+}
+
+const fittingWith = (first, members) =>
+  members.reduce(
+    (kept, step) => (kept.every((each) => fitTogether(each, step)) ? [...kept, step] : kept),
+    [first],
+  );
+
+/**
+ * A routine's steps, with one step of its turn on a day. Stored days can clash if one device added a
+ * step to the turn while another changed it. The added step then comes at the end of the round.
+ */
+export function withTurnLinedUp(steps) {
+  const members = steps.filter((step) => isInTurn(step) && isLive(step)).sort(byPosition);
+  if (members.length < 2 || fittingWith(members[0], members).length === members.length)
+    return steps;
+  const kept = maxBy(
+    members.map((first) => fittingWith(first, members)),
+    'length',
+  );
+  const { startDate, parts } = readTurn(kept);
+  const added = members
+    .filter((step) => !kept.includes(step))
+    .map(({ id, scheduleOverride }) => ({ stepId: id, days: scheduleOverride.daysOn ?? 1 }));
+  const written = applyTurn(members, { startDate, parts: [...parts, ...added] });
+  return steps.map((step) => written[members.indexOf(step)] ?? step);
 }

@@ -63,14 +63,12 @@ export function slowPlan({ routines: [routine], steps, completions, moves, today
     function isWaiting(step) {
       const opened = (day) =>
         wasDue.has(`${step.id}/${day}`) ||
-        movesOf(step).some(
-          (move) => move.to === day && !isPaused(day) && move.date > lastTime(step, day),
-        );
+        movesOf(step).some((move) => move.to === day && move.date > lastTime(step, day));
       const dueDay = earlier.find(opened);
       const isClosed = (day) => day >= dueDay && (isDone(step, day) || moveFrom(step, day));
       return (
         Boolean(scheduleOf(step).staysUntilDone && date === today && dueDay) &&
-        plan[dueDay].includes(step.id) &&
+        (plan[dueDay].includes(step.id) || isPaused(dueDay)) &&
         !earlier.some(isClosed)
       );
     }

@@ -36,8 +36,8 @@ export function AddQuestion({ date, nearest, onAdd }) {
             Instead of {dayName(nearest.date, today)}’s?
           </Text>
           <Hint centered>
-            It is also planned for {weekdayAndFullDate(nearest.date, today)}. If this was that one,
-            it leaves that day, and the days after it stay as they are.
+            It is planned for {weekdayAndFullDate(nearest.date, today)}. If you say yes, it comes
+            off that day, and your other days stay as they are.
           </Hint>
           <Button label="Yes, instead of that one" onPress={() => add(nearest)} />
           <Button label="No, this was extra" tone="outline" onPress={() => add()} />

@@ -1,4 +1,5 @@
 import { effectiveSchedule, isDaily } from '@selfcare/planner';
+import maxBy from 'lodash/maxBy';
 import orderBy from 'lodash/orderBy';
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
@@ -12,6 +13,7 @@ import { selectClockSettings, selectToday } from '../../store/selectors/plan';
 import { nearDay } from '../../text/dates';
 import { describeLastDone } from '../../text/days';
 import { folded, matcherOf } from '../../text/search';
+import { titleWithTime } from '../../text/timers';
 import { dotted } from '../../text/words';
 import { Divider } from '../common/Card';
 import { ErrorText } from '../fields/Field';
@@ -29,7 +31,7 @@ function StepList({ choices, onChoose }) {
   const clockSettings = useSelector(selectClockSettings);
   const [query, setQuery] = useState('');
   const read = useCallback(
-    () => dispatch(readLastDone(choices.map(({ step }) => step.id))),
+    () => dispatch(readLastDone(choices.flatMap(({ stageIds }) => stageIds))),
     [choices, dispatch],
   );
   const { data: lastDone, error } = useLoaded(read);
@@ -38,9 +40,16 @@ function StepList({ choices, onChoose }) {
 
   const holdsQuery = matcherOf(query);
   const isMatch = ({ routine, step }) => holdsQuery(folded(`${step.title} ${routine.name}`));
-  const recency = ({ step }) =>
-    `${lastDone[step.id]?.date ?? ''}${lastDone[step.id]?.completedAt ?? ''}`;
-  const matches = orderBy(choices.filter(isMatch), recency, 'desc');
+  const lastTimeOf = ({ stageIds }) =>
+    maxBy(
+      stageIds.map((id) => lastDone[id]),
+      'date',
+    );
+  const recency = (choice) => {
+    const { date = '', completedAt = '' } = lastTimeOf(choice) ?? {};
+    return date + completedAt;
+  };
+  const matches = orderBy(choices.filter(isMatch), ['hasEnded', recency], ['asc', 'desc']);
   return (
     <>
       {choices.length > MOST_SHOWN && (
@@ -53,14 +62,14 @@ function StepList({ choices, onChoose }) {
         />
       )}
       <View>
-        {matches.slice(0, MOST_SHOWN).map(({ routine, step }) => (
+        {matches.slice(0, MOST_SHOWN).map(({ routine, step, stageIds }) => (
           <MenuRow
             key={step.id}
             category={routine.category}
-            title={step.title}
+            title={titleWithTime(step)}
             description={dotted(
               routine.name,
-              describeLastDone(lastDone[step.id], today, clockSettings),
+              describeLastDone(lastTimeOf({ stageIds }), today, clockSettings),
             )}
             onPress={() => onChoose({ routine, step })}
           />
@@ -72,7 +81,7 @@ function StepList({ choices, onChoose }) {
   );
 }
 
-/** Adds a step that was done on `date` although it wasn't planned. `choices` are `{ routine, step }`. */
+/** Adds a step that was done on `date` although it wasn't planned. `stepsToAdd` gives the `choices`. */
 export function AddSheet({ date, choices, onNewRoutine, onClose }) {
   const dispatch = useDispatch();
   const act = useSheetAction(onClose);
@@ -100,7 +109,7 @@ export function AddSheet({ date, choices, onNewRoutine, onClose }) {
         />
       ) : (
         <>
-          <Hint centered>What else did you do? It is added with its check.</Hint>
+          <Hint centered>What else did you do? It is added as done.</Hint>
           <StepList choices={choices} onChoose={(choice) => task.run(() => choose(choice))} />
           {task.error && <ErrorText>{task.error.message}</ErrorText>}
           {onNewRoutine && (

@@ -1,4 +1,11 @@
-import { addDays, entriesOf, isCalendarDate, isInTurn, isPausedOn } from '@selfcare/planner';
+import {
+  addDays,
+  entriesOf,
+  identityOf,
+  isCalendarDate,
+  isInTurn,
+  isPausedOn,
+} from '@selfcare/planner';
 import { LIMITS } from '@selfcare/records';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -25,8 +32,11 @@ function useTargetDay({ step, stepId, routineId }, date) {
   const ofRoutine = entriesOf(day).filter((entry) => entry.routineId === routineId);
   if (ofRoutine.some((entry) => entry.stepId === stepId))
     return { remark: 'Already has this step' };
-  const rival = isInTurn(step) && ofRoutine.find((entry) => isInTurn(entry.step));
-  if (rival) return { remark: `Already has ${rival.step.title}` };
+  const other = ofRoutine.find(
+    (entry) =>
+      identityOf(entry.step) === identityOf(step) || (isInTurn(step) && isInTurn(entry.step)),
+  );
+  if (other) return { remark: `Already has ${other.step.title}` };
   return routine.category === 'medications' && ofRoutine.length > 0
     ? { remark: 'Already has another dose' }
     : {};

@@ -1,3 +1,4 @@
+import { isDaily } from '@selfcare/planner';
 import { useMemo } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { movesFor, nextAfter, restFor } from '../../forms/exceptions';
@@ -17,6 +18,10 @@ function describeRest({ updates }, next, { routine, step }, today) {
     return `${routine.name} moves to ${day}, and its later days follow`;
   return `${step.title} moves to ${day}, and ${step.takesTurns ? 'the turn follows' : 'its later days follow'}`;
 }
+
+// Every other day has a daily step already, unless it ends: a last dose can be put off.
+const canMove = ({ routine, step }) =>
+  !isDaily(routine, step) || Boolean(routine.endDate || step.endDate);
 
 /** Rest, skip and move, for a step that is not done. `act(thunk, notice)` does one. */
 export function OpenStepActions({ entry, date, slot, act }) {
@@ -52,10 +57,12 @@ export function OpenStepActions({ entry, date, slot, act }) {
         description={describeNext(afterSkip, today)}
         onPress={() => act(moveStep(entry, date, null), 'Skipped this time')}
       />
-      <MoveChoice
-        {...{ entry, date }}
-        onMove={(to) => act(moveStep(entry, date, to), `Moved to ${nearDay(to, today)}`)}
-      />
+      {canMove(entry) && (
+        <MoveChoice
+          {...{ entry, date }}
+          onMove={(to) => act(moveStep(entry, date, to), `Moved to ${nearDay(to, today)}`)}
+        />
+      )}
     </>
   );
 }

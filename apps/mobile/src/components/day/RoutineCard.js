@@ -29,8 +29,7 @@ const useIsFinished = (entries, date) =>
 
 function CheckAll({ entries, date, context }) {
   const editWithUndo = useUndoableEdit();
-  const withCheckbox = entries.filter(({ left }) => !left);
-  const check = () => editWithUndo(checkAll(withCheckbox, date), 'Checked them all') && lightTap();
+  const check = () => editWithUndo(checkAll(entries, date), 'Checked them all') && lightTap();
   return (
     <IconButton
       icon="checkmark-done"
@@ -80,10 +79,11 @@ function Unfolded({ entries, slot, date, phase, onOpen }) {
   const context = date === today ? routine.name : `${routine.name}, ${weekdayAndDate(date, today)}`;
   const isFuture = date > today;
   const isCurrent = useSelector((state) => date >= selectTonight(state)) && !isFuture;
+  const listed = entries.filter(({ left }) => !left);
   // Steps at different times, such as two doses, are not done in one go.
-  const isOneSitting = new Set(entries.flatMap(({ step }) => step.reminderTime ?? [])).size < 2;
-  const hasSeveral = entries.length > 1 && isOneSitting;
-  const canStart = isCurrent && (hasSeveral || entries.some(({ step }) => hasTimer(step)));
+  const isOneSitting = new Set(listed.flatMap(({ step }) => step.reminderTime ?? [])).size < 2;
+  const hasSeveral = listed.length > 1 && isOneSitting;
+  const canStart = isCurrent && (hasSeveral || listed.some(({ step }) => hasTimer(step)));
   return (
     <Card flush style={[styles.card, drawnInView(size.control + entries.length * size.stepRow)]}>
       <Row gap="none" wrap style={styles.header}>
@@ -96,7 +96,7 @@ function Unfolded({ entries, slot, date, phase, onOpen }) {
           {time && <Badge label={timeOfDay(time)} />}
         </Row>
         <Row gap="none" style={styles.actions}>
-          {hasSeveral && !isFuture && <CheckAll {...{ entries, date, context }} />}
+          {hasSeveral && !isFuture && <CheckAll entries={listed} {...{ date, context }} />}
           {canStart && <StartButton routineId={routine.id} {...{ date, slot, context }} />}
         </Row>
       </Row>

@@ -1,4 +1,4 @@
-import { isDaily } from '@selfcare/planner';
+import { addDays, effectiveSchedule, isDaily } from '@selfcare/planner';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -33,6 +33,8 @@ import { TimerLine } from './TimerLine';
 
 const StepMenu = lateSheet('StepMenu');
 
+const comesInRuns = ({ kind, daysOn }) => kind === 'daily' || daysOn > 1;
+
 /** The line under a step's title. For a plain daily step, it has only its products. */
 function selectDetails(state, { entry, date }) {
   const { routine, step, stepId, productIds, left, arrivals, isWaiting } = entry;
@@ -41,7 +43,10 @@ function selectDetails(state, { entry, date }) {
   const times = selectTimesDone(state, { stepId, date });
   const isPlain = isDaily(routine, step);
   const isAhead = times.length === 0 && date >= selectTonight(state) && date <= today;
-  const lastDate = isAhead && !isPlain && selectLastDoneBefore(state, { stepId, date });
+  const lastDate = isAhead && !isPlain && selectLastDoneBefore(state, { step, date });
+  // In a run of days, such as a pack of pills, "yesterday" goes without saying.
+  const isRunGoingOn =
+    lastDate === addDays(date, -1) && comesInRuns(effectiveSchedule(routine, step));
   const replaced = step.insteadOf && selectRecord(state, 'step', { id: step.insteadOf })?.title;
   const doneAt =
     (!isPlain || isMedicine(routine) || times.length > 1) &&
@@ -52,8 +57,8 @@ function selectDetails(state, { entry, date }) {
     times.length === 0 && describeTimers(step),
     replaced && `Instead of ${replaced}`,
     arrivals && describeArrivals(arrivals, today),
-    isWaiting && isAhead && WHEN_YOU_CAN,
-    lastDate && describeLastDone({ date: lastDate }, today),
+    isWaiting && isAhead && !arrivals && WHEN_YOU_CAN,
+    lastDate && !isRunGoingOn && describeLastDone({ date: lastDate }, today),
     step.reminderTime && doneAt ? `Done at ${doneAt}` : doneAt,
   );
 }

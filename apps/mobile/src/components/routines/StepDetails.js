@@ -81,7 +81,7 @@ function StepDetail({ routine, step, steps, lastDone }) {
   const [next] = useMemo(
     () =>
       nextPlannedDates({ ...input, routines: [routine] }, addDays(today, isDoneToday ? 1 : 0), {
-        stepId: step.id,
+        stepIds: [step.id],
       }),
     [input, isDoneToday, routine, step.id, today],
   );

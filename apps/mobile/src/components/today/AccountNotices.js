@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { wallClockAt } from '@selfcare/planner';
 import { DAY_MS } from '@selfcare/records';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectAccess, selectAccount } from '../../store/selectors/account';
@@ -47,11 +48,14 @@ const PASSWORD_OFFERS = {
     'Your email is confirmed. To keep your account yours alone, the password set before that no longer works.',
 };
 
-/** A mistyped address is easiest to notice, and to correct, just after signing up. */
+/** A mistyped address is easiest to notice, and to correct, on the day of signing up. */
 function EmailOffer({ onDismiss }) {
   const navigation = useNavigation();
-  const { email, emailConfirmed } = useSelector((state) => selectAccount(state).user);
-  if (emailConfirmed) return null;
+  const { email, emailConfirmed, createdAt } = useSelector((state) => selectAccount(state).user);
+  const isDayOver = useSelector(
+    ({ clock }) => wallClockAt(Date.parse(createdAt), clock.timeZone).date < clock.date,
+  );
+  if (emailConfirmed || isDayOver) return null;
   return (
     <Row gap="none">
       <Stack grow>

@@ -8,11 +8,13 @@ import { Hint, Text } from '../common/Text';
 
 function selectLine(state) {
   const today = state.clock.date;
-  const paused = selectRoutines(state).filter((each) => each.isActive && isPausedOn(each, today));
+  const on = selectRoutines(state).filter(({ isActive }) => isActive);
+  const paused = on.filter((routine) => isPausedOn(routine, today));
   if (paused.length === 0) return null;
   const ends = new Set(paused.map(({ pause }) => pause.to));
   const [end] = ends;
-  const who = paused.length === 1 ? `${paused[0].name} is` : 'Some routines are';
+  const several = paused.length === on.length ? 'Your routines are' : 'Some routines are';
+  const who = paused.length === 1 ? `${paused[0].name} is` : several;
   return `${who} paused${ends.size === 1 && end ? ` until ${dayAndMonth(end, today)}` : ''}.`;
 }
 

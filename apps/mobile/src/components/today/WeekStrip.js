@@ -6,9 +6,8 @@ import { fitting, radius, space, themed } from '../../../styles';
 import { usePlannedDays } from '../../hooks/days/usePlannedDays';
 import { firstWeekday } from '../../services/time/firstWeekday';
 import { focus } from '../../services/input/focus';
-import { selectLookBack } from '../../store/selectors/lookBack';
+import { selectIsSimplePlan } from '../../store/selectors/lookBack';
 import { selectToday } from '../../store/selectors/plan';
-import { selectRoutines } from '../../store/selectors/records';
 import { dayOfMonth, fullDate, shortWeekday } from '../../text/dates';
 import { Row } from '../common/Stack';
 import { Tappable } from '../common/Tappable';
@@ -17,12 +16,6 @@ import { Unhurried } from '../frame/Unhurried';
 import { DayDots, describeDots, dotsOf } from '../day/DayDots';
 
 const [WEEKDAY, DAY] = [fitting('caption', 3.6), fitting('strong', 5)];
-
-function selectHasMoreThanOneDailyRoutine(state) {
-  const { deciding, told } = selectLookBack(state);
-  const on = selectRoutines(state).filter(({ isActive }) => isActive);
-  return on.length > 1 || (on.length === 1 && deciding.length + told.length > 0);
-}
 
 function Week() {
   const styles = useStyles();
@@ -62,11 +55,11 @@ function Week() {
 
 /** The days around today, each leading to the Calendar. With one daily routine, all are alike. */
 export const WeekStrip = () =>
-  useSelector(selectHasMoreThanOneDailyRoutine) ? (
+  useSelector(selectIsSimplePlan) ? null : (
     <Unhurried>
       <Week />
     </Unhurried>
-  ) : null;
+  );
 
 const useStyles = themed((colors) => ({
   day: { flex: 1, alignItems: 'center', paddingVertical: space.xs, borderRadius: radius.md },

@@ -85,8 +85,10 @@ export const addTime = ({ routine, step }, { date, time, standsFor }) =>
     const stepAndDay = { stepId: step.id, routineId: routine.id, date };
     const isAdded =
       selectIsDone(state, stepAndDay) || effectiveSchedule(routine, step).kind === 'asNeeded';
+    // Another stage of its ramp is skipped, or the day would list both.
+    const to = standsFor?.entry.stepId === step.id ? date : null;
     return [
-      ...(standsFor ? moveWrites(movesFor(standsFor.entry, standsFor.date, date)) : []),
+      ...(standsFor ? moveWrites(movesFor(standsFor.entry, standsFor.date, to)) : []),
       ...(selectLive(state, 'completion', stepAndDay)
         ? []
         : [newTime('completion', stepAndDay, then)]),

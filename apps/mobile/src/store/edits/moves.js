@@ -1,6 +1,6 @@
 import { addDays, daysBetween, entriesOf, nextPlannedDates, planDays } from '@selfcare/planner';
 import { isLive } from '@selfcare/records';
-import { movesFor, patternMovedBy } from '../../forms/exceptions.js';
+import { movesFor, patternMovedBy, stageIdsOf } from '../../forms/exceptions.js';
 import { loadDays } from '../device/loadDays.js';
 import { selectIsDone } from '../selectors/checks.js';
 import { selectPlanInput } from '../selectors/plan.js';
@@ -52,14 +52,15 @@ export const findNearestOpen = (step, date) => async (dispatch, getState) => {
     const input = selectPlanInput(getState());
     return { ...input, routines: input.routines.filter(({ id }) => id === step.routineId) };
   };
+  const stepIds = stageIdsOf(step, inputNow());
   const timesBetweenDays = (from, to) =>
     planDays(inputNow(), from, to).flatMap((day) =>
       entriesOf(day)
-        .filter(({ stepId, isWaiting }) => stepId === step.id && !isWaiting)
+        .filter(({ stepId, isWaiting }) => stepIds.includes(stepId) && !isWaiting)
         .map((entry) => ({ entry, date: day.date })),
     );
 
-  const [next] = nextPlannedDates(inputNow(), addDays(date, 1), { stepId: step.id });
+  const [next] = nextPlannedDates(inputNow(), addDays(date, 1), { stepIds });
   const from = addDays(date, -Math.max(LOOK_BACK_DAYS, next ? daysBetween(date, next) : 0));
   await load(from);
   const around = [
@@ -69,6 +70,6 @@ export const findNearestOpen = (step, date) => async (dispatch, getState) => {
   await Promise.all(around.map((each) => load(each.date)));
   const distance = (each) => Math.abs(daysBetween(each.date, date));
   return around
-    .filter((each) => !selectIsDone(getState(), { stepId: step.id, date: each.date }))
+    .filter((each) => !selectIsDone(getState(), { stepId: each.entry.stepId, date: each.date }))
     .sort((a, b) => distance(a) - distance(b))[0];
 };

@@ -1,8 +1,16 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { withItsStages } from '@selfcare/planner';
 import { compareInstants, isLive } from '@selfcare/records';
 import groupBy from 'lodash/groupBy.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { overlaid, selectAllOf, selectConfirmed, selectLive, selectQueued } from './records.js';
+import {
+  overlaid,
+  selectAllOf,
+  selectConfirmed,
+  selectLive,
+  selectQueued,
+  selectSteps,
+} from './records.js';
 
 const NONE = [];
 
@@ -50,9 +58,11 @@ export const selectOfStep = (state, type, stepId) =>
     ),
   );
 
-/** The last day before `date` on which a step was done, of those that are loaded. */
-export const selectLastDoneBefore = (state, { stepId, date }) =>
-  selectOfStep(state, 'completion', stepId).reduce(
-    (last, check) => (check.date < date && !(check.date < last) ? check.date : last),
-    undefined,
-  );
+/** The last day before `date` on which a step was done in any of its stages, of the loaded days. */
+export const selectLastDoneBefore = (state, { step, date }) =>
+  withItsStages(step, selectSteps(state, step.routineId))
+    .flatMap(({ id }) => selectOfStep(state, 'completion', id))
+    .reduce(
+      (last, check) => (check.date < date && !(check.date < last) ? check.date : last),
+      undefined,
+    );

@@ -34,7 +34,9 @@ export const selectLookBack = createSelector(
           count,
         });
       } else if (routine.isActive) {
-        const told = steps.filter((step) => isLive(step) && !isDaily(routine, step));
+        const told = steps.filter(
+          (step) => isLive(step) && (step.rampId || !isDaily(routine, step)),
+        );
         lookBack.told.push(...told.map(({ id }) => id));
       }
     }
@@ -42,6 +44,14 @@ export const selectLookBack = createSelector(
   },
   { memoize: lruMemoize, memoizeOptions: KEEP_IF_EQUAL },
 );
+
+/** Whether at most one routine is on, and all of its days are alike. */
+export function selectIsSimplePlan(state) {
+  const { deciding, told } = selectLookBack(state);
+  const on = selectRoutines(state).filter(({ isActive }) => isActive);
+  const isOn = ({ routineId }) => on.some(({ id }) => id === routineId);
+  return on.length <= 1 && told.length === 0 && !deciding.some(isOn);
+}
 
 export function isLookedBackAt(state, { type, record }) {
   const { deciding, told } = selectLookBack(state);

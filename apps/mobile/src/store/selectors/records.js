@@ -1,5 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { withStagesLinedUp } from '@selfcare/planner';
+import { linedUp } from '@selfcare/planner';
 import { byPosition, isLive, merge, recordKey } from '@selfcare/records';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
@@ -67,7 +67,7 @@ export const selectStepsByRoutine = createSelector(
     new Map(
       Object.entries(groupBy([...steps].sort(byPosition), 'routineId')).map(([routineId, own]) => [
         routineId,
-        withStagesLinedUp(own),
+        linedUp(own),
       ]),
     ),
 );
