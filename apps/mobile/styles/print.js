@@ -11,15 +11,18 @@ export const PRINT_CSS = `
 .printed h1 { margin: 0; font-size: 22pt; line-height: 1.2; color: ${accentText}; }
 .printed h2 { margin: 20pt 0 4pt; font-size: 13pt; break-after: avoid; }
 .printed .lead { margin: 4pt 0; font-size: 12pt; }
-.printed .aside { font-size: 0.85em; font-weight: 400; color: ${muted}; break-after: avoid; }
+.printed .aside { font-size: 0.85em; font-weight: 400; color: ${muted}; white-space: pre-line; break-after: avoid; }
 .printed .notice { padding: 8pt; border: 1.5pt solid ${text}; border-radius: 6pt; font-weight: 700; }
 .printed table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: inherit; }
 .printed th, .printed td { padding: 2.5pt 8pt 2.5pt 0; text-align: left; vertical-align: top; unicode-bidi: plaintext; }
 .printed th { font-weight: 600; }
 .printed thead th { font-size: 0.85em; color: ${muted}; border-bottom: 1pt solid ${text}; }
-.printed tbody { border-bottom: 0.5pt solid ${outline}; break-inside: avoid; }
+.printed tbody { border-top: 0.5pt solid ${outline}; break-inside: avoid; }
+.printed .continued { border-top: none; }
+.printed .continued th { font-weight: 400; color: ${muted}; }
 .printed tr { break-inside: avoid; }
 .printed .group { padding-top: 0.6em; font-weight: 700; }
+.printed .group .aside { margin-left: 0.5em; }
 .printed .note { white-space: pre-wrap; font-style: italic; }
 .printed .week { margin-top: 14pt; }
 .printed .week tbody { border: none; break-inside: auto; }

@@ -148,7 +148,7 @@ describe('what a person typed stays text', () => {
     expect(body.split('&lt;img src=&quot;x&quot;&gt; &amp; &lt;/td&gt;')).toHaveLength(11);
   });
 
-  test.each(['=1+1', '+SUM(A1)', '-5 mg', '@home', '1/2', '007'])(
+  test.each(['=1+1', '+SUM(A1)', '-5 mg', '@home', '1/2', '007', '8 am', '5 €'])(
     'in a spreadsheet: %s',
     async (text) => {
       const [done, note] = rowsOf(await reportWith(text));

@@ -6,10 +6,16 @@ const FIELDS = ['Day', 'Done at', 'Entry', 'Routine', 'Step', 'Products', 'Note'
 // Excel reads a file as UTF-8 only if it starts with this.
 const BYTE_ORDER_MARK = '\ufeff';
 
-// What a spreadsheet would take for a formula, or turn into a number or a date ("1/2", "007").
-// These get an apostrophe in front. Our own dates, "2027-03-01" and "2027-03-01 21:30", don't.
-const NOT_READ_AS_TEXT =
-  /^(\s*[=+\-@＝＋－＠]|[\t\r]|(?!\d{4}-\d\d-\d\d( \d\d:\d\d)?$)[\d(.][\d\s.,:/%()e+-]*$|(true|false)$)/i;
+const FORMULA = /\s*[=+\-@＝＋－＠]|[\t\r]/;
+const OWN_DATE = /\d{4}-\d\d-\d\d( \d\d:\d\d)?$/;
+// Such as "007", "1/2", "5 €" or "8 am".
+const NUMBER = /[\d(.$€£][\d\s.,:/%()e+$€£-]*([ap]m)?$|(true|false)$/;
+
+// What a spreadsheet would run or convert gets an apostrophe in front, apart from our own dates.
+const NOT_READ_AS_TEXT = new RegExp(
+  `^(?!${OWN_DATE.source})(${FORMULA.source}|${NUMBER.source})`,
+  'i',
+);
 
 /** Where a comma marks decimals, spreadsheets expect a semicolon between cells. */
 const delimiterFor = (locale) => ((1.5).toLocaleString(locale).includes(',') ? ';' : ',');

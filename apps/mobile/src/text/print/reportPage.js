@@ -85,8 +85,8 @@ function daysOf({ days }) {
     ].filter(Boolean);
     const day = weekdayAndDateWithYear(date);
     return chunk(rows, ROWS_TOGETHER).map(
-      (group) =>
-        markup`<tbody>${group.map((cells, index) => markup`<tr><th>${index === 0 && day}</th>${cells}</tr>`)}</tbody>`,
+      (group, place) =>
+        markup`<tbody class="${place > 0 && 'continued'}">${group.map((cells, index) => markup`<tr><th>${index === 0 && day}</th>${cells}</tr>`)}</tbody>`,
     );
   });
   const lacksTime = days.some(({ done }) => done.some(({ at }) => !at));

@@ -11,10 +11,15 @@ import { aside, markup, typed } from './html.js';
 const ROOM = { height: 560, name: 220 };
 const SIZES = [15, 14, 13, 12, 11, 10, 9, 8, 7, 6];
 
+const WIDE_LETTER = /[\p{Script=Han}\p{Script=Hangul}\u3040-\u30ff]/gu;
+
+/** In letters. One of Chinese, Japanese or Korean counts as two. */
+const widthOf = (text) => text.replace(WIDE_LETTER, '..').length;
+
 /** The largest type in which the rows fit on one page. A letter is reckoned at 0.55 em. */
 function sizeFor(lines, headings) {
   const heightAt = (size) => {
-    const linesOf = (text, share) => Math.ceil((text.length * 0.55 * share * size) / ROOM.name);
+    const linesOf = (text, share) => Math.ceil((widthOf(text) * 0.55 * share * size) / ROOM.name);
     const ems = lines.map(({ title, detail }) =>
       Math.max(2.4, 0.9 + 1.35 * (linesOf(title, 1) + 0.85 * linesOf(detail, 0.85))),
     );
