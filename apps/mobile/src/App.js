@@ -12,12 +12,14 @@ import { ServicesContext } from './hooks/useServices';
 import { lateCode } from './navigation/lateCode';
 import { Root } from './navigation/Root';
 import { services as deviceServices } from './services';
+import { focus } from './services/input/focus';
 import { startBackgroundWork } from './store/backgroundWork';
 import { storeOf } from './store/createAppStore';
 
 export function App({ services = deviceServices }) {
   const store = storeOf(services);
   useEffect(() => startBackgroundWork(store, services), [services, store]);
+  useEffect(() => focus.keep(), []);
 
   return (
     <ServicesContext value={services}>

@@ -52,8 +52,57 @@ test('signing in, building a routine, checking and deleting', async ({ world }) 
   await expect(app.heading('Keys')).toBeFocused();
   await keyboard.press('Escape');
   await expect(app.button('Actions for Keys')).toBeFocused();
-  await open('Actions for Keys', 'Delete', 'Delete routine');
-  await expect(app.heading('No routines yet')).toBeVisible();
+  await open('Actions for Keys', 'Delete');
+  await expect(app.heading('Delete “Keys”?')).toBeFocused();
+  await open('Delete routine');
+  await expect(app.heading('No routines yet')).toBeFocused();
+});
+
+test('when its control goes, the focus moves to what is nearest', async ({ world }) => {
+  const app = await world.signedIn({ changes: routine('Skin', ['A', 'B', 'C']) });
+  const { open } = keysOf(app);
+  const focused = app.page.locator(':focus');
+
+  await test.step('a control inside a sheet', async () => {
+    await open('More for B', 'Pick a day');
+    await expect(app.page.getByRole('dialog').locator(focused)).toBeVisible();
+  });
+
+  await test.step('Undo, which lies outside the screen', async () => {
+    await open(/^Skip this time/);
+    await expect(app.button('More for B')).toBeFocused();
+    await app.button('Undo').press('Enter');
+    await expect(app.button('More for B')).toBeFocused();
+  });
+
+  await test.step('a step that is removed on the screen above', async () => {
+    await open('B', 'Edit', 'Edit B', 'Remove step');
+    await expect(focused).toHaveAccessibleName(/^(Edit|Move) C$/);
+  });
+
+  await test.step('a button that clears its field', async () => {
+    await open(/^Start and end/);
+    await app.field('End date').fill('2027-04-01');
+    await open('Clear end date');
+    await expect(app.button(/^Start and end/)).toBeFocused();
+  });
+});
+
+test('a dismissed notice hands the focus on, and a label hands it to its field', async ({
+  world,
+}) => {
+  const app = await world.openBrowser();
+  await app.signUp(EMAIL);
+  await expect(app.heading('Nothing planned today')).toBeVisible();
+  await keysOf(app).open('Not now');
+  await expect(app.heading('Nothing planned today')).toBeFocused();
+
+  await app.tap('Create routine');
+  await app.radio('Every…').click();
+  for (const label of ['Name', 'First day']) {
+    await app.page.getByText(label, { exact: true }).click();
+    await expect(app.field(label)).toBeFocused();
+  }
 });
 
 test('a long list is in the way of nothing, and the focus returns to its place in it', async ({

@@ -3,9 +3,8 @@ import { size, space } from '../../../styles';
 import { typedNumber } from '../../forms/typedNumber';
 import { lowerFirst } from '../../text/words';
 import { IconButton } from '../common/Button';
-import { Field } from './Field';
+import { Field, FieldLabel } from './Field';
 import { Row, Stack } from '../common/Stack';
-import { Text } from '../common/Text';
 import { Input } from './TextField';
 
 /** A whole number to type or to step through `range`. `onChange` gets text if it isn't one. */
@@ -18,7 +17,7 @@ export function NumberField({ label, name = label, unit, value, range, hint, err
     <Field hint={hint} error={error}>
       <Row gap="sm" wrap>
         <Stack gap="none" style={styles.label}>
-          <Text variant="strong">{unit ? `${label} (${unit})` : label}</Text>
+          <FieldLabel>{unit ? `${label} (${unit})` : label}</FieldLabel>
         </Stack>
         <Row gap="none">
           <IconButton

@@ -1,10 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { useContext, useImperativeHandle, useState } from 'react';
 import { Platform } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useColors } from '../../../styles';
 import { dateWithYear, timeOfDay } from '../../text/dates';
-import { useInputStyles } from './Field';
+import { FieldContext, useInputStyles } from './Field';
 import { Stack } from '../common/Stack';
 import { Tappable } from '../common/Tappable';
 import { Text } from '../common/Text';
@@ -47,6 +47,7 @@ export function PickerInput({ mode, label, value, max, error, onChange }) {
     if (!value) onChange(now);
     setIsOpen(!value || !isOpen);
   }
+  useImperativeHandle(useContext(FieldContext).inputRef, () => ({ focus: open }));
 
   return (
     <Stack gap="sm">

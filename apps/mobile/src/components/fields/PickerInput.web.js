@@ -1,6 +1,6 @@
-import { useContext, useEffect, useRef } from 'react';
+import { useContext, useEffect, useImperativeHandle, useRef } from 'react';
 import { unstable_createElement as createElement } from 'react-native-web';
-import { RemarkContext, useInputStyles } from './Field';
+import { FieldContext, useInputStyles } from './Field';
 
 // What the browser has for 30 February or half a date. The form's rules then name the field.
 const UNREADABLE = 'unreadable';
@@ -8,7 +8,9 @@ const UNREADABLE = 'unreadable';
 /** The browser's input for a `date` (YYYY-MM-DD) or a `time` (HH:mm). */
 export function PickerInput({ mode, label, value, max = '2999-12-31', error, onChange }) {
   const input = useInputStyles();
+  const { remarkId, inputRef } = useContext(FieldContext);
   const element = useRef(null);
+  useImperativeHandle(inputRef, () => element.current, []);
 
   // Not a controlled input: that would wipe what has been typed so far.
   useEffect(() => {
@@ -30,7 +32,7 @@ export function PickerInput({ mode, label, value, max = '2999-12-31', error, onC
       type={mode}
       max={mode === 'date' ? max : undefined}
       aria-label={label}
-      aria-describedby={useContext(RemarkContext)}
+      aria-describedby={remarkId}
       aria-invalid={Boolean(error)}
       onChange={report}
       onBlur={report}

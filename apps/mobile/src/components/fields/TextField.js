@@ -1,19 +1,24 @@
-import { useContext, useState } from 'react';
+import { useContext, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { growsWithText, size, space, useColors } from '../../../styles';
 import { IconButton } from '../common/Button';
-import { Field, RemarkContext, useInputStyles } from './Field';
+import { Field, FieldContext, useInputStyles } from './Field';
 import { Icon } from '../common/Icon';
 
 /** A bare input. `end` is a button inside its right edge. */
-export function Input({ label, icon, end, error, style, onChange, value, ...props }) {
+export function Input({ label, icon, end, error, style, onChange, value, ref, ...props }) {
   const input = useInputStyles();
   const colors = useColors();
+  const { remarkId, inputRef } = useContext(FieldContext);
+  const element = useRef(null);
+  useImperativeHandle(ref, () => element.current, []);
+  useImperativeHandle(inputRef, () => element.current, []);
   return (
     <View>
       <TextInput
+        ref={element}
         aria-label={label}
-        aria-describedby={useContext(RemarkContext)}
+        aria-describedby={remarkId}
         aria-invalid={Boolean(error)}
         value={value ?? ''}
         onChangeText={onChange}

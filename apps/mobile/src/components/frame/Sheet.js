@@ -37,7 +37,9 @@ export function Sheet({ isOpen, title, cancelLabel = 'Cancel', onClose, children
         behavior="padding"
         style={[styles.frame, { marginTop: top + space.xl }]}
       >
+        {/* With a new title it is a new question, which is read from its top. */}
         <ScrollView
+          key={title}
           keyboardShouldPersistTaps="handled"
           style={styles.sheet}
           contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}

@@ -37,9 +37,9 @@ export function TimesFields({ routine, steps, step, onChange }) {
 
   return (
     <>
-      <Field label={hasSeveral ? 'Times' : 'Time'}>
+      <Field label={hasSeveral && 'Times'}>
         {times.map((time, i) => (
-          <Field key={time.id} error={timeProblem(times, i)}>
+          <Field key={time.id} label={!hasSeveral && 'Time'} error={timeProblem(times, i)}>
             <Row gap="xs">
               <Stack grow>
                 <PickerInput

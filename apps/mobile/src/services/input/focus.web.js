@@ -1,24 +1,78 @@
 import { listen } from '../listen';
 
-const lastControls = new WeakMap();
+const CONTROL = '[data-pressable]';
+const HEADING = 'h1, h2';
+const LAYER = '[role=main], [role=dialog]';
 
-function headingOf(screen) {
-  const heading = [...screen.querySelectorAll('h1')].find(
-    (each) => !each.closest('[aria-hidden=true]'),
-  );
-  heading?.setAttribute('tabindex', -1);
-  return heading;
+// For each screen and sheet: its last focused `control`, and the `spot` where that stood.
+const places = new WeakMap();
+
+const ancestorsOf = (node) => (node ? [node, ...ancestorsOf(node.parentElement)] : []);
+
+function remember(target) {
+  const layer = target.closest(LAYER);
+  if (!layer) return;
+  // Not a field: going back to one would open the on-screen keyboard.
+  const control = target.closest(CONTROL);
+  // The browser moves a range to the gap that a removed element leaves.
+  const spot = places.get(layer)?.spot ?? new Range();
+  spot.selectNode(control ?? target);
+  spot.collapse(true);
+  places.set(layer, { control, spot });
+}
+
+/** The last control, then the controls and headings around it from near to far, or the title. */
+function* candidatesIn(layer) {
+  const { control, spot } = places.get(layer) ?? {};
+  if (control) {
+    yield control;
+    for (const area of ancestorsOf(spot.startContainer).filter((each) => layer.contains(each))) {
+      const stops = [...area.querySelectorAll(`${CONTROL}, ${HEADING}`)];
+      yield* stops.filter((each) => spot.comparePoint(each, 0) >= 0);
+      yield* stops.reverse();
+    }
+  }
+  yield* layer.querySelectorAll(HEADING);
+}
+
+/** Whether anything took the focus: what is hidden, disabled or gone does not. */
+function focusIn(layer) {
+  for (const candidate of candidatesIn(layer)) {
+    if (candidate.matches(HEADING)) candidate.tabIndex = -1;
+    candidate.focus({ preventScroll: true });
+    if (document.activeElement === candidate) return true;
+  }
+  return false;
+}
+
+function recover(observer) {
+  const { activeElement, body } = document;
+  if (activeElement !== body && !activeElement.disabled) return;
+  // A screen whose code is still on its way has nothing to focus yet.
+  if (![body, ...document.querySelectorAll(LAYER)].findLast(focusIn))
+    observer.observe(body, { childList: true, subtree: true });
 }
 
 export const focus = {
-  /** Goes back to the control that the screen was left by, or to its heading. Returns a stop. */
+  /** When the focused control goes, the nearest one takes the focus. Returns a stop. */
+  keep() {
+    // A frame later, since a screen or a sheet that opens or closes may place the focus itself.
+    const observer = new MutationObserver(() => requestAnimationFrame(() => recover(observer)));
+    const stop = listen(document, ['focusin'], ({ target }) => {
+      remember(target);
+      observer.disconnect();
+      for (const node of ancestorsOf(target))
+        observer.observe(node, { childList: true, attributeFilter: ['disabled'] });
+    });
+    return () => {
+      stop();
+      observer.disconnect();
+    };
+  },
+
+  /** Goes back to the control that the screen was left by, or to its heading. */
   enter(screen) {
-    const control = lastControls.get(screen);
-    (control?.isConnected ? control : headingOf(screen))?.focus({ preventScroll: true });
-    // Not a field: that would open the on-screen keyboard.
-    return listen(screen, ['focusin'], ({ target }) =>
-      lastControls.set(screen, target.closest('[data-pressable]')),
-    );
+    focusIn(screen);
   },
 
   bringIntoView: (view) => view.scrollIntoView({ block: 'nearest' }),
@@ -30,7 +84,7 @@ export const focus = {
       const by = { ArrowLeft: -1, ArrowRight: 1, ArrowUp: -row, ArrowDown: row }[event.key];
       if (!by || event.altKey || event.metaKey) return;
       event.preventDefault();
-      const controls = [...event.currentTarget.querySelectorAll('[data-pressable]')];
+      const controls = [...event.currentTarget.querySelectorAll(CONTROL)];
       const index = controls.indexOf(event.target) + by;
       if (columns) return controls[index]?.focus();
       const next = controls.at(index % controls.length);
