@@ -20,10 +20,16 @@ const face = (fontFamily, size, line) => ({
   lineHeight: scalable(line),
 });
 
+// The largest type stops growing where "Wednesday" would break in two on a small screen.
+export const DISPLAY_GROWTH = 1.5;
+const WITHIN_THE_SCREEN = Platform.select({
+  web: { fontSize: `min(${scalable(28)}, 13vw)`, lineHeight: '1.286' },
+});
+
 export const type = {
   // It does not grow with the text size: it is large already, and must fit its ring.
   countdown: { fontFamily: BOLD, fontSize: 48, lineHeight: 56, fontVariant: ['tabular-nums'] },
-  display: face(BOLD, 28, 36),
+  display: { ...face(BOLD, 28, 36), ...WITHIN_THE_SCREEN },
   title: face(BOLD, 22, 28),
   heading: face(BOLD, 18, 24),
   button: face(BOLD, 16, 22),

@@ -39,7 +39,9 @@ test('one paste and three taps turn the empty Today into a morning and an evenin
 
   await app.tap('Undo');
   await app.tap('Paste a routine');
-  await app.field('Your routine').fill('AM: rinse → SPF 50');
+  await app.field('Your routine').fill('AM: rinse → SPF 50\n\nToodle pip');
+  await app.tap('Not a step');
+  await expect(app.page.getByRole('group', { name: 'Is Toodle pip a step?' })).toBeHidden();
   await app.tap(/^SPF 50/);
   await app.tap('Leave this step out');
   await app.tap(/^Rinse/);

@@ -13,6 +13,7 @@ export function accountWithPast() {
   const note = (date, text) => ({ type: 'dayNote', record: { id: randomUUID(), date, text } });
   return [
     ...night,
+    ...routine('Walk', ['Outside'], { category: 'exercise' }),
     ...retitled(acid, 'Exfoliate, 10%', '2027-02-10'),
     ...taggedProduct(acid, 'Lactic acid', {
       brand: 'Côte Verte',

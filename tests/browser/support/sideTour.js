@@ -59,9 +59,11 @@ export async function sideTour(world, app, look) {
   await app.field('Or paste the first days').fill('3 Sep 2026\n1 Oct 2026\nHeavy');
   await visit('import-preview', app.button('Add 2 periods'), 'Read this');
   await page.goto('/edit/routine');
-  await app.field('Add a step').fill('PM: balm\nMask 1-2x a week\nAny advice?');
+  await app.field('Add a step').fill('PM: balm\nMask 1-2x a week\nAny advice?\n\nToodle pip');
   await visit('paste-steps', app.button('Twice a week'));
-  await visit('pasted-step', app.button('Leave this step out'), /^Balm/);
+  await app.button('Not a step').scrollIntoViewIfNeeded();
+  await visit('may-be-no-step', app.button('Not a step'));
+  await visit('pasted-step', app.button('Leave this step out'), 'Not a step', /^Balm/);
   await page.goto('/import/routine');
   await visit('paste-routine', app.field('Your routine'));
   await page.goto('/settings/links');

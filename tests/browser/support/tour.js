@@ -18,7 +18,10 @@ export function fullAccount() {
   const product = { brand: longest('Laboratoires', 80), rating: 4, notes: 'Light and calm.' };
   return [
     ...made,
-    ...routine('Walk', ['Outside'], { category: 'exercise', timeSlot: 'evening' }),
+    ...routine('Walk', ['Outside', { title: 'Stretch', timeSlotOverride: 'morning' }], {
+      category: 'exercise',
+      timeSlot: 'evening',
+    }),
     ...taggedProduct(made[1], longest('Niacinamide', 80), product),
     cycle('2027-02-13'),
     { type: 'period', record: { start: '2027-01-15', cycleLength: 28, periodLength: 5 } },

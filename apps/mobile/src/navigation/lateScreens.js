@@ -1,9 +1,7 @@
-import { Failure, Loading } from '../components/common/Message';
+import { Loading, NotFetched } from '../components/common/Message';
 import { Page, pageStyles } from '../components/frame/Page';
 import { Stack } from '../components/common/Stack';
 import { useLateCode } from '../hooks/useLateCode';
-
-const OFFLINE = { code: 'offline', message: "You're offline" };
 
 // Not React.lazy: that holds a screen back for 300 ms even when its code is already here.
 const lateScreen = (name) =>
@@ -13,7 +11,7 @@ const lateScreen = (name) =>
     return (
       <Page>
         <Stack grow style={[pageStyles.column, pageStyles.centered]}>
-          {error ? <Failure error={OFFLINE} onRetry={reload} /> : <Loading />}
+          {error ? <NotFetched onRetry={reload} /> : <Loading />}
         </Stack>
       </Page>
     );

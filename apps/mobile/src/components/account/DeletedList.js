@@ -1,5 +1,7 @@
 import { wallClockAt } from '@selfcare/planner';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { size, textWidth } from '../../../styles';
 import { useEdit } from '../../hooks/useEdit';
 import { useNotice } from '../../hooks/useNotice';
 import { selectToday } from '../../store/selectors/plan';
@@ -23,8 +25,8 @@ export function DeletedList({ records, restore, ...heading }) {
       <SectionTitle {...heading} />
       <Card gap="lg">
         {records.map(({ id, name, deletedAt }) => (
-          <Row key={id}>
-            <Stack gap="hair" grow>
+          <Row key={id} wrap>
+            <Stack gap="hair" style={styles.words}>
               <Text variant="strong">{name}</Text>
               <Hint>Deleted {dayOf(deletedAt)}</Hint>
             </Stack>
@@ -39,3 +41,7 @@ export function DeletedList({ records, restore, ...heading }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(size.word) },
+});

@@ -8,7 +8,7 @@ import { callApi } from '../../store/account';
 import { selectHasUnsynced } from '../../store/selectors/account';
 import { signOut } from '../../store/signOut';
 import { syncNow } from '../../store/sync/syncNow';
-import { Card, Divider } from '../common/Card';
+import { ListCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 
@@ -67,32 +67,32 @@ export function LeaveCard() {
   }
 
   return (
-    <Card flush>
-      <ListRow
-        icon="phone-portrait-outline"
-        title="Other devices"
-        description="Sign them all out"
-        endIcon={null}
-        onPress={() => attempt(signOutOthers)}
-      />
-      <Divider />
-      <ListRow
-        icon="log-out-outline"
-        title="Sign out"
-        description={`Removes your data from ${HERE}`}
-        endIcon={null}
-        onPress={() => attempt(signOutIfSafe)}
-      />
-      <Divider />
-      <ListRow
-        icon="trash-outline"
-        tone="error"
-        title="Delete account"
-        description={`Removes it from the server and ${HERE}`}
-        endIcon={null}
-        onPress={() => setIsDeleting(true)}
-      />
+    <>
+      <ListCard>
+        <ListRow
+          icon="phone-portrait-outline"
+          title="Other devices"
+          description="Sign them all out"
+          endIcon={null}
+          onPress={() => attempt(signOutOthers)}
+        />
+        <ListRow
+          icon="log-out-outline"
+          title="Sign out"
+          description={`Removes your data from ${HERE}`}
+          endIcon={null}
+          onPress={() => attempt(signOutIfSafe)}
+        />
+        <ListRow
+          icon="trash-outline"
+          tone="error"
+          title="Delete account"
+          description={`Removes it from the server and ${HERE}`}
+          endIcon={null}
+          onPress={() => setIsDeleting(true)}
+        />
+      </ListCard>
       {isDeleting && <DeleteAccountSheet onClose={() => setIsDeleting(false)} />}
-    </Card>
+    </>
   );
 }

@@ -1,3 +1,4 @@
+import { Children, Fragment } from 'react';
 import { View } from 'react-native';
 import { radius, space, stroke, themed } from '../../../styles';
 import { CategoryDisc } from './CategoryDisc';
@@ -25,6 +26,19 @@ export function Callout(props) {
 export function Divider() {
   return <View style={useStyles().divider} />;
 }
+
+/** A card of rows, with a line between each two. */
+export const ListCard = ({ children }) => (
+  <Card flush>
+    {/* eslint-disable-next-line es-x/no-iterator-prototype-toarray -- React's own method */}
+    {Children.toArray(children).map((row, index) => (
+      <Fragment key={row.key}>
+        {index > 0 && <Divider />}
+        {row}
+      </Fragment>
+    ))}
+  </Card>
+);
 
 export function SectionTitle({ icon, category, title, children }) {
   const styles = useStyles();

@@ -54,13 +54,18 @@ export function Failure({ error, onRetry }) {
   return (
     <Message
       icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
-      title={isOffline ? error.message : "That didn't work"}
+      title={isOffline ? "You're offline" : "That didn't work"}
       text={isOffline ? 'This needs a connection.' : error.message}
     >
       <Button label="Try again" tone="outline" onPress={onRetry} />
     </Message>
   );
 }
+
+/** For code that loads later, and could not be fetched. */
+export const NotFetched = ({ onRetry }) => (
+  <Failure error={{ code: 'offline' }} onRetry={onRetry} />
+);
 
 const styles = StyleSheet.create({
   card: { padding: space.xl, gap: space.lg },

@@ -1,5 +1,5 @@
 import { StyleSheet, Text as NativeText } from 'react-native';
-import { type, useTones } from '../../../styles';
+import { DISPLAY_GROWTH, type, useTones } from '../../../styles';
 
 /** `level` makes it a heading. */
 export function Text({ variant = 'body', tone = 'text', centered, level, style, ...props }) {
@@ -7,6 +7,7 @@ export function Text({ variant = 'body', tone = 'text', centered, level, style, 
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
+      maxFontSizeMultiplier={variant === 'display' ? DISPLAY_GROWTH : undefined}
       {...props}
       style={[styles.wrapping, styles[variant], tones[tone], centered && styles.centered, style]}
     />

@@ -7,12 +7,12 @@ import { selectToday } from '../../store/selectors/plan';
 import { describeReach } from '../../text/appliesFrom';
 import { Button } from '../common/Button';
 import { DateField } from '../fields/DateField';
-import { ListRow } from '../common/ListRow';
+import { MenuRow } from '../day/MenuRow';
 import { Sheet } from '../frame/Sheet';
 
 function Option({ checked, ...props }) {
   const endIcon = checked ? 'radio-button-on' : 'radio-button-off';
-  return <ListRow role="radio" checked={checked} endIcon={endIcon} {...props} />;
+  return <MenuRow role="radio" checked={checked} endIcon={endIcon} {...props} />;
 }
 
 function EarlierDay({ routine, date, today, onChange, onChoose }) {

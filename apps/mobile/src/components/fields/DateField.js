@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { size, textWidth } from '../../../styles';
 import { IconButton } from '../common/Button';
 import { Field } from './Field';
 import { PickerInput } from './PickerInput';
@@ -8,8 +9,8 @@ import { Row, Stack } from '../common/Stack';
 export function DateField({ mode = 'date', label, hint, error, optional, ...props }) {
   return (
     <Field label={label} hint={hint} error={error}>
-      <Row gap="xs" style={styles.row}>
-        <Stack grow>
+      <Row gap="xs" wrap style={styles.row}>
+        <Stack style={styles.picker}>
           <PickerInput mode={mode} label={label} error={error} {...props} />
         </Stack>
         {optional && props.value && (
@@ -24,4 +25,7 @@ export function DateField({ mode = 'date', label, hint, error, optional, ...prop
   );
 }
 
-const styles = StyleSheet.create({ row: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start', justifyContent: 'flex-end' },
+  picker: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(size.shortLabel) },
+});

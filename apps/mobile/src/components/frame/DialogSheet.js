@@ -1,20 +1,21 @@
-import { View } from 'react-native';
 import { Button } from '../common/Button';
-import { ListRow } from '../common/ListRow';
+import { Stack } from '../common/Stack';
+import { MenuRow } from '../day/MenuRow';
 import { Sheet } from './Sheet';
 import { Text } from '../common/Text';
 
 /** An action of a menu has an icon or a category; the answer to a question is a button. */
+const isAction = ({ icon, category }) => Boolean(icon || category);
+
 function Option({ label, icon, category, isDestructive, onPress }) {
-  if (!icon && !category)
+  if (!isAction({ icon, category }))
     return <Button label={label} tone={isDestructive ? 'danger' : 'outline'} onPress={onPress} />;
   return (
-    <ListRow
+    <MenuRow
       icon={icon}
       category={category}
       title={label}
       tone={isDestructive ? 'error' : undefined}
-      endIcon={null}
       onPress={onPress}
     />
   );
@@ -29,11 +30,11 @@ export function DialogSheet({ message, options, onAnswer, ...sheet }) {
           {message}
         </Text>
       )}
-      <View>
+      <Stack gap={options.some(isAction) ? 'none' : 'md'}>
         {options.map((option) => (
           <Option key={option.id ?? option.label} {...option} onPress={() => onAnswer(option)} />
         ))}
-      </View>
+      </Stack>
     </Sheet>
   );
 }

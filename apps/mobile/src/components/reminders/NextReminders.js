@@ -1,10 +1,9 @@
 import uniq from 'lodash/uniq';
-import { Fragment } from 'react';
 import { useSelector } from 'react-redux';
 import { selectToday } from '../../store/selectors/plan';
 import { relativeDate, timeOfDay } from '../../text/dates';
 import { capitalized, listed } from '../../text/words';
-import { Card, Divider } from '../common/Card';
+import { ListCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 
 const SHOWN = 5;
@@ -14,7 +13,7 @@ const nameOf = ({ routine, step }) => (step.reminderTime ? step.title : routine.
 export function NextReminders({ reminders }) {
   const today = useSelector(selectToday);
   return (
-    <Card flush>
+    <ListCard>
       {reminders.length === 0 && (
         <ListRow
           icon="notifications-off-outline"
@@ -22,19 +21,17 @@ export function NextReminders({ reminders }) {
           description="To get one, edit a routine and switch on Reminder."
         />
       )}
-      {reminders.slice(0, SHOWN).map(({ wallTime, entries }, i) => {
+      {reminders.slice(0, SHOWN).map(({ wallTime, entries }) => {
         const [date, time] = wallTime.split('T');
         return (
-          <Fragment key={wallTime}>
-            {i > 0 && <Divider />}
-            <ListRow
-              category={entries[0].routine.category}
-              title={`${capitalized(relativeDate(date, today))}, ${timeOfDay(time)}`}
-              description={listed(uniq(entries.map(nameOf)))}
-            />
-          </Fragment>
+          <ListRow
+            key={wallTime}
+            category={entries[0].routine.category}
+            title={`${capitalized(relativeDate(date, today))}, ${timeOfDay(time)}`}
+            description={listed(uniq(entries.map(nameOf)))}
+          />
         );
       })}
-    </Card>
+    </ListCard>
   );
 }

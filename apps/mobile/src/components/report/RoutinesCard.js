@@ -16,6 +16,7 @@ export function RoutinesCard({ value, error, onChange }) {
   const routines = [...useSelector(selectRoutines)].sort(byListOrder);
   const chosen = routines.filter(({ id }) => !value || value.includes(id));
   const medicines = routines.filter(isMedicine);
+  if (routines.length < 2 && chosen.length === routines.length && !error) return null;
   return (
     <FoldedCard
       icon="list-outline"

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { space, themed } from '../../../styles';
@@ -5,6 +6,7 @@ import { saveOutbox } from '../../store/device/keepOutbox';
 import { Button } from '../common/Button';
 import { Row, Stack } from '../common/Stack';
 import { Text } from '../common/Text';
+import { pageStyles } from '../frame/Page';
 
 /** Stays above every screen for as long as the last edit is only in memory. */
 export function WriteFailure() {
@@ -13,18 +15,20 @@ export function WriteFailure() {
   const { top } = useSafeAreaInsets();
   if (!useSelector((state) => state.sync.writeFailed)) return null;
   return (
-    <Row role="alert" gap="xs" wrap style={[styles.banner, { paddingTop: top + space.sm }]}>
-      <Stack grow style={styles.text}>
-        <Text variant="label" tone="error">
-          Your last change couldn’t be saved on this device. Its storage may be full.
-        </Text>
-      </Stack>
-      <Button label="Try again" tone="plain" onPress={() => dispatch(saveOutbox())} />
-    </Row>
+    <View style={[styles.banner, { paddingTop: top + space.sm }]}>
+      <Row role="alert" gap="xs" wrap style={pageStyles.column}>
+        <Stack grow style={styles.text}>
+          <Text variant="label" tone="error">
+            Your last change couldn’t be saved on this device. Its storage may be full.
+          </Text>
+        </Stack>
+        <Button label="Try again" tone="plain" onPress={() => dispatch(saveOutbox())} />
+      </Row>
+    </View>
   );
 }
 
 const useStyles = themed((colors) => ({
-  banner: { backgroundColor: colors.card, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  banner: { backgroundColor: colors.card, paddingBottom: space.sm },
   text: { flexBasis: '60%' },
 }));

@@ -8,7 +8,7 @@ import { OnceArrived } from '../../components/sync/OnceArrived';
 import { MonthCard } from '../../components/calendar/MonthCard';
 import { RoutineFilter } from '../../components/calendar/RoutineFilter';
 import { IconButton } from '../../components/common/Button';
-import { Card, Divider } from '../../components/common/Card';
+import { ListCard } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
 import { Failure, Message } from '../../components/common/Message';
 import { ListPage, TabTitle } from '../../components/frame/Page';
@@ -159,16 +159,15 @@ export function CalendarScreen({ navigation, route }) {
               <Message icon="cafe-outline" title="Nothing planned on this day" />
             </OnceArrived>
           )}
-          <Card flush>
+          <ListCard>
             <ListRow
               icon="search-outline"
               title="Your notes"
               description="Read and search them"
               onPress={() => navigation.navigate('Notes')}
             />
-            <Divider />
             <ReportRow />
-          </Card>
+          </ListCard>
         </>
       }
     />

@@ -1,7 +1,7 @@
 import { reminderTimeOf } from '@selfcare/planner';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
-import { Card, Divider, SectionTitle } from '../../components/common/Card';
+import { Card, ListCard, SectionTitle } from '../../components/common/Card';
 import { FurtherDown } from '../../components/frame/FurtherDown';
 import { ListRow } from '../../components/common/ListRow';
 import { Missing } from '../../components/common/Missing';
@@ -50,16 +50,15 @@ export function RoutineDetailScreen({ navigation, route }) {
           <>
             <SectionTitle icon="list-outline" title="Steps" />
             <StepDetails routine={routine} steps={steps} />
-            <Card flush>
+            <ListCard>
               <ListRow
                 icon="flask-outline"
                 title="Tag products"
                 description="Say what you use, for all steps at once"
                 onPress={() => actions.tag(routineId)}
               />
-              <Divider />
               <ReportRow routineId={routineId} />
-            </Card>
+            </ListCard>
           </>
         )}
 

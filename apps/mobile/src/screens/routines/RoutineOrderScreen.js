@@ -1,5 +1,3 @@
-import { byDayOrder, slotsOf } from '@selfcare/planner';
-import { TIME_SLOTS } from '@selfcare/records';
 import { Fragment } from 'react';
 import { useSelector } from 'react-redux';
 import { Card, SectionTitle } from '../../components/common/Card';
@@ -11,7 +9,7 @@ import { Hint, Text } from '../../components/common/Text';
 import { useEdit } from '../../hooks/useEdit';
 import { useGate } from '../../hooks/account/useGate';
 import { moveRoutine } from '../../store/edits/routineOrder';
-import { selectRoutines, selectStepsByRoutine } from '../../store/selectors/records';
+import { selectRoutinesToOrder } from '../../store/selectors/routineOrder';
 import { SLOT } from '../../text/labels';
 
 const renderRoutine = ({ name, category, isActive }) => (
@@ -27,16 +25,15 @@ const renderRoutine = ({ name, category, isActive }) => (
 export function RoutineOrderScreen() {
   const edit = useEdit();
   const gate = useGate();
-  const routines = [...useSelector(selectRoutines)].sort(byDayOrder);
-  const stepsOf = useSelector(selectStepsByRoutine);
-  const groups = TIME_SLOTS.map((slot) => ({
-    slot,
-    items: routines.filter((each) => slotsOf(each, stepsOf.get(each.id) ?? []).includes(slot)),
-  })).filter(({ items }) => items.length > 0);
+  const groups = useSelector(selectRoutinesToOrder);
 
   return (
     <Screen title="Order of routines">
-      <Hint centered>Drag a routine by its handle. Today and the Calendar follow this order.</Hint>
+      <Hint centered>
+        {groups.length > 0
+          ? 'Drag a routine by its handle. Today and the Calendar follow this order.'
+          : 'Once two routines share a time of day, you can put them in order here.'}
+      </Hint>
       {groups.map(({ slot, items }) => (
         <Fragment key={slot}>
           <SectionTitle icon={SLOT[slot].icon} title={SLOT[slot].label} />

@@ -15,6 +15,7 @@ import { RoutineRow } from '../../components/routines/RoutineRow';
 import { useCategoryFilter } from '../../hooks/lists/useCategoryFilter';
 import { useRoutineActions } from '../../hooks/routines/useRoutineActions';
 import { selectRoutines } from '../../store/selectors/records';
+import { selectRoutinesToOrder } from '../../store/selectors/routineOrder';
 import { CATEGORY, labelIn } from '../../text/labels';
 
 function listItems(routines, only) {
@@ -31,6 +32,7 @@ function listItems(routines, only) {
 export function RoutinesScreen() {
   const actions = useRoutineActions();
   const routines = useSelector(selectRoutines);
+  const canOrder = useSelector((state) => selectRoutinesToOrder(state).length > 0);
   const [filter, setFilter] = useCategoryFilter(routines);
   const items = useMemo(() => listItems(routines, filter), [filter, routines]);
   const renderItem = useCallback(
@@ -58,22 +60,22 @@ export function RoutinesScreen() {
                   onPress={actions.paste}
                 />
               )}
+              {canOrder && (
+                <IconButton
+                  icon="swap-vertical"
+                  tone="accentText"
+                  scale="lg"
+                  label="Change the order"
+                  onPress={actions.order}
+                />
+              )}
               {routines.length > 1 && (
-                <>
-                  <IconButton
-                    icon="swap-vertical"
-                    tone="accentText"
-                    scale="lg"
-                    label="Change the order"
-                    onPress={actions.order}
-                  />
-                  <Chip
-                    icon="pause"
-                    label="Pause"
-                    aria-label="Pause routines"
-                    onPress={() => actions.pause()}
-                  />
-                </>
+                <Chip
+                  icon="pause"
+                  label="Pause"
+                  aria-label="Pause routines"
+                  onPress={() => actions.pause()}
+                />
               )}
             </Row>
           </TabTitle>

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 import { NotificationsRow } from '../../components/reminders/NotificationsRow';
-import { Card, Divider, SectionTitle } from '../../components/common/Card';
+import { Card, ListCard, SectionTitle } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/frame/Screen';
 import { DeviceLimits } from '../../components/reminders/DeviceLimits';
@@ -41,32 +41,21 @@ export function RemindersScreen({ navigation }) {
   const steps = useSelector((state) => selectAllOf(state, 'step'));
   return (
     <Screen title="Reminders">
-      <Card flush>
+      <ListCard>
         {isLocked && (
-          <>
-            <ListRow
-              icon="ribbon-outline"
-              title="Reminders need Premium"
-              description="They have stopped, and start again when you subscribe."
-              onPress={() => navigation.navigate('Paywall')}
-            />
-            <Divider />
-          </>
+          <ListRow
+            icon="ribbon-outline"
+            title="Reminders need Premium"
+            description="They have stopped, and start again when you subscribe."
+            onPress={() => navigation.navigate('Paywall')}
+          />
         )}
         <NotificationsRow />
-        {permission === 'granted' && (
-          <>
-            <Divider />
-            <TestRow />
-          </>
-        )}
+        {permission === 'granted' && <TestRow />}
         {(reminders.ringOnlyWhileOpen || (permission === 'granted' && next.length > 0)) && (
-          <>
-            <Divider />
-            <DeviceLimits last={next.find(({ isLast }) => isLast)} />
-          </>
+          <DeviceLimits last={next.find(({ isLast }) => isLast)} />
         )}
-      </Card>
+      </ListCard>
       {!isLocked && (
         <>
           <SectionTitle icon="time-outline" title="Next" />

@@ -6,7 +6,7 @@ import { LegalLinks } from '../../components/signIn/LegalLinks';
 import { NameSheet } from '../../components/account/NameSheet';
 import { NightRow } from '../../components/account/NightRow';
 import { NotificationsRow } from '../../components/reminders/NotificationsRow';
-import { Card, Divider } from '../../components/common/Card';
+import { ListCard } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
 import { ListPage, TabTitle } from '../../components/frame/Page';
 import { Hint } from '../../components/common/Text';
@@ -33,7 +33,7 @@ export function SettingsScreen({ navigation }) {
       header={
         <>
           <TabTitle title="Settings" />
-          <Card flush>
+          <ListCard>
             <ListRow
               icon="mail-outline"
               title="Account"
@@ -42,72 +42,61 @@ export function SettingsScreen({ navigation }) {
             >
               {emailConfirmed === false && <Hint>Not confirmed yet</Hint>}
             </ListRow>
-            <Divider />
             <ListRow
               icon="lock-closed-outline"
               title="Password"
               description={hasPassword === false ? 'Not set: you sign in with a code' : 'Change it'}
               onPress={() => navigation.navigate('NewPassword')}
             />
-            <Divider />
             <ListRow
               icon="person-outline"
               title="Display name"
               description={displayName || 'Not set'}
               onPress={() => setIsNaming(true)}
             />
-            <Divider />
             <ListRow
               icon="ribbon-outline"
               title="Subscription"
               description={access}
               onPress={() => navigation.navigate('Paywall')}
             />
-          </Card>
-          <Card flush>
+          </ListCard>
+          <ListCard>
             <ListRow
               icon="moon-outline"
               title="Cycle"
               description={cycle}
               onPress={() => navigation.navigate('Cycle')}
             />
-            <Divider />
             <NotificationsRow />
-            <Divider />
             <ListRow
               icon="alarm-outline"
               title="Reminders"
               description="What rings next, and what it shows"
               onPress={() => navigation.navigate('Reminders')}
             />
-            <Divider />
             <NightRow />
-            <Divider />
             <ListRow
               icon="link-outline"
               title="Shared links"
               description="See and revoke them"
               onPress={() => navigation.navigate('Links')}
             />
-            <Divider />
             <ListRow
               icon="trash-outline"
               title="Recently deleted"
               description="Restore a routine or a product"
               onPress={() => navigation.navigate('RecentlyDeleted')}
             />
-            <Divider />
             <ListRow
               icon="enter-outline"
               title="Bring it in"
               description="A routine, periods, products or an export"
               onPress={() => navigation.navigate('Imports')}
             />
-            <Divider />
             <ReportRow />
-            <Divider />
             <ExportRow />
-          </Card>
+          </ListCard>
           <LeaveCard />
           <LegalLinks />
           {isNaming && <NameSheet displayName={displayName} onClose={() => setIsNaming(false)} />}
