@@ -95,7 +95,7 @@ test('a dismissed notice hands the focus on, and a label hands it to its field',
   await app.signUp(EMAIL);
   await expect(app.heading('Nothing planned today')).toBeVisible();
   await keysOf(app).open('Not now');
-  await expect(app.heading('Nothing planned today')).toBeFocused();
+  await expect(app.button('New routine')).toBeFocused();
 
   await app.tap('Create routine');
   await app.radio('Every…').click();

@@ -148,7 +148,7 @@ describe('what a person typed stays text', () => {
     expect(body.split('&lt;img src=&quot;x&quot;&gt; &amp; &lt;/td&gt;')).toHaveLength(11);
   });
 
-  test.each(['=1+1', '+SUM(A1)', '-5 mg', '@home', '1/2', '007', '8 am', '5 €'])(
+  test.each(['=1+1', '+SUM(A1)', '-5 mg', '@home', '1/2', '007'])(
     'in a spreadsheet: %s',
     async (text) => {
       const [done, note] = rowsOf(await reportWith(text));
@@ -158,6 +158,12 @@ describe('what a person typed stays text', () => {
       ]);
     },
   );
+
+  test('in a spreadsheet: a time or a price gets an apostrophe, and a dose none', async () => {
+    const titleOf = async (text) => rowsOf(await reportWith(text))[0][4];
+    for (const text of ['8 am', '5 €']) expect(await titleOf(text)).toBe(`'${text}`);
+    expect(await titleOf('5 mg')).toBe('5 mg');
+  });
 
   test("with its accents, quotes and commas, and the separator of the person's language", async () => {
     const text = 'Crème "riche", 5;5';
