@@ -1,9 +1,10 @@
 // Schedules that go by the last check, on a device that has only the last few days in memory.
 import { jest } from '@jest/globals';
-import { addDays, datesFrom } from '@selfcare/planner';
+import { addDays, datesFrom, entriesOf } from '@selfcare/planner';
 import { commit, create } from '../../src/store/edits/commit.js';
 import { moveStep } from '../../src/store/edits/moves.js';
 import { selectLastDoneBefore } from '../../src/store/selectors/checks.js';
+import { plannedDaysSelector } from '../../src/store/selectors/days.js';
 import { selectConfirmed } from '../../src/store/selectors/records.js';
 import { signIn } from '../../src/store/session.js';
 import { signOut } from '../../src/store/signOut.js';
@@ -125,4 +126,17 @@ test('a new device does not call a step due while its last check is still on the
   syncs.mockRestore();
   await sync(device);
   expect(await titlesOn(device, TODAY)).toContain('Jab');
+});
+
+test('a new device does not list such a step even for a moment, as the last of its history comes', async () => {
+  await withChecks(['Trim'], everyWeeks(52, { fromLastDone: true }), [ago(200)]);
+  await device.dispatch(signOut());
+  await device.dispatch(signIn('login', ADA));
+  const selectDays = plannedDaysSelector({ from: TODAY, to: TODAY });
+  const listed = [];
+  device.store.subscribe(() =>
+    listed.push(...(device.select(selectDays) ?? []).flatMap(entriesOf)),
+  );
+  await sync(device);
+  expect([listed, await titlesOn(device, TODAY)]).toEqual([[], []]);
 });

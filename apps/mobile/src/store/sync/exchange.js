@@ -2,8 +2,10 @@ import { RECORD_TYPES } from '@selfcare/records';
 import isEqual from 'lodash/isEqual.js';
 import { CHECKPOINT } from '../device/accountDisk.js';
 import { saveOutbox } from '../device/keepOutbox.js';
+import { loadDays, recentDays } from '../device/loadDays.js';
 import { readingAccount } from '../keepAccount.js';
 import { selectOutbox } from '../selectors/account.js';
+import { selectLookBack } from '../selectors/lookBack.js';
 import { serverClockFrom } from '../serverClock.js';
 import { changesRejected, changesReplaced } from '../slices/outbox.js';
 import { checkpointReached, pageReceived } from '../slices/sync.js';
@@ -74,6 +76,11 @@ const storeReply =
         replacesAll: reply.afresh && !before.resend && !reply.reset,
       }),
     );
+    // The steps that go by their last check show from now on, and without it would flash as due.
+    const isHistoryNew = checkpoint.hasHistory && !before.hasHistory;
+    if (isHistoryNew && selectLookBack(getState()).deciding.length > 0) {
+      await dispatch(loadDays(recentDays(getState().clock.date)));
+    }
     await disk.whileOpen(() => dispatch(checkpointReached(checkpoint)));
   };
 
