@@ -56,12 +56,14 @@ export {
 } from './editing/rounds.js';
 export {
   canCountFromLastDone,
+  checksNeededFor,
   dependsOnChecks,
   effectiveSchedule,
   effectiveSlot,
   isDaily,
   isDue,
   isPausedOn,
+  LONGEST_INTERVAL_DAYS,
   SCHEDULE_OPTIONS,
   scheduleProblems,
   slotAt,

@@ -3,6 +3,9 @@ import { isTiedToCycle } from './cycle.js';
 import { toDayNumber } from './dates.js';
 import { KINDS } from './kinds/index.js';
 
+/** The longest interval of any schedule: 24 months. */
+export const LONGEST_INTERVAL_DAYS = 731;
+
 /** The fields that any schedule may have, whatever its kind. */
 export const SCHEDULE_OPTIONS = {
   anchorDate: fields.date('First day'),
@@ -39,6 +42,10 @@ export const timesBetween = (schedule) => KINDS[schedule?.kind]?.timesBetween?.(
 /** Whether a schedule's due days depend on what has been done. */
 export const dependsOnChecks = (schedule) =>
   Boolean(schedule?.staysUntilDone || schedule?.fromLastDone || timesBetween(schedule));
+
+/** How many of each step's last checks these schedules go by. 0 if none of them does. */
+export const checksNeededFor = (schedules) =>
+  Math.max(0, ...schedules.filter(dependsOnChecks).map((each) => timesBetween(each) ?? 1));
 
 export const effectiveSchedule = (routine, step) =>
   step.scheduleOverride ?? routine.defaultSchedule;

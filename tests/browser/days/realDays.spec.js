@@ -21,7 +21,7 @@ test('skin: a rest moves the turn in two taps, and a mask a day late takes three
   await world.travelTo('2027-03-02T21:00:00Z');
   await app.tap('More for Retinoid');
   await expect(app.text('Next on Sat 6 March')).toBeVisible();
-  await app.tap('Rest tonight Retinoid moves to tomorrow, and the turn follows');
+  await app.tap('Rest tonight Retinoid moves to tomorrow, and the other steps shift with it');
   await expect(app.text('Resting')).toBeVisible();
   await app.expectSteps([]);
 

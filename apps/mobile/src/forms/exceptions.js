@@ -19,7 +19,8 @@ export const isMedicine = ({ category }) => ['medications', 'supplements'].inclu
 /** `{ put, dropped }`: the moves that take a planned `entry` from `date` to `to`, or skip it. */
 export function movesFor({ stepId, routineId, arrivals = [], isAlsoDue }, date, to) {
   const isWayBack = (move) => move.date === to;
-  // A day's own move takes one step off it. Any other that was moved there has to follow.
+  // One move takes one listing off a day. If Sunday's mask was moved onto the next Sunday, that
+  // day has two, so the earlier move gets the new day as well.
   const [, ...following] = isAlsoDue ? [null, ...arrivals] : arrivals;
   const needsOwn = isAlsoDue || !arrivals.slice(0, 1).some(isWayBack);
   const from = [...(needsOwn ? [{ date }] : []), ...following.filter((move) => !isWayBack(move))];
@@ -29,7 +30,8 @@ export function movesFor({ stepId, routineId, arrivals = [], isAlsoDue }, date, 
   };
 }
 
-const isPattern = ({ kind, weekdays, fromLastDone }) =>
+// Days that go by weekdays, months or the last time would not stay shifted.
+const canShiftByADay = ({ kind, weekdays, fromLastDone }) =>
   !fromLastDone && (kind === 'everyNDays' || (kind === 'everyNWeeks' && !weekdays));
 
 /** The `updates` that move a step's pattern, or its whole turn, by some days. */
@@ -40,7 +42,7 @@ export function patternMovedBy(days, { routine, steps }, stepId) {
     record,
     values: { [field]: { ...record[field], anchorDate: addDays(record[field].anchorDate, days) } },
   });
-  if (!step || !isPattern(effectiveSchedule(routine, step))) return [];
+  if (!step || !canShiftByADay(effectiveSchedule(routine, step))) return [];
   if (!step.scheduleOverride) return [moved('routine', routine, 'defaultSchedule')];
   // One time of several must not drift off the days of the others.
   if (steps.some((other) => areTimesOfOneStep(step, other))) return [];

@@ -5,7 +5,7 @@ import { noticeShown } from '../store/slices/notice';
 import { useNotice } from './useNotice';
 
 /** `{ result }` of an edit, or the `reason` why it is not allowed. */
-function attempt(dispatch, thunk) {
+export function attempt(dispatch, thunk) {
   try {
     return { result: dispatch(thunk) };
   } catch (error) {

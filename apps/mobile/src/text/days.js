@@ -14,7 +14,7 @@ export function describeLastDone(done, today, clockSettings) {
   return `Last done ${nearDay(done.date, today)}${time ? ` at ${time}` : ''}`;
 }
 
-export function describeNext(date, today) {
+export function describeNextTime(date, today) {
   if (!date) return 'It is not due again';
   const near = nearDay(date, today);
   return ['today', 'tomorrow'].includes(near)

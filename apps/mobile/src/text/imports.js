@@ -4,9 +4,8 @@ import countBy from 'lodash/countBy.js';
 import { describeCycleTies } from './cycle.js';
 import { timeOfDay } from './dates.js';
 import { describeBounds, describeFrequency } from './schedules.js';
+import { describeTimers } from './timers.js';
 import { capitalized, dotted, listed, lowerFirst, plural } from './words.js';
-
-const lengthOf = (seconds) => (seconds % 60 === 0 ? `${seconds / 60} min` : `${seconds} s`);
 
 /** How often a pasted step is due, for its tag in the review. */
 export function describeOften(routine, step) {
@@ -28,7 +27,7 @@ export function describeDetails(routine, step, steps, today) {
     describeBounds(startsLater ? { startDate: anchorDate } : step, today),
     describeCycleTies(step),
     step.insteadOfIndex >= 0 && `Instead of ${steps[step.insteadOfIndex].title}`,
-    step.waitSeconds && `Then wait ${lengthOf(step.waitSeconds)}`,
+    describeTimers(step),
   );
 }
 
@@ -44,7 +43,7 @@ export function describeReading({ schedule, times }, namesTimes) {
   return schedule.kind === 'daily' ? capitalized(aDay) : `${often}, ${aDay}`;
 }
 
-// These only help to read the others.
+// Nobody would count these: they are details of a routine or a step.
 const UNCOUNTED = ['edit', 'stepProduct'];
 const NOUNS = { completion: 'check', addition: 'added time', move: 'skipped or moved step' };
 

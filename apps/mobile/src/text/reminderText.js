@@ -2,9 +2,10 @@
 import { isTiedToCycle } from '@selfcare/planner';
 import { CATEGORIES, isLive } from '@selfcare/records';
 import groupBy from 'lodash/groupBy.js';
+import { isMedicine } from '../forms/exceptions.js';
 
 // A category from a later release may be private too.
-const OPEN_CATEGORIES = CATEGORIES.filter((each) => !['medications', 'supplements'].includes(each));
+const OPEN_CATEGORIES = CATEGORIES.filter((category) => !isMedicine({ category }));
 const MOST_STEPS_NAMED = 5;
 
 // Nothing that follows the cycle is ever named. One such step hides its routine on every day, since

@@ -5,13 +5,10 @@ import { toDate, toDayNumber } from '../dates.js';
 import { replacersOf } from './insteadOf.js';
 import { KINDS } from '../kinds/index.js';
 import { createProgress } from './progress.js';
-import { effectiveSchedule, timesBetween } from '../schedule.js';
+import { effectiveSchedule, LONGEST_INTERVAL_DAYS, timesBetween } from '../schedule.js';
 import { stretchesIn } from './stretches.js';
 
 const NONE = [];
-
-// The longest interval, 24 months. A step that has been open for longer no longer waits.
-const LONGEST_WAIT_DAYS = 731;
 
 const stays = (schedule) => schedule?.staysUntilDone && !timesBetween(schedule);
 
@@ -51,7 +48,8 @@ function dueReader(stretch, { today, positionOn }, progress) {
     const schedule = effectiveSchedule(routine, step);
     if (calendar.has(day)) return { isDue: true };
     let since = day === today && stays(schedule) ? own?.openSince : undefined;
-    if (since < today - LONGEST_WAIT_DAYS) since = undefined;
+    // After two years, an open step stops waiting.
+    if (since < today - LONGEST_INTERVAL_DAYS) since = undefined;
     if (schedule?.fromLastDone && day >= today && !(own?.putOffTo > day)) {
       since = dueFrom(schedule, (step.scheduleOverride ? own : progress).lastTime);
     }
@@ -151,7 +149,7 @@ export function planDayByDay(input, routine, range, { looksBack, happenings, ...
 
   let { first } = range;
   if (looksBack && range.last >= today) {
-    const earliest = today - LONGEST_WAIT_DAYS;
+    const earliest = today - LONGEST_INTERVAL_DAYS;
     const open = daysLeftOpen(stretchesFrom(earliest), context, progress);
     first = Math.min(first, today, ...open.filter((day) => day >= earliest));
   }

@@ -29,7 +29,7 @@ function rowsOf(routine, { steps, tagsOf }, stateOf) {
   return rows.sort((a, b) => byPosition(a.entry.step, b.entry.step));
 }
 
-/** The `histories` of a routine's records that differ within a range, and the days they change. */
+/** The `histories` of a routine's edited records, and the days in a range on which one changes. */
 function changesIn({ routine, steps, tagsOf }, editsByKey, { from, to }) {
   const histories = new Map();
   const starts = new Set([from]);

@@ -37,9 +37,10 @@ function withRampsFrom(steps, start, sharedOn) {
 }
 
 /**
- * A turn that was added in June to a routine from January would keep a copy waiting five months. So
- * a pattern or a ramp that was running on `sharedOn` goes back to the start. In a course, which has
- * an end or steps with dates of their own, it may be late on purpose, so there only a turn goes back.
+ * A copy starts at the beginning: if skin cycling was added in June to a routine from January, the
+ * copy does not wait five months for it. This holds for each pattern or ramp that had begun by
+ * `sharedOn`. A course (a routine with an end, or with dated steps) may start a step later on
+ * purpose, so there it holds only for steps that take turns.
  */
 function underWay({ routine, steps }, start, sharedOn) {
   const isCourse = routine.endDate || steps.some((step) => isDated(step) && !step.rampId);

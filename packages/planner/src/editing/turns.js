@@ -2,7 +2,8 @@ import { byPosition, isLive, RANGES } from '@selfcare/records';
 import maxBy from 'lodash/maxBy.js';
 import { addDays, daysBetween, mod } from '../dates.js';
 
-// A turn is `{ startDate, parts: [{ stepId, days }] }`; a part without a step is a rest.
+// Steps that take turns, such as exfoliate, retinoid and two nights of recovery, make a turn.
+// It is `{ startDate, parts: [{ stepId, days }] }`; a part without a step is a rest.
 
 export const turnLength = ({ parts }) => parts.reduce((sum, { days }) => sum + days, 0);
 

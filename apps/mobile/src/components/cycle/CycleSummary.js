@@ -70,7 +70,7 @@ function Phases({ settings, position, today }) {
               {phase === 'menstrual' && (cycle.estimated ? ', estimated' : ', logged')}
             </Text>
             <Hint style={styles.dates}>
-              {dates ? dateRange(dates, today) : 'None at these lengths'}
+              {dates ? dateRange(dates, today) : 'No days in this cycle'}
             </Hint>
           </Row>
         ))}

@@ -1,8 +1,8 @@
 import { isCalendarDate } from '@selfcare/planner';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { attempt } from '../../hooks/useEdit';
 import { useNotice } from '../../hooks/useNotice';
-import { NotAllowed } from '../../store/edits/commit';
 import { setCyclePaused } from '../../store/edits/cycle';
 import { Button } from '../common/Button';
 import { DateField } from '../fields/DateField';
@@ -35,13 +35,10 @@ export function PauseSheet({ isPaused, today, onClose }) {
 
   function save() {
     if (!isCalendarDate(firstDay ?? '')) return setError('Choose a day.');
-    try {
-      notify(words.notice, dispatch(setCyclePaused(!isPaused, firstDay)));
-      onClose();
-    } catch (thrown) {
-      if (!(thrown instanceof NotAllowed)) throw thrown;
-      setError(thrown.message);
-    }
+    const { result: undo, reason } = attempt(dispatch, setCyclePaused(!isPaused, firstDay));
+    if (reason) return setError(reason);
+    notify(words.notice, undo);
+    onClose();
   }
 
   return (

@@ -1,15 +1,12 @@
-import { useEdit } from '../../hooks/useEdit';
-import { useNotice } from '../../hooks/useNotice';
+import { useUndoableEdit } from '../../hooks/useEdit';
 import { changePeriods } from '../../store/edits/cycle';
 import { Button } from '../common/Button';
 
 export function RemovePeriodButton({ start, onRemoved }) {
-  const edit = useEdit();
-  const notify = useNotice();
+  const editWithUndo = useUndoableEdit();
 
   function remove() {
-    const removal = edit(changePeriods({ remove: start }));
-    if (removal) notify('Period removed', removal.result);
+    editWithUndo(changePeriods({ remove: start }), 'Period removed');
     onRemoved();
   }
 

@@ -7,16 +7,16 @@ import { moveStep, restStep } from '../../store/edits/moves';
 import { selectIsDone } from '../../store/selectors/checks';
 import { selectPlanInput, selectTonight } from '../../store/selectors/plan';
 import { nearDay } from '../../text/dates';
-import { describeNext } from '../../text/days';
+import { describeNextTime } from '../../text/days';
 import { MenuRow } from './MenuRow';
 import { MoveChoice } from './MoveChoice';
 
 function describeRest({ updates }, next, { routine, step }, today) {
-  if (!next) return describeNext(next, today);
+  if (!next) return describeNextTime(next, today);
   const day = nearDay(next, today);
   if (updates[0].type === 'routine')
     return `${routine.name} moves to ${day}, and its later days follow`;
-  return `${step.title} moves to ${day}, and ${step.takesTurns ? 'the turn follows' : 'its later days follow'}`;
+  return `${step.title} moves to ${day}, and ${step.takesTurns ? 'the other steps shift with it' : 'its later days follow'}`;
 }
 
 // Every other day has a daily step already, unless it ends: a last dose can be put off.
@@ -48,13 +48,13 @@ export function OpenStepActions({ entry, date, slot, act }) {
           icon="bed-outline"
           title={slot === 'evening' ? 'Rest tonight' : 'Rest today'}
           description={describeRest(rest, afterRest, entry, today)}
-          onPress={() => gate(() => act(restStep(rest, date), describeNext(afterRest, today)))}
+          onPress={() => gate(() => act(restStep(rest, date), describeNextTime(afterRest, today)))}
         />
       )}
       <MenuRow
         icon="play-skip-forward-outline"
         title="Skip this time"
-        description={describeNext(afterSkip, today)}
+        description={describeNextTime(afterSkip, today)}
         onPress={() => act(moveStep(entry, date, null), 'Skipped this time')}
       />
       {canMove(entry) && (

@@ -4,17 +4,17 @@ import { countdown } from '../../text/timers';
 import { Stack } from '../common/Stack';
 import { Hint, Text } from '../common/Text';
 
-const HALF_TURN = 180;
+const HALF_CIRCLE = 180;
 // Two neighbouring borders make half a ring, which lies this far from upright.
 const SLANT = 45;
 
-/** One side of the ring: a half ring, turned into view by up to half a turn. */
+/** One side of the ring: a half ring, rotated into view by up to 180 degrees. */
 function Side({ side, degrees }) {
   const styles = useStyles();
-  const turn = Math.min(HALF_TURN, Math.max(0, degrees)) + (side === 'left' ? HALF_TURN : 0);
+  const angle = Math.min(HALF_CIRCLE, Math.max(0, degrees)) + (side === 'left' ? HALF_CIRCLE : 0);
   return (
     <View style={[styles.side, { [side]: 0 }]}>
-      <View style={[styles.arc, { [side]: 0, transform: [{ rotate: `${turn + SLANT}deg` }] }]} />
+      <View style={[styles.arc, { [side]: 0, transform: [{ rotate: `${angle + SLANT}deg` }] }]} />
     </View>
   );
 }
@@ -22,11 +22,11 @@ function Side({ side, degrees }) {
 /** The seconds that are `left` of a `total`, in a ring that empties. */
 export function TimerRing({ left, total, caption }) {
   const styles = useStyles();
-  const degrees = (left / total) * 2 * HALF_TURN;
+  const degrees = (left / total) * 2 * HALF_CIRCLE;
   return (
     <View style={styles.ring}>
       <Side side="right" degrees={degrees} />
-      <Side side="left" degrees={degrees - HALF_TURN} />
+      <Side side="left" degrees={degrees - HALF_CIRCLE} />
       <Stack gap="none" style={styles.face}>
         <Text role="timer" variant="countdown" maxFontSizeMultiplier={1} centered>
           {countdown(left)}

@@ -9,8 +9,8 @@ import { describeAccess } from '../../text/access';
 import { Button, IconButton } from '../common/Button';
 import { Card } from '../common/Card';
 import { Row, Stack } from '../common/Stack';
-import { Tappable } from '../common/Tappable';
-import { Hint, Text } from '../common/Text';
+import { Text } from '../common/Text';
+import { LineWithLink } from './LineWithLink';
 
 const WARNING_DAYS = 3;
 
@@ -27,19 +27,8 @@ function selectAccessLine(state) {
 }
 
 export function TrialLine() {
-  const navigation = useNavigation();
   const line = useSelector(selectAccessLine);
-  if (!line) return null;
-  return (
-    <Tappable onPress={() => navigation.navigate('Paywall')}>
-      <Hint>
-        {line}{' '}
-        <Text variant="label" tone="accentText">
-          See plans
-        </Text>
-      </Hint>
-    </Tappable>
-  );
+  return line ? <LineWithLink text={line} link="See plans" to="Paywall" /> : null;
 }
 
 const PASSWORD_OFFERS = {
@@ -50,7 +39,6 @@ const PASSWORD_OFFERS = {
 
 /** A mistyped address is easiest to notice, and to correct, on the day of signing up. */
 function EmailOffer({ onDismiss }) {
-  const navigation = useNavigation();
   const { email, emailConfirmed, createdAt } = useSelector((state) => selectAccount(state).user);
   const isDayOver = useSelector(
     ({ clock }) => wallClockAt(Date.parse(createdAt), clock.timeZone).date < clock.date,
@@ -59,14 +47,7 @@ function EmailOffer({ onDismiss }) {
   return (
     <Row gap="none">
       <Stack grow>
-        <Tappable onPress={() => navigation.navigate('Email')}>
-          <Hint>
-            You signed up as {email}.{' '}
-            <Text variant="label" tone="accentText">
-              Confirm or correct it
-            </Text>
-          </Hint>
-        </Tappable>
+        <LineWithLink text={`You signed up as ${email}.`} link="Confirm or correct it" to="Email" />
       </Stack>
       <IconButton icon="close" label="Not now" onPress={onDismiss} />
     </Row>

@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { isPausedOn } from '@selfcare/planner';
 import { useSelector } from 'react-redux';
 import { selectRoutines } from '../../store/selectors/records';
 import { dayAndMonth } from '../../text/dates';
-import { Tappable } from '../common/Tappable';
-import { Hint, Text } from '../common/Text';
+import { LineWithLink } from './LineWithLink';
 
 function selectLine(state) {
   const today = state.clock.date;
@@ -20,17 +18,6 @@ function selectLine(state) {
 
 /** Says why routines are absent, for as long as they are. */
 export function PauseLine() {
-  const navigation = useNavigation();
   const line = useSelector(selectLine);
-  if (!line) return null;
-  return (
-    <Tappable onPress={() => navigation.navigate('Pause')}>
-      <Hint>
-        {line}{' '}
-        <Text variant="label" tone="accentText">
-          Change
-        </Text>
-      </Hint>
-    </Tappable>
-  );
+  return line ? <LineWithLink text={line} link="Change" to="Pause" /> : null;
 }

@@ -5,6 +5,7 @@ import isEqual from 'lodash/isEqual.js';
 import maxBy from 'lodash/maxBy.js';
 import memoize from 'lodash/memoize.js';
 import omit from 'lodash/omit.js';
+import { isInUse } from '../../text/products.js';
 import { folded } from '../../text/search.js';
 
 export const LONGEST_PASTE = 20_000;
@@ -16,13 +17,11 @@ const wordsOf = (text) => ` ${(folded(text).match(/[\p{L}\d]+(?:\.\d+)?/gu) ?? [
  * name in its words, or else the only one whose name has the step's title.
  */
 export function productMatcher(products) {
-  const inUse = products
-    .filter(({ status }) => status === 'using' || status === 'loved')
-    .map((product) => ({
-      product,
-      name: wordsOf(product.name),
-      brand: wordsOf(product.brand ?? ''),
-    }));
+  const inUse = products.filter(isInUse).map((product) => ({
+    product,
+    name: wordsOf(product.name),
+    brand: wordsOf(product.brand ?? ''),
+  }));
   return ({ title, note = '' }) => {
     const [own, all] = [wordsOf(title), wordsOf(`${title} ${note}`)];
     const fit = ({ name, brand }) =>

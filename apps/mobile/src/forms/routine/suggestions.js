@@ -6,6 +6,7 @@ import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
 import union from 'lodash/union.js';
 import { folded } from '../../text/search.js';
+import { isMedicine } from '../exceptions.js';
 import { isValidSchedule } from './scheduleForm.js';
 
 export const DEFAULT_REMINDER_TIME = { morning: '08:00', afternoon: '13:00', evening: '21:00' };
@@ -44,12 +45,10 @@ export function withSuggestedFields({ original, routine, untouched = [] }) {
 
 const STAYS_FROM_DAYS = 14;
 
-// A dose that stayed on Today could be taken days late, just before the next.
-const NEVER_STAY = ['medications', 'supplements'];
-
 /** Whether a schedule stays until done, unless the person says otherwise. */
 function staysByDefault(schedule, category) {
-  if (!isPattern(schedule) || NEVER_STAY.includes(category) || schedule.fromLastDone) return false;
+  // A dose that stayed on Today could be taken days late, just before the next.
+  if (!isPattern(schedule) || isMedicine({ category }) || schedule.fromLastDone) return false;
   // One due day in each round: a run of days, or chosen days of a week, does not stay.
   const isPlain = canCountFromLastDone({ ...schedule, week: null });
   return isPlain && isValidSchedule(schedule) && roundLength(schedule) >= STAYS_FROM_DAYS;

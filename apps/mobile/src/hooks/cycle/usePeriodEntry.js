@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { hasErrors } from '../../forms/errors';
 import { recordErrors } from '../../forms/recordErrors';
-import { NotAllowed } from '../../store/edits/commit';
 import { selectCycleGaps, selectToday } from '../../store/selectors/plan';
 import { dayAndMonth } from '../../text/dates';
+import { attempt } from '../useEdit';
 import { useNotice } from '../useNotice';
 
 const overlap = (gap, other) => gap.from < other.to && other.from < gap.to;
@@ -26,19 +26,16 @@ export function usePeriodEntry(onSaved) {
     setErrors(found);
     if (hasErrors(found)) return;
     const known = selectCycleGaps(store.getState());
-    try {
-      const start = dayAndMonth(period.start, today);
-      const isMoved = movedFrom && movedFrom !== period.start;
-      notify(
-        isMoved
-          ? `Period start moved from ${dayAndMonth(movedFrom, today)} to ${start}`
-          : `Period start saved: ${start}`,
-        store.dispatch(thunk),
-      );
-    } catch (error) {
-      if (!(error instanceof NotAllowed)) throw error;
-      return setErrors({ start: error.message });
-    }
+    const { result: undo, reason } = attempt(store.dispatch, thunk);
+    if (reason) return setErrors({ start: reason });
+    const start = dayAndMonth(period.start, today);
+    const isMoved = movedFrom && movedFrom !== period.start;
+    notify(
+      isMoved
+        ? `Period start moved from ${dayAndMonth(movedFrom, today)} to ${start}`
+        : `Period start saved: ${start}`,
+      undo,
+    );
     const opened = selectCycleGaps(store.getState()).find(
       (each) => !known.some((other) => overlap(each, other)),
     );

@@ -1,7 +1,7 @@
 import { createContext, useEffect, useMemo, useRef } from 'react';
 import { size, space } from '../../../styles';
 
-/** The `form` of the screen around a field. It is a new object after each refused save. */
+/** The `form` of the screen around a field. It is a new object after each save that errors stopped. */
 export const FormContext = createContext(null);
 
 /** Lets a form's fields scroll its screen. `failedSaves` counts the saves that its errors stopped. */
@@ -19,7 +19,7 @@ export function useFormScroll(failedSaves) {
     return {
       hasSaveFailed: failedSaves > 0,
 
-      /** Scrolls to the first message that asks after a refusal. */
+      /** After such a save, scrolls to the first error that calls this. */
       reveal(view) {
         if (revealed.current === failedSaves) return;
         revealed.current = failedSaves;

@@ -1,4 +1,4 @@
-import { dependsOnChecks, timesBetween } from '@selfcare/planner';
+import { checksNeededFor } from '@selfcare/planner';
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { plannableSteps } from '../../forms/routine/routineForm';
@@ -14,10 +14,10 @@ export function useDraftInput(routine, draftSteps) {
   const dispatch = useDispatch();
   const { today, moves, cycleSettings } = useSelector(selectPlanInput);
   const steps = plannableSteps(routine, draftSteps);
-  const counts = [routine.defaultSchedule, ...steps.map((step) => step.scheduleOverride)]
-    .filter(dependsOnChecks)
-    .map((schedule) => timesBetween(schedule) ?? 1);
-  const count = Math.max(0, ...counts);
+  const count = checksNeededFor([
+    routine.defaultSchedule,
+    ...steps.map((step) => step.scheduleOverride),
+  ]);
   const stepIds = steps.map(({ id }) => id).join();
   const read = useCallback(
     () => dispatch(readLastChecks(stepIds.split(','), count)),

@@ -12,7 +12,7 @@ const NOTHING = (
   <Message
     icon="leaf-outline"
     title="Nothing to go through"
-    text="This routine has no steps planned just now. Today shows what is."
+    text="This routine has no steps just now. See Today for what is planned."
   />
 );
 

@@ -61,7 +61,7 @@ export async function readLookBack(disk, state, range, today) {
     ...lookBack.deciding.flatMap(({ stepIds, count }) =>
       stepIds.map((stepId) => readLastTimes(disk, state, { stepId, before, count })),
     ),
-    ...(range.to >= today ? lookBack.told : []).map((stepId) =>
+    ...(range.to >= today ? lookBack.mentioned : []).map((stepId) =>
       readLastStored(disk, state, { stepId, before, count: 1 }),
     ),
   ]);

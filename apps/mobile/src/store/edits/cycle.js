@@ -194,7 +194,8 @@ export const changeCycleSettings = (fields) => (dispatch, getState) => {
   const before = selectCycleSettings(getState());
   dispatch(commit(settingsWrites(getState(), fields)));
 
-  // Periods are estimated again, unless the days since the expected one would change by that.
+  // No longer irregular: periods are estimated again. But if one is overdue by the usual length,
+  // that would change past days, so this cycle still runs on.
   const settings = selectCycleSettings(getState());
   const latest = before?.irregular && !settings.irregular && loggedCycles(settings).at(-1);
   if (latest?.runsOn && daysBetween(latest.start, today) < latest.cycleLength) {

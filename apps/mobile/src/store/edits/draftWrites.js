@@ -42,7 +42,8 @@ function newStepWrites(state, { productIds, ...step }, days) {
   ];
 }
 
-// The steps of a turn or a ramp only fit each other, so another device's must replace all or none.
+// The dates in a turn or a ramp only make sense together. Changing one step writes them for all, so
+// that two devices' changes never mix.
 const GROUPS = [
   { groupOf: isInTurn, fields: ['scheduleOverride', 'takesTurns'] },
   { groupOf: ({ rampId }) => rampId, fields: ['startDate', 'endDate', 'rampId'] },

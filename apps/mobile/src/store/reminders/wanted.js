@@ -1,5 +1,10 @@
 // What should ring on this device: the planner's reminders, their repeats, snoozes and timers.
-import { MAX_PENDING_REMINDERS, planReminders, remindersBetween } from '@selfcare/planner';
+import {
+  LONGEST_INTERVAL_DAYS,
+  MAX_PENDING_REMINDERS,
+  planReminders,
+  remindersBetween,
+} from '@selfcare/planner';
 import { DAY_MS } from '@selfcare/records';
 import partition from 'lodash/partition.js';
 import uniqBy from 'lodash/uniqBy.js';
@@ -16,8 +21,6 @@ import { selectStillOpen } from './openSteps.js';
 const MINUTE_MS = 60_000;
 // Android may delay a reminder by an hour, and by more while it saves the battery.
 const LONGEST_DELAY_MS = 3 * 60 * MINUTE_MS;
-// The longest interval of a schedule, 24 months.
-const LONGEST_GAP_MS = 731 * DAY_MS;
 // Snoozes and timers take their places from the reminders, but never all of them.
 const MOST_EXTRAS = MAX_PENDING_REMINDERS / 3;
 
@@ -46,7 +49,7 @@ export function selectUpcoming(state, now, room = MAX_PENDING_REMINDERS) {
   const limit = Math.max(1, Math.floor(room / placesEach));
   const end = accessEndOf(state);
   if (end <= now) return [];
-  const span = spanOf(state, now, end + LONGEST_GAP_MS);
+  const span = spanOf(state, now, end + LONGEST_INTERVAL_DAYS * DAY_MS);
   const all = planReminders(inputWithChecks(state), { ...span, limit });
   return all
     .map((reminder, i) => (all[i + 1]?.at >= end ? { ...reminder, isLast: true } : reminder))

@@ -35,7 +35,7 @@ const undueChecksOn = (days, confirmed, queued) =>
     undueOn(day, byDate(confirmed)[day.date] ?? NONE, byDate(queued)[day.date] ?? NONE),
   );
 
-/** Only the check of a step that was not due changes a plan, so no other check plans again. */
+/** A check changes what a day lists only if its step was not due, so only those replan the days. */
 const undueSelector = (selectDue, type) =>
   createSelector(
     [selectDue, (state) => selectConfirmed(state, type), (state) => selectQueued(state, type)],

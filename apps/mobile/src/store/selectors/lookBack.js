@@ -1,7 +1,7 @@
 // Some of what a day shows depends on checks from long before it: "six weeks after the last time",
 // or "Last done Sunday". Only those last checks are loaded, however long the history.
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { dependsOnChecks, isDaily, timesBetween } from '@selfcare/planner';
+import { checksNeededFor, isDaily } from '@selfcare/planner';
 import { isLive, routineIdOf } from '@selfcare/records';
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
@@ -12,32 +12,31 @@ const KEEP_IF_EQUAL = { resultEqualityCheck: isEqual };
 
 /**
  * `deciding` lists, as `{ routineId, stepIds, count }`, the routines that go by their last `count`
- * checks. `told` has the ids of the other steps whose last check Today mentions.
+ * checks. `mentioned` has the ids of the other steps whose last check Today mentions.
  */
 export const selectLookBack = createSelector(
   [selectRoutines, (state) => selectAllOf(state, 'step'), (state) => selectAllOf(state, 'edit')],
   (routines, allSteps, edits) => {
     const [stepsOf, editsOf] = [allSteps, edits].map((records) => groupBy(records, 'routineId'));
-    const lookBack = { deciding: [], told: [] };
+    const lookBack = { deciding: [], mentioned: [] };
     for (const routine of routines) {
       const steps = stepsOf[routine.id] ?? [];
-      const schedules = [
+      const count = checksNeededFor([
         routine.defaultSchedule,
         ...steps.map((step) => step.scheduleOverride),
         ...(editsOf[routine.id] ?? []).map(({ value }) => value),
-      ].filter(dependsOnChecks);
-      if (schedules.length > 0) {
-        const count = Math.max(...schedules.map((schedule) => timesBetween(schedule) ?? 1));
+      ]);
+      if (count > 0) {
         lookBack.deciding.push({
           routineId: routine.id,
           stepIds: steps.map(({ id }) => id),
           count,
         });
       } else if (routine.isActive) {
-        const told = steps.filter(
+        const mentioned = steps.filter(
           (step) => isLive(step) && (step.rampId || !isDaily(routine, step)),
         );
-        lookBack.told.push(...told.map(({ id }) => id));
+        lookBack.mentioned.push(...mentioned.map(({ id }) => id));
       }
     }
     return lookBack;
@@ -47,17 +46,17 @@ export const selectLookBack = createSelector(
 
 /** Whether at most one routine is on, and all of its days are alike. */
 export function selectIsSimplePlan(state) {
-  const { deciding, told } = selectLookBack(state);
+  const { deciding, mentioned } = selectLookBack(state);
   const on = selectRoutines(state).filter(({ isActive }) => isActive);
   const isOn = ({ routineId }) => on.some(({ id }) => id === routineId);
-  return on.length <= 1 && told.length === 0 && !deciding.some(isOn);
+  return on.length <= 1 && mentioned.length === 0 && !deciding.some(isOn);
 }
 
 export function isLookedBackAt(state, { type, record }) {
-  const { deciding, told } = selectLookBack(state);
+  const { deciding, mentioned } = selectLookBack(state);
   const isOf = ({ routineId, stepIds }) =>
     routineId === routineIdOf(type, record) || stepIds.includes(record.stepId);
-  return told.includes(record.stepId) || deciding.some(isOf);
+  return mentioned.includes(record.stepId) || deciding.some(isOf);
 }
 
 /** The loaded checks of the routines that go by their checks. No other check changes this list. */
