@@ -24,12 +24,13 @@ const inTurn = (title, anchorDate, more) => ({
 export function everydayAccount() {
   const started = (name, steps, fields) =>
     routine(name, steps, { startDate: FIRST_DAY, ...fields });
-  const morning = started('Morning skin', ['Vitamin C', 'Sunscreen']);
+  const morning = started('Morning skin', ['Vitamin C', 'Sunscreen'], { position: 0 });
   const vitamins = started(
     'Vitamins',
     ['Vitamin D', { title: 'Magnesium', cyclePhases: ['luteal'] }],
     {
       category: 'supplements',
+      position: 1,
     },
   );
   const night = started(
