@@ -21,7 +21,7 @@ for (const [place, before, advice] of [
     withoutNotifications({ standalone: false }),
     'Add to Home Screen',
   ],
-  ['an app on the Home Screen', deniedOnHomeScreen, 'your device’s settings'],
+  ['an app on the Home Screen', deniedOnHomeScreen, "your device's settings"],
   ['a browser with no notifications', withoutNotifications({}), 'your other devices'],
   ['a browser that was told to block them', withNotifications('denied'), 'the address bar'],
 ]) {

@@ -29,7 +29,7 @@ test('skin: a rest moves the turn in two taps, and a mask a day late takes three
   await app.expectSteps(['Recovery']);
   await app.tap('Add to today');
   await app.tap(/^Mask/);
-  await expect(app.heading('Instead of Sunday’s?')).toBeVisible();
+  await expect(app.heading("Instead of Sunday's?")).toBeVisible();
   await app.tap(/^Yes/);
   await expect(app.step('Mask')).toBeChecked();
   await expect(app.text('Moved from yesterday · 21:00')).toBeVisible();
@@ -103,7 +103,7 @@ test("medicines: Friday's injection is entered under Saturday, and a painkiller 
   await app.tap('Add to yesterday');
   await app.tap(/^Injection/);
   await app.field('Time').fill('10:00');
-  await expect(app.heading('Instead of Friday’s?')).toBeVisible();
+  await expect(app.heading("Instead of Friday's?")).toBeVisible();
   await app.tap(/^Yes/);
   await expect(app.button('Injection Moved from Friday · 10:00')).toBeVisible();
   await app.tap(/^Friday 5 March/);

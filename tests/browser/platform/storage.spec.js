@@ -36,7 +36,7 @@ test('a failed write is shown, and can be tried again', async ({ world }) => {
     };
   });
   await app.step('B').click();
-  await expect(app.page.getByRole('alert')).toContainText('couldn’t be saved on this device');
+  await expect(app.page.getByRole('alert')).toContainText("couldn't be saved on this device");
   await app.tap('Try again');
   await expect(app.page.getByRole('alert')).toBeHidden();
   await app.page.reload();

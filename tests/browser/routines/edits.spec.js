@@ -77,7 +77,7 @@ test('a copy with a pattern starts at day 1 when it is switched on, or in the ol
   await expect(app.text('From 3 March')).toBeVisible();
   await app.toggle('Active').click();
   await expect(app.button('Start at day 1')).toBeVisible();
-  await app.tap('Keep the original’s rhythm');
+  await app.tap("Keep the original's rhythm");
   await expect(app.page.getByRole('img', { name: 'A: Thu 4 Mar and Sun 7 Mar' })).toBeVisible();
 });
 

@@ -8,7 +8,7 @@ export const PRIVACY = [
     paragraphs: [
       'Your email, display name and time zone, when you signed up, and your purchases. Your password is kept only as a hash, from which it cannot be read back.',
       'What you enter: routines, steps, check-offs, products and their dates, your notes on days and, if you track your cycle, its dates. It also keeps how these looked on earlier days, so that the Calendar can show your past.',
-      'Your share links, a random number for each device that you have signed in on, and a notification token if you allow notifications.',
+      'Your shared links, a random number for each device that you have signed in on, and a notification token if you allow notifications.',
       'All of this serves only to run the planner and to keep your devices in step.',
     ],
   },
@@ -17,7 +17,7 @@ export const PRIVACY = [
     title: 'Who can see it',
     paragraphs: [
       'You, and whoever runs this server: your data is not end-to-end encrypted. Their mail service sees your address, your sign-in codes and the notice of a changed email.',
-      'Anyone who has one of your share links sees your display name and that routine: its steps, notes, schedules, and the phases or cycle days chosen for them. They see no products, check-offs, notes on days, cycle dates or email.',
+      'Anyone who has one of your shared links sees your display name and that routine: its steps, notes, schedules, and the phases or cycle days chosen for them. They see no products, check-offs, notes on days, cycle dates or email.',
       'The app has no advertising, analytics or tracking. Reminders are made on your device.',
       "To stop guessing and spam, the server counts sign-ups, code emails and wrong tries under a hash of the email and the network address, for up to seven hours. The planner's log holds neither, and nothing that you enter.",
     ],

@@ -168,9 +168,9 @@ export const NEVER_DUE = {
   startsAfterRoutine: 'This would never be due: it starts after the routine ends.',
   weekdays: 'This would never be due: none of the chosen days of the week is among its days on.',
   nothingToCount:
-    'This would never be due: it counts the times that you do the routine, and no other step follows the routine’s schedule.',
+    "This would never be due: it counts the times that you do the routine, and no other step follows the routine's schedule.",
   routineAsNeeded:
-    'This would never be due: it comes on one of the routine’s days, and an as-needed routine has none.',
+    "This would never be due: it comes on one of the routine's days, and an as-needed routine has none.",
   replaced: 'This would never be due: another step takes its place on all of its days.',
   dates: 'This would never be due: no day of the schedule lies between its start and end.',
   phases: 'This would never be due: the schedule and the chosen days of your cycle never meet.',

@@ -78,7 +78,7 @@ test('a failure to schedule is said at once, and shown until another try works',
   notifications.fails = () => true;
   await tap('Reminder', 'switch');
   await tap('Save routine');
-  expect(screen.getByText('Some reminders couldn’t be set. Settings says why.')).toBeVisible();
+  expect(screen.getByText("Some reminders couldn't be set. Settings says why.")).toBeVisible();
   expect(screen.getByText(/^Reminder at .* · May not ring/)).toBeVisible();
 
   await tap('Back');

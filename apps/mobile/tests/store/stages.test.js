@@ -80,7 +80,7 @@ test("a dose can stand for the stage before's last one, and is listed once", asy
   expect(await lines(7, 10)).toBe('|20||20');
 });
 
-test('a rest moves the later stages’ days too', async () => {
+test("a rest moves the later stages' days too", async () => {
   const entry = await entryOn(4);
   const rest = restFor(device.select(selectPlanInput), entry, march(4), () => false);
   device.dispatch(restStep(rest, march(4)));

@@ -18,7 +18,7 @@ function daysIn(text) {
     'wrong_file',
     json.records
       ? 'This is an export of this app. Bring it in as an export, and its periods come with it.'
-      : 'This file is not from Clue or Flo. Of Clue’s files, choose measurements.json.',
+      : "This file is not from Clue or Flo. Of Clue's files, choose measurements.json.",
   );
 }
 

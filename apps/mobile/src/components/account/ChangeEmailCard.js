@@ -22,7 +22,7 @@ export function ChangeEmailCard({ onChanged }) {
     <Card>
       <EmailField
         label="New email"
-        hint="We check it with a code, and tell your old address of the change."
+        hint="We send a code to check it, and let your old address know."
         onSubmitEditing={sendCode}
         {...form.field('email')}
       />

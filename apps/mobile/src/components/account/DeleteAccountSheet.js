@@ -24,8 +24,8 @@ export function DeleteAccountSheet({ onClose }) {
   return (
     <Sheet isOpen title="Delete your account?" onClose={onClose}>
       <Text tone="muted" centered>
-        Your routines, check-offs, shelf, cycle data and share links are removed for good, from your
-        other devices too. This can’t be undone.
+        Your routines, check-offs, shelf, cycle data and shared links are removed for good, from
+        your other devices too. This can&apos;t be undone.
       </Text>
       <ProofFields proof={proof} />
       {form.failure && <ErrorText>{form.failure}</ErrorText>}

@@ -14,7 +14,7 @@ export function ExportRow() {
     try {
       const { data, failure } = await dispatch(collectExport());
       await saveExport(JSON.stringify(data));
-      const cause = failure?.code === 'offline' ? "You're offline" : 'The server had a fault';
+      const cause = failure?.code === 'offline' ? "You're offline" : 'The server had a problem';
       if (failure) notify(`${cause}, so the file has only what is on this device.`);
     } catch (error) {
       notify(`The export failed. ${error.message}`);

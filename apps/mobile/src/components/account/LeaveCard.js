@@ -14,7 +14,7 @@ import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 const LAST_SYNC_MS = 3000;
 
-// A browser may keep deleted data in its own files, so there the app speaks only for itself.
+// A browser may keep deleted data in its own files, so there we promise only "this app".
 const HERE = Platform.OS === 'web' ? 'this app' : 'this device';
 
 const UNSYNCED = {
@@ -26,7 +26,7 @@ const UNSYNCED = {
 const UNSAVED = {
   ...UNSYNCED,
   title: 'Some changes are not saved',
-  message: 'Signing out would lose them. Today offers to continue them.',
+  message: 'Signing out would lose them. To finish them, tap Continue editing on Today.',
 };
 
 const OTHER_DEVICES = {

@@ -17,7 +17,7 @@ export function NameSheet({ displayName, onClose }) {
     <Sheet isOpen title="Your name" onClose={onClose}>
       <TextField
         label="Display name"
-        hint="People who open your share links see it."
+        hint="People who open your shared links see it."
         autoComplete="given-name"
         onSubmitEditing={save}
         {...form.field('displayName')}

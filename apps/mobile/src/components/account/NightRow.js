@@ -30,7 +30,7 @@ export function NightRow() {
         <Sheet isOpen title="End of the night" onClose={close}>
           <TimeEntry
             label="The night ends at"
-            hint="Until then, last evening’s steps stay on Today. If you work nights, choose a time after you go to bed, up to noon."
+            hint="Until then, last evening's steps stay on Today. If you work nights, choose a time after you go to bed, up to noon."
             time={nightEnds}
             action="Save"
             onSave={save}

@@ -23,7 +23,7 @@ export function AddQuestion({ date, nearest, onAdd }) {
         <DateField
           mode="time"
           label="Time"
-          hint="Leave it empty if you don’t remember."
+          hint="Leave it empty if you don't remember."
           optional
           value={time}
           error={error}
@@ -33,7 +33,7 @@ export function AddQuestion({ date, nearest, onAdd }) {
       {nearest ? (
         <>
           <Text variant="heading" level={3} centered>
-            Instead of {dayName(nearest.date, today)}’s?
+            Instead of {dayName(nearest.date, today)}&apos;s?
           </Text>
           <Hint centered>
             It is planned for {weekdayAndFullDate(nearest.date, today)}. If you say yes, it comes

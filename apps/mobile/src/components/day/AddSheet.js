@@ -21,7 +21,7 @@ import { Sheet } from '../frame/Sheet';
 import { Hint } from '../common/Text';
 import { Input } from '../fields/TextField';
 import { AddQuestion } from './AddQuestion';
-import { MenuRow } from './MenuRow';
+import { MenuRow } from '../common/MenuRow';
 
 const MOST_SHOWN = 6;
 

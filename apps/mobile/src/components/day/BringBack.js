@@ -4,7 +4,7 @@ import { bringBack, endRest } from '../../store/edits/moves';
 import { selectToday, selectTonight } from '../../store/selectors/plan';
 import { nearDay } from '../../text/dates';
 import { describeMove } from '../../text/days';
-import { MenuRow } from './MenuRow';
+import { MenuRow } from '../common/MenuRow';
 
 /** Takes back a skip, a move or a rest. Once the night is over, a rest's pattern stays where it is. */
 export function BringBack({ move, act }) {

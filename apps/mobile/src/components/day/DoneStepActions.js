@@ -6,7 +6,7 @@ import { addTime, changeTime, removeTime } from '../../store/edits/completions';
 import { selectClockSettings, selectTonight } from '../../store/selectors/plan';
 import { timeOfDay } from '../../text/dates';
 import { Button } from '../common/Button';
-import { MenuRow } from './MenuRow';
+import { MenuRow } from '../common/MenuRow';
 import { TimeEntry } from './TimeEntry';
 
 const ANOTHER = 'another';

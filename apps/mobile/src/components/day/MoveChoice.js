@@ -21,7 +21,7 @@ import { Chip } from '../fields/Chips';
 import { DateField } from '../fields/DateField';
 import { Row, Stack } from '../common/Stack';
 import { Text } from '../common/Text';
-import { MenuRow } from './MenuRow';
+import { MenuRow } from '../common/MenuRow';
 
 /** `{ remark, isClosed }`: what the person should know before moving a step to a day. */
 function useTargetDay({ step, stepId, routineId }, date) {

@@ -8,7 +8,7 @@ import { selectIsDone } from '../../store/selectors/checks';
 import { selectPlanInput, selectTonight } from '../../store/selectors/plan';
 import { nearDay } from '../../text/dates';
 import { describeNextTime } from '../../text/days';
-import { MenuRow } from './MenuRow';
+import { MenuRow } from '../common/MenuRow';
 import { MoveChoice } from './MoveChoice';
 
 function describeRest({ updates }, next, { routine, step }, today) {

@@ -14,7 +14,7 @@ import { Sheet } from '../frame/Sheet';
 import { Hint } from '../common/Text';
 import { BringBack } from './BringBack';
 import { DoneStepActions } from './DoneStepActions';
-import { MenuRow } from './MenuRow';
+import { MenuRow } from '../common/MenuRow';
 import { OpenStepActions } from './OpenStepActions';
 
 /**

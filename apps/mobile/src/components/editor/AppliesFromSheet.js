@@ -7,7 +7,7 @@ import { selectToday } from '../../store/selectors/plan';
 import { describeReach } from '../../text/appliesFrom';
 import { Button } from '../common/Button';
 import { DateField } from '../fields/DateField';
-import { MenuRow } from '../day/MenuRow';
+import { MenuRow } from '../common/MenuRow';
 import { Sheet } from '../frame/Sheet';
 
 function Option({ checked, ...props }) {

@@ -102,7 +102,7 @@ export function CycleCard({ routine, step, errors, onChange }) {
       }
       hasError={hasErrors(dayErrors)}
     >
-      {ofRoutine ? <Hint>The routine’s own choice holds too: {ofRoutine}.</Hint> : null}
+      {ofRoutine ? <Hint>The whole routine is already limited to: {ofRoutine}.</Hint> : null}
       <Choice
         label="Cycle phases"
         multiple

@@ -12,7 +12,7 @@ import { ReminderSetUp } from './ReminderSetUp';
 import { TimesFields } from '../stepEditor/TimesFields';
 
 function hintFor(routine, steps, covered) {
-  if (steps.length === 0) return 'With no steps, the routine’s name becomes its one step.';
+  if (steps.length === 0) return "With no steps, the routine's name becomes its one step.";
   if (covered.length < steps.length) return 'It leaves out the steps that have their own time.';
   return (
     covered.some((step) => effectiveSlot(routine, step) !== routine.timeSlot) &&

@@ -89,7 +89,7 @@ export function RoutineForm({ draft }) {
     }
   }
 
-  /** Returns the steps as they then are, unless they must be looked at first. */
+  /** Returns the steps with the new ones, or nothing if the text needs a review first. */
   function addSteps(text) {
     if (isList(text)) return void addList(text);
     const typed = withTypedStep(steps, text, newId);
@@ -205,7 +205,7 @@ export function RoutineForm({ draft }) {
         <Card>
           <SwitchRow
             label="Active"
-            description="Off keeps its steps and its past"
+            description="Switched off, it keeps its steps and past days"
             value={routine.isActive}
             onChange={(isActive) => change({ isActive })}
           />

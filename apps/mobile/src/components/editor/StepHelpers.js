@@ -4,7 +4,7 @@ import { stepsForRamps } from '../../forms/routine/rampForm';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 
-/** The ways to a turn and to a ramp, as far as the steps allow them. */
+/** The rows "Take turns" and "Build up slowly", where the steps allow them. */
 export function StepHelpers({ steps }) {
   const navigation = useNavigation();
   const hasTurn = steps.some(isInTurn);

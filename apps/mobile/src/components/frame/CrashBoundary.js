@@ -3,7 +3,7 @@ import { KeptStateContext } from '../../hooks/forms/useKeptState';
 import { Button } from '../common/Button';
 import { MessagePage } from '../common/Message';
 
-/** Catches a fault in drawing. Edits, the open draft and what was typed lie outside what it drops. */
+/** Catches a fault in drawing. Edits, the open draft and typed text all survive it. */
 export class CrashBoundary extends Component {
   state = { hasCrashed: false };
 

@@ -1,6 +1,6 @@
 import { Button } from '../common/Button';
 import { Stack } from '../common/Stack';
-import { MenuRow } from '../day/MenuRow';
+import { MenuRow } from '../common/MenuRow';
 import { Sheet } from './Sheet';
 import { Text } from '../common/Text';
 

@@ -8,7 +8,7 @@ export const lateSheet = (name) =>
     const { Component, error } = useLateCode(name);
     const notify = useNotice();
     const giveUp = useEffectEvent(() => {
-      notify('You’re offline, and this part of the app has not been fetched yet.');
+      notify("You're offline, and this part of the app needs a connection the first time.");
       props.onClose();
     });
     useEffect(() => {

@@ -26,7 +26,7 @@ function choicesOf({ readings }) {
   return uniqBy(labelled, 'label').slice(0, MOST_CHOICES);
 }
 
-function Question({ step, origin, isOverdue, onSettle, onOpen }) {
+function Question({ step, origin, needsAnswer, onSettle, onOpen }) {
   const { source, mayBeNoStep } = origin;
   const name = mayBeNoStep ? `Is ${step.title} a step?` : `When is ${step.title} due?`;
   return (
@@ -43,7 +43,7 @@ function Question({ step, origin, isOverdue, onSettle, onOpen }) {
         ))}
         <Chip label="Something else…" onPress={onOpen} />
       </Row>
-      {isOverdue && <ErrorText>Choose one before you add this.</ErrorText>}
+      {needsAnswer && <ErrorText>Choose one before you add this.</ErrorText>}
     </Callout>
   );
 }

@@ -58,7 +58,7 @@ export function RoutineReview({ review, failedAdds }) {
                 steps={steps}
                 today={today}
                 isAskedAbove={!questions.includes(row)}
-                isOverdue={failedAdds > 0 && row === questions[0]}
+                needsAnswer={failedAdds > 0 && row === questions[0]}
                 onSettle={review.settle}
                 onOpen={() => setOpened({ routine, row })}
               />

@@ -6,10 +6,10 @@ import { relativeDate } from '../../text/dates';
 import { ListRow } from '../common/ListRow';
 
 const IN_A_BROWSER = 'A browser needs an open tab to ring, and can be a minute late.';
-const NO_BUTTONS = ' This one has no Done or Snooze on a notification.';
+const NO_BUTTONS = ' This browser shows no Done or Snooze button on a reminder.';
 
 const RENEWAL = {
-  true: 'The phone sets more in the background when it is online, but not after a force-quit.',
+  true: 'The phone sets more in the background when it is online, unless you have forced the app to quit.',
   false: 'This phone sets more only when you open the app or answer a reminder.',
 };
 
@@ -30,7 +30,11 @@ export function DeviceLimits({ last }) {
   return (
     <ListRow
       icon="refresh-outline"
-      title={last ? `Set until ${relativeDate(last.wallTime.slice(0, 10), today)}` : 'All are set'}
+      title={
+        last
+          ? `Reminders are set until ${relativeDate(last.wallTime.slice(0, 10), today)}`
+          : 'All reminders are set'
+      }
       description={last && `${RENEWAL[canBeRenewed]} The last one asks you to open the app.`}
     />
   );

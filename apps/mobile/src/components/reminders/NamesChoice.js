@@ -10,7 +10,7 @@ import { Icon } from '../common/Icon';
 import { Row, Stack } from '../common/Stack';
 import { Hint, Text } from '../common/Text';
 
-const LABEL = 'What the lock screen names';
+const LABEL = 'What the lock screen shows';
 
 const OPTIONS = [
   { value: 'none', label: 'Nothing' },
@@ -20,8 +20,8 @@ const OPTIONS = [
 
 const HINTS = {
   none: 'A reminder names no routine and no step.',
-  routines: 'Not those in Medications or Supplements, or that follow your cycle.',
-  steps: 'Medicines too, but nothing that follows your cycle.',
+  routines: 'Medicines, supplements and routines that follow your cycle are not named.',
+  steps: 'Medicines are named too. Anything that follows your cycle is not.',
 };
 
 /** The choice of what notifications name, with one for these `entries` of a routine as a preview. */

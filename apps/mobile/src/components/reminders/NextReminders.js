@@ -17,7 +17,7 @@ export function NextReminders({ reminders }) {
       {reminders.length === 0 && (
         <ListRow
           icon="notifications-off-outline"
-          title="None is planned"
+          title="No reminders ahead"
           description="To get one, edit a routine and switch on Reminder."
         />
       )}

@@ -4,11 +4,11 @@ import { Callout } from '../common/Card';
 import { Hint, Text } from '../common/Text';
 
 const OFF = 'Notifications are off in system settings';
-const MISSING = 'This browser can’t show reminders';
+const MISSING = "This browser can't show reminders";
 
 const IN_A_BROWSER = {
   addressBar: [OFF, 'Allow them for this site from the icon beside the address bar.'],
-  deviceSettings: [OFF, 'Allow them for this app in your device’s settings, under Notifications.'],
+  deviceSettings: [OFF, "Allow them for this app in your device's settings, under Notifications."],
   homeScreen: [MISSING, 'Tap Share, then Add to Home Screen, and open the app from there.'],
   nowhere: [MISSING, 'They can still ring on your other devices.'],
 };

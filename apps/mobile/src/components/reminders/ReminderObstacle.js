@@ -14,7 +14,7 @@ function SchedulingFailure({ message }) {
   const retry = () => task.run(() => dispatch(refreshReminders()));
   return (
     <Callout role="alert">
-      <Text variant="label">Some reminders couldn’t be set on this device</Text>
+      <Text variant="label">Some reminders couldn&apos;t be set on this device</Text>
       <Hint>{message}</Hint>
       <Button label="Try again" tone="plain" onPress={retry} />
     </Callout>

@@ -17,7 +17,7 @@ export function ReminderLine({ time }) {
     (mayBeDelayed && 'May be delayed: see Settings');
   return (
     <Hint>
-      {dotted(time ? `Reminder at ${timeOfDay(time)}` : 'Reminders at its steps’ times', obstacle)}
+      {dotted(time ? `Reminder at ${timeOfDay(time)}` : "Reminders at its steps' times", obstacle)}
     </Hint>
   );
 }

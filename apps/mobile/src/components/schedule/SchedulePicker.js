@@ -92,7 +92,7 @@ export function SchedulePicker({ schedule, saved, isOfStep, errors, firstDay, on
         <NumberField
           label="Once in every"
           name="Number of times"
-          hint="Counted in the times that you do the routine: 4 is every 4th wash."
+          hint="It counts the times that you do the routine. For every 4th wash, choose 4."
           range={RANGES.intervalTimes}
           value={schedule.intervalTimes}
           error={errors.intervalTimes}

@@ -17,7 +17,9 @@ export const SchedulePreview = memo(function SchedulePreview({ routine, steps, s
   return (
     <Callout aria-live="polite">
       <Text variant="strong">{describeSchedule(schedule)}</Text>
-      <Hint>{next || NEVER_DUE[whyNeverDue(subject, today)] || 'No day ahead has it due.'}</Hint>
+      <Hint>
+        {next || NEVER_DUE[whyNeverDue(subject, today)] || 'It is not due on any day ahead.'}
+      </Hint>
       {run && <Hint>{run}</Hint>}
     </Callout>
   );

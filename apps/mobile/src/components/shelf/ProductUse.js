@@ -20,7 +20,7 @@ export function ProductUse({ product, children }) {
   const { data, error, reload } = usePast(
     useMemo(() => readProductUse(product.id, page), [page, product.id]),
   );
-  // Or they would be pushed away from under a finger.
+  // Shown sooner, they would be pushed down just as the person taps them.
   if (!data && !error) return null;
   const { firstDay, lastDay, range, days, notes = [] } = data ?? {};
   const [opened, useBy] = [product.openedOn, lastDayOf(product)];

@@ -34,7 +34,7 @@ export function FirstCodeForm({ signInFields, onBack }) {
       <Card>
         <Hint>
           Forgot it, or never set one? Your routines stay. But in case someone else made the
-          account, we clear the password, sign out the other devices and end the share links.
+          account, we clear the password, sign out the other devices and revoke the shared links.
         </Hint>
         <Button label="Go on without it" tone="outline" onPress={() => form.submit([], goOn)} />
       </Card>

@@ -25,7 +25,9 @@ export function RampPreview({ routine, steps: before, ramp }) {
   const dates = subjects.flatMap((subject) => nextDates(subject, today, DATES_SHOWN));
   return (
     <Callout aria-live="polite">
-      <Hint>{describeDates(dates.slice(0, DATES_SHOWN), today) || 'No day ahead has it due.'}</Hint>
+      <Hint>
+        {describeDates(dates.slice(0, DATES_SHOWN), today) || 'It is not due on any day ahead.'}
+      </Hint>
       {subjects.map((subject) => {
         const why = NEVER_DUE[whyNeverDue(subject, today)];
         return why && <Hint key={subject.number}>{`Stage ${subject.number}. ${why}`}</Hint>;

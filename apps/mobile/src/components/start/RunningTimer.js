@@ -8,7 +8,7 @@ import { Text } from '../common/Text';
 import { TimerRing } from './TimerRing';
 
 function promiseOf(time, { permission, mayBeDelayed }, { ringOnlyWhileOpen }) {
-  if (permission !== 'granted') return `It ends at ${time}.\nWithout notifications, it won’t ring.`;
+  if (permission !== 'granted') return `It ends at ${time}.\nWithout notifications, it won't ring.`;
   if (ringOnlyWhileOpen) return `It will ring at ${time}, if this app stays open.`;
   if (mayBeDelayed) return `It ends at ${time}.\nAndroid may ring later: Settings says why.`;
   return `You can put the phone down.\nIt will ring at ${time}.`;

@@ -45,7 +45,7 @@ function OwnSchedule({ routine, schedule, onChange, ...picker }) {
 
   function choose(isCustom) {
     setLastOwn(schedule ?? lastOwn);
-    // Days of the week are handy to start from. A pattern would bring options that are out of sight.
+    // The routine's weekdays are a handy start. A copied pattern would bring folded options along unseen.
     const first = isPattern(routine.defaultSchedule)
       ? newSchedule('daily', picker.firstDay)
       : routine.defaultSchedule;

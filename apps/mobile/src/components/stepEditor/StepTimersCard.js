@@ -12,7 +12,7 @@ const UNIT_OPTIONS = Object.keys(UNITS).map((value) => ({ value, label: value })
 function Timer({ label, description, name, usual, seconds, error, onChange }) {
   const [unit, setUnit] = useState(seconds % UNITS.minutes ? 'seconds' : 'minutes');
   const range = { minimum: 1, maximum: RANGES.timerSeconds.maximum / UNITS[unit] };
-  // What is no number stays as it was typed.
+  // Text that is not a number stays as it was typed.
   const count = Number.isInteger(seconds) ? Math.round(seconds / UNITS[unit]) : seconds;
   const set = (typed, of = unit) =>
     onChange(Number.isInteger(typed) ? typed * UNITS[of] : (typed ?? ''));
@@ -66,7 +66,7 @@ export function StepTimersCard({ step, errors, onChange }) {
       />
       <Timer
         label="Wait after it"
-        description="It counts down from the check"
+        description="The countdown starts when you check the step"
         name="Wait"
         usual={10}
         seconds={step.waitSeconds}

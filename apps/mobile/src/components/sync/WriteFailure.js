@@ -19,7 +19,7 @@ export function WriteFailure() {
       <Row role="alert" gap="xs" wrap style={pageStyles.column}>
         <Stack grow style={styles.text}>
           <Text variant="label" tone="error">
-            Your last change couldn’t be saved on this device. Its storage may be full.
+            Your last change couldn&apos;t be saved on this device. Its storage may be full.
           </Text>
         </Stack>
         <Button label="Try again" tone="plain" onPress={() => dispatch(saveOutbox())} />

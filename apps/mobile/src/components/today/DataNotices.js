@@ -62,7 +62,7 @@ function NeedsUpdate() {
       <ListRow
         icon="arrow-up-circle-outline"
         title={NEEDS_UPDATE}
-        description="A newer version has added something to your plan. It is kept safe, but can’t be shown here."
+        description="A newer version has added something to your plan. It is kept safe, but can't be shown here."
       />
     </Card>
   );

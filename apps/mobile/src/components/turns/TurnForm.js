@@ -137,8 +137,8 @@ export function TurnForm({ draft }) {
         {routine.defaultSchedule.kind !== 'daily' && (
           <Callout>
             <Hint>
-              A turn counts every day of the week, not only the routine’s days. Add rest days to
-              space it out.
+              A turn counts every day of the week, not only the routine&apos;s days. Add rest days
+              to space it out.
             </Hint>
           </Callout>
         )}

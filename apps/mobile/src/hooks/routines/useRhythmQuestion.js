@@ -10,7 +10,7 @@ const QUESTION = {
     'It repeats every few days, weeks or months. Today can be day 1 of that pattern, or the same day of it as in the original.',
   options: [
     { label: 'Start at day 1', keepsRhythm: false },
-    { label: 'Keep the original’s rhythm', keepsRhythm: true },
+    { label: "Keep the original's rhythm", keepsRhythm: true },
   ],
 };
 

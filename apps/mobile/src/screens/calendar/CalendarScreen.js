@@ -90,7 +90,7 @@ export function CalendarScreen({ navigation, route }) {
   const today = useSelector(selectToday);
   const picked = isCalendarDate(route.params?.date ?? '') ? route.params.date : undefined;
   const selected = picked ?? today;
-  // Today is picked by picking nothing.
+  // With no day picked, the Calendar follows today.
   const select = useCallback(
     (date) => navigation.setParams({ date: date === today ? undefined : date }),
     [navigation, today],

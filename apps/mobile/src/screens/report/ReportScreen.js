@@ -82,14 +82,14 @@ export function ReportScreen({ route }) {
       <Card>
         <SwitchRow
           label="Include my notes"
-          description="Of those days, and on the steps"
+          description="Notes on those days, and on the steps"
           value={choices.withNotes}
           onChange={(withNotes) => change({ withNotes })}
         />
         {hasPeriods && (
           <SwitchRow
             label="Include period dates"
-            description="The starts that you logged"
+            description="The first days that you logged"
             value={choices.withPeriods}
             onChange={(withPeriods) => change({ withPeriods })}
           />

@@ -53,7 +53,7 @@ function ReplaceForm({ product, uses, onDone }) {
         {doneToday !== '' && (
           <SwitchRow
             label="I used the old one today"
-            description={`Today’s check of ${doneToday} keeps it`}
+            description={`For today, it stays with ${doneToday}`}
             value={keepsToday}
             onChange={setKeepsToday}
           />

@@ -48,7 +48,7 @@ export function ShelfScreen({ navigation }) {
   );
 
   function add() {
-    // Or the new product might be filtered out of sight.
+    // Otherwise a filter could hide the new product.
     setQuery('');
     setStatus(null);
     navigation.navigate('ProductEditor');

@@ -66,7 +66,7 @@ const showFailure = (error) => (dispatch, getState) => {
   dispatch(remindersFailed({ message: error.message }));
   // Said once, and not over an Undo. Settings and each routine go on showing it.
   if (!reminderFailure && !notice?.undo)
-    dispatch(noticeShown({ text: 'Some reminders couldn’t be set. Settings says why.' }));
+    dispatch(noticeShown({ text: "Some reminders couldn't be set. Settings says why." }));
 };
 
 /**
