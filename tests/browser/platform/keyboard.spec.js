@@ -59,7 +59,8 @@ test('signing in, building a routine, checking and deleting', async ({ world }) 
 });
 
 test('when its control goes, the focus moves to what is nearest', async ({ world }) => {
-  const app = await world.signedIn({ changes: routine('Skin', ['A', 'B', 'C']) });
+  const onMondays = { defaultSchedule: { kind: 'weekdays', weekdays: [1] } };
+  const app = await world.signedIn({ changes: routine('Skin', ['A', 'B', 'C'], onMondays) });
   const { open } = keysOf(app);
   const focused = app.page.locator(':focus');
 
