@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
-import { FlatList, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, useColors } from '../../../styles';
 import { Gradient } from '../common/Gradient';
@@ -47,6 +47,14 @@ const Cell = ({ onLayout, onFocusCapture, style, children }) => (
   </View>
 );
 
+// A scroll's last event comes a moment late. If the screen is covered by then, it reports the top.
+const renderScroller = ({ onScroll, ...props }) => (
+  <ScrollView
+    {...props}
+    onScroll={(event) => event.nativeEvent.layoutMeasurement.height > 0 && onScroll(event)}
+  />
+);
+
 /**
  * A tab that is one long list. Items carry a `key`; `floating` is its add button. It draws
  * `firstItems` at once, and then, a few at a time, those within `screensAhead` of the screen on
@@ -80,6 +88,7 @@ export function ListPage({
         onContentSizeChange={start}
         renderItem={renderItem}
         CellRendererComponent={Cell}
+        renderScrollComponent={renderScroller}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={<Stack style={styles.header}>{header}</Stack>}
         ListFooterComponent={
