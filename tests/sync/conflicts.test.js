@@ -48,7 +48,7 @@ afterEach(() => world.api.close());
 
 const titles = (day) => (device) => titlesOn(device, march(day));
 
-test('Y1: a step checked on two phones is one completion, and one uncheck ends it', async () => {
+test('a step checked on two phones is one completion, and one uncheck ends it', async () => {
   const done = (device) => isDone(device, cleanse, march(1));
   await toggle(a, cleanse);
   await toggle(b, cleanse);
@@ -59,7 +59,7 @@ test('Y1: a step checked on two phones is one completion, and one uncheck ends i
   await expectOnBoth(both, done, false);
 });
 
-test('Y3: edits to two steps of one routine both survive', async () => {
+test('edits to two steps of one routine both survive', async () => {
   editStep(a, cleanse, { title: 'From A' });
   editStep(b, tone, { title: 'From B' });
   await expectOnBoth(both, titles(1), ['From A', 'From B']);
@@ -107,7 +107,7 @@ test('the later edit wins, whichever is synced first', async () => {
   await expectOnBoth(both, titles(1), ['Later', 'Tone']);
 });
 
-test('Y5: a purged routine stays deleted, and its content leaves every device', async () => {
+test('a purged routine stays deleted, and its content leaves every device', async () => {
   const c = await world.signedIn('login');
   await toggle(a, cleanse);
   editRoutine(b, routine.id, { name: 'Older edit' });
@@ -132,7 +132,7 @@ test('Y5: a purged routine stays deleted, and its content leaves every device', 
   }
 });
 
-test('Y8: edits from two devices merge in the past as they do today', async () => {
+test('edits from two devices merge in the past as they do today', async () => {
   world.goTo(march(15));
   editStep(a, cleanse, { title: 'From A' });
   await sync(a);
@@ -152,7 +152,7 @@ test('a product deleted on one device does not show where the other tagged it', 
   await expectOnBoth(both, async (device) => (await entriesOn(device, march(1)))[0].productIds, []);
 });
 
-test('R5: a routine switched off on another phone has nothing pending after a sync', async () => {
+test('a routine switched off on another phone has nothing pending after a sync', async () => {
   editRoutine(a, routine.id, { reminderEnabled: true, reminderTime: '21:00' });
   await sync(a, b);
   await a.dispatch(refreshReminders());
@@ -177,7 +177,7 @@ describe('cycle data', () => {
     world.wait(10);
   });
 
-  test('Y9: a period logged on one device survives a change of length on the other', async () => {
+  test('a period logged on one device survives a change of length on the other', async () => {
     a.dispatch(logPeriod(march(1)));
     await sync(a);
     world.wait(10);

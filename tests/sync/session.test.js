@@ -39,7 +39,7 @@ async function expireSession(device) {
   expect(await device.dispatch(syncNow())).toBe(false);
 }
 
-test('Y2: edits outlast a 401, arrive once, and never in another account', async () => {
+test('edits outlast a 401, arrive once, and never in another account', async () => {
   world.goTo(march(5));
   for (const name of ['Serum', 'Cream', 'Oil']) addProduct(a, name);
   for (const day of [1, 2, 3, 4, 5]) await toggle(a, routine.stepIds[0], march(day));

@@ -109,7 +109,7 @@ test.each([
   await expectInStep(world, a, b);
 });
 
-describe('Y6: after the database is restored from last week', () => {
+describe('after the database is restored from last week', () => {
   async function editThenRestore(edit) {
     const restore = await world.backUp();
     world.goTo(march(8));

@@ -41,14 +41,14 @@ function datesInZone(timeZone, defaultSchedule, from, to) {
   return plannedInZone(timeZone, [only])[0][0];
 }
 
-test.each(['Europe/Berlin', 'America/Los_Angeles'])('D3: every 7 days, in %s', (zone) => {
+test.each(['Europe/Berlin', 'America/Los_Angeles'])('every 7 days, in %s', (zone) => {
   expect(datesInZone(zone, every(7, '2027-03-05'), '2027-03-06', '2027-03-20')).toEqual([
     '2027-03-12',
     '2027-03-19',
   ]);
 });
 
-test('D4: every 2 days from a day that has no midnight', () => {
+test('every 2 days from a day that has no midnight', () => {
   const dates = datesInZone('America/Santiago', every(2, '2027-09-05'), '2027-09-04', '2027-09-10');
   expect(dates).toEqual(['2027-09-05', '2027-09-07', '2027-09-09']);
 });

@@ -66,11 +66,11 @@ describe('the formula', () => {
     (settings) => expect(cyclePosition(settings, '2027-03-02')).toBeNull(),
   );
 
-  test('C4: the day before the only start is luteal, day 28', () => {
+  test('the day before the only start is luteal, day 28', () => {
     expect(cyclePosition(logged('2027-03-01'), '2027-02-28')).toEqual({ day: 28, phase: 'luteal' });
   });
 
-  test('C5: lengths 21 and 10 have no follicular and no ovulatory day', () => {
+  test('lengths 21 and 10 have no follicular and no ovulatory day', () => {
     expect(phaseDays({ cycleLength: 21, periodLength: 10 })).toEqual({
       menstrual: { first: 1, last: 10 },
       follicular: null,
@@ -81,7 +81,7 @@ describe('the formula', () => {
 });
 
 describe('several periods', () => {
-  test('C1: a late period leaves the earlier days, and the count runs on', () => {
+  test('a late period leaves the earlier days, and the count runs on', () => {
     const settings = logged('2027-03-01', '2027-04-03');
     for (const date of march(1, 2, 3, 4, 5))
       expect(cyclePosition(settings, date).phase).toBe('menstrual');
@@ -89,7 +89,7 @@ describe('several periods', () => {
     expect(cyclePosition(settings, '2027-04-03')).toEqual({ day: 1, phase: 'menstrual' });
   });
 
-  test('C2: an early period cuts the cycle short', () => {
+  test('an early period cuts the cycle short', () => {
     const settings = logged('2027-03-01', '2027-03-25');
     expect(cyclePosition(settings, '2027-03-24')).toEqual({ day: 24, phase: 'luteal' });
     expect(cyclePosition(settings, '2027-03-25')).toEqual({ day: 1, phase: 'menstrual' });

@@ -112,7 +112,7 @@ describe("with only the spec's fields", () => {
 });
 
 describe('routines that people follow', () => {
-  test('S2: 21 days on and 7 off', () => {
+  test('21 days on and 7 off', () => {
     const input = planOf({ defaultSchedule: every(28, '2027-03-01', 21) }, { pill: {} });
     const firstThreeWeeks = Array.from({ length: 21 }, (_, i) => i + 1);
     expect(datesOfStep(input, 'pill', '2027-02-01', '2027-03-29')).toEqual(
@@ -120,14 +120,14 @@ describe('routines that people follow', () => {
     );
   });
 
-  test('S3: a taper lists one dose a day, then nothing', () => {
+  test('a taper lists one dose a day, then nothing', () => {
     const dose = (first, last) => ({ startDate: march(first)[0], endDate: march(last)[0] });
     const input = planOf({}, { '40 mg': dose(1, 3), '30 mg': dose(4, 10), '20 mg': dose(11, 17) });
     const doses = march(3, 4, 5, 17, 18).map((date) => stepIdsOn(input, date));
     expect(doses).toEqual([['40 mg'], ['30 mg'], ['30 mg'], ['20 mg'], []]);
   });
 
-  test('S4: a morning and an evening dose for seven days', () => {
+  test('a morning and an evening dose for seven days', () => {
     const course = { startDate: '2027-03-01', endDate: '2027-03-07' };
     const input = planOf(course, { first: {}, second: { timeSlotOverride: 'evening' } });
     const [seventh, eighth] = planDays(input, ...march(7, 8));

@@ -13,7 +13,7 @@ const remindersOf = (input, now, until, timeZone = 'UTC') =>
 const timesOf = (...args) =>
   remindersOf(...args).map(({ at }) => new Date(at).toISOString().slice(5, 16));
 
-test('R1: 20:00 stays 20:00 across a change of clocks', () => {
+test('20:00 stays 20:00 across a change of clocks', () => {
   const input = withOneStepEach(ringing('20:00', { defaultSchedule: onWeekdays(1) }));
   expect(timesOf(input, '2027-03-20', '2027-03-31', 'Europe/Stockholm')).toEqual([
     '03-22T19:00',
@@ -24,7 +24,7 @@ test('R1: 20:00 stays 20:00 across a change of clocks', () => {
 test.each([
   ['2027-03-27T12:00Z', '2027-03-28T12:00Z', '03-28T01:30'],
   ['2027-10-30T12:00Z', '2027-10-31T12:00Z', '10-31T00:30'],
-])('R2: 02:30 in Berlin rings once in the night after %s', (now, until, expected) => {
+])('02:30 in Berlin rings once in the night after %s', (now, until, expected) => {
   expect(timesOf(withOneStepEach(ringing('02:30')), now, until, 'Europe/Berlin')).toEqual([
     expected,
   ]);
@@ -39,7 +39,7 @@ test("an evening's reminder after midnight rings in the night that follows it", 
   expect(timesIn('morning')).toEqual(['03-14T00:15', '03-27T00:15']);
 });
 
-test('R3: only days with a step due ring', () => {
+test('only days with a step due ring', () => {
   const steps = stepsOf({ A: { scheduleOverride: onWeekdays(1, 3, 5) } });
   expect(timesOf({ routines: [ringing('08:00')], steps }, '2027-03-01', '2027-03-08')).toEqual([
     '03-01T08:00',
@@ -48,7 +48,7 @@ test('R3: only days with a step due ring', () => {
   ]);
 });
 
-test('R4: checking every step cancels the reminder, and unchecking one brings it back', () => {
+test('checking every step cancels the reminder, and unchecking one brings it back', () => {
   const input = { routines: [ringing('21:00')], steps: stepsOf({ A: {}, B: {} }) };
   const [a, b] = ['A', 'B'].map((stepId) => ({ stepId, date: '2027-03-01' }));
   const timesWith = (...completions) =>
@@ -60,7 +60,7 @@ test('R4: checking every step cancels the reminder, and unchecking one brings it
   ]);
 });
 
-test('R6: the nearest 60 are planned, and only a list that was cut marks its last', () => {
+test('the nearest 60 are planned, and only a list that was cut marks its last', () => {
   const times = ['22:00', '07:00', '09:00', '12:00', '15:00', '18:00'];
   const input = withOneStepEach(...times.map((time) => ringing(time, { id: time })));
   const cut = remindersOf(input, '2027-03-01', '2028-03-01');

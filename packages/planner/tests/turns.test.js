@@ -12,7 +12,7 @@ const SKIN_CYCLING = {
   parts: [part('exfoliate'), part('retinoid'), part('recovery', 2)],
 };
 
-test('S1: skin cycling', () => {
+test('skin cycling', () => {
   const input = planOf(applyTurn(STEPS, SKIN_CYCLING));
   expect(STEPS.map(({ id }) => datesOfStep(input, id, ...march(1, 8)))).toEqual([
     march(1, 2, 3, 4, 5, 6, 7, 8),

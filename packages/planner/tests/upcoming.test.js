@@ -44,12 +44,12 @@ test('the next planned date ignores what is off or removed', () => {
 describe('why a step is never due', () => {
   const ovulatory = { cyclePhases: ['ovulatory'] };
 
-  test('C5: these lengths have no ovulatory day', () => {
+  test('these lengths have no ovulatory day', () => {
     const cycleSettings = tracking('2027-03-01', { cycleLength: 21, periodLength: 10 });
     expect(whyNeverDue({ routine: routineOf(ovulatory), cycleSettings }, TODAY)).toBe('phases');
   });
 
-  test('C6: after a Sunday start, twice a week never meets the ovulatory days', () => {
+  test('after a Sunday start, twice a week never meets the ovulatory days', () => {
     const routine = routineOf({ ...ovulatory, defaultSchedule: timesAWeek(2) });
     expect(whyNeverDue({ routine, cycleSettings: tracking('2027-03-07') }, TODAY)).toBe('phases');
     expect(whyNeverDue({ routine, cycleSettings: tracking('2027-03-08') }, TODAY)).toBeNull();

@@ -9,7 +9,7 @@ async function enterLastStart(app, date) {
   await app.tap('Save');
 }
 
-test('C1: a late period is logged in two taps, keeps earlier days, and can be undone', async ({
+test('a late period is logged in two taps, keeps earlier days, and can be undone', async ({
   world,
 }) => {
   const app = await world.signedIn();
@@ -149,7 +149,7 @@ test('a late period, a long cycle, tied steps and a pregnancy give their dates o
   });
 });
 
-test('C3: a corrected start is one period', async ({ world }) => {
+test('a corrected start is one period', async ({ world }) => {
   await world.travelTo('2027-03-05T09:00:00Z');
   const app = await world.signedIn();
   await app.trackCycle('2027-03-01');
@@ -166,7 +166,7 @@ test('C3: a corrected start is one period', async ({ world }) => {
   ]);
 });
 
-test('C5: the editor says that these lengths have no ovulatory day', async ({ world }) => {
+test('the editor says that these lengths have no ovulatory day', async ({ world }) => {
   const app = await world.signedIn({
     changes: [cycle('2027-03-01', { cycleLength: 21, periodLength: 10 })],
   });
@@ -176,7 +176,7 @@ test('C5: the editor says that these lengths have no ovulatory day', async ({ wo
   await expect(app.text('Your cycle lengths have no ovulatory day.')).toBeVisible();
 });
 
-test('C6: the editor says that the schedule and the phase never meet', async ({ world }) => {
+test('the editor says that the schedule and the phase never meet', async ({ world }) => {
   const app = await world.signedIn({ changes: [cycle('2027-02-28')] });
   await app.startRoutine('Peak', []);
   await app.radio('Times a week').click();
@@ -185,9 +185,7 @@ test('C6: the editor says that the schedule and the phase never meet', async ({ 
   await expect(app.text('This would never be due').last()).toBeVisible();
 });
 
-test('C8: a period logged in the wrong year is removed, and the others remain', async ({
-  world,
-}) => {
+test('a period logged in the wrong year is removed, and the others remain', async ({ world }) => {
   const starts = ['2026-12-26', '2027-01-23', '2027-02-20'];
   const app = await world.signedIn({ changes: [cycle(starts[2]), ...starts.map(period)] });
   await app.tap(/day 10$/);

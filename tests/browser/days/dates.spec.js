@@ -5,7 +5,7 @@ const every = (intervalDays, anchorDate) => ({
   defaultSchedule: { kind: 'everyNDays', intervalDays, anchorDate },
 });
 
-test('D1: the day rolls over by itself', async ({ world }) => {
+test('the day rolls over by itself', async ({ world }) => {
   await world.travelTo('2027-03-01T23:58:00Z');
   const app = await world.signedIn({ changes: routine('Skin', ['A']) });
   await expect(app.heading('Monday 1 March')).toBeVisible();
@@ -15,7 +15,7 @@ test('D1: the day rolls over by itself', async ({ world }) => {
   await expect.poll(() => app.account.stored('completion')).toMatchObject([{ date: '2027-03-02' }]);
 });
 
-test('D2: a Chicago evening is still the same day', async ({ world }) => {
+test('a Chicago evening is still the same day', async ({ world }) => {
   await world.travelTo('2027-03-01T09:00:00-06:00');
   const app = await world.signedIn({
     changes: routine('Skin', ['A']),
@@ -28,7 +28,7 @@ test('D2: a Chicago evening is still the same day', async ({ world }) => {
   await app.expectSteps(['✓ A']);
 });
 
-test('D3: a weekly pattern keeps its dates in Los Angeles', async ({ world }) => {
+test('a weekly pattern keeps its dates in Los Angeles', async ({ world }) => {
   const app = await world.signedIn({
     changes: routine('Mask', ['A'], every(7, '2027-03-05')),
     timezoneId: 'America/Los_Angeles',
@@ -37,7 +37,7 @@ test('D3: a weekly pattern keeps its dates in Los Angeles', async ({ world }) =>
   await expect(app.button(/steps planned/)).toHaveText(['5', '12', '19', '26']);
 });
 
-test('D4: Santiago, from a day with no midnight', async ({ world }) => {
+test('Santiago, from a day with no midnight', async ({ world }) => {
   const app = await world.signedIn({
     changes: routine('Mask', ['A'], every(2, '2027-09-05')),
     timezoneId: 'America/Santiago',
@@ -53,7 +53,7 @@ for (const [locale, firstDay, monday, column] of [
   ['en-US', 'Sunday', 'Monday, March 1', 1],
   ['en-GB', 'Monday', 'Monday 1 March', 0],
 ]) {
-  test(`D5: in ${locale} the week starts on ${firstDay}, and the plan is the same`, async ({
+  test(`in ${locale} the week starts on ${firstDay}, and the plan is the same`, async ({
     world,
   }) => {
     const app = await world.signedIn({ locale });

@@ -5,9 +5,7 @@ import { screensOf } from '../support/screens.js';
 const changes = () => routine('Skin', ['A', 'B', 'C']);
 const cutOffSync = (app) => app.page.context().route('**/sync', (route) => route.abort());
 
-test('Y7: a failed load shows a retry screen, and the data is whole afterwards', async ({
-  world,
-}) => {
+test('a failed load shows a retry screen, and the data is whole afterwards', async ({ world }) => {
   const app = await world.signedIn({ changes: changes() });
   await cutOffSync(app);
   await app.step('A').click();
@@ -43,7 +41,7 @@ test('a failed write is shown, and can be tried again', async ({ world }) => {
   await app.expectSteps(['A', '✓ B', 'C']);
 });
 
-test('Y10: two tabs lose no check with the API down', async ({ world }) => {
+test('two tabs lose no check with the API down', async ({ world }) => {
   const first = await world.signedIn({ changes: changes() });
   await cutOffSync(first);
   await first.step('A').click();

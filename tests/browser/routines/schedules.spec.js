@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures.js';
 import { routine } from '../support/records.js';
 
-test('S1, S10: skin cycling takes few taps, shifts as a whole, and last evening is offered', async ({
+test('skin cycling takes few taps, shifts as a whole, and last evening is offered', async ({
   world,
 }) => {
   const app = await world.signedIn();
@@ -44,7 +44,7 @@ test('S1, S10: skin cycling takes few taps, shifts as a whole, and last evening 
   await app.expectDay('2027-03-06', ['Cleanse', 'Exfoliate']);
 });
 
-test('S2: 21 days on and 7 off', async ({ world }) => {
+test('21 days on and 7 off', async ({ world }) => {
   const app = await world.signedIn();
   await app.startRoutine('Pill', ['Take it']);
   await app.radio('Every…').click();
@@ -60,7 +60,7 @@ test('S2: 21 days on and 7 off', async ({ world }) => {
   await expect(app.button(/steps planned/)).toHaveCount(24);
 });
 
-test('S3: a taper', async ({ world }) => {
+test('a taper', async ({ world }) => {
   const app = await world.signedIn();
   await app.startRoutine('Taper', ['40 mg', '30 mg', '20 mg']);
   await app.editStep('40 mg', () => app.setDates('2027-03-01', '2027-03-03'));
@@ -72,7 +72,7 @@ test('S3: a taper', async ({ world }) => {
   await app.expectDay('2027-03-18', []);
 });
 
-test('S5: a changed schedule leaves earlier days and their dots', async ({ world }) => {
+test('a changed schedule leaves earlier days and their dots', async ({ world }) => {
   const app = await world.signedIn({ subscribed: true });
   await app.startRoutine('Hair', ['Wash']);
   await app.chooseWeekdays('Mon', 'Thu');

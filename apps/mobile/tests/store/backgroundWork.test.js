@@ -133,7 +133,7 @@ test('a failed write is tried again by itself, offline too', async () => {
   expect(device.storedText()).toMatch('Serum');
 });
 
-test('D1: the day rolls over by itself', async () => {
+test('the day rolls over by itself', async () => {
   jest.setSystemTime(Date.parse('2027-03-01T23:59:58Z'));
   await wait(1000);
   expect(device.select(selectToday)).toBe(march(1));

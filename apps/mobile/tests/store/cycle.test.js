@@ -44,7 +44,7 @@ beforeEach(async () => {
 test.each([
   ['the field', setLastPeriodStart],
   ['logging', logPeriod],
-])('C3: a start corrected by %s stays one period', async (_, enter) => {
+])('a start corrected by %s stays one period', async (_, enter) => {
   device.goTo(5);
   device.dispatch(enter(march(1)));
   device.dispatch(enter(march(3)));
@@ -52,7 +52,7 @@ test.each([
   expect(starts()).toEqual([march(3)]);
 });
 
-test('C7: switching tracking off applies from today, and forgets nothing', async () => {
+test('switching tracking off applies from today, and forgets nothing', async () => {
   log(march(1));
   for (const phase of PHASES) {
     device.goTo(`2027-03-01T13:0${PHASES.indexOf(phase)}Z`);
@@ -72,7 +72,7 @@ test('C7: switching tracking off applies from today, and forgets nothing', async
   expect(starts()).toEqual([march(1)]);
 });
 
-test("C8: a period logged with last year's date leaves the others, and can be removed", () => {
+test("a period logged with last year's date leaves the others, and can be removed", () => {
   log(...THREE, '2026-03-01');
   expect(starts()).toEqual(['2026-03-01', ...THREE]);
   device.dispatch(changePeriods({ remove: '2026-03-01' }));

@@ -33,7 +33,7 @@ describe.each([
   let device;
   beforeEach(async () => (device = await aloneDevice()));
 
-  test('S5: a new schedule applies from the day of the edit', async () => {
+  test('a new schedule applies from the day of the edit', async () => {
     const { id } = addRoutine(device, ['Mask'], { defaultSchedule: onWeekdays(1, 4) });
     device.goTo(15);
     editRoutine(device, id, { defaultSchedule: { kind: 'daily' } });
@@ -42,7 +42,7 @@ describe.each([
     expect(await plannedInMarch(device, 18)).toEqual([1, 4, 8, 11, 15, 16, 17, 18]);
   });
 
-  test('S6: an earlier day keeps its title and its check', async () => {
+  test('an earlier day keeps its title and its check', async () => {
     const [dose] = addRoutine(device, ['0.25 mg'], { defaultSchedule: onWeekdays(1) }).stepIds;
     device.goTo(22);
     await toggle(device, dose);
@@ -54,7 +54,7 @@ describe.each([
     expect(await titlesOn(device, march(29))).toEqual(['0.5 mg']);
   });
 
-  test('S7: a removed step stays on its earlier days, checked or not', async () => {
+  test('a removed step stays on its earlier days, checked or not', async () => {
     const [toner] = addRoutine(device, ['Toner']).stepIds;
     device.goTo(11);
     await toggle(device, toner, march(5));
@@ -66,7 +66,7 @@ describe.each([
     expect(await isDone(device, toner, march(5))).toBe(true);
   });
 
-  test('S8: moving the start date reaches back', async () => {
+  test('moving the start date reaches back', async () => {
     device.goTo(10);
     const { id, stepIds } = addRoutine(device, ['Floss']);
     expect(await plannedInMarch(device, 10)).toEqual([10]);
@@ -78,7 +78,7 @@ describe.each([
     expect(await isDone(device, stepIds[0], march(7))).toBe(true);
   });
 
-  test('S9: the days on which a routine was off stay empty', async () => {
+  test('the days on which a routine was off stay empty', async () => {
     const { id } = addRoutine(device, ['Walk']);
     device.goTo(10);
     device.dispatch(setRoutineActive(id, false));

@@ -18,7 +18,7 @@ const show = (reminderNames) => device.dispatch(setPreferences({ reminderNames }
 
 beforeEach(async () => (device = await aloneDevice()));
 
-test('R4: checking every step cancels the reminder, and unchecking one brings it back', async () => {
+test('checking every step cancels the reminder, and unchecking one brings it back', async () => {
   const { stepIds } = addRoutine(device, ['A', 'B'], AT_NINE);
   device.goTo('2027-03-01T20:00Z');
   for (const stepId of stepIds) await toggle(device, stepId);
@@ -50,7 +50,7 @@ test("an edit after midnight leaves last evening's reminder as it was", async ()
   expect((await times()).slice(0, 2)).toEqual(['03-02T00:30', '03-03T00:45']);
 });
 
-test('R6: the last of 60 says to open the app', async () => {
+test('the last of 60 says to open the app', async () => {
   for (let hour = 13; hour < 19; hour += 1)
     addRoutine(device, ['A'], { ...AT_NINE, reminderTime: `${hour}:00` });
   const asksToOpen = (await refresh()).map(({ body }) => body.includes('Open the app'));
@@ -58,7 +58,7 @@ test('R6: the last of 60 says to open the app', async () => {
 });
 
 test.each([{ category: 'medications' }, { category: 'supplements' }, { cyclePhases: ['luteal'] }])(
-  'R7: the lock screen names nothing of a routine with %j',
+  'the lock screen names nothing of a routine with %j',
   async (fields) => {
     show('routines');
     addRoutine(device, ['Sertraline 50 mg'], { ...AT_NINE, name: 'Sertraline', ...fields });

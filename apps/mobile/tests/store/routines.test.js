@@ -115,7 +115,7 @@ describe('a duplicate', () => {
     ['x'.repeat(60), 'x'.repeat(53)],
     [`${'x'.repeat(50)}👩‍👩‍👧‍👦xxx`, 'x'.repeat(50)],
     ['🧴'.repeat(60), '🧴'.repeat(53)],
-  ])('D6: shortens a name of 60 characters between whole ones (%#)', async (name, kept) => {
+  ])('shortens a name of 60 characters between whole ones (%#)', async (name, kept) => {
     expect(copyOf(addRoutine(device, ['A'], { name }).id).routine.name).toBe(`${kept} (copy)`);
     await sync(device);
   });

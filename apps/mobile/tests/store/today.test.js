@@ -22,7 +22,7 @@ beforeEach(async () => {
   [first, second] = routine.stepIds;
 });
 
-test('D1: after a night, the day and a check are those of the new date', async () => {
+test('after a night, the day and a check are those of the new date', async () => {
   device.goTo('2027-03-01T23:58Z');
   expect(device.dispatch(readClock())).toBe(march(1));
   device.goTo('2027-03-02T07:00Z');
@@ -32,7 +32,7 @@ test('D1: after a night, the day and a check are those of the new date', async (
   expect(await isDone(device, first, march(1))).toBe(false);
 });
 
-test('D2: a Chicago evening is still the day of its morning', async () => {
+test('a Chicago evening is still the day of its morning', async () => {
   device.timeZone = 'America/Chicago';
   device.goTo('2027-03-01T09:00-06:00');
   await toggle(device, first);
@@ -42,7 +42,7 @@ test('D2: a Chicago evening is still the day of its morning', async () => {
   expect(await isDone(device, first, march(1))).toBe(true);
 });
 
-test('S4: checking one step leaves the other open, and a second tap unchecks', async () => {
+test('checking one step leaves the other open, and a second tap unchecks', async () => {
   await toggle(device, first);
   expect(await isDone(device, second, march(1))).toBe(false);
   await toggle(device, first);

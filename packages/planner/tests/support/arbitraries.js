@@ -40,7 +40,7 @@ const monthly = fc.record({
 
 export const anyLongSchedule = fc.oneof(weekly, monthly, monthly);
 
-export const anySchedule = fc.oneof(
+const anySchedule = fc.oneof(
   anyLongSchedule,
   fc.constant(DAILY),
   someWeekdays.map((days) => onWeekdays(...days)),

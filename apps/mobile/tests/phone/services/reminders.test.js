@@ -40,7 +40,7 @@ beforeEach(() => {
   notifications.permission = 'granted';
 });
 
-test('R1: Mondays at 20:00 in Stockholm stay at 20:00 when the clocks change', async () => {
+test('Mondays at 20:00 in Stockholm stay at 20:00 when the clocks change', async () => {
   const routine = { reminderTime: '20:00', defaultSchedule: { kind: 'weekdays', weekdays: [1] } };
   const place = { now: '2027-03-20T12:00Z', timeZone: 'Europe/Stockholm' };
   expect(await triggersFor(routine, place)).toEqual([
@@ -66,7 +66,7 @@ test.each([
       triggerOf('2027-11-01T01:30Z', [11, 1, 2, 30]),
     ],
   ],
-])('R2: 02:30 in Berlin has one reminder on the night it is %s', async (_, now, expected) => {
+])('02:30 in Berlin has one reminder on the night it is %s', async (_, now, expected) => {
   const triggers = await triggersFor({ reminderTime: '02:30' }, { now, timeZone: 'Europe/Berlin' });
   expect(triggers.slice(0, 2)).toEqual(expected);
 });
