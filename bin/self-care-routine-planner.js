@@ -16,7 +16,7 @@ Settings are environment variables:
   HOST          Address to listen on (127.0.0.1)
   DATA_DIR      Folder of the SQLite database (your user's data folder)
   DATABASE_URL  A PostgreSQL URL, to use instead of SQLite
-  PUBLIC_URL    The address that people open, for share links
+  PUBLIC_URL    The address that people open, for shared links
   PRIVACY_URL   Your own privacy policy (the app's page at /privacy)
   TERMS_URL     Your terms of use, which the app then links to
   SMTP_URL      Mail server for sign-in codes; needed once others can reach the server

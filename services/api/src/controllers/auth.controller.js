@@ -25,7 +25,7 @@ const passwordNeeded = () =>
   new Refusal(
     409,
     'password_needed',
-    'This is the first code for an account that was made with a password. Without that password, it clears the password, signs out the other devices and ends the share links.',
+    'This is the first code for an account that was made with a password. Without that password, it clears the password, signs out the other devices and ends the shared links.',
   );
 
 export async function register(request) {
