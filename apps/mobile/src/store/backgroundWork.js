@@ -13,7 +13,7 @@ import { syncNow } from './sync/syncNow.js';
 // A laptop that wakes, or a changed time zone, sends no event: only a look at the clock tells.
 const CLOCK_CHECK_MS = 1000;
 const AFTER_EDIT_MS = 500;
-const AFTER_OPENING_MS = 500;
+const AFTER_OPENING_MS = 1000;
 const RETRY_MS = { first: 2000, longest: 60_000 };
 
 /** Calls `react` whenever one of the values that `select` lists has changed. */

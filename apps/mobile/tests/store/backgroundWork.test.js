@@ -44,7 +44,7 @@ test('opening syncs and registers for push, whether the account opens before or 
   await wait(0);
   // Today is drawn first.
   expect(syncs).toHaveBeenCalledTimes(1);
-  await wait(500);
+  await wait(1000);
   expect(syncs).toHaveBeenCalledTimes(2);
   expect(savePushToken.mock.calls).toEqual([[{ token: 'token', platform: 'ios' }]]);
 });
