@@ -1,4 +1,4 @@
-import { applyTurn } from '@selfcare/planner';
+import { applyTurn, entriesOf } from '@selfcare/planner';
 import { createRandom } from '../../../../tests/support/random.js';
 import { restFor } from '../../src/forms/exceptions.js';
 import { addTime, changeTime, removeTime } from '../../src/store/edits/completions.js';
@@ -12,6 +12,7 @@ import {
 import { setPauses } from '../../src/store/edits/pauses.js';
 import { refreshReminders } from '../../src/store/reminders/refresh.js';
 import { selectIsDone, selectTimesDone } from '../../src/store/selectors/checks.js';
+import { plannedDaysSelector } from '../../src/store/selectors/days.js';
 import { selectClockSettings, selectPlanInput } from '../../src/store/selectors/plan.js';
 import { selectAllOf, selectWholeRoutine } from '../../src/store/selectors/records.js';
 import { describeTimes } from '../../src/text/days.js';
@@ -235,5 +236,21 @@ test.each([1, 2, 3, 4, 5, 6])(
       for (const stepId of stepIds)
         if (await isDone(device, stepId, date)) expect(listed).toContain(stepId);
     }
+  },
+);
+
+test.each([null, march(2)])(
+  'a step that was just unchecked can leave its day for %s',
+  async (to) => {
+    const { stepIds } = addRoutine(device, ['Mask'], { defaultSchedule: every(3, 1) });
+    const day = { from: march(1), to: march(1) };
+    const selectOnShow = plannedDaysSelector(day, {
+      instead: { keepsMoved: true },
+      viewedSince: 0,
+    });
+    await toggle(device, stepIds[0]);
+    await toggle(device, stepIds[0]);
+    device.dispatch(moveStep(await entryOn(1, 'Mask'), march(1), to));
+    expect(entriesOf(device.select(selectOnShow)[0])).toMatchObject([{ left: { to } }]);
   },
 );

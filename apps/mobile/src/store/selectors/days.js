@@ -1,5 +1,6 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { entriesOf, LAST_DATE, planDays } from '@selfcare/planner';
+import { isLive } from '@selfcare/records';
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
 import { covers } from '../slices/confirmed.js';
@@ -43,10 +44,14 @@ const undueSelector = (selectDue, type) =>
     { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: isEqual } },
   );
 
+const hasLeftItsDay = ({ stepId, date }, moves) =>
+  moves.some((move) => isLive(move) && move.stepId === stepId && move.date === date);
+
 /**
  * Makes the selector of the planned days in a range, which is null until they are loaded. `instead`
  * replaces parts of the planner's input. A step that is listed only for its check stays in view if
- * it was unchecked after `viewedSince` (ms), so that a slip of the finger can be put right.
+ * it was unchecked after `viewedSince` (ms), so that a slip of the finger can be put right, unless
+ * it has been skipped or moved.
  */
 export function plannedDaysSelector({ from, to }, { instead, viewedSince } = {}) {
   const selectInput = createSelector(selectPlanInput, (input) => ({
@@ -54,12 +59,14 @@ export function plannedDaysSelector({ from, to }, { instead, viewedSince } = {})
     ...instead,
   }));
   const selectDue = createSelector(selectInput, (input) => planDays(input, from, to));
-  const keptInView = (check) =>
-    Date.parse(check.deletedAt) >= viewedSince ? { ...check, deletedAt: null } : check;
+  const keptInView = (check, moves) =>
+    Date.parse(check.deletedAt) >= viewedSince && !hasLeftItsDay(check, moves)
+      ? { ...check, deletedAt: null }
+      : check;
   const selectDays = createSelector(
     [selectInput, selectDue, ...CHECK_TYPES.map((type) => undueSelector(selectDue, type))],
     (input, due, ...undue) => {
-      const checks = undue.flat().map(keptInView);
+      const checks = undue.flat().map((check) => keptInView(check, input.moves));
       if (checks.length === 0) return due;
       return planDays({ ...input, completions: [...input.completions, ...checks] }, from, to);
     },
