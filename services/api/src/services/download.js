@@ -1,10 +1,19 @@
 import { Readable } from 'node:stream';
+import pLimit from 'p-limit';
 import { ACCOUNT_LIMITS } from '../accountLimits.js';
 import { requireLiveSession } from '../db/sessions.js';
 import { Refusal } from '../errors.js';
 import { letOthersIn } from '../letOthersIn.js';
 
 const underWay = new Set();
+
+// For all downloads together. Each query of another person's request waits for every page that is
+// being worked on, and on PostgreSQL those would otherwise be many.
+const onePageAtATime = pLimit(1);
+
+const oneAtATime = (pieces) => ({
+  [Symbol.asyncIterator]: () => ({ next: () => onePageAtATime(() => pieces.next()) }),
+});
 
 // Otherwise a reader could hold a download open, be signed out, and read on at a later date.
 async function* whileSignedIn({ server, session }, pieces) {
@@ -23,6 +32,6 @@ export function startDownload(request, pieces) {
     throw new Refusal(429, 'too_many_attempts', message, { 'retry-after': 10 });
   }
   underWay.add(request);
-  const stream = Readable.from(whileSignedIn(request, pieces), { objectMode: false });
+  const stream = Readable.from(whileSignedIn(request, oneAtATime(pieces)), { objectMode: false });
   return stream.once('close', () => underWay.delete(request));
 }
