@@ -24,8 +24,11 @@ afterAll(() => thread.terminate());
 function askServer(question) {
   Atomics.store(hasAnswered, 0, 0);
   toServer.postMessage(question);
-  if (Atomics.wait(hasAnswered, 0, 0, PATIENCE_MS) === 'timed-out') {
-    throw new Error("The server's thread gave no answer.");
+  // In a loop: the wake-up call for the answer before this one can come late.
+  while (Atomics.load(hasAnswered, 0) === 0) {
+    if (Atomics.wait(hasAnswered, 0, 0, PATIENCE_MS) === 'timed-out') {
+      throw new Error("The server's thread gave no answer.");
+    }
   }
   return receiveMessageOnPort(toServer).message;
 }
